@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.babelTransformerPath =
+  require.resolve("react-native-svg-transformer/expo");
+config.resolver.assetExts = config.resolver.assetExts.filter(
+  (extension) => extension !== "svg",
+);
+config.resolver.sourceExts.push("svg");
+
+// A module runs when it is first used, so the first screen pays only for itself.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

@@ -1,0 +1,3 @@
+import { runExpo } from "./runExpo";
+
+runExpo(process.argv.slice(2));
