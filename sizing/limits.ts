@@ -1,0 +1,37 @@
+export interface Range {
+  min: number;
+  max: number;
+  /** The minimum itself is refused. */
+  aboveMin?: boolean;
+  whole?: boolean;
+}
+
+export const MAX_LOADS = 100;
+export const MAX_NAME_LENGTH = 60;
+export const METRES_PER_FOOT = 0.3048;
+
+/** What a form accepts and what the stored format holds. */
+export const RANGES = {
+  powerW: { min: 0, max: 100_000, aboveMin: true },
+  idleW: { min: 0, max: 100_000 },
+  currentA: { min: 0, max: 2000, aboveMin: true },
+  lengthM: { min: 0, max: 1000, aboveMin: true },
+  hours: { min: 0, max: 24 },
+  dutyPct: { min: 1, max: 100 },
+  dropPct: { min: 1, max: 10 },
+  autonomyDays: { min: 0.5, max: 30 },
+  dodPct: { min: 20, max: 100 },
+  capacityAh: { min: 0, max: 10_000, aboveMin: true },
+  volts: { min: 0, max: 100, aboveMin: true },
+  count: { min: 1, max: 48, whole: true },
+  coldestC: { min: -20, max: 45 },
+  marginPct: { min: 0, max: 50 },
+} as const satisfies Record<string, Range>;
+
+export function inRange(value: number, range: Range): boolean {
+  return (
+    (range.aboveMin ? value > range.min : value >= range.min) &&
+    value <= range.max &&
+    (!range.whole || Number.isInteger(value))
+  );
+}

@@ -1,0 +1,67 @@
+import { atLeast, exceeds, roundUp } from "./arithmetic";
+import { finding, type Finding, type HeatRemedy } from "./findings";
+import { RANGES } from "./limits";
+import type { Insulation, Routing } from "./records";
+import type { Run } from "./run";
+import { derating, WIRE_SIZES } from "./wires";
+
+function mostAmpacityA(
+  run: Run,
+  insulation: Insulation,
+  routing: Routing,
+): number {
+  const tableA = Math.max(
+    ...WIRE_SIZES[run.standard][insulation].map((size) => size.ampacityA),
+  );
+  return (
+    tableA *
+    derating(run.standard, insulation, {
+      routing,
+      engineSpace: run.engineSpace,
+    })
+  );
+}
+
+function heatRemedies(run: Run, neededA: number): HeatRemedy[] {
+  const carries = (insulation: Insulation, routing: Routing): boolean =>
+    atLeast(mostAmpacityA(run, insulation, routing), neededA);
+  const remedies: HeatRemedy[] = [];
+  if (carries("marine", run.routing)) remedies.push("marine");
+  if (carries(run.insulation, "open")) remedies.push("open");
+  if (remedies.length === 0 && carries("marine", "open"))
+    remedies.push("marineAndOpen");
+  return remedies;
+}
+
+/** Says which rule no size could meet, and which change would meet it. */
+export function explainNoFit(
+  run: Run,
+  minAreaMm2: number,
+  designA: number,
+  fuseA: number | null,
+): Finding {
+  const neededA = Math.max(designA, fuseA ?? 0);
+  const tooHot =
+    fuseA !== null &&
+    exceeds(neededA, mostAmpacityA(run, run.insulation, run.routing));
+  const mostAreaMm2 = Math.max(
+    ...WIRE_SIZES[run.standard][run.insulation].map((size) => size.areaMm2),
+  );
+  const tooLong = exceeds(minAreaMm2, mostAreaMm2);
+
+  const workableLimitPct =
+    roundUp((10 * run.limitPct * minAreaMm2) / mostAreaMm2) / 10;
+  const mayRaiseLimit =
+    fuseA !== null &&
+    run.subject.kind === "load" &&
+    !run.isCritical &&
+    workableLimitPct <= RANGES.dropPct.max;
+
+  return finding("noSizeFits", run.subject, {
+    neededFuseA: fuseA === null ? designA : null,
+    neededAmpacityA: tooHot ? neededA : null,
+    heatRemedies: tooHot ? heatRemedies(run, neededA) : [],
+    neededAreaMm2: tooLong ? minAreaMm2 : null,
+    workableLimitPct: tooLong && mayRaiseLimit ? workableLimitPct : null,
+  });
+}
