@@ -1,0 +1,162 @@
+import {
+  currentOf,
+  MAX_LOADS,
+  type Battery,
+  type Plan,
+  type System,
+} from "sizing";
+import type { Change } from "./archive";
+import {
+  settingsOf,
+  type Data,
+  type Records,
+  type RowCollection,
+  type Settings,
+} from "./data";
+import { Refusal } from "./refusal";
+
+export type SystemEdits = Partial<Omit<System, "id" | "bankPlan">> & {
+  bankPlan?: Partial<System["bankPlan"]>;
+};
+
+function systemIn(data: Data, systemId: string): System {
+  const system = data.systems.find(({ id }) => id === systemId);
+  if (!system) throw new Refusal("systemGone");
+  return system;
+}
+
+// A collection keeps its identity unless it changes, which is how the archive knows what to write.
+function adding<Row>(
+  rows: readonly Row[],
+  added: readonly Row[],
+): readonly Row[] {
+  return added.length > 0 ? [...rows, ...added] : rows;
+}
+
+function without<Row>(
+  rows: readonly Row[],
+  isGone: (row: Row) => boolean,
+): readonly Row[] {
+  return rows.some(isGone) ? rows.filter((row) => !isGone(row)) : rows;
+}
+
+/** Adding the same plan twice adds it once. */
+export function addPlan(plan: Plan): Change {
+  return (data) =>
+    data.systems.some(({ id }) => id === plan.system.id)
+      ? data
+      : {
+          ...data,
+          systems: [...data.systems, plan.system],
+          loads: adding(data.loads, plan.loads),
+          batteries: adding(data.batteries, plan.batteries),
+          chargers: adding(data.chargers, plan.chargers),
+        };
+}
+
+export function editSystem(systemId: string, edits: SystemEdits): Change {
+  return (data) => {
+    const before = systemIn(data, systemId);
+    const after: System = {
+      ...before,
+      ...edits,
+      bankPlan: { ...before.bankPlan, ...edits.bankPlan },
+      updatedAt: new Date().toISOString(),
+    };
+    return {
+      ...data,
+      systems: data.systems.map((system) =>
+        system === before ? after : system,
+      ),
+      loads:
+        after.voltage === before.voltage
+          ? data.loads
+          : data.loads.map((load) =>
+              load.systemId === systemId
+                ? { ...load, currentA: currentOf(load, after.voltage) }
+                : load,
+            ),
+    };
+  };
+}
+
+export function deleteSystem(systemId: string): Change {
+  const isIts = (row: { systemId: string }): boolean =>
+    row.systemId === systemId;
+  return (data) => ({
+    ...data,
+    systems: without(data.systems, ({ id }) => id === systemId),
+    loads: without(data.loads, isIts),
+    batteries: without(data.batteries, isIts),
+    chargers: without(data.chargers, isIts),
+  });
+}
+
+/** Replaces the row with the same id, or adds it. */
+export function saveRow<Name extends RowCollection>(
+  collection: Name,
+  row: Records[Name],
+): Change {
+  return (data) => {
+    systemIn(data, row.systemId);
+    const rows: readonly Records[Name][] = data[collection];
+    if (rows.some(({ id }) => id === row.id)) {
+      return {
+        ...data,
+        [collection]: rows.map((stored) =>
+          stored.id === row.id ? row : stored,
+        ),
+      };
+    }
+    if (
+      collection === "loads" &&
+      rows.filter(({ systemId }) => systemId === row.systemId).length >=
+        MAX_LOADS
+    ) {
+      throw new Refusal("tooManyLoads");
+    }
+    return { ...data, [collection]: [...rows, row] };
+  };
+}
+
+export function deleteRow(collection: RowCollection, rowId: string): Change {
+  return (data) => ({
+    ...data,
+    [collection]: without<{ id: string }>(
+      data[collection],
+      ({ id }) => id === rowId,
+    ),
+  });
+}
+
+export function replaceBatteries(
+  systemId: string,
+  batteries: readonly Battery[],
+): Change {
+  return (data) => {
+    systemIn(data, systemId);
+    const others = without(
+      data.batteries,
+      (battery) => battery.systemId === systemId,
+    );
+    return { ...data, batteries: adding(others, batteries) };
+  };
+}
+
+/** The planner's depth belongs to the batteries once there are any, and to the plan before. */
+export function setDepth(systemId: string, dodPct: number): Change {
+  const isIts = (battery: Battery): boolean => battery.systemId === systemId;
+  return (data) =>
+    data.batteries.some(isIts)
+      ? {
+          ...data,
+          batteries: data.batteries.map((battery) =>
+            isIts(battery) ? { ...battery, dodPct } : battery,
+          ),
+        }
+      : editSystem(systemId, { bankPlan: { dodPct } })(data);
+}
+
+export function editSettings(edits: Partial<Settings>): Change {
+  return (data) => ({ ...data, settings: [{ ...settingsOf(data), ...edits }] });
+}

@@ -1,0 +1,26 @@
+import { create } from "zustand";
+import type { Plan } from "sizing";
+import { createArchive, UNOPENED, type ArchiveState } from "./archive";
+import { settingsOf, type Settings } from "./data";
+import { deviceStorage } from "./deviceStorage";
+import { planIn } from "./plans";
+
+export type { Change } from "./archive";
+export * from "./changes";
+export type { Collection, RowCollection, Settings } from "./data";
+export { exampleVan } from "./example";
+export { copyOfPlan, newRow, newSystem } from "./newRecords";
+export { evaluationOf, planAfter } from "./plans";
+export { Refusal } from "./refusal";
+
+export const useStore = create<ArchiveState>(() => UNOPENED);
+
+export const archive = createArchive(deviceStorage, useStore.setState);
+
+export function usePlan(systemId: string | undefined): Plan | null {
+  return useStore((state) => planIn(state.data, systemId));
+}
+
+export function useSettings(): Settings {
+  return useStore((state) => settingsOf(state.data));
+}

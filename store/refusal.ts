@@ -1,0 +1,14 @@
+export type RefusalReason =
+  | "writeFailed"
+  | "storeFull"
+  | "tooManyLoads"
+  | "systemGone"
+  | "invalid"
+  | "locked";
+
+/** A change that was not made. The state is as it was before. */
+export class Refusal extends Error {
+  constructor(readonly reason: RefusalReason) {
+    super(reason);
+  }
+}

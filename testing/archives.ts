@@ -1,0 +1,9 @@
+import { createArchive } from "store/archive";
+
+/** Starts the store on a storage, as the app does. */
+export async function openArchive(storage) {
+  let state;
+  const archive = createArchive(storage, (next) => (state = next));
+  await archive.open();
+  return { ...archive, state: () => state };
+}
