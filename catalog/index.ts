@@ -24,3 +24,6 @@ export function findComponent(id: string | null | undefined): Component | null {
 export function productName({ maker, name }: Component): string {
   return `${maker} ${name}`;
 }
+
+export * from "./attach";
+export { searchComponents } from "./search";

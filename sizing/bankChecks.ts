@@ -83,9 +83,7 @@ function checkMakeUp({ rows, demand: { chemistry } }: Bank): Finding[] {
   const strings = stringsOf(rows);
   const advised = CHEMISTRY[chemistry].advisedStrings;
   if (strings > advised)
-    findings.push(
-      finding("manyStrings", BANK, { strings, advised, chemistry }),
-    );
+    findings.push(finding("manyStrings", BANK, { strings, advised }));
   return findings;
 }
 

@@ -87,3 +87,8 @@ export function bankLimitA(lowestUnitLimitA: number, strings: number): number {
     ? PARALLEL_SHARE * lowestUnitLimitA * strings
     : lowestUnitLimitA;
 }
+
+/** The label of an ordinary 12 V block. */
+export function usualUnitVoltage(chemistry: Chemistry): number {
+  return chemistry === "lifepo4" ? 12.8 : 12;
+}

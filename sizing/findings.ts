@@ -1,4 +1,3 @@
-import type { Chemistry } from "./records";
 import type { WireSize } from "./wires";
 
 export type Severity = "error" | "warning" | "note";
@@ -53,7 +52,7 @@ interface Figures {
   leadHighDischarge: { peakA: number; advisedA: number };
   leadLowCharge: { chargeA: number; advisedA: number };
   leadFreezing: { dodPct: number; advisedDodPct: number };
-  manyStrings: { strings: number; advised: number; chemistry: Chemistry };
+  manyStrings: { strings: number; advised: number };
   unequalUnits: object;
 }
 
@@ -118,6 +117,11 @@ export function countOf(
 export function statusOf(findings: readonly Finding[]): Status {
   if (countOf(findings, "error") > 0) return "error";
   return countOf(findings, "warning") > 0 ? "warning" : "ok";
+}
+
+/** Errors first, then warnings, and no notes. */
+export function problemsIn(findings: readonly Finding[]): Finding[] {
+  return worstFirst(findings).filter(({ severity }) => severity !== "note");
 }
 
 export function findingsAbout(

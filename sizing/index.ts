@@ -6,6 +6,7 @@ export {
   capacityOf,
   matchingSeries,
   unitLimitA,
+  usualUnitVoltage,
 } from "./batteries";
 export { dailyAhOf } from "./charging";
 export { CHEMISTRY } from "./chemistry";
@@ -19,6 +20,7 @@ export { evaluate, type Evaluation } from "./evaluate";
 export {
   countOf,
   findingsAbout,
+  problemsIn,
   statusOf,
   worstFirst,
   type Finding,

@@ -146,6 +146,7 @@ export interface Component {
   partNumber?: string;
   awg?: string;
   insulationC?: number;
+  family?: string;
   maxVoltageDc?: number;
   interrupt?: readonly { volts: number; amps: number }[];
   chemistry?: Chemistry;

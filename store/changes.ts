@@ -92,30 +92,36 @@ export function deleteSystem(systemId: string): Change {
   });
 }
 
-/** Replaces the row with the same id, or adds it. */
+/** Replaces the row with the same id, or adds it. It checks nothing, so it is for previews. */
+export function putRow<Name extends RowCollection>(
+  collection: Name,
+  row: Records[Name],
+): Change {
+  return (data) => {
+    const rows: readonly Records[Name][] = data[collection];
+    const isStored = rows.some(({ id }) => id === row.id);
+    return {
+      ...data,
+      [collection]: isStored
+        ? rows.map((stored) => (stored.id === row.id ? row : stored))
+        : [...rows, row],
+    };
+  };
+}
+
 export function saveRow<Name extends RowCollection>(
   collection: Name,
   row: Records[Name],
 ): Change {
   return (data) => {
     systemIn(data, row.systemId);
-    const rows: readonly Records[Name][] = data[collection];
-    if (rows.some(({ id }) => id === row.id)) {
-      return {
-        ...data,
-        [collection]: rows.map((stored) =>
-          stored.id === row.id ? row : stored,
-        ),
-      };
-    }
-    if (
-      collection === "loads" &&
-      rows.filter(({ systemId }) => systemId === row.systemId).length >=
-        MAX_LOADS
-    ) {
+    const after = putRow(collection, row)(data);
+    const loadCount = after.loads.filter(
+      ({ systemId }) => systemId === row.systemId,
+    ).length;
+    if (after.loads.length > data.loads.length && loadCount > MAX_LOADS)
       throw new Refusal("tooManyLoads");
-    }
-    return { ...data, [collection]: [...rows, row] };
+    return after;
   };
 }
 

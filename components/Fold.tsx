@@ -1,0 +1,50 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./Icon";
+import { Divider, Stack } from "./layout";
+import { Row } from "./Row";
+import { Tap } from "./Tap";
+
+interface FoldProps {
+  title: string;
+  summary?: string;
+  /** Opens it, for a fold that hides a field with an error. */
+  mustOpen?: boolean;
+  children: ReactNode;
+}
+
+export function Fold({
+  title,
+  summary,
+  mustOpen,
+  children,
+}: FoldProps): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  if (mustOpen && !isOpen) setOpen(true);
+  return (
+    <View>
+      <Divider />
+      <Tap
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={styles.head}
+      >
+        <Row
+          title={title}
+          detail={summary}
+          end={<Icon name={isOpen ? "fold" : "unfold"} tone="muted" />}
+        />
+      </Tap>
+      {isOpen && (
+        <Stack gap={16} style={styles.body}>
+          {children}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { minHeight: 56, paddingVertical: 8, justifyContent: "center" },
+  body: { paddingBottom: 16 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useWords } from "i18n";
+import type { Status } from "sizing";
+import { CORNERS, usePalette } from "utils/theme";
+import { Icon } from "./Icon";
+import { Line } from "./layout";
+import { Type } from "./Type";
+
+export function StatusBadge({
+  status,
+  label,
+}: {
+  status: Status;
+  label?: string;
+}): ReactElement {
+  const { t } = useWords();
+  const tone = status === "ok" ? "accent" : status;
+  const backgroundColor = usePalette()[`${tone}Wash`];
+  return (
+    <Line gap={4} style={[styles.badge, { backgroundColor }]}>
+      <Icon name={status} size={16} tone={tone} />
+      <Type look="label" tone={tone}>
+        {label ?? t(`status.${status}`)}
+      </Type>
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: "flex-start",
+    paddingVertical: 3,
+    paddingLeft: 6,
+    paddingRight: 10,
+    borderRadius: CORNERS.pill,
+  },
+});

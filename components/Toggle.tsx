@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "utils/theme";
+import { Row } from "./Row";
+import { Tap } from "./Tap";
+
+interface ToggleProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+}
+
+/** The whole row is the switch, so it is one large target with one name. */
+export function Toggle({
+  label,
+  hint,
+  value,
+  onChange,
+}: ToggleProps): ReactElement {
+  const palette = usePalette();
+  const track = (
+    <View
+      style={[
+        styles.track,
+        value && styles.on,
+        { backgroundColor: value ? palette.accent : palette.outline },
+      ]}
+    >
+      <View style={[styles.knob, { backgroundColor: palette.knob }]} />
+    </View>
+  );
+  return (
+    <Tap
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Row title={label} detail={hint} end={track} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: "center" },
+  track: { width: 50, padding: 3, borderRadius: 15 },
+  on: { alignItems: "flex-end" },
+  knob: { width: 24, height: 24, borderRadius: 12 },
+});

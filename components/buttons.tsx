@@ -1,0 +1,146 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { CORNERS, usePalette } from "utils/theme";
+import { Icon, type IconName } from "./Icon";
+import { Tap } from "./Tap";
+import { Type } from "./Type";
+
+interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+}
+
+interface PillProps extends ButtonProps {
+  look?: "filled" | "outlined" | "danger" | "quiet" | "unavailable";
+  compact?: boolean;
+  /** Shares a row with its neighbours. */
+  grow?: boolean;
+  /** For screen readers, where the label alone does not say what it acts on. */
+  fullLabel?: string;
+}
+
+export function Pill({
+  label,
+  onPress,
+  look = "filled",
+  compact,
+  grow,
+  fullLabel,
+}: PillProps): ReactElement {
+  const palette = usePalette();
+  const tone = (
+    {
+      filled: "onAccent",
+      outlined: "accent",
+      danger: "error",
+      quiet: "muted",
+      unavailable: "muted",
+    } as const
+  )[look];
+  const backgroundColor =
+    look === "filled"
+      ? palette.accent
+      : look === "unavailable"
+        ? palette.line
+        : undefined;
+  const ground = {
+    backgroundColor,
+    borderColor: backgroundColor ?? palette[tone],
+  };
+  return (
+    <Tap
+      onPress={onPress}
+      aria-label={fullLabel}
+      style={[
+        styles.pill,
+        compact && styles.compact,
+        grow && styles.grow,
+        ground,
+      ]}
+    >
+      <Type look={compact ? "label" : "heading"} tone={tone} centred>
+        {label}
+      </Type>
+    </Tap>
+  );
+}
+
+export function QuietLink({ label, onPress }: ButtonProps): ReactElement {
+  return (
+    <Tap onPress={onPress} style={styles.link}>
+      <Type tone="muted" centred style={styles.underlined}>
+        {label}
+      </Type>
+    </Tap>
+  );
+}
+
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  round,
+}: ButtonProps & { icon: IconName; round?: boolean }): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tap onPress={onPress} aria-label={label} style={styles.middle}>
+      <View
+        style={
+          round && [
+            styles.middle,
+            styles.bubble,
+            { backgroundColor: palette.line },
+          ]
+        }
+      >
+        <Icon name={icon} size={round ? 20 : 24} />
+      </View>
+    </Tap>
+  );
+}
+
+export function AddCard({ label, onPress }: ButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tap
+      onPress={onPress}
+      style={[styles.middle, styles.dashed, { borderColor: palette.outline }]}
+    >
+      <Icon name="add" />
+      <Type look="strong">{label}</Type>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: 56,
+    maxWidth: "100%",
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderWidth: 2,
+    borderRadius: CORNERS.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  compact: { minHeight: 44, minWidth: 64, borderWidth: 1.5 },
+  grow: { flexGrow: 1 },
+  link: {
+    paddingHorizontal: 8,
+    justifyContent: "center",
+    alignSelf: "center",
+    maxWidth: "100%",
+  },
+  underlined: { textDecorationLine: "underline" },
+  middle: { alignItems: "center", justifyContent: "center" },
+  bubble: { width: 32, height: 32, borderRadius: 16 },
+  dashed: {
+    flexDirection: "row",
+    gap: 8,
+    minHeight: 64,
+    padding: 12,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderRadius: CORNERS.card,
+  },
+});

@@ -1,0 +1,183 @@
+import {
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from "react-native";
+import { Hint, Line, Stack } from "components/layout";
+import { Type } from "components/Type";
+import { CORNERS, FONTS, usePalette } from "utils/theme";
+import { FieldOrderContext } from "./FieldOrder";
+import type { FieldState } from "./useForm";
+
+/** "0" on the way to "0.5" is no mistake yet, so an error waits for a pause in typing. */
+const ERROR_DELAY_MS = 700;
+const INLINE_WIDTH = 116;
+
+export interface FieldProps
+  extends
+    FieldState,
+    Pick<
+      TextInputProps,
+      "keyboardType" | "placeholder" | "autoCapitalize" | "maxLength"
+    > {
+  label: string;
+  unit?: string;
+  hint?: string;
+  onEnter?: () => void;
+  /** Stands under a short input that shares the label's line. */
+  slider?: ReactNode;
+}
+
+export function Field({
+  label,
+  unit,
+  hint,
+  text,
+  error,
+  refusals,
+  onEnter,
+  slider,
+  ...inputProps
+}: FieldProps): ReactElement {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const order = useContext(FieldOrderContext);
+  const input = useRef<TextInput>(null);
+  const errorId = useId();
+  const [isFocused, setFocused] = useState(false);
+  const [settledText, setSettledText] = useState(text);
+  const hasError = error !== null;
+
+  useEffect(
+    () =>
+      input.current
+        ? order?.add({ input: input.current, hasError })
+        : undefined,
+    [order, hasError],
+  );
+  useEffect(() => {
+    const timer = hasError
+      ? setTimeout(() => setSettledText(text), ERROR_DELAY_MS)
+      : undefined;
+    return () => clearTimeout(timer);
+  }, [hasError, text]);
+
+  const shownError =
+    !isFocused || refusals > 0 || settledText === text ? error : null;
+  const borderColor = shownError
+    ? palette.error
+    : isFocused
+      ? palette.accent
+      : palette.outline;
+  const box = (
+    <View
+      style={[
+        styles.box,
+        { borderColor, backgroundColor: palette.card },
+        isFocused && styles.focused,
+        slider ? { width: INLINE_WIDTH * fontScale } : null,
+      ]}
+    >
+      <TextInput
+        {...inputProps}
+        ref={input}
+        value={text}
+        aria-label={unit ? `${label} (${unit})` : label}
+        aria-invalid={shownError !== null}
+        aria-describedby={shownError ? errorId : undefined}
+        autoCorrect={false}
+        autoComplete="off"
+        selectTextOnFocus
+        returnKeyType={order ? "next" : "done"}
+        // React Native Web reads only the older prop.
+        blurOnSubmit={!order}
+        onSubmitEditing={() =>
+          input.current && order?.focusAfter(input.current)
+        }
+        onFocus={() => {
+          setFocused(true);
+          onEnter?.();
+        }}
+        onBlur={() => setFocused(false)}
+        placeholderTextColor={palette.muted}
+        style={[styles.input, { color: palette.ink }]}
+      />
+      {unit ? (
+        <Type tone="muted" aria-hidden style={styles.unit}>
+          {unit}
+        </Type>
+      ) : null}
+    </View>
+  );
+  const caption = (
+    <Type look="label" aria-hidden>
+      {label}
+    </Type>
+  );
+
+  return (
+    <Stack gap={slider ? 0 : 6}>
+      {slider ? (
+        <Line style={styles.inline}>
+          {caption}
+          {box}
+        </Line>
+      ) : (
+        <>
+          {caption}
+          {box}
+        </>
+      )}
+      {slider}
+      {shownError ? (
+        <Type
+          look="small"
+          tone="error"
+          role="alert"
+          aria-live="polite"
+          id={errorId}
+        >
+          {shownError}
+        </Type>
+      ) : null}
+      {hint ? <Hint>{hint}</Hint> : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    maxWidth: "100%",
+    padding: 1,
+    borderWidth: 1,
+    borderRadius: CORNERS.field,
+  },
+  focused: { padding: 0, borderWidth: 2 },
+  // The box shows the focus, in place of the browser's outline.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 44,
+    paddingLeft: 12,
+    paddingRight: 4,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  unit: { flexShrink: 0, paddingRight: 12 },
+  inline: { justifyContent: "space-between", flexWrap: "wrap" },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { Pill } from "components/buttons";
+import { Card } from "components/layout";
+import { Type } from "components/Type";
+import { useWords } from "i18n";
+import { GUTTER, usePalette } from "utils/theme";
+import type { Question } from "./messages";
+import { Overlay } from "./Overlay";
+
+interface DialogProps extends Question<unknown> {
+  settle: (value: unknown) => void;
+}
+
+export function Dialog({
+  title,
+  text,
+  answers,
+  dismissLabel,
+  settle,
+}: DialogProps): ReactElement {
+  const { t } = useWords();
+  const palette = usePalette();
+  const dismiss = (): void => settle(null);
+  return (
+    <Overlay label={title} onDismiss={dismiss}>
+      <SafeAreaView style={[styles.scrim, { backgroundColor: palette.scrim }]}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={dismiss}
+        />
+        <View
+          style={[
+            styles.panel,
+            { backgroundColor: palette.page, borderColor: palette.line },
+          ]}
+        >
+          <ScrollView contentContainerStyle={styles.content}>
+            <Type look="heading" role="heading" centred>
+              {title}
+            </Type>
+            {text ? (
+              <Type tone="muted" centred>
+                {text}
+              </Type>
+            ) : null}
+            {answers.map(({ label, value, look }, index) =>
+              look ? (
+                <Pill
+                  key={index}
+                  label={label}
+                  look={look}
+                  onPress={() => settle(value)}
+                />
+              ) : (
+                <Card key={index} onPress={() => settle(value)}>
+                  <Type look="strong">{label}</Type>
+                </Card>
+              ),
+            )}
+            <Pill
+              label={dismissLabel ?? t("common.cancel")}
+              look="quiet"
+              onPress={dismiss}
+            />
+          </ScrollView>
+        </View>
+      </SafeAreaView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: GUTTER,
+  },
+  panel: {
+    width: "100%",
+    maxWidth: 400,
+    maxHeight: "100%",
+    borderRadius: 24,
+    borderWidth: 1,
+    overflow: "hidden",
+  },
+  content: { padding: 20, gap: 12 },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "components/buttons";
+import { Type } from "components/Type";
+import { useWords } from "i18n";
+import { TOUCH_SIZE } from "utils/theme";
+
+export interface TitleBarProps {
+  title: string;
+  onBack?: () => void;
+  onClose?: () => void;
+  actions?: ReactNode;
+}
+
+/** Centred between its buttons, or large and at the left on the home screen. */
+export function TitleBar({
+  title,
+  onBack,
+  onClose,
+  actions,
+}: TitleBarProps): ReactElement {
+  const { t } = useWords();
+  const isHome = !onBack && !onClose;
+  return (
+    <View style={styles.bar}>
+      {!isHome && (
+        <View style={styles.side}>
+          {onBack && (
+            <IconButton icon="back" label={t("common.back")} onPress={onBack} />
+          )}
+        </View>
+      )}
+      <Type
+        look={isHome ? "title" : "heading"}
+        role="heading"
+        aria-level={1}
+        centred={!isHome}
+        style={isHome && styles.home}
+      >
+        {title}
+      </Type>
+      <View style={[styles.side, styles.end]}>
+        {actions}
+        {onClose && (
+          <IconButton
+            icon="close"
+            round
+            label={t("common.close")}
+            onPress={onClose}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 56,
+    paddingHorizontal: 6,
+  },
+  home: { paddingLeft: 10, paddingVertical: 12 },
+  side: { flexDirection: "row", flexGrow: 1, minWidth: TOUCH_SIZE },
+  end: { justifyContent: "flex-end" },
+});

@@ -1,0 +1,67 @@
+import { AccessibilityInfo, Keyboard } from "react-native";
+import { create } from "zustand";
+
+export interface Toast {
+  text: string;
+  isError: boolean;
+}
+
+export interface Answer<Value> {
+  label: string;
+  value: Value;
+  look?: "filled" | "danger";
+}
+
+export interface Question<Value> {
+  title: string;
+  text?: string;
+  answers: Answer<Value>[];
+  /** Replaces "Cancel". */
+  dismissLabel?: string;
+}
+
+interface Messages {
+  toast: Toast | null;
+  question: (Question<unknown> & { settle: (value: unknown) => void }) | null;
+}
+
+/** Shown by whichever page is in front, because on iOS a sheet covers everything at the app's root. */
+export const useMessages = create<Messages>(() => ({
+  toast: null,
+  question: null,
+}));
+
+export function showToast(text: string, isError = true): void {
+  Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(text);
+  useMessages.setState({ toast: { text, isError } });
+}
+
+export function hideToast(): void {
+  useMessages.setState({ toast: null });
+}
+
+/** Resolves with the chosen answer's value, or null when dismissed. */
+export function ask<Value>(question: Question<Value>): Promise<Value | null> {
+  Keyboard.dismiss();
+  useMessages.getState().question?.settle(null);
+  return new Promise((resolve) => {
+    const settle = (value: unknown): void => {
+      useMessages.setState({ question: null });
+      resolve(value as Value | null);
+    };
+    useMessages.setState({ question: { ...question, settle } });
+  });
+}
+
+export async function confirm(
+  action: string,
+  question: Omit<Question<true>, "answers">,
+): Promise<boolean> {
+  return (
+    (await ask({
+      ...question,
+      answers: [{ label: action, value: true, look: "danger" }],
+    })) === true
+  );
+}

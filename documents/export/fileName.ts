@@ -1,0 +1,18 @@
+import type { DocumentRequest } from "documents/compose";
+
+/** File systems allow 255 bytes, and a character can take four. */
+const MOST_NAME_CHARACTERS = 40;
+
+export type Format = "pdf" | "png";
+
+/** No path, no hidden file and nothing that a file system or a file URI reserves. */
+export function fileNameOf(
+  { plan, words, kind }: DocumentRequest,
+  format: Format,
+): string {
+  const safe = plan.system.name
+    .replace(/[^\p{L}\p{M}\p{N}()_-]+/gu, " ")
+    .replace(/^[\s-]+/, "");
+  const name = [...safe].slice(0, MOST_NAME_CHARACTERS).join("").trim();
+  return `${[name, words.t(`documents.${kind}`)].filter(Boolean).join(" - ")}.${format}`;
+}

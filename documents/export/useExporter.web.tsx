@@ -1,0 +1,58 @@
+import { getLocales } from "expo-localization";
+import type { DocumentRequest } from "documents/compose";
+import { htmlOf, svgOf } from "documents/markup";
+import { paperFor, poster } from "documents/pages";
+import { fileNameOf } from "./fileName";
+import type { Outcome } from "./sharing";
+import type { Exporter } from "./useExporter";
+
+const FRAME_ID = "print-frame";
+const DOWNLOAD_MS = 10_000;
+
+/** Prints the phones' own HTML. The frame stays until the next print, since the dialog may outlive the call. */
+async function print(request: DocumentRequest): Promise<Outcome> {
+  document.getElementById(FRAME_ID)?.remove();
+  const frame = Object.assign(document.createElement("iframe"), {
+    id: FRAME_ID,
+    tabIndex: -1,
+    ariaHidden: "true",
+  });
+  frame.style.cssText = "position:fixed;width:0;height:0;border:0";
+  frame.srcdoc = htmlOf(request, paperFor(getLocales()[0].regionCode));
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  frame.contentWindow?.print();
+  return "printed";
+}
+
+async function download(request: DocumentRequest): Promise<Outcome> {
+  const picture = poster(request);
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(svgOf(picture))}`;
+  await image.decode();
+
+  const canvas = new OffscreenCanvas(
+    Math.floor(picture.width * picture.scale),
+    Math.floor(picture.height * picture.scale),
+  );
+  canvas.getContext("2d")?.drawImage(image, 0, 0, canvas.width, canvas.height);
+  const href = URL.createObjectURL(
+    await canvas.convertToBlob({ type: "image/png" }),
+  );
+  Object.assign(document.createElement("a"), {
+    href,
+    download: fileNameOf(request, "png"),
+  }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+  return "downloaded";
+}
+
+export function useExporter(): Exporter {
+  return {
+    run: (request, format) =>
+      format === "pdf" ? print(request) : download(request),
+    stage: null,
+  };
+}

@@ -1,0 +1,62 @@
+/** Layout happens once, in these shapes. The preview, the PDF and the PNG only render them. */
+export type Shape = TextShape | PathShape | RectShape;
+
+export interface TextShape {
+  kind: "text";
+  text: string;
+  x: number;
+  /** The baseline. */
+  y: number;
+  size: number;
+  bold: boolean;
+  color: string;
+  anchor: "start" | "middle" | "end";
+}
+
+export interface PathShape {
+  kind: "path";
+  d: string;
+  color: string;
+  weight: number;
+}
+
+export interface RectShape {
+  kind: "rect";
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  radius: number;
+  fill: string;
+  color: string;
+  weight: number;
+}
+
+/** A strip of a document that no page break splits. Its shapes start from its own top left. */
+export interface Block {
+  height: number;
+  shapes: Shape[];
+  /** Its words in reading order, for screen readers. */
+  text: string;
+}
+
+export function path(d: string, color: string, weight = 1): PathShape {
+  return { kind: "path", d, color, weight };
+}
+
+export function rect(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  look: Pick<RectShape, "radius" | "fill" | "color" | "weight">,
+): RectShape {
+  return { kind: "rect", x, y, width, height, ...look };
+}
+
+export function block(height: number, shapes: Shape[]): Block {
+  const text = shapes
+    .flatMap((shape) => (shape.kind === "text" ? [shape.text] : []))
+    .join(" ");
+  return { height: Math.ceil(height), shapes, text };
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from "react";
+import { NumberField } from "components/form/NumberField";
+import { useForm } from "components/form/useForm";
+import { Hint } from "components/layout";
+import { FindingList } from "components/Notice";
+import { useWords } from "i18n";
+import { findingsAbout, RANGES, type Plan } from "sizing";
+import { editSystem, evaluationOf, planAfter } from "store";
+import type { ScreenProps } from "types";
+import { CircuitAnswer } from "./shared/CircuitAnswer";
+import { EditorPage } from "./shared/EditorPage";
+import { RouteFields } from "./shared/RouteFields";
+import { useEditor } from "./shared/useEditor";
+import { WithPlan } from "./shared/WithPlan";
+import { WorkingSheet } from "./shared/WorkingSheet";
+
+function MainCableEditor({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useWords();
+  const { id, main, lengthUnit } = plan.system;
+  const form = useForm(main, () => ({
+    lengthOneWayM: { range: RANGES.lengthM, unit: lengthUnit, optional: true },
+  }));
+  const editor = useEditor(form);
+  const [showsWorking, setShowsWorking] = useState(false);
+
+  const change = editSystem(id, { main: form.values });
+  const circuit = form.isValid()
+    ? evaluationOf(planAfter(plan, change)).main
+    : null;
+  const sheet = showsWorking && circuit && (
+    <WorkingSheet
+      circuit={circuit}
+      currentFrom={t("mainCable.sum")}
+      lengthUnit={lengthUnit}
+      onClose={() => setShowsWorking(false)}
+    />
+  );
+
+  return (
+    <EditorPage
+      title={t("mainCable.title")}
+      answer={
+        <CircuitAnswer
+          circuit={circuit}
+          reason={t(form.isValid() ? "mainCable.none" : "input.checkFields")}
+          onShowWorking={() => setShowsWorking(true)}
+        />
+      }
+      sheet={sheet || undefined}
+      refusals={form.refusals}
+      onSave={() => editor.submit(change)}
+    >
+      <NumberField
+        label={t("route.length")}
+        hint={t("mainCable.lengthHint")}
+        {...form.number("lengthOneWayM")}
+      />
+      <RouteFields
+        routing={form.values.routing}
+        engineSpace={form.values.engineSpace}
+        onChange={form.set}
+      />
+      <FindingList
+        findings={findingsAbout(circuit?.findings ?? [], { kind: "main" })}
+      />
+      <Hint>{t("working.atBattery")}</Hint>
+    </EditorPage>
+  );
+}
+
+export function MainCableScreen({
+  route,
+}: ScreenProps<"MainCable">): ReactElement {
+  return (
+    <WithPlan systemId={route.params.systemId}>
+      {(plan) => <MainCableEditor plan={plan} />}
+    </WithPlan>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { CATALOG_VERSION } from "catalog";
+import { FormScroll } from "components/form/FormScroll";
+import { useForm } from "components/form/useForm";
+import { Card, Hint, Section } from "components/layout";
+import { Page } from "components/page/Page";
+import { Fact } from "components/Row";
+import { Choice } from "components/Segments";
+import { Type } from "components/Type";
+import { useWords } from "i18n";
+import { editSettings, useSettings, type Settings } from "store";
+import type { ScreenProps } from "types";
+import { LANGUAGE_NAMES, LANGUAGES } from "utils/languages";
+import { version } from "../package.json";
+import { LengthUnitChoice, StandardChoice } from "./shared/choices";
+import { RULES } from "./shared/rules";
+import { save } from "./shared/save";
+import { SavedSlider } from "./shared/SavedSlider";
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<"Settings">): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const settings = useSettings();
+  const form = useForm(settings, () => ({ defaultDropPct: RULES.dropPct }));
+  const change = (edits: Partial<Settings>): Promise<boolean> =>
+    save(words, editSettings(edits));
+
+  return (
+    <Page title={t("settings.title")} onBack={navigation.goBack}>
+      <FormScroll>
+        <Choice
+          label={t("settings.language")}
+          options={["device", ...LANGUAGES] as const}
+          labelOf={(option) =>
+            option === "device" ? t("settings.device") : LANGUAGE_NAMES[option]
+          }
+          value={settings.language}
+          onChange={(language) => change({ language })}
+        />
+        <Section title={t("settings.defaults")}>
+          <StandardChoice
+            value={settings.defaultStandard}
+            onChange={(defaultStandard) => change({ defaultStandard })}
+          />
+          <LengthUnitChoice
+            value={settings.lengthUnit}
+            onChange={(lengthUnit) => change({ lengthUnit })}
+          />
+          <SavedSlider
+            label={t("systemEditor.dropLimit")}
+            hint={t("systemEditor.dropHint")}
+            step={0.5}
+            changeFor={(defaultDropPct) => editSettings({ defaultDropPct })}
+            {...form.number("defaultDropPct")}
+          />
+        </Section>
+        <Section title={t("settings.about")}>
+          <Type>{t("settings.privacy")}</Type>
+          <Card>
+            <Fact label={t("settings.version")} value={version} />
+            <Fact label={t("settings.catalog")} value={CATALOG_VERSION} />
+          </Card>
+          <Hint>{t("app.disclaimer")}</Hint>
+          <Hint>{t("settings.credits")}</Hint>
+        </Section>
+      </FormScroll>
+    </Page>
+  );
+}

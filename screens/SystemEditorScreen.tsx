@@ -1,0 +1,159 @@
+import { useState, type ReactElement } from "react";
+import { QuietLink } from "components/buttons";
+import { Fold } from "components/Fold";
+import { Field } from "components/form/Field";
+import { NumberField } from "components/form/NumberField";
+import { SliderField } from "components/form/SliderField";
+import { useForm, type Rules } from "components/form/useForm";
+import { Notice } from "components/Notice";
+import { Fact } from "components/Row";
+import { Choice } from "components/Segments";
+import { insulationText, useWords } from "i18n";
+import {
+  INSULATIONS,
+  VESSEL_TYPES,
+  VOLTAGES,
+  type Insulation,
+  type System,
+} from "sizing";
+import {
+  addPlan,
+  deleteSystem,
+  editSystem,
+  newSystem,
+  usePlan,
+  useSettings,
+  useStore,
+} from "store";
+import type { ScreenProps } from "types";
+import { freeName } from "utils/names";
+import { LengthUnitChoice, StandardChoice } from "./shared/choices";
+import { EditorPage } from "./shared/EditorPage";
+import { RULES } from "./shared/rules";
+import { useEditor } from "./shared/useEditor";
+
+const rules = (): Rules<System> => ({
+  defaultDropPct: RULES.dropPct,
+  autonomyDays: RULES.autonomyDays,
+});
+
+export function SystemEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<"SystemEditor">): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const settings = useSettings();
+  const systems = useStore((state) => state.data.systems);
+  const plan = usePlan(route.params?.systemId);
+  const isNew = !route.params;
+  const [system] = useState(
+    () =>
+      plan?.system ??
+      newSystem(
+        freeName(systems, (number) =>
+          t("systemEditor.defaultName", { number }),
+        ),
+        settings,
+      ),
+  );
+  const form = useForm(system, rules);
+  const editor = useEditor(form);
+  const { values } = form;
+
+  function submit(): Promise<void> {
+    const edited = { ...values, name: values.name.trim() };
+    // The main cable and the bank plan have their own screens, and may have changed since this one opened.
+    const { id, main: _main, bankPlan: _bankPlan, ...edits } = edited;
+    if (!isNew) return editor.submit(editSystem(id, edits));
+    return editor.submit(
+      addPlan({ system: edited, loads: [], batteries: [], chargers: [] }),
+      () => navigation.replace("Overview", { systemId: id }),
+    );
+  }
+
+  const remove = (): Promise<void> =>
+    editor.remove(system.name, deleteSystem(system.id), {
+      text: t("systems.deleteText"),
+      leave: navigation.popToTop,
+    });
+  const insulationLabel = (insulation: Insulation): string =>
+    t(`systemEditor.insulationOption.${insulation}`, {
+      temperature: insulationText(words, values.wireStandard, insulation),
+    });
+
+  return (
+    <EditorPage
+      title={t(isNew ? "systemEditor.newTitle" : "systemEditor.editTitle")}
+      refusals={form.refusals}
+      onSave={submit}
+    >
+      <Field label={t("common.name")} {...form.name()} />
+      <Choice
+        label={t("systemEditor.voltage")}
+        options={VOLTAGES}
+        labelOf={words.volts}
+        value={values.voltage}
+        onChange={(voltage) => form.set({ voltage })}
+      />
+      {!isNew && values.voltage !== system.voltage && (
+        <Notice
+          severity="note"
+          text={t("systemEditor.voltageChanged", {
+            voltage: words.volts(values.voltage),
+          })}
+        />
+      )}
+      <Choice
+        label={t("systemEditor.vessel")}
+        options={VESSEL_TYPES}
+        labelOf={(type) => t(`vessel.${type}`)}
+        value={values.vesselType}
+        onChange={(vesselType) => form.set({ vesselType })}
+      />
+      <StandardChoice
+        value={values.wireStandard}
+        onChange={(wireStandard) => form.set({ wireStandard })}
+      />
+      <LengthUnitChoice
+        value={values.lengthUnit}
+        onChange={(lengthUnit) => form.set({ lengthUnit })}
+      />
+      <SliderField
+        label={t("systemEditor.dropLimit")}
+        hint={t("systemEditor.dropHint")}
+        step={0.5}
+        {...form.number("defaultDropPct")}
+      />
+      <NumberField
+        label={t("systemEditor.autonomy")}
+        hint={t("systemEditor.autonomyHint")}
+        {...form.number("autonomyDays")}
+      />
+      <Fact
+        label={t("systemEditor.conductor")}
+        value={t("systemEditor.copper")}
+      />
+      <Fold
+        title={t("common.more")}
+        summary={
+          values.insulation === "marine"
+            ? insulationLabel("marine")
+            : t("systemEditor.insulation")
+        }
+      >
+        <Choice
+          label={t("systemEditor.insulation")}
+          hint={t("systemEditor.insulationHint")}
+          options={INSULATIONS}
+          labelOf={insulationLabel}
+          value={values.insulation}
+          onChange={(insulation) => form.set({ insulation })}
+        />
+      </Fold>
+      {!isNew && (
+        <QuietLink label={t("systemEditor.delete")} onPress={remove} />
+      )}
+    </EditorPage>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useWords } from "i18n";
+import { archive } from "store";
+import { Message } from "./Message";
+
+export function LockedScreen({
+  phase,
+}: {
+  phase: "unreadable" | "newer";
+}): ReactElement {
+  const { t } = useWords();
+  return (
+    <Message
+      title={t(`storage.${phase}Title`)}
+      text={t(`storage.${phase}Text`)}
+      action={
+        phase === "unreadable"
+          ? { label: t("common.tryAgain"), onPress: archive.open }
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Path, Rect } from "react-native-svg";
+import { arrangementText, useWords } from "i18n";
+import type { Battery } from "sizing";
+import { usePalette } from "utils/theme";
+
+const UNIT = { width: 26, height: 14, gapX: 10, gapY: 6 };
+const LEAD = 12;
+const HEIGHT = 64;
+/** Beyond these a unit would be a speck, so dashes stand for the rest. */
+const MOST_DRAWN = { series: 8, parallel: 4 };
+
+/** Units in series run across and parallel strings run down. */
+export function BankSketch(
+  row: Pick<Battery, "seriesCount" | "parallelCount">,
+): ReactElement {
+  const words = useWords();
+  const palette = usePalette();
+  const across = Math.min(row.seriesCount, MOST_DRAWN.series);
+  const down = Math.min(row.parallelCount, MOST_DRAWN.parallel);
+  const left = LEAD;
+  const right = left + across * (UNIT.width + UNIT.gapX) + UNIT.gapX;
+  const middleOf = (string: number): number =>
+    2 + string * (UNIT.height + UNIT.gapY) + UNIT.height / 2;
+  const height = middleOf(down - 1) + UNIT.height / 2 + 2;
+
+  const units: ReactElement[] = [];
+  let wires = `M0 ${height / 2}H${left}M${right} ${height / 2}h${LEAD}M${left} ${middleOf(0)}V${middleOf(down - 1)}M${right} ${middleOf(0)}V${middleOf(down - 1)}`;
+  for (let string = 0; string < down; string++) {
+    wires += `M${left} ${middleOf(string)}H${right}`;
+    for (let place = 0; place < across; place++) {
+      const standsForMore =
+        (place === across - 2 && row.seriesCount > across) ||
+        (string === down - 2 && row.parallelCount > down);
+      units.push(
+        <Rect
+          key={`${string}.${place}`}
+          x={left + UNIT.gapX + place * (UNIT.width + UNIT.gapX)}
+          y={middleOf(string) - UNIT.height / 2}
+          width={UNIT.width}
+          height={UNIT.height}
+          rx={3}
+          fill={standsForMore ? palette.answerCard : palette.accent}
+          stroke={palette.accent}
+          strokeDasharray={standsForMore ? "2 3" : undefined}
+        />,
+      );
+    }
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={arrangementText(words, row)}
+      style={{ height: HEIGHT, justifyContent: "center" }}
+    >
+      <Svg
+        width="100%"
+        height={Math.min(HEIGHT, height * 1.5)}
+        viewBox={`0 0 ${right + LEAD} ${height}`}
+      >
+        <Path
+          d={wires}
+          stroke={palette.muted}
+          strokeWidth={1.5}
+          strokeLinecap="round"
+          fill="none"
+        />
+        {units}
+      </Svg>
+    </View>
+  );
+}

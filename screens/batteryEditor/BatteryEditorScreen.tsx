@@ -1,0 +1,241 @@
+import { useState, type ReactElement } from "react";
+import { batteryFieldsOf, findComponent, isStillBattery } from "catalog";
+import { Pill, QuietLink } from "components/buttons";
+import { Figure } from "components/Figure";
+import { FieldPair, NumberField } from "components/form/NumberField";
+import { SliderField } from "components/form/SliderField";
+import { useForm, type Rules } from "components/form/useForm";
+import { AnswerCard, Hint, Wrap } from "components/layout";
+import { FindingLine, FindingNotice } from "components/Notice";
+import { unitText, useWords } from "i18n";
+import { PartField } from "screens/library/PartField";
+import { PartPicker } from "screens/library/PartPicker";
+import { ChemistryChoice } from "screens/shared/choices";
+import { EditorPage } from "screens/shared/EditorPage";
+import { RULES } from "screens/shared/rules";
+import { useEditor } from "screens/shared/useEditor";
+import { WithPlan } from "screens/shared/WithPlan";
+import {
+  bankVoltageOf,
+  BATTERY_DEFAULTS,
+  capacityOf,
+  CHEMISTRY,
+  findingsAbout,
+  RANGES,
+  unitLimitA,
+  usualUnitVoltage,
+  type Battery,
+  type Chemistry,
+  type Plan,
+} from "sizing";
+import {
+  deleteRow,
+  evaluationOf,
+  newRow,
+  planAfter,
+  putRow,
+  saveRow,
+} from "store";
+import type { Routes, ScreenProps } from "types";
+import { BankSketch } from "./BankSketch";
+
+const rules = (): Rules<Battery> => ({
+  unitVoltage: RULES.volts,
+  unitAh: { range: RANGES.capacityAh, unit: "Ah" },
+  seriesCount: { range: RANGES.count, unit: "count" },
+  parallelCount: { range: RANGES.count, unit: "count" },
+  dodPct: RULES.dodPct,
+  maxDischargeA: { ...RULES.amps, optional: true },
+});
+
+/** Of the planned chemistry, and in series enough to match the system. */
+function newBattery(plan: Plan): Battery {
+  const { id, voltage } = plan.system;
+  const { chemistry, dodPct } = evaluationOf(plan).bank.demand;
+  return newRow(id, {
+    ...BATTERY_DEFAULTS,
+    chemistry,
+    dodPct,
+    unitVoltage: usualUnitVoltage(chemistry),
+    seriesCount: voltage / 12,
+  });
+}
+
+function BatteryEditor({
+  plan,
+  params,
+}: {
+  plan: Plan;
+  params: Routes["BatteryEditor"];
+}): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { voltage } = plan.system;
+  const [record] = useState(
+    () => plan.batteries.find(({ id }) => id === params.id) ?? newBattery(plan),
+  );
+  const offered = findComponent(params.partId);
+  const form = useForm(
+    record,
+    rules,
+    offered ? batteryFieldsOf(offered, record, voltage) : {},
+  );
+  const editor = useEditor(form);
+  const [isPicking, setPicking] = useState(false);
+
+  const attached = findComponent(form.values.componentId);
+  const part =
+    attached && isStillBattery(attached, form.values) ? attached : null;
+  const battery =
+    attached && !part ? { ...form.values, componentId: null } : form.values;
+  const isNew = record.id !== params.id;
+  const isSized = form.isValid(
+    "unitVoltage",
+    "unitAh",
+    "seriesCount",
+    "parallelCount",
+  );
+  const { bank, findings } = evaluationOf(
+    planAfter(plan, putRow("batteries", battery)),
+  );
+  const own = isSized
+    ? findingsAbout(findings, { kind: "battery", id: battery.id })
+    : [];
+  const [mismatch] = own.filter((found) => found.code === "bankVoltage");
+  const seriesCount = mismatch?.matchingSeries;
+
+  function chooseChemistry(chemistry: Chemistry): void {
+    const hasUsualVoltage =
+      battery.unitVoltage === usualUnitVoltage(battery.chemistry);
+    form.set({
+      chemistry,
+      dodPct: CHEMISTRY[chemistry].defaultDodPct,
+      ...(hasUsualVoltage && { unitVoltage: usualUnitVoltage(chemistry) }),
+    });
+  }
+
+  const answer = (
+    <AnswerCard gap={6}>
+      <Wrap>
+        <Figure
+          label={t("batteryEditor.bankVoltage")}
+          value={words.volts(isSized ? bankVoltageOf(battery) : null)}
+          tone={mismatch ? "error" : "accent"}
+          share="45%"
+        />
+        <Figure
+          label={t("batteryEditor.total")}
+          value={words.ampHours(isSized ? capacityOf(battery) : null)}
+          share="45%"
+        />
+      </Wrap>
+      <BankSketch
+        seriesCount={battery.seriesCount}
+        parallelCount={battery.parallelCount}
+      />
+      {mismatch ? (
+        <FindingLine findings={own} />
+      ) : (
+        <Hint>
+          {!isSized
+            ? t("input.checkFields")
+            : bank.recommendedAh > 0
+              ? t("documents.bankNeeded", {
+                  capacity: words.ampHours(bank.recommendedAh),
+                })
+              : t("planner.noUse")}
+        </Hint>
+      )}
+    </AnswerCard>
+  );
+  const picker = (
+    <PartPicker
+      categories={["battery"]}
+      onPick={(picked) => form.set(batteryFieldsOf(picked, battery, voltage))}
+      onClose={() => setPicking(false)}
+    />
+  );
+
+  return (
+    <EditorPage
+      title={t(isNew ? "batteryEditor.newTitle" : "batteryEditor.editTitle")}
+      answer={answer}
+      sheet={isPicking ? picker : undefined}
+      refusals={form.refusals}
+      onSave={() => editor.submit(saveRow("batteries", battery))}
+    >
+      <ChemistryChoice value={battery.chemistry} onChange={chooseChemistry} />
+      <FieldPair>
+        <NumberField
+          label={t("batteryEditor.unitVoltage")}
+          {...form.number("unitVoltage")}
+        />
+        <NumberField
+          label={t("batteryEditor.unitAh")}
+          {...form.number("unitAh")}
+        />
+      </FieldPair>
+      <FieldPair>
+        <NumberField
+          label={t("batteryEditor.series")}
+          {...form.number("seriesCount")}
+        />
+        <NumberField
+          label={t("batteryEditor.parallel")}
+          {...form.number("parallelCount")}
+        />
+      </FieldPair>
+      {mismatch && (
+        <FindingNotice finding={mismatch}>
+          {seriesCount ? (
+            <Pill
+              compact
+              look="outlined"
+              label={t("batteryEditor.useSeries", { series: seriesCount })}
+              onPress={() => form.set({ seriesCount })}
+            />
+          ) : null}
+        </FindingNotice>
+      )}
+      <SliderField
+        label={t("planner.depth")}
+        step={5}
+        {...form.number("dodPct")}
+      />
+      <NumberField
+        label={t("batteryEditor.limit")}
+        hint={t("batteryEditor.limitHint", {
+          current: words.amps(unitLimitA({ ...battery, maxDischargeA: null })),
+        })}
+        {...form.number("maxDischargeA")}
+      />
+      <PartField
+        label={t("batteryEditor.part")}
+        part={part}
+        onPick={() => setPicking(true)}
+        onDetach={() => form.set({ componentId: null })}
+      />
+      {!isNew && (
+        <QuietLink
+          label={t("batteryEditor.delete")}
+          onPress={() =>
+            editor.remove(
+              unitText(words, record),
+              deleteRow("batteries", record.id),
+            )
+          }
+        />
+      )}
+    </EditorPage>
+  );
+}
+
+export function BatteryEditorScreen({
+  route: { params },
+}: ScreenProps<"BatteryEditor">): ReactElement {
+  return (
+    <WithPlan systemId={params.systemId}>
+      {(plan) => <BatteryEditor plan={plan} params={params} />}
+    </WithPlan>
+  );
+}

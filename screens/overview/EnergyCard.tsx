@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Bar } from "components/Bar";
+import { Figure } from "components/Figure";
+import { AnswerCard, Line, Wrap } from "components/layout";
+import { Type } from "components/Type";
+import { useWords } from "i18n";
+import { sum, type Evaluation, type Plan } from "sizing";
+import { PALETTES } from "utils/theme";
+
+const COLORS = PALETTES.dark.series;
+
+/** Where the day's energy goes, largest first. */
+export function EnergyCard({
+  plan,
+  energy,
+}: {
+  plan: Plan;
+  energy: Evaluation["energy"];
+}): ReactElement {
+  const { t, amount, ampHours, volts, percent } = useWords();
+  const ranked = energy.uses
+    .map(({ dailyWh }, index) => ({
+      name: plan.loads[index]?.name ?? "",
+      dailyWh,
+    }))
+    .filter(({ dailyWh }) => dailyWh > 0)
+    .sort((a, b) => b.dailyWh - a.dailyWh);
+  const others =
+    ranked.length > COLORS.length ? ranked.splice(COLORS.length - 1) : [];
+  if (others.length > 0)
+    ranked.push({
+      name: t("loads.others"),
+      dailyWh: sum(others, (use) => use.dailyWh),
+    });
+  const parts = ranked.map(({ name, dailyWh }, index) => ({
+    name,
+    share: dailyWh / energy.dailyWh,
+    color: COLORS[index] ?? "",
+  }));
+
+  return (
+    <AnswerCard gap={10}>
+      <Wrap gap={8}>
+        <Figure
+          share="36%"
+          label={t("loads.dailyUse")}
+          value={amount(energy.dailyWh, "Wh", 0)}
+          tone="accent"
+        />
+        <Figure
+          share="30%"
+          label={t("chargers.perDay")}
+          value={ampHours(energy.dailyAh)}
+        />
+        <Figure
+          share="24%"
+          label={t("systemEditor.voltage")}
+          value={volts(plan.system.voltage)}
+        />
+      </Wrap>
+      <Bar height={24} parts={parts} />
+      <Wrap style={styles.legend}>
+        {parts.map(({ name, share, color }) => (
+          <Line key={color} gap={5}>
+            <View style={[styles.dot, { backgroundColor: color }]} />
+            <Type look="caption">{`${name} ${percent(share * 100, 0)}`}</Type>
+          </Line>
+        ))}
+      </Wrap>
+    </AnswerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { justifyContent: "flex-start", rowGap: 4 },
+  dot: { width: 10, height: 10, borderRadius: 5 },
+});

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { IconButton, Pill } from "components/buttons";
+import { Page, pageStyles } from "components/page/Page";
+import { Segments } from "components/Segments";
+import { useWords } from "i18n";
+import { showRefusal } from "screens/shared/save";
+import { WithPlan } from "screens/shared/WithPlan";
+import { MAX_LOADS, type Plan } from "sizing";
+import type { ScreenProps } from "types";
+import { BatteriesTab } from "./batteries/BatteriesTab";
+import { ChargersTab } from "./ChargersTab";
+import { LoadsTab } from "./LoadsTab";
+import { SummaryTab } from "./SummaryTab";
+import { TABS, type Tab } from "./tabs";
+
+type Props = ScreenProps<"Overview">;
+
+function Overview({
+  plan,
+  navigation,
+}: Pick<Props, "navigation"> & { plan: Plan }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const [tab, setTab] = useState<Tab>("loads");
+  const { id: systemId, name } = plan.system;
+
+  function addLoad(): void {
+    if (plan.loads.length >= MAX_LOADS) showRefusal(words, "tooManyLoads");
+    else navigation.navigate("LoadEditor", { systemId });
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="library"
+        label={t("library.title")}
+        onPress={() => navigation.navigate("Library", { systemId })}
+      />
+      <IconButton
+        icon="edit"
+        label={t("systemEditor.editTitle")}
+        onPress={() => navigation.navigate("SystemEditor", { systemId })}
+      />
+    </>
+  );
+  const footer =
+    (tab === "loads" && <Pill label={t("loads.add")} onPress={addLoad} />) ||
+    (tab === "chargers" && (
+      <Pill
+        label={t("chargers.add")}
+        onPress={() => navigation.navigate("ChargerEditor", { systemId })}
+      />
+    ));
+
+  return (
+    <Page
+      title={name}
+      onBack={navigation.goBack}
+      actions={actions}
+      footer={footer}
+    >
+      <View style={pageStyles.pinned}>
+        <Segments
+          asTabs
+          label={name}
+          options={TABS}
+          labelOf={(option) => t(`overview.tabs.${option}`)}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === "loads" && <LoadsTab plan={plan} />}
+      {tab === "batteries" && <BatteriesTab stored={plan} />}
+      {tab === "chargers" && <ChargersTab plan={plan} />}
+      {tab === "summary" && <SummaryTab plan={plan} onOpenTab={setTab} />}
+    </Page>
+  );
+}
+
+export function OverviewScreen({ route, navigation }: Props): ReactElement {
+  return (
+    <WithPlan systemId={route.params.systemId}>
+      {(plan) => <Overview plan={plan} navigation={navigation} />}
+    </WithPlan>
+  );
+}

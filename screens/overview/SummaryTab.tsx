@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { QuietLink } from "components/buttons";
+import { Icon } from "components/Icon";
+import { Card, Hint, Section } from "components/layout";
+import { FindingNotice } from "components/Notice";
+import { Scroll } from "components/page/Scroll";
+import { Row } from "components/Row";
+import { Tap } from "components/Tap";
+import { subjectName, useWords } from "i18n";
+import { ExportButtons } from "screens/shared/ExportButtons";
+import { worstFirst, type Plan, type Subject } from "sizing";
+import { evaluationOf } from "store";
+import { MainCard } from "./MainCard";
+import { SummaryFigures } from "./SummaryFigures";
+import type { Tab } from "./tabs";
+
+/** A hundred loads can have as many findings, which would bury the exports. */
+const FIRST_FINDINGS = 6;
+
+const TAB_OF = {
+  loads: "loads",
+  bank: "batteries",
+  charging: "chargers",
+} as const;
+const EDITOR_OF = {
+  load: "LoadEditor",
+  battery: "BatteryEditor",
+  charger: "ChargerEditor",
+} as const;
+
+export function SummaryTab({
+  plan,
+  onOpenTab,
+}: {
+  plan: Plan;
+  onOpenTab: (tab: Tab) => void;
+}): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const [showsAll, setShowsAll] = useState(false);
+  const systemId = plan.system.id;
+  const evaluation = evaluationOf(plan);
+  const findings = worstFirst(evaluation.findings);
+  const shown = showsAll ? findings : findings.slice(0, FIRST_FINDINGS);
+
+  function openFix(subject: Subject): void {
+    if (subject.id !== undefined)
+      navigation.navigate(EDITOR_OF[subject.kind], {
+        systemId,
+        id: subject.id,
+      });
+    else if (subject.kind === "main")
+      navigation.navigate("MainCable", { systemId });
+    else onOpenTab(TAB_OF[subject.kind]);
+  }
+
+  return (
+    <Scroll>
+      <SummaryFigures evaluation={evaluation} />
+      {evaluation.main && (
+        <MainCard system={plan.system} main={evaluation.main} />
+      )}
+      {findings.length > 0 && (
+        <Section title={t("summary.findings")}>
+          {shown.map((finding, index) => (
+            <FindingNotice
+              key={index}
+              finding={finding}
+              about={subjectName(words, plan, finding.subject)}
+              onPress={() => openFix(finding.subject)}
+            />
+          ))}
+          {shown.length < findings.length && (
+            <QuietLink
+              label={t("summary.showAll", { total: findings.length })}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </Section>
+      )}
+      <Section title={t("summary.documents")}>
+        {(["diagram", "parts"] as const).map((kind) => (
+          <Card key={kind}>
+            <Tap
+              onPress={() => navigation.navigate("Preview", { systemId, kind })}
+            >
+              <Row
+                icon={kind}
+                title={t(`documents.${kind}`)}
+                detail={t("documents.preview")}
+                end={<Icon name="next" tone="muted" />}
+              />
+            </Tap>
+            <ExportButtons plan={plan} kind={kind} />
+          </Card>
+        ))}
+      </Section>
+      <Hint>{t("app.disclaimer")}</Hint>
+    </Scroll>
+  );
+}

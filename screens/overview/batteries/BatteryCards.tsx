@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { findComponent, productName } from "catalog";
+import { AddCard } from "components/buttons";
+import { Icon } from "components/Icon";
+import { Card, Section } from "components/layout";
+import { FindingList } from "components/Notice";
+import { Row } from "components/Row";
+import { arrangementText, facts, unitText, useWords } from "i18n";
+import {
+  bankVoltageOf,
+  capacityOf,
+  findingsAbout,
+  type Finding,
+  type Plan,
+} from "sizing";
+
+export function BatteryCards({
+  plan,
+  findings,
+}: {
+  plan: Plan;
+  findings: readonly Finding[];
+}): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const systemId = plan.system.id;
+  return (
+    <Section title={t("planner.batteries")}>
+      {plan.batteries.map((battery) => {
+        const part = findComponent(battery.componentId);
+        return (
+          <Card
+            key={battery.id}
+            onPress={() =>
+              navigation.navigate("BatteryEditor", { systemId, id: battery.id })
+            }
+          >
+            <Row
+              icon="battery"
+              title={part ? productName(part) : unitText(words, battery)}
+              detail={facts(
+                arrangementText(words, battery),
+                words.volts(bankVoltageOf(battery)),
+                words.ampHours(capacityOf(battery)),
+              )}
+              end={<Icon name="next" tone="muted" />}
+            />
+            <FindingList
+              findings={findingsAbout(findings, {
+                kind: "battery",
+                id: battery.id,
+              })}
+            />
+          </Card>
+        );
+      })}
+      <AddCard
+        label={t("planner.add")}
+        onPress={() => navigation.navigate("BatteryEditor", { systemId })}
+      />
+    </Section>
+  );
+}

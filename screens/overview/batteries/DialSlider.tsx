@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { SavedSlider } from "screens/shared/SavedSlider";
+import { dialChange, type Dial, type Planner } from "./usePlanner";
+
+const STEPS: Record<Dial, number> = {
+  autonomyDays: 0.5,
+  dodPct: 5,
+  coldestC: 1,
+  marginPct: 5,
+};
+
+interface DialSliderProps {
+  planner: Planner;
+  dial: Dial;
+  label: string;
+  hint?: string;
+}
+
+export function DialSlider({
+  planner,
+  dial,
+  label,
+  hint,
+}: DialSliderProps): ReactElement {
+  const systemId = planner.plan.system.id;
+  return (
+    <SavedSlider
+      label={label}
+      hint={hint}
+      step={STEPS[dial]}
+      changeFor={(value) => dialChange(systemId, dial, value)}
+      {...planner.dials.number(dial)}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export const TABS = ["loads", "batteries", "chargers", "summary"] as const;
+
+export type Tab = (typeof TABS)[number];

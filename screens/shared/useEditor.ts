@@ -1,0 +1,58 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import type { Form } from "components/form/useForm";
+import { confirm } from "components/page/messages";
+import { useWords } from "i18n";
+import type { Change } from "store";
+import { confirmDelete, save } from "./save";
+
+export interface EditorActions {
+  /** Checks the form, stores the change and leaves. A refusal keeps the form. */
+  submit(change: Change | null, leave?: () => void): Promise<void>;
+  remove(
+    name: string,
+    change: Change,
+    options?: { text: string; leave: () => void },
+  ): Promise<void>;
+}
+
+/** Also asks before a changed form is left, by whatever button or gesture. */
+export function useEditor(
+  form: Pick<Form<object>, "isDirty" | "validate">,
+): EditorActions {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const isDone = useRef(false);
+
+  usePreventRemove(form.isDirty, ({ data }) => {
+    if (isDone.current) return navigation.dispatch(data.action);
+    const question = {
+      title: t("common.discardTitle"),
+      text: t("common.discardText"),
+      dismissLabel: t("common.keepEditing"),
+    };
+    void confirm(t("common.discard"), question).then(
+      (discards) => discards && navigation.dispatch(data.action),
+    );
+  });
+
+  async function finish(
+    change: Change,
+    leave: () => void = navigation.goBack,
+  ): Promise<void> {
+    if (isDone.current || !(await save(words, change))) return;
+    isDone.current = true;
+    leave();
+  }
+
+  return {
+    async submit(change, leave) {
+      if (form.validate() && change) await finish(change, leave);
+    },
+    async remove(name, change, options) {
+      if (await confirmDelete(words, name, options?.text))
+        await finish(change, options?.leave);
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ComponentType, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { IconButton } from "components/buttons";
+import { Card } from "components/layout";
+import { ask } from "components/page/messages";
+import { Row } from "components/Row";
+import { StatusBadge } from "components/StatusBadge";
+import { Tap } from "components/Tap";
+import { facts, systemText, useWords, type Words } from "i18n";
+import { confirmDelete, save } from "screens/shared/save";
+import type { Plan } from "sizing";
+import {
+  addPlan,
+  copyOfPlan,
+  deleteSystem,
+  evaluationOf,
+  usePlan,
+} from "store";
+import { copyName } from "utils/names";
+import type { SwipeAction, SwipeProps } from "./Swipe";
+
+function actionsFor(words: Words, plan: Plan): SwipeAction[] {
+  const { t } = words;
+  const { id, name } = plan.system;
+  async function duplicate(): Promise<void> {
+    await save(words, (data) =>
+      addPlan(copyOfPlan(plan, copyName(name, data.systems)))(data),
+    );
+  }
+  async function remove(): Promise<void> {
+    if (await confirmDelete(words, name, t("systems.deleteText")))
+      await save(words, deleteSystem(id));
+  }
+  return [
+    {
+      label: t("common.duplicate"),
+      icon: "copy",
+      tone: "accent",
+      run: duplicate,
+    },
+    { label: t("common.delete"), icon: "delete", tone: "error", run: remove },
+  ];
+}
+
+export function SystemCard({
+  systemId,
+  Swipe,
+}: {
+  systemId: string;
+  Swipe: ComponentType<SwipeProps> | null;
+}): ReactElement | null {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const plan = usePlan(systemId);
+  if (!plan) return null;
+
+  const { system, loads } = plan;
+  const actions = actionsFor(words, plan);
+  async function openMenu(): Promise<void> {
+    const answers = actions.map(
+      (action) =>
+        ({
+          label: action.label,
+          value: action,
+          look: action.tone === "error" ? "danger" : "filled",
+        }) as const,
+    );
+    await (await ask({ title: system.name, answers }))?.run();
+  }
+
+  const card = (
+    <Card gap={0} style={styles.card}>
+      <Tap
+        onPress={() => navigation.navigate("Overview", { systemId })}
+        style={styles.open}
+      >
+        <Row
+          icon={system.vesselType}
+          title={system.name}
+          detail={facts(
+            systemText(words, system),
+            t("systems.loads", { count: loads.length }),
+          )}
+        >
+          <StatusBadge status={evaluationOf(plan).status} />
+        </Row>
+      </Tap>
+      <IconButton
+        icon="menu"
+        label={t("systems.actions", { name: system.name })}
+        onPress={openMenu}
+      />
+    </Card>
+  );
+  return Swipe ? <Swipe actions={actions}>{card}</Swipe> : card;
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", padding: 0, paddingRight: 4 },
+  open: { flex: 1, paddingVertical: 14, paddingLeft: 14 },
+});

@@ -1,0 +1,33 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** Without `id` the editor makes a new row. `partId` attaches a library part to it. */
+interface RowParams {
+  systemId: string;
+  id?: string;
+  partId?: string;
+}
+
+export type Routes = {
+  Systems: undefined;
+  SystemEditor: { systemId: string } | undefined;
+  Overview: { systemId: string };
+  LoadEditor: RowParams;
+  BatteryEditor: RowParams;
+  ChargerEditor: RowParams;
+  MainCable: { systemId: string };
+  Preview: { systemId: string; kind: "diagram" | "parts" };
+  Library: { systemId: string } | undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how the navigator takes its types
+    interface RootParamList extends Routes {}
+  }
+}
