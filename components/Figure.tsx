@@ -22,7 +22,7 @@ export function Figure({
   share,
 }: FigureProps): ReactElement {
   return (
-    <View style={[styles.figure, { minWidth: share }]}>
+    <View style={[styles.figure, share ? { minWidth: share } : styles.growing]}>
       <Type look="caps" tone="muted">
         {label}
       </Type>
@@ -41,7 +41,8 @@ export function Figure({
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, maxWidth: "100%" },
+  figure: { maxWidth: "100%" },
+  growing: { flexGrow: 1 },
   // The caption wraps to the figure's width instead of widening it.
   captionRow: { flexDirection: "row" },
   caption: { width: 0, flexGrow: 1 },

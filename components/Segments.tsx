@@ -13,9 +13,12 @@ interface SegmentsProps<Value> {
   onChange: (option: Value) => unknown;
 }
 
+/** More options than this never fit one line on a phone, and become chips. */
+const MOST_IN_TRACK = 4;
+
 /** Where one line is too narrow the options wrap in pairs, so that four become two and two. */
 function groupsOf<Value>(options: readonly Value[]): Value[][] {
-  const size = options.length % 2 === 0 && options.length > 2 ? 2 : 1;
+  const size = options.length === MOST_IN_TRACK ? 2 : 1;
   return Array.from({ length: options.length / size }, (_, group) =>
     options.slice(group * size, (group + 1) * size),
   );
@@ -30,6 +33,7 @@ export function Segments<Value extends string | number>({
   asTabs,
 }: SegmentsProps<Value> & { asTabs?: boolean }): ReactElement {
   const palette = usePalette();
+  const asChips = options.length > MOST_IN_TRACK;
   const segment = (option: Value): ReactElement => {
     const isChosen = option === value;
     const state = asTabs
@@ -40,10 +44,17 @@ export function Segments<Value extends string | number>({
         key={option}
         {...state}
         onPress={() => (isChosen ? undefined : onChange(option))}
-        style={styles.target}
+        style={asChips ? styles.chipTarget : styles.target}
       >
         <View
-          style={[styles.segment, isChosen && { backgroundColor: palette.ink }]}
+          style={[
+            styles.segment,
+            asChips && [styles.chip, { borderColor: palette.outline }],
+            isChosen && {
+              backgroundColor: palette.ink,
+              borderColor: palette.ink,
+            },
+          ]}
         >
           <Type
             look="small"
@@ -60,13 +71,19 @@ export function Segments<Value extends string | number>({
     <View
       role={asTabs ? "tablist" : "radiogroup"}
       aria-label={label}
-      style={[styles.group, styles.track, { borderColor: palette.outline }]}
+      style={
+        asChips
+          ? styles.chips
+          : [styles.group, styles.track, { borderColor: palette.outline }]
+      }
     >
-      {groupsOf(options).map((group) => (
-        <View key={group[0]} style={styles.group}>
-          {group.map(segment)}
-        </View>
-      ))}
+      {asChips
+        ? options.map(segment)
+        : groupsOf(options).map((group) => (
+            <View key={group[0]} style={styles.group}>
+              {group.map(segment)}
+            </View>
+          ))}
     </View>
   );
 }
@@ -86,6 +103,9 @@ export function Choice<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 5 },
+  chipTarget: { maxWidth: "100%", paddingVertical: 3 },
+  chip: { borderWidth: 1, paddingHorizontal: 11 },
   track: {
     flexGrow: 0,
     borderWidth: 1,

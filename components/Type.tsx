@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
+import { keepTogether } from "utils/keepTogether";
 import { FONTS, usePalette } from "utils/theme";
 
 export type Tone =
@@ -17,9 +18,11 @@ export function Type({
   tone = "ink",
   centred,
   style,
+  children,
   ...rest
 }: TypeProps): ReactElement {
   const color = usePalette()[tone];
+  const isProse = look === "small" || look === "caption";
   return (
     <Text
       {...rest}
@@ -30,7 +33,11 @@ export function Type({
         { color },
         style,
       ]}
-    />
+    >
+      {isProse && typeof children === "string"
+        ? keepTogether(children)
+        : children}
+    </Text>
   );
 }
 

@@ -8,8 +8,8 @@ const TRUNK_X = 14;
 const WIRE_WEIGHT = 1.5;
 const BUS_WEIGHT = 5;
 const FUSE = { length: 30, thickness: 12 };
-const FUSE_X = 36;
-const GAUGE_X = 82;
+const FUSE_X = 30;
+const GAUGE_X = 74;
 const LABEL_X = 28;
 const WIRE_Y = 28;
 const LEAST_DEVICE_X = 160;
@@ -79,7 +79,7 @@ function drawBranch(
   trunkWeight: number,
   isLast: boolean,
 ): Block {
-  const deviceX = Math.max(LEAST_DEVICE_X, Math.round(width * 0.5));
+  const deviceX = Math.max(LEAST_DEVICE_X, Math.round(width * 0.54));
   const { color, weight } = lineOf(run.hasProblem);
   const gaugeAndLength = facts(run.gauge, run.length);
   const fitsAbove = widthOf(gaugeAndLength, "strong") <= deviceX - GAUGE_X - 4;

@@ -1,4 +1,4 @@
-import { DASH, type Words } from "i18n";
+import { DASH, facts, type Words } from "i18n";
 import { PAPER } from "utils/theme";
 import type { PartRow } from "./partsList";
 import { block, path, type Block } from "./shapes";
@@ -78,7 +78,17 @@ export function drawPartsList(
   }
 
   return {
-    head: draw(headings, () => "label"),
+    head: draw(
+      isWide
+        ? headings
+        : {
+            ...headings,
+            item: facts(headings.item, headings.spec, headings.component),
+            spec: "",
+            component: "",
+          },
+      () => "label",
+    ),
     rows: rows.map((row) =>
       draw(
         { ...row, quantity: String(row.quantity ?? DASH) },

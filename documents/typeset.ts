@@ -1,3 +1,4 @@
+import { keepTogether } from "utils/keepTogether";
 import { PAPER } from "utils/theme";
 import type { TextShape } from "./shapes";
 
@@ -50,9 +51,8 @@ export function widthOf(text: string, style: Style): number {
 function wrap(text: string, style: Style, width: number): string[] {
   const lines: string[] = [];
   let line = "";
-  for (const word of text.match(
-    /(?:[≥≤] )?\S+(?: (?:k?A|Ah|V|W|mm²|AWG|m|ft|°C|%)(?!\S))?(?: ·)?/g,
-  ) ?? []) {
+  for (const glued of keepTogether(text).split(/[^\S\u00a0]+/)) {
+    const word = glued.replaceAll("\u00a0", " ");
     const joined = line ? `${line} ${word}` : word;
     if (widthOf(joined, style) <= width) {
       line = joined;

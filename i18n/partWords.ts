@@ -22,16 +22,23 @@ export function insulationText(
   return amount(INSULATION_C[standard][insulation], "°C");
 }
 
-/** What to ask for at the store, beside the rating. */
-export function fuseSpecText(
+/** What a fuse must withstand where it sits, and so must a breaker in its place. */
+export function dutyText(
   { t, volts, amount }: Words,
-  { family, minVoltageV, breakingA }: FuseChoice,
+  { minVoltageV, breakingA }: FuseChoice,
 ): string {
   return facts(
-    family && t(`circuit.family.${family}`),
     t("circuit.fuseVoltage", { voltage: volts(minVoltageV) }),
     breakingA !== null &&
       t("circuit.fuseBreaking", { current: amount(breakingA / 1000, "kA") }),
+  );
+}
+
+/** What to ask for at the store, beside the rating. */
+export function fuseSpecText(words: Words, fuse: FuseChoice): string {
+  return facts(
+    fuse.family && words.t(`circuit.family.${fuse.family}`),
+    dutyText(words, fuse),
   );
 }
 

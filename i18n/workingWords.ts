@@ -5,7 +5,7 @@ import {
   type LengthUnit,
   type SizedCircuit,
 } from "sizing";
-import { fuseText } from "./partWords";
+import { dutyText, fuseText } from "./partWords";
 import { facts, type Words } from "./words";
 
 export interface WorkingStep {
@@ -58,7 +58,6 @@ function sizeSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
   const { run, chosenSize, breakerA, dropV, totalDropPct } = circuit;
   const figures = {
     current: amps(circuit.designA),
-    voltage: volts(circuit.fuse.minVoltageV),
   };
   const fuseSource = run.pickedFuse
     ? "picked"
@@ -80,7 +79,10 @@ function sizeSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
     {
       label: t("circuit.breaker"),
       value: amps(breakerA),
-      how: [t(`working.breakerSource.${breakerSource}`, figures)],
+      how: [
+        t(`working.breakerSource.${breakerSource}`, figures),
+        ...(breakerA === null ? [] : [dutyText(words, circuit.fuse)]),
+      ],
     },
     {
       label: t("circuit.wire"),

@@ -13,7 +13,7 @@ import { newRow, newSystem } from "./newRecords";
 
 const LOADS = {
   fridge: { powerW: 45, hoursPerDay: 24, dutyPct: 30, lengthOneWayM: 3 },
-  lights: { powerW: 24, hoursPerDay: 4, lengthOneWayM: 5 },
+  lights: { powerW: 24, hoursPerDay: 4, lengthOneWayM: 4 },
   fan: { powerW: 36, hoursPerDay: 6, lengthOneWayM: 4.5 },
   pump: { powerW: 60, hoursPerDay: 0.5, lengthOneWayM: 2.5 },
   usb: { powerW: 36, hoursPerDay: 3, lengthOneWayM: 4 },

@@ -65,7 +65,7 @@ function LoadEditor({
 }: Props & { plan: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { id: systemId, voltage, lengthUnit, defaultDropPct } = plan.system;
+  const { id: systemId, voltage, lengthUnit } = plan.system;
   const [record] = useState(() => {
     const stored = plan.loads.find(({ id }) => id === route.params.id);
     const name = freeName(plan.loads, (number) =>
@@ -168,12 +168,7 @@ function LoadEditor({
             />
             <NumberField
               label={t("loadEditor.dropLimit")}
-              placeholder={words.number(
-                form.values.dropLimitPct === null
-                  ? (circuit?.run.limitPct ?? defaultDropPct)
-                  : defaultDropPct,
-                1,
-              )}
+              placeholder={t("loadEditor.dropDefault")}
               {...form.number("dropLimitPct")}
             />
           </FieldPair>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Figure } from "components/Figure";
 import { AnswerCard, Divider, Wrap } from "components/layout";
 import { StatusBadge } from "components/StatusBadge";
-import { useWords } from "i18n";
+import { facts, useWords } from "i18n";
 import { countOf, type Evaluation } from "sizing";
 
 export function SummaryFigures({
@@ -10,12 +10,11 @@ export function SummaryFigures({
 }: {
   evaluation: Evaluation;
 }): ReactElement {
-  const { t, amount, amps, ampHours, hours } = useWords();
+  const { t, amount, amps, ampHours, hours, days } = useWords();
   const { energy, bank, charging, findings } = evaluation;
   const { recharge } = charging;
-  const missing = t(
-    bank.installedAh === 0 ? "summary.needsBattery" : "summary.needsCharger",
-  );
+  const hasBank = bank.installedAh > 0;
+  const missing = t(hasBank ? "summary.needsCharger" : "summary.needsBattery");
 
   const badge = (severity: "error" | "warning"): ReactElement => {
     const count = countOf(findings, severity);
@@ -31,33 +30,46 @@ export function SummaryFigures({
     <AnswerCard>
       <Wrap>
         <Figure
-          share="45%"
+          share="47%"
           label={t("loads.dailyUse")}
           value={amount(energy.dailyWh, "Wh", 0)}
           caption={ampHours(energy.dailyAh)}
         />
         <Figure
-          share="45%"
+          share="47%"
           label={t("summary.peak")}
           value={amps(energy.peakA)}
           caption={t("summary.peakHint")}
         />
       </Wrap>
-      <Figure
-        label={t("planner.recommended")}
-        value={ampHours(bank.recommendedAh)}
-        tone="accent"
-        caption={t(`chemistry.${bank.demand.chemistry}`)}
-      />
       <Wrap>
         <Figure
-          share="45%"
+          share="47%"
+          label={t("planner.recommended")}
+          value={ampHours(bank.recommendedAh)}
+          tone="accent"
+          caption={t(`chemistry.${bank.demand.chemistry}`)}
+        />
+        <Figure
+          share="47%"
+          label={t("planner.installed")}
+          value={ampHours(hasBank ? bank.installedAh : null)}
+          caption={
+            hasBank
+              ? facts(t("planner.lasts"), days(bank.daysReached))
+              : missing
+          }
+        />
+      </Wrap>
+      <Wrap>
+        <Figure
+          share="47%"
           label={t("summary.chargeTime")}
           value={hours(charging.chargeTimeH)}
           caption={recharge ? t("summary.bestCase") : missing}
         />
         <Figure
-          share="45%"
+          share="47%"
           label={t("summary.toFull")}
           value={hours(charging.fullChargeH)}
           caption={

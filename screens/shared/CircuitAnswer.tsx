@@ -7,7 +7,15 @@ import { AnswerCard, Fill, Hint, Line, Stack, Wrap } from "components/layout";
 import { FindingLine } from "components/Notice";
 import { Tap } from "components/Tap";
 import { Type } from "components/Type";
-import { DASH, facts, fuseText, useWords, type Words } from "i18n";
+import {
+  DASH,
+  dutyText,
+  facts,
+  fuseText,
+  stacked,
+  useWords,
+  type Words,
+} from "i18n";
 import type { CircuitResult } from "sizing";
 import { PALETTES } from "utils/theme";
 
@@ -76,7 +84,7 @@ export function CircuitAnswer({
     circuit.minAreaMm2 > 0 &&
     t("circuit.minArea", { area: words.amount(circuit.minAreaMm2, "mm²", 2) });
   const breaker = sized?.breakerA
-    ? t("circuit.fuseVoltage", { voltage: words.volts(sized.fuse.minVoltageV) })
+    ? stacked(dutyText(words, sized.fuse))
     : t("circuit.useFuse");
 
   return (
@@ -86,20 +94,22 @@ export function CircuitAnswer({
           label={t("circuit.wire")}
           value={words.wire(sized?.chosenSize ?? null)}
           caption={minArea || undefined}
-          share="36%"
+          share="34%"
           tone={sized?.status === "ok" ? "accent" : "ink"}
         />
         <Figure
           label={t("circuit.fuse")}
           value={amps(sized?.fuseA ?? null)}
-          caption={sized ? fuseText(words, sized.run, sized.fuse) : undefined}
-          share="32%"
+          caption={
+            sized ? stacked(fuseText(words, sized.run, sized.fuse)) : undefined
+          }
+          share="31%"
         />
         <Figure
           label={t("circuit.breaker")}
           value={amps(sized?.breakerA ?? null)}
           caption={sized ? breaker : undefined}
-          share="24%"
+          share="28%"
         />
       </Wrap>
       <DropGauge circuit={circuit} />

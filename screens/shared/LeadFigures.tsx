@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Figure } from "components/Figure";
 import { Wrap } from "components/layout";
-import { fuseSpecText, useWords } from "i18n";
+import { fuseSpecText, stacked, useWords } from "i18n";
 import type { CircuitResult } from "sizing";
 
 interface LeadFiguresProps {
@@ -35,7 +35,9 @@ export function LeadFigures({
         label={t("circuit.fuse")}
         value={words.amps(lead?.fuseA ?? null)}
         caption={
-          large && lead?.fuse ? fuseSpecText(words, lead.fuse) : undefined
+          large && lead?.fuse
+            ? stacked(fuseSpecText(words, lead.fuse))
+            : undefined
         }
       />
       <Figure

@@ -18,7 +18,8 @@ export interface SwipeAction {
 
 export interface SwipeProps {
   actions: SwipeAction[];
-  children: ReactNode;
+  /** Letting go of a mouse swipe also presses the card, so the card must ignore presses while open. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 export function Swipe({ actions, children }: SwipeProps): ReactElement {
@@ -58,9 +59,7 @@ export function Swipe({ actions, children }: SwipeProps): ReactElement {
         onSwipeableOpenStartDrag={() => setOpen(true)}
         onSwipeableClose={() => setOpen(false)}
       >
-        {children}
-        {/* Without this cover, letting go of a mouse swipe would also press the card. */}
-        {isOpen && <View style={StyleSheet.absoluteFill} />}
+        {children(isOpen)}
       </Swipeable>
     </GestureHandlerRootView>
   );

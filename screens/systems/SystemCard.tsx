@@ -70,10 +70,10 @@ export function SystemCard({
     await (await ask({ title: system.name, answers }))?.run();
   }
 
-  const card = (
+  const card = (isOpen: boolean): ReactElement => (
     <Card gap={0} style={styles.card}>
       <Tap
-        onPress={() => navigation.navigate("Overview", { systemId })}
+        onPress={() => isOpen || navigation.navigate("Overview", { systemId })}
         style={styles.open}
       >
         <Row
@@ -90,11 +90,11 @@ export function SystemCard({
       <IconButton
         icon="menu"
         label={t("systems.actions", { name: system.name })}
-        onPress={openMenu}
+        onPress={() => isOpen || openMenu()}
       />
     </Card>
   );
-  return Swipe ? <Swipe actions={actions}>{card}</Swipe> : card;
+  return Swipe ? <Swipe actions={actions}>{card}</Swipe> : card(false);
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,132 @@
+import { test as base, expect } from "@playwright/test";
+import { serve } from "../scripts/serve";
+
+export { expect };
+
+const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\/]/g, "\\$&");
+const startsWith = (text) =>
+  text instanceof RegExp ? text : new RegExp(`^${escaped(text)}`);
+
+/** The app as a user meets it: controls by their role and by how their name starts. */
+export function drive(page) {
+  const control = (role) => (name) =>
+    page.getByRole(role, { name: startsWith(name) });
+  const app = {
+    page,
+    button: control("button"),
+    field: control("textbox"),
+    text: (text) => page.getByText(text).filter({ visible: true }),
+    answer: () => page.getByTestId("answer").filter({ visible: true }),
+    tap: (name) => app.button(name).first().click(),
+    choose: (name) => control("radio")(name).click(),
+    toggle: (name) => control("switch")(name).click(),
+    tab: (name) => control("tab")(name).click(),
+    confirm: (name) =>
+      page
+        .getByRole("dialog")
+        .getByRole("button", { name, exact: true })
+        .click(),
+
+    async fill(fields) {
+      for (const [name, value] of Object.entries(fields))
+        await app.field(name).fill(String(value));
+    },
+    async save() {
+      await app.tap("Save");
+      await expect(app.button("Save")).toHaveCount(0);
+    },
+    async createSystem(fields = {}, ...choices) {
+      await app.tap(/^(Create|Add system)/);
+      for (const choice of choices) await app.choose(choice);
+      await app.fill(fields);
+      await app.save();
+    },
+    async add(button, fields, ...choices) {
+      await app.tap(button);
+      for (const choice of choices) await app.choose(choice);
+      await app.fill(fields);
+      await app.save();
+    },
+    addLoad: (fields, ...choices) => app.add("Add load", fields, ...choices),
+
+    /** Puts plans into storage and restarts. */
+    async seed(plans, settings) {
+      await page.evaluate(
+        (entries) =>
+          entries.forEach(([key, text]) => localStorage.setItem(key, text)),
+        storedAs(plans, settings),
+      );
+      await page.reload();
+    },
+    async open(plan, settings) {
+      await app.seed([plan], settings);
+      await app.tap(plan.system.name);
+    },
+    stored: (name) =>
+      page.evaluate(
+        (key) => JSON.parse(localStorage.getItem(key))?.records ?? [],
+        `wiring.${name}`,
+      ),
+  };
+  return app;
+}
+
+export function storedAs(plans, settings) {
+  const collections = {
+    systems: plans.map((plan) => plan.system),
+    ...Object.fromEntries(
+      ["loads", "batteries", "chargers"].map((name) => [
+        name,
+        plans.flatMap((plan) => plan[name]),
+      ]),
+    ),
+    settings: settings
+      ? [
+          {
+            language: "device",
+            defaultStandard: "metric",
+            defaultDropPct: 3,
+            lengthUnit: "m",
+            ...settings,
+          },
+        ]
+      : [],
+  };
+  return Object.entries(collections).map(([name, records]) => [
+    `wiring.${name}`,
+    JSON.stringify({ version: 1, records }),
+  ]);
+}
+
+/** Every journey starts from a fresh install, and fails on a console error or a request to another origin. */
+export const test = base.extend({
+  origin: [
+    async ({}, provide) => {
+      const server = await serve("dist/web", 0);
+      await provide(`http://127.0.0.1:${server.address().port}`);
+      server.close();
+    },
+    { scope: "worker" },
+  ],
+  faults: async ({ context, origin }, provide) => {
+    const faults = [];
+    context.on(
+      "console",
+      (message) => message.type() === "error" && faults.push(message.text()),
+    );
+    context.on("weberror", (error) => faults.push(String(error.error())));
+    await context.route(
+      (url) => url.protocol.startsWith("http") && url.origin !== origin,
+      (route) => {
+        faults.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await provide(faults);
+    expect(faults).toEqual([]);
+  },
+  app: async ({ page, origin, faults: _faults }, provide) => {
+    await page.goto(origin);
+    await provide(drive(page));
+  },
+});
