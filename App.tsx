@@ -1,7 +1,3 @@
-import medium from "@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf";
-import bold from "@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf";
-import { useFonts } from "expo-font";
-import { useLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
@@ -12,24 +8,21 @@ import { WordsProvider } from "i18n";
 import { CrashGuard } from "screens/app/CrashGuard";
 import { LockedScreen } from "screens/app/LockedScreen";
 import { Navigator } from "screens/app/Navigator";
-import { archive, useSettings, useStore } from "store";
-import { deviceLanguage } from "utils/languages";
-import { FONTS, PaletteContext, PALETTES } from "utils/theme";
+import { useSettings, useStore } from "store";
+import { useAppFonts } from "utils/useAppFonts";
+import { useDeviceLanguage } from "utils/useDeviceLanguage";
+import { PaletteContext, PALETTES } from "utils/theme";
 
 void SplashScreen.preventAutoHideAsync();
 
 export default function App(): ReactElement | null {
-  const [hasFonts, fontError] = useFonts({
-    [FONTS.regular]: medium,
-    [FONTS.bold]: bold,
-  });
+  const mayDrawText = useAppFonts();
   const phase = useStore((state) => state.phase);
   const { language } = useSettings();
-  const locales = useLocales();
+  const deviceLanguage = useDeviceLanguage();
   const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
-  const isReady = phase !== "opening" && (hasFonts || fontError !== null);
+  const isReady = phase !== "opening" && mayDrawText;
 
-  useEffect(() => void archive.open(), []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -38,11 +31,7 @@ export default function App(): ReactElement | null {
   return (
     <PaletteContext value={palette}>
       <WordsProvider
-        language={
-          language === "device"
-            ? deviceLanguage(locales.map((locale) => locale.languageCode))
-            : language
-        }
+        language={language === "device" ? deviceLanguage : language}
       >
         <SafeAreaProvider>
           <KeyboardProvider>

@@ -1,4 +1,4 @@
-import type { FC, ReactElement } from "react";
+import { createElement, type FC, type ReactElement } from "react";
 import { View } from "react-native";
 import type { SvgProps } from "react-native-svg";
 import AddGlyph from "@material-symbols/svg-400/rounded/add.svg";
@@ -34,38 +34,39 @@ import PartsGlyph from "@material-symbols/svg-400/rounded/receipt_long.svg";
 import { usePalette } from "utils/theme";
 import type { Tone } from "./Type";
 
+// Behind functions, so that a glyph is loaded when it is first drawn.
 const GLYPHS = {
-  add: AddGlyph,
-  back: BackGlyph,
-  close: CloseGlyph,
-  edit: EditGlyph,
-  settings: SettingsGlyph,
-  menu: MenuGlyph,
-  next: NextGlyph,
-  unfold: UnfoldGlyph,
-  fold: FoldGlyph,
-  ok: OkGlyph,
-  warning: WarningGlyph,
-  error: ErrorGlyph,
-  note: NoteGlyph,
-  bolt: BoltGlyph,
-  boat: BoatGlyph,
-  rv: RvGlyph,
-  campervan: CampervanGlyph,
-  offGrid: OffGridGlyph,
-  other: OtherGlyph,
-  battery: BatteryGlyph,
-  copy: CopyGlyph,
-  delete: DeleteGlyph,
-  library: LibraryGlyph,
-  shore: ShoreGlyph,
-  solar: SolarGlyph,
-  dcdc: DcdcGlyph,
-  alternator: AlternatorGlyph,
-  generator: GeneratorGlyph,
-  diagram: DiagramGlyph,
-  parts: PartsGlyph,
-} satisfies Record<string, FC<SvgProps>>;
+  add: () => AddGlyph,
+  back: () => BackGlyph,
+  close: () => CloseGlyph,
+  edit: () => EditGlyph,
+  settings: () => SettingsGlyph,
+  menu: () => MenuGlyph,
+  next: () => NextGlyph,
+  unfold: () => UnfoldGlyph,
+  fold: () => FoldGlyph,
+  ok: () => OkGlyph,
+  warning: () => WarningGlyph,
+  error: () => ErrorGlyph,
+  note: () => NoteGlyph,
+  bolt: () => BoltGlyph,
+  boat: () => BoatGlyph,
+  rv: () => RvGlyph,
+  campervan: () => CampervanGlyph,
+  offGrid: () => OffGridGlyph,
+  other: () => OtherGlyph,
+  battery: () => BatteryGlyph,
+  copy: () => CopyGlyph,
+  delete: () => DeleteGlyph,
+  library: () => LibraryGlyph,
+  shore: () => ShoreGlyph,
+  solar: () => SolarGlyph,
+  dcdc: () => DcdcGlyph,
+  alternator: () => AlternatorGlyph,
+  generator: () => GeneratorGlyph,
+  diagram: () => DiagramGlyph,
+  parts: () => PartsGlyph,
+} satisfies Record<string, () => FC<SvgProps>>;
 
 export type IconName = keyof typeof GLYPHS;
 
@@ -81,11 +82,10 @@ export function Icon({
   size = 24,
   tone = "ink",
 }: IconProps): ReactElement {
-  const Glyph = GLYPHS[name];
   const fill = usePalette()[tone];
   return (
     <View aria-hidden>
-      <Glyph width={size} height={size} fill={fill} />
+      {createElement(GLYPHS[name](), { width: size, height: size, fill })}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
+import { useStableCallback } from "utils/useStableCallback";
 import { Hint, Stack } from "./layout";
 import { Tap } from "./Tap";
 import { Type } from "./Type";
@@ -24,49 +25,64 @@ function groupsOf<Value>(options: readonly Value[]): Value[][] {
   );
 }
 
+interface SegmentProps {
+  label: string;
+  isChosen: boolean;
+  isTab: boolean;
+  isChip: boolean;
+  onChoose: () => unknown;
+}
+
+function Segment({
+  label,
+  isChosen,
+  isTab,
+  isChip,
+  onChoose,
+}: SegmentProps): ReactElement {
+  const palette = usePalette();
+  const press = useStableCallback(() => (isChosen ? undefined : onChoose()));
+  const state = isTab
+    ? ({ role: "tab", "aria-selected": isChosen } as const)
+    : ({ role: "radio", "aria-checked": isChosen } as const);
+  const colors = isChosen
+    ? { backgroundColor: palette.ink, borderColor: palette.ink }
+    : { borderColor: palette.outline };
+  return (
+    <Tap
+      {...state}
+      onPress={press}
+      style={isChip ? styles.chipTarget : styles.target}
+    >
+      <View style={[styles.segment, isChip && styles.chip, colors]}>
+        <Type look="small" centred style={isChosen && { color: palette.page }}>
+          {label}
+        </Type>
+      </View>
+    </Tap>
+  );
+}
+
 export function Segments<Value extends string | number>({
   label,
   options,
   labelOf,
   value,
   onChange,
-  asTabs,
+  asTabs = false,
 }: SegmentsProps<Value> & { asTabs?: boolean }): ReactElement {
   const palette = usePalette();
   const asChips = options.length > MOST_IN_TRACK;
-  const segment = (option: Value): ReactElement => {
-    const isChosen = option === value;
-    const state = asTabs
-      ? ({ role: "tab", "aria-selected": isChosen } as const)
-      : ({ role: "radio", "aria-checked": isChosen } as const);
-    return (
-      <Tap
-        key={option}
-        {...state}
-        onPress={() => (isChosen ? undefined : onChange(option))}
-        style={asChips ? styles.chipTarget : styles.target}
-      >
-        <View
-          style={[
-            styles.segment,
-            asChips && [styles.chip, { borderColor: palette.outline }],
-            isChosen && {
-              backgroundColor: palette.ink,
-              borderColor: palette.ink,
-            },
-          ]}
-        >
-          <Type
-            look="small"
-            centred
-            style={isChosen && { color: palette.page }}
-          >
-            {labelOf(option)}
-          </Type>
-        </View>
-      </Tap>
-    );
-  };
+  const segment = (option: Value): ReactElement => (
+    <Segment
+      key={option}
+      label={labelOf(option)}
+      isChosen={option === value}
+      isTab={asTabs}
+      isChip={asChips}
+      onChoose={() => onChange(option)}
+    />
+  );
   return (
     <View
       role={asTabs ? "tablist" : "radiogroup"}

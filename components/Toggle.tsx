@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
+import { useStableCallback } from "utils/useStableCallback";
 import { Row } from "./Row";
 import { Tap } from "./Tap";
 
@@ -19,6 +20,7 @@ export function Toggle({
   onChange,
 }: ToggleProps): ReactElement {
   const palette = usePalette();
+  const press = useStableCallback(() => onChange(!value));
   const track = (
     <View
       style={[
@@ -31,12 +33,7 @@ export function Toggle({
     </View>
   );
   return (
-    <Tap
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
+    <Tap role="switch" aria-checked={value} onPress={press} style={styles.row}>
       <Row title={label} detail={hint} end={track} />
     </Tap>
   );

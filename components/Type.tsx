@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { keepTogether } from "utils/keepTogether";
-import { FONTS, usePalette } from "utils/theme";
+import { FONTS } from "utils/fonts";
+import { usePalette } from "utils/theme";
 
 export type Tone =
   "ink" | "muted" | "accent" | "onAccent" | "warning" | "error";

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CORNERS, usePalette } from "utils/theme";
+import { useStableCallback } from "utils/useStableCallback";
 import { Icon, type IconName } from "./Icon";
 import { Tap } from "./Tap";
 import { Type } from "./Type";
@@ -27,6 +28,7 @@ export function Pill({
   grow,
   fullLabel,
 }: PillProps): ReactElement {
+  const press = useStableCallback(onPress);
   const palette = usePalette();
   const tone = (
     {
@@ -49,7 +51,7 @@ export function Pill({
   };
   return (
     <Tap
-      onPress={onPress}
+      onPress={press}
       aria-label={fullLabel}
       style={[
         styles.pill,
@@ -66,8 +68,9 @@ export function Pill({
 }
 
 export function QuietLink({ label, onPress }: ButtonProps): ReactElement {
+  const press = useStableCallback(onPress);
   return (
-    <Tap onPress={onPress} style={styles.link}>
+    <Tap onPress={press} style={styles.link}>
       <Type tone="muted" centred style={styles.underlined}>
         {label}
       </Type>

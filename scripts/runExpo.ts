@@ -3,7 +3,7 @@ import { spawnSync } from "node:child_process";
 /** Runs Expo's command line with no account and no telemetry, and exits if it fails. */
 export function runExpo(
   args: string[],
-  options: { cwd?: string; env?: Record<string, string> } = {},
+  options: { cwd?: string; quiet?: boolean; env?: Record<string, string> } = {},
 ): void {
   const hasDesktop =
     process.platform !== "linux" ||
@@ -12,7 +12,7 @@ export function runExpo(
     process.execPath,
     [require.resolve("expo/bin/cli"), ...args],
     {
-      stdio: "inherit",
+      stdio: ["inherit", options.quiet ? "ignore" : "inherit", "inherit"],
       cwd: options.cwd,
       env: {
         EXPO_OFFLINE: "1",

@@ -1,12 +1,17 @@
 // Without a tolerance 0.3 + 8.3 + 3.4 A would get a 20 A fuse, and an exact 100 Ah would become 101.
 const TOLERANCE = 1e-9;
 
-export function exceeds(value: number, limit: number): boolean {
-  return value > limit + TOLERANCE;
+/** The smallest value that still counts as reaching `needed`. */
+export function leastFor(needed: number): number {
+  return needed - TOLERANCE;
 }
 
 export function atLeast(value: number, needed: number): boolean {
-  return !exceeds(needed, value);
+  return value >= leastFor(needed);
+}
+
+export function exceeds(value: number, limit: number): boolean {
+  return limit < leastFor(value);
 }
 
 export function same(a: number, b: number): boolean {

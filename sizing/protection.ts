@@ -1,4 +1,4 @@
-import { atLeast } from "./arithmetic";
+import { atLeast, leastFor } from "./arithmetic";
 
 /** Wires and fuses carry this much more than the load draws. */
 export const SAFETY_FACTOR = 1.25;
@@ -16,7 +16,8 @@ export function smallestRating(
   ratingsA: readonly number[],
   neededA: number,
 ): number | null {
-  return ratingsA.find((ratingA) => atLeast(ratingA, neededA)) ?? null;
+  const leastA = leastFor(neededA);
+  return ratingsA.find((ratingA) => ratingA >= leastA) ?? null;
 }
 
 /** The largest breaker that carries the current and stays within a prescribed fuse. */

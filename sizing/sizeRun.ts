@@ -1,4 +1,4 @@
-import { atLeast } from "./arithmetic";
+import { atLeast, leastFor } from "./arithmetic";
 import { minimumArea, voltageDrop } from "./drop";
 import { statusOf } from "./findings";
 import { chooseFuse } from "./fuseChoice";
@@ -25,6 +25,18 @@ interface WireChoice {
   decidedBy: DecidedBy;
 }
 
+/** A plain loop, because it runs 300 times a key on an engine without a JIT. */
+function firstReaching(
+  sizes: readonly WireSize[],
+  column: "areaMm2" | "ampacityA",
+  needed: number,
+): number {
+  const least = leastFor(needed);
+  for (let row = 0; row < sizes.length; row++)
+    if ((sizes[row]?.[column] ?? 0) >= least) return row;
+  return -1;
+}
+
 function chooseWire(
   run: Run,
   minAreaMm2: number,
@@ -36,13 +48,9 @@ function chooseWire(
 
   const sizes = WIRE_SIZES[run.standard][run.insulation];
   const factor = derating(run.standard, run.insulation, run);
-  const forDrop = sizes.findIndex((size) => atLeast(size.areaMm2, minAreaMm2));
-  const forHeat = sizes.findIndex((size) =>
-    atLeast(size.ampacityA * factor, designA),
-  );
-  const forProtection = sizes.findIndex((size) =>
-    atLeast(size.ampacityA * factor, protectionA),
-  );
+  const forDrop = firstReaching(sizes, "areaMm2", minAreaMm2);
+  const forHeat = firstReaching(sizes, "ampacityA", designA / factor);
+  const forProtection = firstReaching(sizes, "ampacityA", protectionA / factor);
   const row = Math.max(forDrop, forHeat, forProtection);
   const size = sizes[row];
   if (!size || Math.min(forDrop, forHeat, forProtection) < 0) return null;

@@ -1,4 +1,4 @@
-import { atLeast, clamp, exceeds, roundUp, sum } from "./arithmetic";
+import { atLeast, clamp, exceeds, leastFor, roundUp, sum } from "./arithmetic";
 import { effectiveAh, type Demand } from "./bankSize";
 import { dailyAhOf } from "./charging";
 import { CHEMISTRY } from "./chemistry";
@@ -66,7 +66,7 @@ function judge(
   floor: number,
   dailyShare: number,
 ): Verdict {
-  const floorStep = curve.findIndex((charge) => atLeast(floor, charge));
+  const floorStep = curve.findIndex((charge) => leastFor(charge) <= floor);
   if (floorStep >= 0)
     return { kind: "reachesFloor", day: Math.ceil(floorStep / STEPS_PER_DAY) };
   const lastDayLoss = (curve.at(-1 - STEPS_PER_DAY) ?? 1) - (curve.at(-1) ?? 1);

@@ -36,6 +36,7 @@ export function createArchive(
   let state = UNOPENED;
   let texts: Texts | null = null;
   let atRisk: Collection[] = [];
+  let toSweep: Collection[] = [];
   /** A write that failed on iOS stays in its cache, and may still reach the disk with a later one. */
   let systemsInDoubt = false;
   let queue: Promise<unknown> = Promise.resolve();
@@ -71,40 +72,41 @@ export function createArchive(
     atRisk = [];
   }
 
-  /** Returns the keys to sweep. */
-  async function read(): Promise<Collection[]> {
+  async function read(): Promise<void> {
     const found = await readTexts(storage);
     if (
       COLLECTIONS.every(
         (collection) => found[collection] === texts?.[collection],
       )
     )
-      return [];
+      return;
     const snapshot = snapshotOf(found);
     texts = found;
-    atRisk = snapshot.atRisk;
+    ({ atRisk, toSweep } = snapshot);
     update(
       snapshot.isNewer
         ? { ...UNOPENED, phase: "newer" }
         : { phase: "ready", data: snapshot.data, damaged: atRisk },
     );
-    return snapshot.toSweep;
   }
 
-  async function tidy(toSweep: Collection[]): Promise<void> {
+  async function tidy(): Promise<void> {
+    if (storage.shared) await read();
+    if (state.phase !== "ready") return;
     await protect();
-    for (const collection of toSweep) await rewrite(collection);
+    for (const collection of toSweep.splice(0)) await rewrite(collection);
   }
 
   async function open(): Promise<void> {
     try {
-      const toSweep = await read();
-      // A commit tries `protect` again before it writes, and orphans do no harm meanwhile.
-      if (state.phase === "ready") await tidy(toSweep).catch(ignore);
+      // Not in turn: the first screen would wait for the browser's lock, and only writes need it.
+      await read();
     } catch {
       texts = null;
       update({ ...UNOPENED, phase: "unreadable" });
     }
+    // A commit tries `protect` again before it writes, and orphans do no harm meanwhile.
+    if (atRisk.length + toSweep.length > 0) await inTurn(tidy).catch(ignore);
   }
 
   async function commit(change: Change): Promise<void> {
@@ -135,12 +137,10 @@ export function createArchive(
     update({ data: after });
   }
 
-  storage.shared?.onOutsideWrite(
-    () => void inTurn(async () => void (await read())).catch(ignore),
-  );
+  storage.shared?.onOutsideWrite(() => void inTurn(read).catch(ignore));
 
   return {
-    open: () => inTurn(open),
+    open,
     commit: (change) =>
       inTurn(() => commit(change)).catch((error: unknown) => {
         throw error instanceof Refusal ? error : new Refusal("writeFailed");

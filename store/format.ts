@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import { is } from "valibot";
 import type { Collection, Records } from "./data";
 import { Refusal } from "./refusal";
 import { SCHEMAS } from "./schemas";
@@ -42,7 +42,7 @@ export function decode<Name extends Collection>(
   const ids = new Set<unknown>();
   const records = stored.filter((record): boolean => {
     const id: unknown = record?.id;
-    const isGood = !ids.has(id) && v.is(SCHEMAS[collection], record);
+    const isGood = !ids.has(id) && is(SCHEMAS[collection], record);
     if (isGood) ids.add(id);
     return isGood;
   });
@@ -60,7 +60,7 @@ export function encode<Name extends Collection>(
 ): string {
   const known = new Set(before);
   const fresh = records.filter((record) => !known.has(record));
-  if (!fresh.every((record) => v.is(SCHEMAS[collection], record)))
+  if (!fresh.every((record) => is(SCHEMAS[collection], record)))
     throw new Refusal("invalid");
 
   const text = JSON.stringify({ version: FORMAT_VERSION, records });

@@ -1,30 +1,56 @@
-import { shallow } from "zustand/shallow";
 import { components } from "catalog";
 import { evaluate, type Evaluation, type Plan, type System } from "sizing";
 import type { Data } from "./data";
 
-const lastPlans = new WeakMap<System, { data: Data; plan: Plan }>();
+type Row = { systemId: string };
+
+const NO_ROWS: readonly never[] = [];
+const groups = new WeakMap<readonly Row[], Map<string, Row[]>>();
+const lastPlans = new WeakMap<System, Plan>();
 const evaluations = new WeakMap<Plan, Evaluation>();
+
+/** One pass over a collection serves all of its systems. */
+function rowsOf<Kind extends Row>(
+  rows: readonly Kind[],
+  systemId: string,
+): readonly Kind[] {
+  let bySystem = groups.get(rows);
+  if (!bySystem) {
+    bySystem = new Map();
+    groups.set(rows, bySystem);
+    for (const row of rows) {
+      if (!bySystem.get(row.systemId)?.push(row))
+        bySystem.set(row.systemId, [row]);
+    }
+  }
+  return (bySystem.get(systemId) as Kind[] | undefined) ?? NO_ROWS;
+}
+
+function areSame(a: readonly Row[], b: readonly Row[]): boolean {
+  return (
+    a === b ||
+    (a.length === b.length && a.every((row, index) => row === b[index]))
+  );
+}
 
 /** A system with its rows. It is the same object for as long as none of them changes. */
 export function planIn(data: Data, systemId: string | undefined): Plan | null {
   const system = data.systems.find(({ id }) => id === systemId);
   if (!system) return null;
+  const loads = rowsOf(data.loads, system.id);
+  const batteries = rowsOf(data.batteries, system.id);
+  const chargers = rowsOf(data.chargers, system.id);
   const last = lastPlans.get(system);
-  if (last?.data === data) return last.plan;
-
-  const isIts = (row: { systemId: string }): boolean =>
-    row.systemId === systemId;
-  const loads = data.loads.filter(isIts);
-  const batteries = data.batteries.filter(isIts);
-  const chargers = data.chargers.filter(isIts);
-  const isUnchanged =
+  if (
     last &&
-    shallow(last.plan.loads, loads) &&
-    shallow(last.plan.batteries, batteries) &&
-    shallow(last.plan.chargers, chargers);
-  const plan = isUnchanged ? last.plan : { system, loads, batteries, chargers };
-  lastPlans.set(system, { data, plan });
+    areSame(last.loads, loads) &&
+    areSame(last.batteries, batteries) &&
+    areSame(last.chargers, chargers)
+  )
+    return last;
+
+  const plan = { system, loads, batteries, chargers };
+  lastPlans.set(system, plan);
   return plan;
 }
 

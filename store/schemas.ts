@@ -1,4 +1,13 @@
-import * as v from "valibot";
+import {
+  type GenericSchema,
+  boolean,
+  custom,
+  nullable,
+  number,
+  object,
+  picklist,
+  string,
+} from "valibot";
 import {
   CHARGER_TYPES,
   CHEMISTRIES,
@@ -18,87 +27,84 @@ import { LANGUAGES } from "utils/languages";
 import { isValidName } from "utils/names";
 import type { Collection, Records } from "./data";
 
-const within = (range: Range): v.GenericSchema<number> =>
-  v.custom<number>(
-    (value) => typeof value === "number" && inRange(value, range),
-  );
+const within = (range: Range): GenericSchema<number> =>
+  custom<number>((value) => typeof value === "number" && inRange(value, range));
 
-const name = v.custom<string>(
+const name = custom<string>(
   (value) => typeof value === "string" && isValidName(value),
 );
-const row = { id: v.string(), systemId: v.string() };
-const route = { routing: v.picklist(ROUTINGS), engineSpace: v.boolean() };
-const componentId = v.nullable(v.string());
+const row = { id: string(), systemId: string() };
+const route = { routing: picklist(ROUTINGS), engineSpace: boolean() };
+const componentId = nullable(string());
 
-export const SCHEMAS: { [Name in Collection]: v.GenericSchema<Records[Name]> } =
-  {
-    systems: v.object({
-      id: v.string(),
-      name,
-      voltage: v.picklist(VOLTAGES),
-      vesselType: v.picklist(VESSEL_TYPES),
-      defaultDropPct: within(RANGES.dropPct),
-      wireStandard: v.picklist(WIRE_STANDARDS),
-      lengthUnit: v.picklist(LENGTH_UNITS),
-      autonomyDays: within(RANGES.autonomyDays),
-      insulation: v.picklist(INSULATIONS),
-      main: v.object({
-        ...route,
-        lengthOneWayM: v.nullable(within(RANGES.lengthM)),
-      }),
-      bankPlan: v.object({
-        chemistry: v.picklist(CHEMISTRIES),
-        dodPct: within(RANGES.dodPct),
-        coldestC: within(RANGES.coldestC),
-        ageing: v.boolean(),
-        marginPct: within(RANGES.marginPct),
-        heavyLoads: v.boolean(),
-      }),
-      createdAt: v.string(),
-      updatedAt: v.string(),
-    }),
-    loads: v.object({
-      ...row,
+export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
+  systems: object({
+    id: string(),
+    name,
+    voltage: picklist(VOLTAGES),
+    vesselType: picklist(VESSEL_TYPES),
+    defaultDropPct: within(RANGES.dropPct),
+    wireStandard: picklist(WIRE_STANDARDS),
+    lengthUnit: picklist(LENGTH_UNITS),
+    autonomyDays: within(RANGES.autonomyDays),
+    insulation: picklist(INSULATIONS),
+    main: object({
       ...route,
-      name,
-      kind: v.picklist(LOAD_KINDS),
-      powerW: within(RANGES.powerW),
-      currentA: v.number(),
-      hoursPerDay: within(RANGES.hours),
-      dutyPct: within(RANGES.dutyPct),
-      idleW: within(RANGES.idleW),
-      lengthOneWayM: v.nullable(within(RANGES.lengthM)),
-      dropLimitPct: v.nullable(within(RANGES.dropPct)),
-      circuitType: v.picklist(CIRCUIT_TYPES),
-      makerFuseA: v.nullable(within(RANGES.currentA)),
-      ownFeed: v.boolean(),
-      wireComponentId: componentId,
-      fuseComponentId: componentId,
+      lengthOneWayM: nullable(within(RANGES.lengthM)),
     }),
-    batteries: v.object({
-      ...row,
-      chemistry: v.picklist(CHEMISTRIES),
-      unitVoltage: within(RANGES.volts),
-      unitAh: within(RANGES.capacityAh),
-      seriesCount: within(RANGES.count),
-      parallelCount: within(RANGES.count),
+    bankPlan: object({
+      chemistry: picklist(CHEMISTRIES),
       dodPct: within(RANGES.dodPct),
-      maxDischargeA: v.nullable(within(RANGES.currentA)),
-      componentId,
+      coldestC: within(RANGES.coldestC),
+      ageing: boolean(),
+      marginPct: within(RANGES.marginPct),
+      heavyLoads: boolean(),
     }),
-    chargers: v.object({
-      ...row,
-      type: v.picklist(CHARGER_TYPES),
-      outputA: within(RANGES.currentA),
-      outputV: within(RANGES.volts),
-      hoursPerDay: within(RANGES.hours),
-      enabled: v.boolean(),
-      componentId,
-    }),
-    settings: v.object({
-      language: v.picklist([...LANGUAGES, "device"]),
-      defaultStandard: v.picklist(WIRE_STANDARDS),
-      defaultDropPct: within(RANGES.dropPct),
-      lengthUnit: v.picklist(LENGTH_UNITS),
-    }),
-  };
+    createdAt: string(),
+    updatedAt: string(),
+  }),
+  loads: object({
+    ...row,
+    ...route,
+    name,
+    kind: picklist(LOAD_KINDS),
+    powerW: within(RANGES.powerW),
+    currentA: number(),
+    hoursPerDay: within(RANGES.hours),
+    dutyPct: within(RANGES.dutyPct),
+    idleW: within(RANGES.idleW),
+    lengthOneWayM: nullable(within(RANGES.lengthM)),
+    dropLimitPct: nullable(within(RANGES.dropPct)),
+    circuitType: picklist(CIRCUIT_TYPES),
+    makerFuseA: nullable(within(RANGES.currentA)),
+    ownFeed: boolean(),
+    wireComponentId: componentId,
+    fuseComponentId: componentId,
+  }),
+  batteries: object({
+    ...row,
+    chemistry: picklist(CHEMISTRIES),
+    unitVoltage: within(RANGES.volts),
+    unitAh: within(RANGES.capacityAh),
+    seriesCount: within(RANGES.count),
+    parallelCount: within(RANGES.count),
+    dodPct: within(RANGES.dodPct),
+    maxDischargeA: nullable(within(RANGES.currentA)),
+    componentId,
+  }),
+  chargers: object({
+    ...row,
+    type: picklist(CHARGER_TYPES),
+    outputA: within(RANGES.currentA),
+    outputV: within(RANGES.volts),
+    hoursPerDay: within(RANGES.hours),
+    enabled: boolean(),
+    componentId,
+  }),
+  settings: object({
+    language: picklist([...LANGUAGES, "device"]),
+    defaultStandard: picklist(WIRE_STANDARDS),
+    defaultDropPct: within(RANGES.dropPct),
+    lengthUnit: picklist(LENGTH_UNITS),
+  }),
+};

@@ -12,7 +12,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 /** The first of the device's languages that the app speaks, else English. */
-export function deviceLanguage(codes: readonly (string | null)[]): Language {
+export function firstSpoken(codes: readonly (string | null)[]): Language {
   return (
     codes.find((code): code is Language =>
       LANGUAGES.some((language) => language === code),

@@ -74,10 +74,6 @@ export const PAPER = {
   alert: "#BD2A08",
 } as const;
 
-export const FONTS = {
-  regular: "Montserrat_500Medium",
-  bold: "Montserrat_700Bold",
-} as const;
 export const CORNERS = { card: 16, field: 14, pill: 999 } as const;
 export const GUTTER = 16;
 export const TOUCH_SIZE = 44;

@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from "react";
 import {
+  Platform,
   StyleSheet,
   TextInput,
   useWindowDimensions,
@@ -16,7 +17,9 @@ import {
 } from "react-native";
 import { Hint, Line, Stack } from "components/layout";
 import { Type } from "components/Type";
-import { CORNERS, FONTS, usePalette } from "utils/theme";
+import { FONTS } from "utils/fonts";
+import { CORNERS, usePalette } from "utils/theme";
+import { useStableCallback } from "utils/useStableCallback";
 import { FieldOrderContext } from "./FieldOrder";
 import type { FieldState } from "./useForm";
 
@@ -48,7 +51,11 @@ export function Field({
   refusals,
   onEnter,
   slider,
-  ...inputProps
+  onChangeText,
+  keyboardType,
+  placeholder,
+  autoCapitalize,
+  maxLength,
 }: FieldProps): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
@@ -58,6 +65,11 @@ export function Field({
   const [isFocused, setFocused] = useState(false);
   const [settledText, setSettledText] = useState(text);
   const hasError = error !== null;
+  const changeText = useStableCallback(onChangeText);
+  const focus = useStableCallback(() => {
+    setFocused(true);
+    onEnter?.();
+  });
 
   useEffect(
     () =>
@@ -73,6 +85,7 @@ export function Field({
     return () => clearTimeout(timer);
   }, [hasError, text]);
 
+  const isInline = Boolean(slider);
   const shownError =
     !isFocused || refusals > 0 || settledText === text ? error : null;
   const borderColor = shownError
@@ -86,11 +99,15 @@ export function Field({
         styles.box,
         { borderColor, backgroundColor: palette.card },
         isFocused && styles.focused,
-        slider ? { width: INLINE_WIDTH * fontScale } : null,
+        isInline && { width: INLINE_WIDTH * fontScale },
       ]}
     >
       <TextInput
-        {...inputProps}
+        onChangeText={changeText}
+        keyboardType={keyboardType}
+        placeholder={placeholder}
+        autoCapitalize={autoCapitalize}
+        maxLength={maxLength}
         ref={input}
         value={text}
         aria-label={unit ? `${label} (${unit})` : label}
@@ -98,17 +115,15 @@ export function Field({
         aria-describedby={shownError ? errorId : undefined}
         autoCorrect={false}
         autoComplete="off"
-        selectTextOnFocus
+        // A browser selects a moment late, which can swallow a fast first key.
+        selectTextOnFocus={Platform.OS !== "web"}
         returnKeyType={order ? "next" : "done"}
         // React Native Web reads only the older prop.
         blurOnSubmit={!order}
         onSubmitEditing={() =>
           input.current && order?.focusAfter(input.current)
         }
-        onFocus={() => {
-          setFocused(true);
-          onEnter?.();
-        }}
+        onFocus={focus}
         onBlur={() => setFocused(false)}
         placeholderTextColor={palette.muted}
         style={[styles.input, { color: palette.ink }]}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useWords } from "i18n";
 import { formatForField } from "utils/formatNumber";
 import { TOUCH_SIZE, usePalette } from "utils/theme";
+import { useStableCallback } from "utils/useStableCallback";
 import { NumberField, type NumberFieldProps } from "./NumberField";
 
 interface SliderFieldProps extends Omit<NumberFieldProps, "slider"> {
@@ -12,17 +13,52 @@ interface SliderFieldProps extends Omit<NumberFieldProps, "slider"> {
   onSettle?: (text: string) => void;
 }
 
-/** The number field serves keyboards and screen readers, so the slider is hidden from them. */
+interface TrackProps {
+  label: string;
+  /** The slider takes a value of 0 for "no value", so notches count from 1. */
+  notch: number;
+  notches: number;
+  onMove: (notch: number) => void;
+  onRelease: (notch: number) => void;
+}
+
+/** The number field serves keyboards and screen readers, so the track is hidden from them. */
+function Track({
+  label,
+  notch,
+  notches,
+  onMove,
+  onRelease,
+}: TrackProps): ReactElement {
+  const palette = usePalette();
+  const move = useStableCallback(onMove);
+  const release = useStableCallback(onRelease);
+  return (
+    <View aria-hidden testID={`slider:${label}`}>
+      <Slider
+        minimumValue={1}
+        maximumValue={notches}
+        step={1}
+        tapToSeek
+        value={notch}
+        onValueChange={move}
+        onSlidingComplete={release}
+        minimumTrackTintColor={palette.accent}
+        maximumTrackTintColor={palette.outline}
+        thumbTintColor={palette.accent}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
 export function SliderField({
   step,
   onSettle,
   ...field
 }: SliderFieldProps): ReactElement {
-  const palette = usePalette();
   const { decimalMark } = useWords();
   const { min, max } = field.rule.range;
-
-  // The slider takes a value of 0 for "no value", so it counts its steps from 1.
   const notchOf = (value: number): number =>
     1 + Math.round((value - min) / step);
   const textAt = (notch: number): string =>
@@ -31,25 +67,16 @@ export function SliderField({
     field.onChangeText(text);
     onSettle?.(text);
   };
-
-  const slider = (
-    <View aria-hidden testID={`slider:${field.label}`}>
-      <Slider
-        minimumValue={1}
-        maximumValue={notchOf(max)}
-        step={1}
-        tapToSeek
-        value={notchOf(field.value ?? min)}
-        onValueChange={(notch) => field.onChangeText(textAt(notch))}
-        onSlidingComplete={(notch) => settle(textAt(notch))}
-        minimumTrackTintColor={palette.accent}
-        maximumTrackTintColor={palette.outline}
-        thumbTintColor={palette.accent}
-        style={styles.slider}
-      />
-    </View>
+  const track = (
+    <Track
+      label={field.label}
+      notch={notchOf(field.value ?? min)}
+      notches={notchOf(max)}
+      onMove={(notch) => field.onChangeText(textAt(notch))}
+      onRelease={(notch) => settle(textAt(notch))}
+    />
   );
-  return <NumberField {...field} onChangeText={settle} slider={slider} />;
+  return <NumberField {...field} onChangeText={settle} slider={track} />;
 }
 
 const styles = StyleSheet.create({ slider: { height: TOUCH_SIZE } });

@@ -8,6 +8,7 @@ import { Tap } from "components/Tap";
 import { Type } from "components/Type";
 import { useWords } from "i18n";
 import type { Component } from "sizing";
+import { useStableCallback } from "utils/useStableCallback";
 
 interface PartFieldProps {
   label: string;
@@ -23,10 +24,12 @@ export function PartField({
   onDetach,
 }: PartFieldProps): ReactElement {
   const { t } = useWords();
+  const pick = useStableCallback(onPick);
+  const detach = useStableCallback(onDetach);
   return (
     <Card style={styles.card}>
       <Line gap={0}>
-        <Tap onPress={onPick} style={styles.pick}>
+        <Tap onPress={pick} style={styles.pick}>
           <Fill>
             <Type look="label">{label}</Type>
             <Type look="small" tone={part ? "ink" : "muted"}>
@@ -40,7 +43,7 @@ export function PartField({
             icon="close"
             round
             label={t("library.detach", { name: productName(part) })}
-            onPress={onDetach}
+            onPress={detach}
           />
         )}
       </Line>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
 import { Fold } from "components/Fold";
 import { FormScroll } from "components/form/FormScroll";
@@ -22,8 +22,10 @@ export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
   const { t } = useWords();
   const planner = usePlanner(stored);
   const { bank, findings } = planner.evaluation;
-  const { forecast } = planner.planning;
-  const hasUse = bank.recommendedAh > 0;
+  // The headline follows a slider at once. What lies below the sliders follows as soon as there is time.
+  const later = useDeferredValue(planner);
+  const { forecast } = later.planning;
+  const hasUse = later.evaluation.bank.recommendedAh > 0;
 
   return (
     <FormScroll>
@@ -50,23 +52,26 @@ export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
           ({ code }) => code !== "noBattery",
         )}
       />
-      <BatteryCards plan={planner.plan} findings={findings} />
-      {hasUse && <Suggestions planner={planner} />}
+      <BatteryCards plan={later.plan} findings={later.evaluation.findings} />
+      {hasUse && <Suggestions planner={later} />}
       {forecast && (
-        <ChargeChart forecast={forecast} capacityAh={bank.plannedAh} />
+        <ChargeChart
+          forecast={forecast}
+          capacityAh={later.evaluation.bank.plannedAh}
+        />
       )}
       <View>
         <Conditions planner={planner} />
         {hasUse && (
           <>
             <Fold title={t("working.title")}>
-              <SizingWorking planner={planner} />
+              <SizingWorking planner={later} />
             </Fold>
             <Fold title={t("planner.compare.title")}>
-              <ChemistryTable planner={planner} />
+              <ChemistryTable planner={later} />
             </Fold>
             <Fold title={t("planner.runtime.title")}>
-              <Runtimes planner={planner} />
+              <Runtimes planner={later} />
             </Fold>
           </>
         )}

@@ -1,8 +1,8 @@
-import { memo, useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Hint, Stack } from "components/layout";
 import { Fact } from "components/Row";
 import { useWords, type Words } from "i18n";
-import type { Load, Runtime } from "sizing";
+import type { Runtime } from "sizing";
 import type { Planner } from "./usePlanner";
 
 const DAYS_FROM_H = 72;
@@ -16,33 +16,22 @@ function runtimeText(words: Words, { hours }: Runtime): string {
   });
 }
 
-const RuntimeRows = memo(function RuntimeRows({
-  loads,
-  runtimes,
-}: {
-  loads: readonly Load[];
-  runtimes: Runtime[];
-}): ReactElement[] {
-  const words = useWords();
-  return runtimes.map((runtime) => (
-    <Fact
-      key={runtime.loadId}
-      label={loads.find(({ id }) => id === runtime.loadId)?.name ?? ""}
-      value={runtimeText(words, runtime)}
-    />
-  ));
-});
-
 export function Runtimes({ planner }: { planner: Planner }): ReactElement {
-  const { t, ampHours } = useWords();
-  // A hundred rows may follow a slider a moment later than the headline does.
-  const runtimes = useDeferredValue(planner.planning.runtimes);
+  const words = useWords();
+  const { plan, planning, evaluation } = planner;
+  const names = new Map(plan.loads.map(({ id, name }) => [id, name]));
   return (
     <Stack gap={8}>
-      <RuntimeRows loads={planner.plan.loads} runtimes={runtimes} />
+      {planning.runtimes.map((runtime) => (
+        <Fact
+          key={runtime.loadId}
+          label={names.get(runtime.loadId) ?? ""}
+          value={runtimeText(words, runtime)}
+        />
+      ))}
       <Hint>
-        {t("planner.runtime.hint", {
-          capacity: ampHours(planner.evaluation.bank.plannedAh),
+        {words.t("planner.runtime.hint", {
+          capacity: words.ampHours(evaluation.bank.plannedAh),
         })}
       </Hint>
     </Stack>
