@@ -11,7 +11,12 @@ const phone = (platform) => ({
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.ts"],
-  moduleNameMapper: { "\\.svg$": "<rootDir>/testing/svgStandIn.tsx" },
+  moduleNameMapper: {
+    // Its source, as Metro takes it: the compiled copy hides its worklets from Babel.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    "\\.svg$": "<rootDir>/testing/svgStandIn.tsx",
+  },
 });
 
 module.exports = {

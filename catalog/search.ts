@@ -10,13 +10,12 @@ function fold(text: string): string {
     .replace(/(\d)([a-z])/g, "$1 $2");
 }
 
-/** A number must match from its start, so that "5 A" finds neither 15 A nor 7.5 A. */
-function has(text: string, term: string): boolean {
-  if (!/^\d/.test(term)) return text.includes(term);
-  return (
-    text.split(/[^\d./]+/).some((word) => word.startsWith(term)) ||
-    text.includes(` ${term}`)
-  );
+/** A number matches whole, so that "5 A" finds neither 15 A nor 50 A. The last one may still be half typed. */
+function has(text: string, term: string, isLast: boolean): boolean {
+  if (!/^[\d.]+$/.test(term)) return text.includes(term);
+  return text
+    .split(/[^\d.]+/)
+    .some((number) => (isLast ? number.startsWith(term) : number === term));
 }
 
 /** Every word of the query must occur. `labelOf` lets people search by category in their own language. */
@@ -28,6 +27,8 @@ export function searchComponents(
   const terms = fold(query).split(/\s+/).filter(Boolean);
   return components.filter(({ maker, name, partNumber = "", category }) => {
     const text = fold(` ${maker} ${name} ${partNumber} ${labelOf(category)}`);
-    return terms.every((term) => has(text, term));
+    return terms.every((term, index) =>
+      has(text, term, index === terms.length - 1),
+    );
   });
 }

@@ -8,8 +8,8 @@ import {
   systemText,
   type Words,
 } from "i18n";
-import { problemsIn, type Plan } from "sizing";
-import { evaluationOf } from "store";
+import { problemsIn, type Evaluation, type Plan } from "sizing";
+
 import { diagramOf } from "./diagram";
 import { drawDiagram } from "./drawDiagram";
 import { drawPartsList } from "./drawPartsList";
@@ -20,6 +20,7 @@ import { typeset, type Paragraph } from "./typeset";
 export interface DocumentRequest {
   kind: "diagram" | "parts";
   plan: Plan;
+  evaluation: Evaluation;
   words: Words;
   date: Date;
 }
@@ -90,12 +91,15 @@ function assumptions(
 }
 
 /** Nobody should buy from a list without knowing what is wrong with the plan. */
-function problems({ plan, words }: DocumentRequest, width: number): Block[] {
+function problems(
+  { plan, evaluation, words }: DocumentRequest,
+  width: number,
+): Block[] {
   const missing =
     plan.loads.length === 0
       ? [textBlock([["plain", words.t("documents.noLoads")]], width, 10)]
       : [];
-  const found = problemsIn(evaluationOf(plan).findings).map((finding) =>
+  const found = problemsIn(evaluation.findings).map((finding) =>
     textBlock(
       [
         [
@@ -116,8 +120,7 @@ function problems({ plan, words }: DocumentRequest, width: number): Block[] {
 
 /** Lays a document out for one width. */
 export function compose(request: DocumentRequest, width: number): Composition {
-  const { kind, plan, words } = request;
-  const evaluation = evaluationOf(plan);
+  const { kind, plan, evaluation, words } = request;
   const table =
     kind === "parts"
       ? drawPartsList(words, partsListOf(words, plan, evaluation), width)

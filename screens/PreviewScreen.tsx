@@ -11,6 +11,7 @@ import { Page } from "components/page/Page";
 import { compose, type DocumentRequest } from "documents/compose";
 import { Drawing } from "documents/Drawing";
 import { useWords } from "i18n";
+import { evaluationOf } from "store";
 import type { ScreenProps } from "types";
 import { CORNERS, MAX_CONTENT_WIDTH, PAPER } from "utils/theme";
 import { ExportButtons } from "./shared/ExportButtons";
@@ -33,7 +34,10 @@ function Paper({
     Math.min(windowWidth - left - right, MAX_CONTENT_WIDTH) -
     2 * (MARGIN + PADDING + 1);
   const width = Math.max(LEAST_WIDTH, Math.floor(room / fontScale));
-  const { blocks } = compose({ kind, plan, words, date }, width);
+  const { blocks } = compose(
+    { kind, plan, evaluation: evaluationOf(plan), words, date },
+    width,
+  );
 
   return (
     <ScrollView horizontal style={styles.paper}>

@@ -67,3 +67,36 @@ export const countedOf = ({ findings }) =>
     .filter((found) => found.severity !== "note")
     .map((found) => `${found.severity}:${found.code}`)
     .sort();
+
+const LONG_NAMES = [
+  "W".repeat(57),
+  "Frischwasserdruckpumpe unter der Sitzbank an Backbord Nr.",
+  "船の照明".repeat(14),
+  "Pump",
+];
+
+/** A hundred loads with long names, picked parts, and runs that cannot be sized. */
+export function crowdedPlan(system = {}) {
+  return planOf({
+    system: { name: "M".repeat(60), main: { lengthOneWayM: 1.25 }, ...system },
+    loads: Array.from({ length: 100 }, (_, index) => ({
+      name: `${LONG_NAMES[index % 4]} ${index}`,
+      amps: index % 25 === 3 ? 400 : 0.5 + (index % 3),
+      lengthOneWayM: 1.25 + (index % 9),
+      ownFeed: index % 25 === 3,
+      routing: index % 5 === 0 ? "bundle" : "normal",
+      engineSpace: index % 10 === 0,
+      ...(index % 20 === 1 && {
+        wireComponentId: "lapp-h07v-k-single-core-1-5-mm2",
+        fuseComponentId: "blue-class-t-fuse-150-a",
+      }),
+    })),
+    batteries: [
+      { unitAh: 110, componentId: "victron-agm-deep-cycle-12-v-110-ah" },
+      { unitVoltage: 6 },
+    ],
+    chargers: [
+      { outputA: 30, componentId: "victron-blue-smart-ip22-charger-12-30" },
+    ],
+  });
+}

@@ -25,7 +25,7 @@ import type { FieldState } from "./useForm";
 
 /** "0" on the way to "0.5" is no mistake yet, so an error waits for a pause in typing. */
 const ERROR_DELAY_MS = 700;
-const INLINE_WIDTH = 116;
+const LEAST_INPUT_WIDTH = 60;
 
 export interface FieldProps
   extends
@@ -99,7 +99,7 @@ export function Field({
         styles.box,
         { borderColor, backgroundColor: palette.card },
         isFocused && styles.focused,
-        isInline && { width: INLINE_WIDTH * fontScale },
+        isInline && styles.inlineBox,
       ]}
     >
       <TextInput
@@ -126,7 +126,10 @@ export function Field({
         onFocus={focus}
         onBlur={() => setFocused(false)}
         placeholderTextColor={palette.muted}
-        style={[styles.input, { color: palette.ink }]}
+        style={[
+          styles.input,
+          { color: palette.ink, width: LEAST_INPUT_WIDTH * fontScale },
+        ]}
       />
       {unit ? (
         <Type tone="muted" aria-hidden style={styles.unit}>
@@ -182,8 +185,10 @@ const styles = StyleSheet.create({
   },
   focused: { padding: 0, borderWidth: 2 },
   // The box shows the focus, in place of the browser's outline.
+  inlineBox: { minWidth: 120 },
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: 0,
     minHeight: 44,
     paddingLeft: 12,

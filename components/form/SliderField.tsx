@@ -5,6 +5,7 @@ import { useWords } from "i18n";
 import { formatForField } from "utils/formatNumber";
 import { TOUCH_SIZE, usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
+import { drawNow } from "./drawNow";
 import { NumberField, type NumberFieldProps } from "./NumberField";
 
 interface SliderFieldProps extends Omit<NumberFieldProps, "slider"> {
@@ -31,7 +32,7 @@ function Track({
   onRelease,
 }: TrackProps): ReactElement {
   const palette = usePalette();
-  const move = useStableCallback(onMove);
+  const move = useStableCallback((to: number) => drawNow(() => onMove(to)));
   const release = useStableCallback(onRelease);
   return (
     <View aria-hidden testID={`slider:${label}`}>

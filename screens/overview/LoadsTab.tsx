@@ -72,7 +72,7 @@ export function LoadsTab({ plan }: { plan: Plan }): ReactElement {
       renderItem={renderLoad}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={pageStyles.content}
       ListHeaderComponent={
         <Stack>

@@ -8,6 +8,7 @@ import type { DocumentRequest } from "documents/compose";
 import type { Format } from "documents/export/fileName";
 import { useExporter } from "documents/export/useExporter";
 import { useWords } from "i18n";
+import { evaluationOf } from "store";
 import { usePalette } from "utils/theme";
 
 /** One export at a time in the whole app: Android throws on a second share sheet. */
@@ -33,7 +34,10 @@ export function ExportButtons({
     useRunning.setState({ kind });
     await afterPaint();
     const outcome = await exporter
-      .run({ kind, plan, words, date: new Date() }, format)
+      .run(
+        { kind, plan, evaluation: evaluationOf(plan), words, date: new Date() },
+        format,
+      )
       .catch(() => "failed" as const);
     useRunning.setState({ kind: null });
     showToast(

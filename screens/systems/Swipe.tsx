@@ -52,7 +52,7 @@ export function Swipe({ actions, children }: SwipeProps): ReactElement {
     ));
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView testID="swipe" style={styles.root}>
       <Swipeable
         renderRightActions={renderActions}
         overshootRight={false}

@@ -1,54 +1,30 @@
-import {
-  useEffect,
-  useState,
-  type ComponentType,
-  type ReactElement,
-} from "react";
+import type { ComponentType, ReactElement } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AddCard } from "components/buttons";
 import { pageStyles } from "components/page/Page";
 import { useWords } from "i18n";
 import type { System } from "sizing";
-import { loadSwipe } from "./loadSwipe";
 import type { SwipeProps } from "./Swipe";
 import { SystemCard } from "./SystemCard";
 
 const TWO_COLUMNS_FROM = 600;
 const LEAST_ROW_HEIGHT = 108;
-const SWIPE_DELAY_MS = 300;
 
 interface SystemListProps {
   systems: readonly System[];
   header: ReactElement | null;
+  swipe: ComponentType<SwipeProps> | null;
   onAdd: () => void;
-}
-
-/** Gestures and their animations are most of the app's start-up, so they join after the first screen. */
-function useSwipe(): ComponentType<SwipeProps> | null {
-  const [swipe, setSwipe] = useState<ComponentType<SwipeProps> | null>(null);
-  useEffect(() => {
-    // Each card's menu does the same, so a failed load costs nothing but the gesture.
-    const timer = setTimeout(
-      () =>
-        void loadSwipe().then(
-          (loaded) => setSwipe(() => loaded),
-          () => {},
-        ),
-      SWIPE_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
-  return swipe;
 }
 
 export function SystemList({
   systems,
   header,
+  swipe,
   onAdd,
 }: SystemListProps): ReactElement {
   const { t } = useWords();
   const { width, height } = useWindowDimensions();
-  const swipe = useSwipe();
   const columns = width >= TWO_COLUMNS_FROM ? 2 : 1;
   return (
     <FlatList

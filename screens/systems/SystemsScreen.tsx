@@ -9,6 +9,7 @@ import { save } from "screens/shared/save";
 import { addPlan, exampleVan, useSettings, useStore } from "store";
 import type { ScreenProps } from "types";
 import { SystemList } from "./SystemList";
+import { useSwipe } from "./useSwipe";
 
 export function SystemsScreen({
   navigation,
@@ -18,6 +19,7 @@ export function SystemsScreen({
   const settings = useSettings();
   const systems = useStore((state) => state.data.systems);
   const damaged = useStore((state) => state.damaged);
+  const swipe = useSwipe();
   const create = (): void => navigation.navigate("SystemEditor");
 
   async function openExample(): Promise<void> {
@@ -64,7 +66,12 @@ export function SystemsScreen({
       footer={systems.length === 0 && start}
     >
       {systems.length > 0 ? (
-        <SystemList systems={systems} header={damage} onAdd={create} />
+        <SystemList
+          systems={systems}
+          header={damage}
+          swipe={swipe}
+          onAdd={create}
+        />
       ) : (
         <Scroll>
           {damage}

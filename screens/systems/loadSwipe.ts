@@ -1,6 +1,6 @@
 import { Swipe } from "./Swipe";
 
-/** Inline requires run the import only when this is called. */
+/** On a phone it is already in the bundle. */
 export async function loadSwipe(): Promise<typeof Swipe> {
   return Swipe;
 }

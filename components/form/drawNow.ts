@@ -1,0 +1,4 @@
+/** Only a browser needs telling. */
+export function drawNow(update: () => void): void {
+  update();
+}

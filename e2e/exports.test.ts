@@ -1,0 +1,135 @@
+import de from "../i18n/de.json";
+import { crowdedPlan, planOf } from "../testing/plans";
+import { expect, test } from "./app";
+import { exportPdf, exportPng, findClashes } from "./documents";
+
+test("check 8: in AWG every gauge is an AWG label, in the exported parts list too", async ({
+  app,
+  page,
+}) => {
+  await app.open(planOf({ loads: [{}, { amps: 2 }] }));
+  await app.tap("Edit system");
+  await app.choose("AWG");
+  await app.save();
+  await expect(app.button("Load 1")).toContainText("Wire10 AWG");
+  await expect(app.button("Load 2")).toContainText("Wire16 AWG");
+  await expect(page.getByRole("main")).not.toContainText("mm²");
+
+  await app.tab("Summary");
+  const { text } = await exportPdf(app, "Export PDF: Parts list");
+  expect(text).toContain("Wire 10 AWG · 75 °C 11 m");
+  expect(text).toContain("Wire 16 AWG · 75 °C 11 m");
+  expect(text).not.toMatch(/\d mm²/);
+});
+
+test("check 9: offline, a system is created and exported, and Buy says it needs a connection", async ({
+  app,
+  page,
+  context,
+}) => {
+  await expect(app.text("No systems yet")).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  await context.setOffline(true);
+  await app.createSystem({ Name: "Cabin" });
+  await app.addLoad({ Current: 10, "One-way length": 5 });
+  await app.tab("Summary");
+  await app.tap("Wiring diagram");
+  const { text, pages } = await exportPdf(app, "Export PDF");
+  expect(pages).toHaveLength(1);
+  for (const part of [
+    "Cabin",
+    String(new Date().getFullYear()),
+    "15 A 6 mm² · 5 m",
+    "1. Load 1",
+    "No battery added yet",
+    "Stranded copper",
+    "These results are guidance",
+  ]) {
+    expect(text).toContain(part);
+  }
+  await app.tap("Back");
+  await app.tap("Component library");
+  await app.tap("Buy");
+  await expect(app.text("Links need a connection")).toBeVisible();
+  expect(context.pages()).toHaveLength(1);
+});
+
+test("100 loads with long names, in German: nothing overlaps, is cut off or is lost", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open(crowdedPlan(), { language: "de" });
+  await app.tab(de.overview.tabs.summary);
+  for (const kind of ["diagram", "parts"]) {
+    await app.tap(de.documents[kind]);
+    await expect(page.locator("svg text").first()).toBeVisible();
+    expect(await page.evaluate(findClashes)).toEqual([]);
+
+    const { html, pages, text, clashes } = await exportPdf(
+      app,
+      de.documents.exportPdf,
+    );
+    expect(clashes).toEqual([]);
+    expect(pages.length).toBeGreaterThan(1);
+    expect(pages).toHaveLength(html.match(/<svg/g).length);
+    expect(text).toContain(de.documents.notSized);
+    if (kind === "diagram")
+      for (let number = 1; number <= 100; number++)
+        expect(text).toContain(` ${number}. `);
+
+    const png = await exportPng(app, de.documents.exportPng);
+    expect(Math.max(png.width, png.height)).toBeLessThanOrEqual(4096);
+    expect(png.inkShare).toBeGreaterThan(0.01);
+    await app.tap(de.common.back);
+  }
+});
+
+test("markup in a name stays text in the preview, the PDF and the file name", async ({
+  app,
+  page,
+}) => {
+  const name = '<b>&"</svg>';
+  await app.open(
+    planOf({ system: { name: `../a/${name}` }, loads: [{ name }] }),
+  );
+  await app.tab("Summary");
+  await app.tap("Wiring diagram");
+  await expect(
+    page.locator("svg text", { hasText: `1. ${name}` }),
+  ).toBeVisible();
+  expect((await exportPdf(app, "Export PDF")).text).toContain(`1. ${name}`);
+  expect((await exportPng(app, "Export PNG")).name).toBe(
+    "a b svg - Wiring diagram.png",
+  );
+});
+
+test("an empty system still exports, on A4, saying what is missing", async ({
+  app,
+}) => {
+  await app.open(planOf());
+  await app.tab("Summary");
+  for (const kind of ["Wiring diagram", "Parts list"]) {
+    const { text, bytes } = await exportPdf(app, `Export PDF: ${kind}`);
+    expect(text).toContain("No loads added yet");
+    expect(text).toContain("No battery added yet");
+    expect(bytes.toString("latin1")).toMatch(
+      /MediaBox \[0 0 59[45][\d.]* 84[12]/,
+    );
+  }
+});
+
+test.describe("in the United States", () => {
+  test.use({ locale: "en-US" });
+
+  test("the paper is Letter", async ({ app }) => {
+    await app.tap("Open an example");
+    await app.tab("Summary");
+    const { bytes, pages, html } = await exportPdf(
+      app,
+      "Export PDF: Wiring diagram",
+    );
+    expect(bytes.toString("latin1")).toContain("MediaBox [0 0 612 792]");
+    expect(pages).toHaveLength(html.match(/<svg/g).length);
+  });
+});

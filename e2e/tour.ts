@@ -1,0 +1,63 @@
+/** Walks from a fresh install through every screen, in one language, and ends on the systems list. */
+export async function tour(app, words, visit) {
+  const { common, overview, documents } = words;
+  async function look(name, open, leave) {
+    await app.tap(open);
+    await visit(name);
+    await app.tap(leave);
+  }
+
+  await visit("empty");
+  await look("settings", words.settings.title, common.back);
+  await look("library", words.library.title, common.back);
+  await app.tap(words.systems.example);
+  await app.button(words.example.fridge).waitFor();
+  await visit("loads");
+  await look("main-cable", words.mainCable.title, common.close);
+
+  await app.tap(words.systemEditor.editTitle);
+  await app.tap(common.more);
+  await visit("system-editor");
+  await app.tap(common.close);
+
+  await app.tap(words.example.fridge);
+  await visit("load-editor");
+  await app.tap(new RegExp(words.working.open));
+  await visit("working");
+  await app.confirm(common.close);
+  await app.tap(words.loadEditor.fusePart);
+  await visit("picker");
+  await app.confirm(common.close);
+  await app.tap(common.more);
+  await app.fill({
+    [`${words.loadEditor.current} (A)`]: 400,
+    [words.loadEditor.hours]: 25,
+  });
+  await app.tap(common.save);
+  await visit("load-errors");
+  await app.tap(common.close);
+  await visit("dialog");
+  await app.confirm(common.discard);
+
+  await app.tab(overview.tabs.batteries);
+  await visit("planner");
+  for (const fold of [
+    words.planner.conditions.title,
+    words.working.title,
+    words.planner.compare.title,
+    words.planner.runtime.title,
+  ]) {
+    await app.tap(fold);
+  }
+  await visit("planner-open");
+  await look("battery-editor", words.planner.add, common.close);
+  await app.tab(overview.tabs.chargers);
+  await visit("chargers");
+  await look("charger-editor", words.chargerType.solar, common.close);
+  await app.tab(overview.tabs.summary);
+  await visit("summary");
+  await look("diagram", documents.diagram, common.back);
+  await look("parts", documents.parts, common.back);
+  await app.tap(common.back);
+  await visit("systems");
+}
