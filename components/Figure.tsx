@@ -5,7 +5,7 @@ import { Type, type Tone } from "./Type";
 interface FigureProps {
   label: string;
   value: string;
-  caption?: string;
+  caption?: string | false | null;
   size?: "hero" | "figure" | "strong";
   tone?: Tone;
   /** Its least share of a row, which keeps columns in line from row to row. */

@@ -73,6 +73,6 @@ const LOOKS = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: "100%" },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
   centred: { textAlign: "center" },
 });

@@ -68,7 +68,7 @@ function labelsOf(
   return {
     fuse: words.amps(circuit.fuseA),
     fuseSpec: circuit.fuse ? fuseText(words, run, circuit.fuse) : "",
-    gauge: words.wire(chosenSize),
+    gauge: chosenSize ? words.wire(chosenSize) : "",
     length:
       run.lengthOneWayM === null
         ? ""

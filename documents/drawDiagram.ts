@@ -12,7 +12,7 @@ const FUSE_X = 30;
 const GAUGE_X = 74;
 const LABEL_X = 28;
 const WIRE_Y = 28;
-const LEAST_DEVICE_X = 160;
+const LEAST_DEVICE_WIDTH = 136;
 const PADDING = 7;
 
 /** Red is also thicker, so that it still stands out in black and white. */
@@ -79,7 +79,10 @@ function drawBranch(
   trunkWeight: number,
   isLast: boolean,
 ): Block {
-  const deviceX = Math.max(LEAST_DEVICE_X, Math.round(width * 0.54));
+  const deviceX = Math.min(
+    width - LEAST_DEVICE_WIDTH,
+    Math.round(width * 0.54),
+  );
   const { color, weight } = lineOf(run.hasProblem);
   const gaugeAndLength = facts(run.gauge, run.length);
   const fitsAbove = widthOf(gaugeAndLength, "strong") <= deviceX - GAUGE_X - 4;

@@ -33,7 +33,7 @@ export function drawPartsList(
   );
   const isWide = width >= FIVE_COLUMNS_FROM;
   const componentWidth = width * 0.21;
-  const itemWidth = width * 0.24;
+  const itemWidth = width * 0.2;
   const unitX = width - unitWidth - (isWide ? componentWidth + GAP : 0);
   const textWidth = unitX - quantityWidth - 2 * GAP;
 
@@ -50,25 +50,26 @@ export function drawPartsList(
       column("quantity", "strong", unitX - GAP, quantityWidth + 1, "end"),
       column("unit", "plain", unitX, unitWidth + 1),
     ];
+    const item = column("item", "strong", 0, isWide ? itemWidth : textWidth);
     const columns = isWide
       ? [
-          column("item", "strong", 0, itemWidth),
+          item,
           column("spec", "plain", itemWidth + GAP, textWidth - itemWidth - GAP),
           ...amount,
           column("component", "detail", width - componentWidth, componentWidth),
         ]
       : [
+          item,
+          ...amount,
           typeset(
             [
-              [styleOf("strong"), cells.item],
               [styleOf("plain"), cells.spec],
               [styleOf("detail"), cells.component],
             ],
             0,
-            PADDING,
-            textWidth,
+            item.bottom,
+            width,
           ),
-          ...amount,
         ];
     const bottom = Math.max(...columns.map((cell) => cell.bottom)) + PADDING;
     return block(bottom + 1, [

@@ -46,9 +46,11 @@ const LETTER_REGIONS = [
 ];
 
 // The printing libraries disagree on margins, so each page carries its own.
-const MARGIN = 32;
+const MARGIN = 40;
+/** Text that suits a phone at 12 units prints well at 9 points. */
+const POINTS_PER_UNIT = 0.75;
 /** A drawing of exactly the paper's height can spill onto a blank page through rounding. */
-const SPILL_GUARD = 6;
+const SPILL_GUARD = 8;
 
 export function paperFor(regionCode: string | null): Size {
   return LETTER_REGIONS.includes(regionCode ?? "") ? LETTER : A4;
@@ -77,7 +79,14 @@ function splitIntoColumns(
   return columns;
 }
 
-export function printPages(request: DocumentRequest, paper: Size): DrawnPage[] {
+export function printPages(
+  request: DocumentRequest,
+  paperInPoints: Size,
+): DrawnPage[] {
+  const paper = {
+    width: Math.round(paperInPoints.width / POINTS_PER_UNIT),
+    height: Math.round(paperInPoints.height / POINTS_PER_UNIT),
+  };
   const width = paper.width - 2 * MARGIN;
   const footer = (page: number, pages: number): Block => {
     const text = facts(

@@ -175,7 +175,7 @@ function protectionRows(
     );
     return pieces(
       words,
-      t(isBreaker(first) ? "circuit.breaker" : "circuit.fuse"),
+      t(isBreaker(first) ? "library.category.breaker" : "circuit.fuse"),
       spec,
       group.length,
       first.run.pickedFuse,

@@ -14,7 +14,7 @@ export const STYLES = {
 export type Style = keyof typeof STYLES;
 export type Paragraph = [style: Style, text: string];
 
-const LINE_HEIGHT = 1.35;
+const LINE_HEIGHT = 1.42;
 const BOLD_WIDENING = 1.13;
 
 // Documents use the device's own sans-serif, which cannot be measured here.

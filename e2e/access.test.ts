@@ -54,7 +54,8 @@ function findCutOff() {
   for (const control of document.querySelectorAll(
     "button, input, [role=radio], [role=tab], [role=switch]",
   )) {
-    const { width, height } = control.getBoundingClientRect();
+    const { width, height, right } = control.getBoundingClientRect();
+    if (right > innerWidth) cutOff.push(`Outside: ${control.ariaLabel}`);
     if (control.checkVisibility() && Math.min(width, height) < 43.5)
       cutOff.push(`Small: ${control.ariaLabel ?? control.textContent}`);
   }

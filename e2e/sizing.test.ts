@@ -16,7 +16,7 @@ test("check 2: five actions size 10 A over 5 m, and it is all there after a rest
   for (const button of ["Create", "Save", "Add load"]) await app.tap(button);
   await app.fill(TEN_AMPS);
   await expect(app.answer()).toHaveText(
-    /Wire6 mm²min\. 4\.78\smm²Fuse15 ABlade \(ATO\)\s≥\s32\sV\sDCBreaker15 A.*Drop0\.29 V · 2\.4%.*Voltage drop decided/s,
+    /Wire6 mm²min\. 4\.78\smm²Fuse15 ABlade \(ATO\)Breaker15 A.*≥\s32\sV\sDC.*Drop0\.29 V · 2\.4%.*Voltage drop decided/s,
   );
   await expect(app.field("Power")).toHaveValue("120");
 

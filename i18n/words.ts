@@ -66,11 +66,6 @@ export function facts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
-/** A line of facts as one fact a line, for a narrow column. */
-export function stacked(line: string): string {
-  return line.replaceAll(" · ", "\n");
-}
-
 export function sentences(
   ...parts: (string | false | null | undefined)[]
 ): string {

@@ -77,7 +77,7 @@ function sizeSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
       ],
     },
     {
-      label: t("circuit.breaker"),
+      label: t("library.category.breaker"),
       value: amps(breakerA),
       how: [
         t(`working.breakerSource.${breakerSource}`, figures),

@@ -7,7 +7,7 @@ import { AnswerCard, Hint, Stack } from "components/layout";
 import { FindingNotice } from "components/Notice";
 import { Choice } from "components/Segments";
 import { Toggle } from "components/Toggle";
-import { useWords } from "i18n";
+import { facts, fuseSpecText, useWords } from "i18n";
 import {
   CHARGER_DEFAULTS,
   CHARGER_TYPES,
@@ -84,13 +84,16 @@ function ChargerEditor({
   const evaluation =
     charger && evaluationOf(planAfter(plan, putRow("chargers", charger)));
 
+  const lead = evaluation?.chargerLeads[id];
+
   const answer = (
     <AnswerCard gap={6}>
-      <LeadFigures
-        large
-        dailyAh={charger && dailyAhOf(charger)}
-        lead={evaluation?.chargerLeads[id]}
-      />
+      <LeadFigures large dailyAh={charger && dailyAhOf(charger)} lead={lead} />
+      {lead?.fuse && (
+        <Hint>
+          {facts(fuseSpecText(words, lead.fuse), t("circuit.dropNotChecked"))}
+        </Hint>
+      )}
       {!charger && (
         <Hint>
           {t(

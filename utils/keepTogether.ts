@@ -1,7 +1,7 @@
 const NO_BREAK = "\u00a0";
 const BEFORE_UNIT =
   /(\d) (?=(?:k?A|Ah|V|k?Wh?|mm²|AWG|m|ft|h|kg|°C)(?![A-Za-z]))/g;
-const GLUED = /([≥≤]) | (?=·|DC\b)/g;
+const GLUED = /([≥≤]|V(?= DC)) | (?=·)/g;
 
 /** Keeps a line from breaking inside "≥ 32 V DC" or before a separating dot. */
 export function keepTogether(text: string): string {

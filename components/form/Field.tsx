@@ -26,6 +26,7 @@ import type { FieldState } from "./useForm";
 /** "0" on the way to "0.5" is no mistake yet, so an error waits for a pause in typing. */
 const ERROR_DELAY_MS = 700;
 const LEAST_INPUT_WIDTH = 60;
+const LEAST_LABEL_WIDTH = 130;
 
 export interface FieldProps
   extends
@@ -139,7 +140,13 @@ export function Field({
     </View>
   );
   const caption = (
-    <Type look="label" aria-hidden>
+    <Type
+      look="label"
+      aria-hidden
+      style={
+        isInline && { flexGrow: 1, flexBasis: LEAST_LABEL_WIDTH * fontScale }
+      }
+    >
       {label}
     </Type>
   );
@@ -199,5 +206,5 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
   },
   unit: { flexShrink: 0, paddingRight: 12 },
-  inline: { justifyContent: "space-between", flexWrap: "wrap" },
+  inline: { flexWrap: "wrap" },
 });

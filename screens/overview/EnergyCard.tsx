@@ -43,20 +43,15 @@ export function EnergyCard({
     <AnswerCard gap={10}>
       <Wrap gap={8}>
         <Figure
-          share="36%"
+          share="47%"
           label={t("loads.dailyUse")}
           value={amount(energy.dailyWh, "Wh", 0)}
           tone="accent"
         />
         <Figure
           share="30%"
-          label={t("chargers.perDay")}
+          label={t("loads.atVoltage", { voltage: volts(plan.system.voltage) })}
           value={ampHours(energy.dailyAh)}
-        />
-        <Figure
-          share="24%"
-          label={t("systemEditor.voltage")}
-          value={volts(plan.system.voltage)}
         />
       </Wrap>
       <Bar height={24} parts={parts} />

@@ -1,23 +1,17 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Bar } from "components/Bar";
 import { Figure } from "components/Figure";
 import { Icon } from "components/Icon";
-import { AnswerCard, Fill, Hint, Line, Stack, Wrap } from "components/layout";
+import { AnswerCard, Hint, Line, Stack, Wrap } from "components/layout";
 import { FindingLine } from "components/Notice";
 import { Tap } from "components/Tap";
 import { Type } from "components/Type";
-import {
-  DASH,
-  dutyText,
-  facts,
-  fuseText,
-  stacked,
-  useWords,
-  type Words,
-} from "i18n";
+import { DASH, dutyText, facts, useWords, type Words } from "i18n";
 import type { CircuitResult } from "sizing";
 import { PALETTES } from "utils/theme";
+
+const LEAST_REASON_WIDTH = 125;
 
 interface CircuitAnswerProps {
   circuit: CircuitResult | null;
@@ -78,50 +72,55 @@ export function CircuitAnswer({
 }: CircuitAnswerProps): ReactElement {
   const words = useWords();
   const { t, amps } = words;
+  const { fontScale } = useWindowDimensions();
   const sized = circuit?.chosenSize ? circuit : null;
   const minArea =
     circuit &&
     circuit.minAreaMm2 > 0 &&
     t("circuit.minArea", { area: words.amount(circuit.minAreaMm2, "mm²", 2) });
-  const breaker = sized?.breakerA
-    ? stacked(dutyText(words, sized.fuse))
-    : t("circuit.useFuse");
+  const picked = sized?.run.pickedFuse;
+  const family = picked
+    ? picked.family
+    : sized?.fuse.family && t(`circuit.family.${sized.fuse.family}`);
 
   return (
-    <AnswerCard gap={6} style={styles.card}>
-      <Wrap gap={8} style={styles.figures}>
+    <AnswerCard gap={4} style={styles.card}>
+      <Wrap gap={6} style={styles.figures}>
         <Figure
           label={t("circuit.wire")}
           value={words.wire(sized?.chosenSize ?? null)}
-          caption={minArea || undefined}
-          share="34%"
+          caption={minArea}
+          share="36%"
           tone={sized?.status === "ok" ? "accent" : "ink"}
         />
         <Figure
           label={t("circuit.fuse")}
           value={amps(sized?.fuseA ?? null)}
-          caption={
-            sized ? stacked(fuseText(words, sized.run, sized.fuse)) : undefined
-          }
-          share="31%"
+          caption={family}
+          share="28%"
         />
         <Figure
           label={t("circuit.breaker")}
           value={amps(sized?.breakerA ?? null)}
-          caption={sized ? breaker : undefined}
-          share="28%"
+          caption={sized?.breakerA === null && t("circuit.useFuse")}
+          share="26%"
         />
       </Wrap>
+      <Type look="caption" tone="muted" style={styles.duty}>
+        {sized && t("circuit.duty", { duty: dutyText(words, sized.fuse) })}
+      </Type>
       <DropGauge circuit={circuit} />
       {circuit ? (
         <Tap onPress={onShowWorking} style={styles.lastLine}>
-          <Fill>
+          <View
+            style={{ flexGrow: 1, flexBasis: LEAST_REASON_WIDTH * fontScale }}
+          >
             {sized?.status === "ok" ? (
               <Hint>{t(`circuit.decidedBy.${sized.decidedBy}`)}</Hint>
             ) : (
               <FindingLine findings={circuit.findings} />
             )}
-          </Fill>
+          </View>
           <Line gap={0}>
             <Type look="label" tone="accent">
               {t("working.open")}
@@ -140,13 +139,16 @@ export function CircuitAnswer({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 2 },
-  // Room for two lines of captions, so that the fields below stay put as the answer arrives.
-  figures: { minHeight: 76 },
+  // Room for the captions, so that the fields below stay put as the answer arrives.
+  figures: { minHeight: 60 },
+  duty: { minHeight: 16 },
   dropLine: { alignItems: "center", rowGap: 0 },
   lastLine: {
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
     minHeight: 44,
+    paddingVertical: 6,
+    flexWrap: "wrap",
   },
 });

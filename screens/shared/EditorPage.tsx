@@ -7,7 +7,7 @@ import { Page, pageStyles } from "components/page/Page";
 import { useWords } from "i18n";
 
 /** With large text or a phone on its side, a pinned answer would leave no room for the fields. */
-const MOST_PINNED_SHARE = 0.42;
+const MOST_PINNED_SHARE = 0.45;
 
 interface EditorPageProps {
   title: string;
@@ -32,11 +32,13 @@ export function EditorPage({
   const { height } = useWindowDimensions();
   const [answerHeight, setAnswerHeight] = useState(0);
   const isPinned = answerHeight <= MOST_PINNED_SHARE * height;
-  // The first height decides, so that the answer does not jump between its places while the user types.
+  // The tallest height so far decides, so that the answer does not jump between its places while the user types.
   const measured = answer ? (
     <View
       onLayout={({ nativeEvent }) =>
-        setAnswerHeight((first) => first || nativeEvent.layout.height)
+        setAnswerHeight((tallest) =>
+          Math.max(tallest, nativeEvent.layout.height),
+        )
       }
     >
       {answer}

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { Figure } from "components/Figure";
 import { Wrap } from "components/layout";
-import { fuseSpecText, stacked, useWords } from "i18n";
+import { useWords } from "i18n";
 import type { CircuitResult } from "sizing";
 
 interface LeadFiguresProps {
   dailyAh: number | null;
   lead: CircuitResult | undefined;
-  /** Large figures, with the fuse's family, for the editor. */
+  /** For the editor's answer. */
   large?: boolean;
 }
 
@@ -34,18 +34,12 @@ export function LeadFigures({
         share="30%"
         label={t("circuit.fuse")}
         value={words.amps(lead?.fuseA ?? null)}
-        caption={
-          large && lead?.fuse
-            ? stacked(fuseSpecText(words, lead.fuse))
-            : undefined
-        }
       />
       <Figure
         size={size}
         share="30%"
         label={t("chargers.leastWire")}
         value={words.wire(lead?.chosenSize ?? null)}
-        caption={large && lead?.fuse ? t("circuit.dropNotChecked") : undefined}
       />
     </Wrap>
   );
