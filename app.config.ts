@@ -33,6 +33,8 @@ const config: ExpoConfig = {
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      // expo-network asks for it, for a call that the app never makes.
+      "android.permission.ACCESS_WIFI_STATE",
     ],
   },
   web: { favicon: "./assets/favicon.png", output: "single" },

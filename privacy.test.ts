@@ -8,9 +8,10 @@ const BLOCKED = [
   "READ_EXTERNAL_STORAGE",
   "WRITE_EXTERNAL_STORAGE",
   "SYSTEM_ALERT_WINDOW",
+  "ACCESS_WIFI_STATE",
 ];
 /** The offline state for Buy, and the buzz of a refused save. */
-const ALLOWED = ["ACCESS_NETWORK_STATE", "ACCESS_WIFI_STATE", "VIBRATE"];
+const ALLOWED = ["ACCESS_NETWORK_STATE", "VIBRATE"];
 
 const shortName = (permission) => permission.replace("android.permission.", "");
 

@@ -90,14 +90,15 @@ export function Segments<Value extends string | number>({
       style={
         asChips
           ? styles.chips
-          : [styles.group, styles.track, { borderColor: palette.outline }]
+          : [styles.row, styles.track, { borderColor: palette.outline }]
       }
     >
       {asChips
         ? options.map(segment)
         : groupsOf(options).map((group) => (
+            // The column keeps Yoga from giving each row of growing options a line of its own.
             <View key={group[0]} style={styles.group}>
-              {group.map(segment)}
+              <View style={styles.row}>{group.map(segment)}</View>
             </View>
           ))}
     </View>
@@ -123,17 +124,12 @@ const styles = StyleSheet.create({
   chipTarget: { maxWidth: "100%", paddingVertical: 3 },
   chip: { borderWidth: 1, paddingHorizontal: 11 },
   track: {
-    flexGrow: 0,
     borderWidth: 1,
     borderRadius: 23,
     paddingHorizontal: 3,
   },
-  group: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    flexGrow: 1,
-    maxWidth: "100%",
-  },
+  group: { flexGrow: 1, maxWidth: "100%" },
+  row: { flexDirection: "row", flexWrap: "wrap" },
   target: { flexGrow: 1, maxWidth: "100%", paddingVertical: 3 },
   segment: {
     flexGrow: 1,

@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import de from "../i18n/de.json";
 import en from "../i18n/en.json";
 import fr from "../i18n/fr.json";

@@ -101,7 +101,7 @@ export function storedAs(plans, settings) {
 /** Every journey starts from a fresh install, and fails on a console error or a request to another origin. */
 export const test = base.extend({
   origin: [
-    async ({}, provide) => {
+    async ({ browserName: _browserName }, provide) => {
       const server = await serve("dist/web", 0);
       await provide(`http://127.0.0.1:${server.address().port}`);
       server.close();

@@ -35,7 +35,7 @@ test("a failed write shows a toast and keeps the form", async ({
   await app.tap("Add load");
   await app.fill({ Current: "7,5", "One-way length": 2 });
   await page.evaluate(() => {
-    localStorage.__proto__.kept = Storage.prototype.setItem;
+    window.setItem = Storage.prototype.setItem;
     Storage.prototype.setItem = () => {
       throw new DOMException("Full", "QuotaExceededError");
     };
@@ -44,9 +44,7 @@ test("a failed write shows a toast and keeps the form", async ({
   await expect(page.getByRole("alert")).toContainText("Could not save");
   await expect(app.field("Current")).toHaveValue("7,5");
 
-  await page.evaluate(
-    () => void (Storage.prototype.setItem = Storage.prototype.kept),
-  );
+  await page.evaluate(() => void (Storage.prototype.setItem = window.setItem));
   await app.save();
   expect(await app.stored("loads")).toMatchObject([{ powerW: 90 }]);
 });
@@ -103,9 +101,11 @@ test("a render error shows a way back", async ({ app, page, faults }) => {
   await app.open(planOf({ loads: [{}] }));
   await app.tab("Summary");
   await page.evaluate(() => {
-    Date.prototype.toLocaleDateString = () => {
-      throw new Error("Planted fault");
-    };
+    Object.assign(Date.prototype, {
+      toLocaleDateString() {
+        throw new Error("Planted fault");
+      },
+    });
   });
   await app.tap("Wiring diagram");
   await app.tap("Back to your systems");

@@ -17,6 +17,7 @@ import {
 } from "react-native";
 import { Hint, Line, Stack } from "components/layout";
 import { Type } from "components/Type";
+import { useWords } from "i18n";
 import { FONTS } from "utils/fonts";
 import { CORNERS, usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
@@ -58,6 +59,7 @@ export function Field({
   autoCapitalize,
   maxLength,
 }: FieldProps): ReactElement {
+  const { t } = useWords();
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const order = useContext(FieldOrderContext);
@@ -96,6 +98,8 @@ export function Field({
       : palette.outline;
   const box = (
     <View
+      // Flattened, Android would lay the input out again when content above it moves, and select its text mid-word.
+      collapsable={false}
       style={[
         styles.box,
         { borderColor, backgroundColor: palette.card },
@@ -119,6 +123,7 @@ export function Field({
         // A browser selects a moment late, which can swallow a fast first key.
         selectTextOnFocus={Platform.OS !== "web"}
         returnKeyType={order ? "next" : "done"}
+        inputAccessoryViewButtonLabel={t("common.next")}
         // React Native Web reads only the older prop.
         blurOnSubmit={!order}
         onSubmitEditing={() =>
@@ -129,6 +134,7 @@ export function Field({
         placeholderTextColor={palette.muted}
         style={[
           styles.input,
+          !isInline && styles.filling,
           { color: palette.ink, width: LEAST_INPUT_WIDTH * fontScale },
         ]}
       />
@@ -192,9 +198,9 @@ const styles = StyleSheet.create({
   },
   focused: { padding: 0, borderWidth: 2 },
   // The box shows the focus, in place of the browser's outline.
-  inlineBox: { minWidth: 120 },
+  inlineBox: { minWidth: 120, justifyContent: "space-between" },
+  filling: { flexGrow: 1 },
   input: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: 0,
     minHeight: 44,

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 export interface OverlayProps {
   label: string;
@@ -9,6 +9,7 @@ export interface OverlayProps {
 
 /** Not a native modal: iOS can hang when one closes together with the sheet beneath it. */
 export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",

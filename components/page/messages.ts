@@ -43,7 +43,6 @@ export function hideToast(): void {
 
 /** Resolves with the chosen answer's value, or null when dismissed. */
 export function ask<Value>(question: Question<Value>): Promise<Value | null> {
-  Keyboard.dismiss();
   useMessages.getState().question?.settle(null);
   return new Promise((resolve) => {
     const settle = (value: unknown): void => {

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
+import { Platform } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useWords } from "i18n";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
 import type { Routes } from "types";
@@ -22,6 +24,14 @@ const SHEETS = [
   "BatteryEditor",
   "ChargerEditor",
 ] as const;
+
+/** An iOS sheet lies outside the app's root view, and has insets of its own. */
+const sheetLayout = ({ children }: { children: ReactElement }): ReactElement =>
+  Platform.OS === "ios" ? (
+    <SafeAreaProvider>{children}</SafeAreaProvider>
+  ) : (
+    children
+  );
 
 const Downloading = (): null => null;
 
@@ -52,6 +62,7 @@ export function Navigator(): ReactElement {
         <Screen name="Systems" component={SystemsScreen} />
         {PAGES.map(screen)}
         <Group
+          screenLayout={sheetLayout}
           screenOptions={{
             presentation: "modal",
             animation: "slide_from_bottom",

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ComponentType, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useDeferredValue, type ComponentType, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "components/buttons";
 import { Card } from "components/layout";
 import { ask } from "components/page/messages";
@@ -41,6 +41,16 @@ function actionsFor(words: Words, plan: Plan): SwipeAction[] {
     },
     { label: t("common.delete"), icon: "delete", tone: "error", run: remove },
   ];
+}
+
+/** The list is drawn first, and each system is evaluated for its badge a moment later. */
+function PlanStatus({ plan }: { plan: Plan }): ReactElement {
+  const evaluated = useDeferredValue<Plan | null>(plan, null);
+  return (
+    <View style={styles.status}>
+      {evaluated && <StatusBadge status={evaluationOf(evaluated).status} />}
+    </View>
+  );
 }
 
 export function SystemCard({
@@ -84,7 +94,7 @@ export function SystemCard({
             t("systems.loads", { count: loads.length }),
           )}
         >
-          <StatusBadge status={evaluationOf(plan).status} />
+          <PlanStatus plan={plan} />
         </Row>
       </Tap>
       <IconButton
@@ -99,5 +109,6 @@ export function SystemCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", padding: 0, paddingRight: 4 },
+  status: { minHeight: 24, marginTop: 2 },
   open: { flex: 1, paddingVertical: 14, paddingLeft: 14 },
 });
