@@ -6,7 +6,9 @@ const LAYERS = [
   ["screens"],
   ["documents"],
   ["components"],
-  ["store", "catalog", "i18n"],
+  ["store"],
+  ["catalog"],
+  ["i18n"],
   ["utils"],
 ];
 

@@ -13,7 +13,7 @@ import { Icon } from "./Icon";
 import { Card, Fill, Line } from "./layout";
 import { Type } from "./Type";
 
-export function toneOf(severity: Severity): "muted" | "warning" | "error" {
+function toneOf(severity: Severity): "muted" | "warning" | "error" {
   return severity === "note" ? "muted" : severity;
 }
 

@@ -170,3 +170,9 @@ test.each([
     fileName,
   );
 });
+
+test("with a 35 A main fuse, the switch is rated for the 40 A breaker that may replace it", () => {
+  expect(linesOf({ loads: [{ amps: 27 }] })).toContain(
+    "Battery switch | ≥ 40 A · ≥ 32 V DC | 1 | pcs | ",
+  );
+});

@@ -200,9 +200,10 @@ function protectionRows(
 function distributionRows(words: Words, main: CircuitResult | null): PartRow[] {
   const { t } = words;
   if (!main) return [];
+  // Enough for the breaker too, which can be a size above the fuse.
   const rating = main.fuse
     ? facts(
-        `≥ ${words.amps(main.fuseA)}`,
+        `≥ ${words.amps(Math.max(main.fuseA, main.breakerA ?? 0))}`,
         t("circuit.fuseVoltage", {
           voltage: words.volts(main.fuse.minVoltageV),
         }),

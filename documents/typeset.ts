@@ -2,7 +2,7 @@ import { keepTogether } from "utils/keepTogether";
 import { PAPER } from "utils/theme";
 import type { TextShape } from "./shapes";
 
-export const STYLES = {
+const STYLES = {
   title: { size: 20, bold: true, color: PAPER.ink },
   strong: { size: 12, bold: true, color: PAPER.ink },
   plain: { size: 12, bold: false, color: PAPER.ink },

@@ -71,7 +71,7 @@ export function drive(page) {
   return app;
 }
 
-export function storedAs(plans, settings) {
+function storedAs(plans, settings) {
   const collections = {
     systems: plans.map((plan) => plan.system),
     ...Object.fromEntries(

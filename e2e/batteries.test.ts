@@ -182,3 +182,44 @@ test("the example van has batteries, chargers, an inverter and no warnings", asy
   await expect(app.answer()).toContainText("0 errors0 warnings");
   await expect(app.text("These results are guidance")).toBeVisible();
 });
+
+test("a battery edited into a smaller one loses its old discharge limit, and deleting it keeps its chemistry", async ({
+  app,
+}) => {
+  const battery = {
+    chemistry: "lifepo4",
+    unitVoltage: 12.8,
+    unitAh: 200,
+    dodPct: 80,
+    maxDischargeA: 400,
+  };
+  await app.open(
+    planOf({
+      loads: [{ amps: 150, hoursPerDay: 0.1, lengthOneWayM: 1 }],
+      batteries: [battery],
+    }),
+  );
+  await app.tab("Batteries");
+  await app.add("LiFePO4", { "Capacity per unit": 50 });
+  await expect(app.text("The peak current is too high")).toBeVisible();
+
+  await app.tap("LiFePO4");
+  await app.tap("Delete battery");
+  await app.confirm("Delete");
+  await app.tab("Summary");
+  await expect(app.button("Main fuse")).toContainText("20 kA");
+});
+
+test("a refused depth leaves each battery its own", async ({ app, page }) => {
+  await app.open(
+    planOf({ loads: USE_588_WH, batteries: [{ dodPct: 50 }, { dodPct: 70 }] }),
+  );
+  await app.tab("Batteries");
+  await app.field("Depth").selectText();
+  await page.keyboard.type("800", { delay: 100 });
+  await expect(app.text("Enter 20 to 100%.")).toBeVisible();
+  expect(await app.stored("batteries")).toMatchObject([
+    { dodPct: 50 },
+    { dodPct: 70 },
+  ]);
+});

@@ -131,3 +131,14 @@ test("new systems start from the settings", async ({ app }) => {
     { wireStandard: "awg", lengthUnit: "ft", defaultDropPct: 4.5 },
   ]);
 });
+
+test("a system is deleted from its changed editor without a second question", async ({
+  app,
+}) => {
+  await app.open(planOf());
+  await app.tap("Edit system");
+  await app.fill({ Name: "Other" });
+  await app.tap("Delete system");
+  await app.confirm("Delete");
+  await expect(app.text("No systems yet")).toBeVisible();
+});

@@ -55,6 +55,7 @@ export function findingText(words: Words, found: Finding): string {
           t("findings.noSizeFits.heat", {
             current: amps(found.neededAmpacityA),
           }),
+        found.blamesMakerFuse && t("findings.noSizeFits.makerFuse"),
         ...found.heatRemedies.map((remedy) =>
           t(`findings.noSizeFits.${remedy}`),
         ),
@@ -138,14 +139,16 @@ export function findingText(words: Words, found: Finding): string {
       );
     }
     case "chargerVoltage":
-      return t(
-        found.isSetpoint
-          ? "findings.chargerVoltage.setpoint"
-          : "findings.chargerVoltage.text",
-        {
-          output: volts(found.outputV),
-          system: volts(found.systemV),
-        },
+      return sentences(
+        t(
+          found.isSetpoint
+            ? "findings.chargerVoltage.setpoint"
+            : "findings.chargerVoltage.text",
+          { output: volts(found.outputV), system: volts(found.systemV) },
+        ),
+        found.isSetpoint &&
+          found.systemV === 48 &&
+          t("working.chargingVoltage"),
       );
     case "bankTooSmall":
       return t("findings.bankTooSmall.text", {

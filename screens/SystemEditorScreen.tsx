@@ -21,7 +21,6 @@ import {
   deleteSystem,
   editSystem,
   newSystem,
-  usePlan,
   useSettings,
   useStore,
 } from "store";
@@ -31,25 +30,27 @@ import { LengthUnitChoice, StandardChoice } from "./shared/choices";
 import { EditorPage } from "./shared/EditorPage";
 import { RULES } from "./shared/rules";
 import { useEditor } from "./shared/useEditor";
+import { WithPlan } from "./shared/WithPlan";
 
 const rules = (): Rules<System> => ({
   defaultDropPct: RULES.dropPct,
   autonomyDays: RULES.autonomyDays,
 });
 
-export function SystemEditorScreen({
-  route,
+type Props = ScreenProps<"SystemEditor">;
+
+function SystemEditor({
+  stored,
   navigation,
-}: ScreenProps<"SystemEditor">): ReactElement {
+}: Pick<Props, "navigation"> & { stored?: System }): ReactElement {
   const words = useWords();
   const { t } = words;
   const settings = useSettings();
   const systems = useStore((state) => state.data.systems);
-  const plan = usePlan(route.params?.systemId);
-  const isNew = !route.params;
+  const isNew = !stored;
   const [system] = useState(
     () =>
-      plan?.system ??
+      stored ??
       newSystem(
         freeName(systems, (number) =>
           t("systemEditor.defaultName", { number }),
@@ -155,5 +156,17 @@ export function SystemEditorScreen({
         <QuietLink label={t("systemEditor.delete")} onPress={remove} />
       )}
     </EditorPage>
+  );
+}
+
+export function SystemEditorScreen({
+  route: { params },
+  navigation,
+}: Props): ReactElement {
+  if (!params) return <SystemEditor navigation={navigation} />;
+  return (
+    <WithPlan systemId={params.systemId}>
+      {({ system }) => <SystemEditor stored={system} navigation={navigation} />}
+    </WithPlan>
   );
 }

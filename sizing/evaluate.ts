@@ -29,10 +29,14 @@ export function evaluate(
   const hasLithium = [bank.demand, ...batteries].some(
     ({ chemistry }) => chemistry === "lifepo4",
   );
+  const chargingVolts = chargers.map(
+    ({ componentId, outputV }) =>
+      components.find(({ id }) => id === componentId)?.chargingV ?? outputV,
+  );
   const duties = fuseDuties(
     system.voltage,
     { hasLithium, capacityAh: bank.plannedAh },
-    chargers,
+    chargingVolts,
   );
   const wiring = sizeWiring(plan, duties, components);
 

@@ -8,7 +8,7 @@ export type Subject =
   | { kind: "load" | "battery" | "charger"; id: string }
   | { kind: "main" | "loads" | "bank" | "charging"; id?: undefined };
 
-export type HeatRemedy = "marine" | "open" | "marineAndOpen";
+export type HeatRemedy = "marine" | "open" | "marineAndOpen" | "coolerRoute";
 
 interface Figures {
   noSizeFits: {
@@ -16,6 +16,8 @@ interface Figures {
     neededFuseA: number | null;
     /** Set when the thickest wire cannot carry this much. */
     neededAmpacityA: number | null;
+    /** The load itself would fit, and only its maker's fuse does not. */
+    blamesMakerFuse: boolean;
     heatRemedies: HeatRemedy[];
     /** Set when the thickest wire is thinner than this. */
     neededAreaMm2: number | null;

@@ -1,6 +1,6 @@
 import { exceeds } from "./arithmetic";
 import { FUSE_RATINGS_A } from "./protection";
-import type { Charger, Voltage } from "./records";
+import type { Voltage } from "./records";
 
 export type FuseFamily =
   | "blade"
@@ -64,14 +64,11 @@ const SPANS: Record<"bus" | "bus48" | "smallLead" | "largeBank", Span[]> = {
 export function fuseDuties(
   voltage: Voltage,
   bank: { hasLithium: boolean; capacityAh: number },
-  chargers: readonly Charger[],
+  chargingVolts: readonly number[],
 ): { bus: FuseDuty; battery: FuseDuty } {
   const minVoltageV =
     voltage === 48
-      ? Math.max(
-          HIGH_VOLTAGE_FUSE_V,
-          ...chargers.map((charger) => charger.outputV),
-        )
+      ? Math.max(HIGH_VOLTAGE_FUSE_V, ...chargingVolts)
       : LOW_VOLTAGE_FUSE_V;
   const isLarge =
     voltage === 48 ||

@@ -30,6 +30,13 @@ function heatRemedies(run: Run, neededA: number): HeatRemedy[] {
   if (carries(run.insulation, "open")) remedies.push("open");
   if (remedies.length === 0 && carries("marine", "open"))
     remedies.push("marineAndOpen");
+  const coolest = mostAmpacityA(
+    { ...run, engineSpace: false },
+    "marine",
+    "open",
+  );
+  if (remedies.length === 0 && atLeast(coolest, neededA))
+    remedies.push("coolerRoute");
   return remedies;
 }
 
@@ -41,9 +48,8 @@ export function explainNoFit(
   fuseA: number | null,
 ): Finding {
   const neededA = Math.max(designA, fuseA ?? 0);
-  const tooHot =
-    fuseA !== null &&
-    exceeds(neededA, mostAmpacityA(run, run.insulation, run.routing));
+  const mostA = mostAmpacityA(run, run.insulation, run.routing);
+  const tooHot = fuseA !== null && exceeds(neededA, mostA);
   const mostAreaMm2 = Math.max(
     ...WIRE_SIZES[run.standard][run.insulation].map((size) => size.areaMm2),
   );
@@ -60,6 +66,8 @@ export function explainNoFit(
   return finding("noSizeFits", run.subject, {
     neededFuseA: fuseA === null ? designA : null,
     neededAmpacityA: tooHot ? neededA : null,
+    blamesMakerFuse:
+      tooHot && fuseA === run.makerFuseA && atLeast(mostA, designA),
     heatRemedies: tooHot ? heatRemedies(run, neededA) : [],
     neededAreaMm2: tooLong ? minAreaMm2 : null,
     workableLimitPct: tooLong && mayRaiseLimit ? workableLimitPct : null,

@@ -102,7 +102,7 @@ function optionFor(
   };
 }
 
-export function runtimeH(
+function runtimeH(
   demand: Demand,
   capacityAh: number,
   currentA: number,

@@ -153,6 +153,8 @@ export interface Component {
   maxContinuousDischargeA?: number;
   weightKg?: number;
   chargerType?: ChargerType;
+  /** A fixed charging voltage, where the maker states one. */
+  chargingV?: number;
   systemVoltages?: readonly number[];
   note?: ProductNote;
 }

@@ -7,7 +7,8 @@ import { nextSizeUp } from "./wires";
 
 /** Flexible cable reaches 0.0198 Ω·mm²/m, so above this share of the limit the real drop may pass it. */
 const NEAR_LIMIT_SHARE = 0.87;
-const LEAST_PART_V: Record<Voltage, number> = { 12: 16, 24: 32, 48: 58 };
+/** On 48 V it is the fuse duty's own figure, which follows the charging voltage. */
+const LEAST_PART_V = { 12: 16, 24: 32 };
 /** A short circuit starts from a charged battery. */
 const FAULT_V: Record<Voltage, number> = { 12: 14, 24: 28, 48: 56 };
 
@@ -34,7 +35,8 @@ function checkPickedParts(
     findings.push(finding("fuseAboveMaker", subject, { fuseA, makerFuseA }));
   }
   const ratedV = pickedFuse.maxVoltageDc;
-  const neededV = LEAST_PART_V[voltage];
+  const neededV =
+    voltage === 48 ? run.fuseDuty.minVoltageV : LEAST_PART_V[voltage];
   if (ratedV !== undefined && ratedV < neededV) {
     findings.push(finding("partVoltage", subject, { part, ratedV, neededV }));
   }

@@ -163,6 +163,14 @@ export function setDepth(systemId: string, dodPct: number): Change {
       : editSystem(systemId, { bankPlan: { dodPct } })(data);
 }
 
+export function restoreDepths(before: readonly Battery[]): Change {
+  const restored = (battery: Battery): Battery => {
+    const was = before.find(({ id }) => id === battery.id);
+    return was ? { ...battery, dodPct: was.dodPct } : battery;
+  };
+  return (data) => ({ ...data, batteries: data.batteries.map(restored) });
+}
+
 export function editSettings(edits: Partial<Settings>): Change {
   return (data) => ({ ...data, settings: [{ ...settingsOf(data), ...edits }] });
 }

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from "sizing";
 
 /** Counts an emoji as one character. */
-export function nameLength(name: string): number {
+function nameLength(name: string): number {
   return [...name.trim()].length;
 }
 

@@ -5,6 +5,9 @@ import { Type } from "components/Type";
 import { useWords } from "i18n";
 import { TOUCH_SIZE } from "utils/theme";
 
+/** A long system name gets smaller type instead of being cut off. */
+const LONG_TITLE = 32;
+
 export interface TitleBarProps {
   title: string;
   onBack?: () => void;
@@ -31,7 +34,9 @@ export function TitleBar({
         </View>
       )}
       <Type
-        look={isHome ? "title" : "heading"}
+        look={
+          isHome ? "title" : title.length > LONG_TITLE ? "label" : "heading"
+        }
         role="heading"
         aria-level={1}
         centred={!isHome}
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     minHeight: 56,
+    paddingVertical: 4,
     paddingHorizontal: 6,
   },
   home: { paddingLeft: 10, paddingVertical: 12 },

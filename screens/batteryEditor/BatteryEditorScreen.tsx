@@ -4,7 +4,11 @@ import { Pill, QuietLink } from "components/buttons";
 import { Figure } from "components/Figure";
 import { FieldPair, NumberField } from "components/form/NumberField";
 import { SliderField } from "components/form/SliderField";
-import { useForm, type Rules } from "components/form/useForm";
+import {
+  useForm,
+  type NumberFieldState,
+  type Rules,
+} from "components/form/useForm";
 import { AnswerCard, Hint, Wrap } from "components/layout";
 import { FindingLine, FindingNotice } from "components/Notice";
 import { unitText, useWords } from "i18n";
@@ -30,6 +34,7 @@ import {
 } from "sizing";
 import {
   deleteRow,
+  editSystem,
   evaluationOf,
   newRow,
   planAfter,
@@ -104,7 +109,36 @@ function BatteryEditor({
   const [mismatch] = own.filter((found) => found.code === "bankVoltage");
   const seriesCount = mismatch?.matchingSeries;
 
+  // A limit belongs to one model of battery. Kept for another, it could hide an overload.
+  function dropInheritedLimit(): void {
+    if (!form.isTyped("maxDischargeA")) form.set({ maxDischargeA: null });
+  }
+
+  function unitField(key: "unitVoltage" | "unitAh"): NumberFieldState {
+    const field = form.number(key);
+    return {
+      ...field,
+      onChangeText(text) {
+        dropInheritedLimit();
+        field.onChangeText(text);
+      },
+    };
+  }
+
+  /** The plan takes over the bank's chemistry first, or the main fuse would fall back to lead's requirement. */
+  function remove(): Promise<void> {
+    const { chemistry, dodPct } = evaluationOf(plan).bank.demand;
+    return editor.remove(
+      unitText(words, record),
+      deleteRow("batteries", record.id),
+      {
+        first: editSystem(record.systemId, { bankPlan: { chemistry, dodPct } }),
+      },
+    );
+  }
+
   function chooseChemistry(chemistry: Chemistry): void {
+    dropInheritedLimit();
     const hasUsualVoltage =
       battery.unitVoltage === usualUnitVoltage(battery.chemistry);
     form.set({
@@ -168,11 +202,11 @@ function BatteryEditor({
       <FieldPair>
         <NumberField
           label={t("batteryEditor.unitVoltage")}
-          {...form.number("unitVoltage")}
+          {...unitField("unitVoltage")}
         />
         <NumberField
           label={t("batteryEditor.unitAh")}
-          {...form.number("unitAh")}
+          {...unitField("unitAh")}
         />
       </FieldPair>
       <FieldPair>
@@ -216,15 +250,7 @@ function BatteryEditor({
         onDetach={() => form.set({ componentId: null })}
       />
       {!isNew && (
-        <QuietLink
-          label={t("batteryEditor.delete")}
-          onPress={() =>
-            editor.remove(
-              unitText(words, record),
-              deleteRow("batteries", record.id),
-            )
-          }
-        />
+        <QuietLink label={t("batteryEditor.delete")} onPress={remove} />
       )}
     </EditorPage>
   );

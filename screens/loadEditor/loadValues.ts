@@ -30,7 +30,7 @@ export function blankValues(name: string): Omit<LoadValues, "id" | "systemId"> {
   return { ...LOAD_DEFAULTS, name, amount: null, amountUnit: "A" };
 }
 
-export function powerIn(
+function powerIn(
   { kind, amount, amountUnit }: LoadValues,
   voltage: Voltage,
 ): number | null {

@@ -3,18 +3,23 @@ import { Figure } from "components/Figure";
 import { AnswerCard, Divider, Wrap } from "components/layout";
 import { StatusBadge } from "components/StatusBadge";
 import { facts, useWords } from "i18n";
-import { countOf, type Evaluation } from "sizing";
+import { countOf, type Evaluation, type Voltage } from "sizing";
 
 export function SummaryFigures({
   evaluation,
+  voltage,
 }: {
   evaluation: Evaluation;
+  voltage: Voltage;
 }): ReactElement {
-  const { t, amount, amps, ampHours, hours, days } = useWords();
+  const { t, amount, amps, ampHours, hours, days, volts } = useWords();
   const { energy, bank, charging, findings } = evaluation;
   const { recharge } = charging;
   const hasBank = bank.installedAh > 0;
-  const missing = t(hasBank ? "summary.needsCharger" : "summary.needsBattery");
+  const noBank = bank.governing
+    ? t("planner.noMatch", { voltage: volts(voltage) })
+    : t("summary.needsBattery");
+  const missing = hasBank ? t("summary.needsCharger") : noBank;
 
   const badge = (severity: "error" | "warning"): ReactElement => {
     const count = countOf(findings, severity);

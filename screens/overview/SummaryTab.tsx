@@ -58,7 +58,7 @@ export function SummaryTab({
 
   return (
     <Scroll>
-      <SummaryFigures evaluation={evaluation} />
+      <SummaryFigures evaluation={evaluation} voltage={plan.system.voltage} />
       {evaluation.main && (
         <MainCard system={plan.system} main={evaluation.main} />
       )}

@@ -11,31 +11,36 @@ interface SavedSliderProps extends NumberFieldState {
   hint?: string;
   step: number;
   changeFor: (value: number) => Change;
+  /** Puts back what is stored now, where storing the present value would not. */
+  restore?: Change;
 }
 
 /** A slider field with no Save button: each key, and the end of each drag, is stored at once. */
 export function SavedSlider({
   changeFor,
+  restore,
   ...field
 }: SavedSliderProps): ReactElement {
   const words = useWords();
-  const valueOnEnter = useRef(field.value);
+  const entry = useRef<{ undo: Change; hasStored: boolean } | null>(null);
 
-  function store(text: string): void {
-    // "45" is refused, and must not leave its first key stored as 4.
-    const value =
-      readNumber(text, field.rule).value ??
-      (field.value === valueOnEnter.current ? null : valueOnEnter.current);
-    if (value !== null) void save(words, changeFor(value));
+  function enter(): void {
+    entry.current =
+      field.value === null
+        ? null
+        : { undo: restore ?? changeFor(field.value), hasStored: false };
   }
 
-  return (
-    <SliderField
-      {...field}
-      onSettle={store}
-      onEnter={() => {
-        valueOnEnter.current = field.value;
-      }}
-    />
-  );
+  function store(text: string): void {
+    const { value } = readNumber(text, field.rule);
+    // "45" is refused, and must not leave its first key stored as 4.
+    const change =
+      value !== null
+        ? changeFor(value)
+        : entry.current?.hasStored && entry.current.undo;
+    if (entry.current) entry.current.hasStored = value !== null;
+    if (change) void save(words, change);
+  }
+
+  return <SliderField {...field} onSettle={store} onEnter={enter} />;
 }

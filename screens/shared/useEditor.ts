@@ -6,14 +6,17 @@ import { useWords } from "i18n";
 import type { Change } from "store";
 import { confirmDelete, save } from "./save";
 
+interface RemoveOptions {
+  text?: string;
+  /** Stored before the deletion, which happens only if this succeeds. */
+  first?: Change;
+  leave?: () => void;
+}
+
 export interface EditorActions {
   /** Checks the form, stores the change and leaves. A refusal keeps the form. */
   submit(change: Change | null, leave?: () => void): Promise<void>;
-  remove(
-    name: string,
-    change: Change,
-    options?: { text: string; leave: () => void },
-  ): Promise<void>;
+  remove(name: string, change: Change, options?: RemoveOptions): Promise<void>;
 }
 
 /** Also asks before a changed form is left, by whatever button or gesture. */
@@ -50,9 +53,9 @@ export function useEditor(
     async submit(change, leave) {
       if (form.validate() && change) await finish(change, leave);
     },
-    async remove(name, change, options) {
-      if (await confirmDelete(words, name, options?.text))
-        await finish(change, options?.leave);
+    async remove(name, change, { text, first, leave } = {}) {
+      if (!(await confirmDelete(words, name, text))) return;
+      if (!first || (await save(words, first))) await finish(change, leave);
     },
   };
 }

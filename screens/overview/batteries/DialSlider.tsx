@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { SavedSlider } from "screens/shared/SavedSlider";
+import { restoreDepths } from "store";
 import { dialChange, type Dial, type Planner } from "./usePlanner";
 
 const STEPS: Record<Dial, number> = {
@@ -22,12 +23,21 @@ export function DialSlider({
   label,
   hint,
 }: DialSliderProps): ReactElement {
-  const systemId = planner.plan.system.id;
+  const {
+    system: { id: systemId },
+    batteries,
+  } = planner.plan;
+  // Batteries can each have a depth of their own.
+  const restore =
+    dial === "dodPct" && batteries.length > 0
+      ? restoreDepths(batteries)
+      : undefined;
   return (
     <SavedSlider
       label={label}
       hint={hint}
       step={STEPS[dial]}
+      restore={restore}
       changeFor={(value) => dialChange(systemId, dial, value)}
       {...planner.dials.number(dial)}
     />
