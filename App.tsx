@@ -2,16 +2,25 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
 import { KeyboardProvider } from "components/page/keyboard";
 import { WordsProvider } from "i18n";
 import { CrashGuard } from "screens/app/CrashGuard";
 import { LockedScreen } from "screens/app/LockedScreen";
-import { Navigator } from "screens/app/Navigator";
+import { Shell } from "screens/app/Shell";
 import { useSettings, useStore } from "store";
 import { useAppFonts } from "utils/useAppFonts";
 import { useDeviceLanguage } from "utils/useDeviceLanguage";
 import { PaletteContext, PALETTES } from "utils/theme";
+
+// Without them the provider draws nothing until it has measured. A browser has no insets to start with.
+const FIRST_METRICS = initialWindowMetrics ?? {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -33,14 +42,10 @@ export default function App(): ReactElement | null {
       <WordsProvider
         language={language === "device" ? deviceLanguage : language}
       >
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={FIRST_METRICS}>
           <KeyboardProvider>
             <CrashGuard>
-              {phase === "ready" ? (
-                <Navigator />
-              ) : (
-                <LockedScreen phase={phase} />
-              )}
+              {phase === "ready" ? <Shell /> : <LockedScreen phase={phase} />}
             </CrashGuard>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -20,6 +20,13 @@ export type Routes = {
   Settings: undefined;
 };
 
+/** Where the systems list leads. */
+export type Destination =
+  | [screen: "SystemEditor"]
+  | [screen: "Library"]
+  | [screen: "Settings"]
+  | [screen: "Overview", params: Routes["Overview"]];
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name

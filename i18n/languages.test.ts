@@ -79,7 +79,7 @@ test.each([
 });
 
 test("a name that looks like a placeholder stays as typed", () => {
-  const name = "{{name}} $t(app.name) $& <b>";
+  const name = "{{name}} $t(common.save) $& <b>";
   expect(wordsIn("en").t("common.deleteTitle", { name })).toBe(
     `Delete “${name}”?`,
   );

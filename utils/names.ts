@@ -1,17 +1,13 @@
 import { MAX_NAME_LENGTH } from "sizing";
 
-/** Counts an emoji as one character. */
-function nameLength(name: string): number {
-  return [...name.trim()].length;
-}
-
+/** An emoji counts as one character. */
 export function isValidName(name: string): boolean {
-  // A character is at most two code units, so a long paste is refused without being counted.
   const trimmed = name.trim();
+  // A character is one or two code units, so only the lengths in between need counting.
+  if (trimmed.length <= MAX_NAME_LENGTH) return trimmed !== "";
   return (
-    trimmed !== "" &&
     trimmed.length <= 2 * MAX_NAME_LENGTH &&
-    nameLength(trimmed) <= MAX_NAME_LENGTH
+    [...trimmed].length <= MAX_NAME_LENGTH
   );
 }
 

@@ -5,7 +5,7 @@ import { useWords } from "i18n";
 import { formatForField } from "utils/formatNumber";
 import { TOUCH_SIZE, usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
-import { drawNow } from "./drawNow";
+import { drawNow } from "utils/drawNow";
 import { NumberField, type NumberFieldProps } from "./NumberField";
 
 interface SliderFieldProps extends Omit<NumberFieldProps, "slider"> {

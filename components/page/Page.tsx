@@ -1,5 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { GUTTER, MAX_CONTENT_WIDTH, usePalette } from "utils/theme";
@@ -8,6 +12,9 @@ import { useMessages } from "./messages";
 import { Overlay } from "./Overlay";
 import { TitleBar, type TitleBarProps } from "./TitleBar";
 import { ToastView } from "./ToastView";
+
+/** Whether a page is the one in front, which shows the toast and the dialog. */
+export const InFrontContext = createContext(true);
 
 interface FrameProps extends TitleBarProps {
   /** Stays in view under the content. */
@@ -22,7 +29,7 @@ function Frame({
   ...titleBar
 }: FrameProps & { isCovered?: boolean }): ReactElement {
   const backgroundColor = usePalette().page;
-  const isFocused = useIsFocused();
+  const isFocused = useContext(InFrontContext);
   const toast = useMessages((messages) =>
     isFocused && !isCovered ? messages.toast : null,
   );
@@ -48,7 +55,7 @@ export function Page({
   sheet,
   ...frame
 }: FrameProps & { sheet?: ReactNode }): ReactElement {
-  const isFocused = useIsFocused();
+  const isFocused = useContext(InFrontContext);
   const question = useMessages((messages) =>
     isFocused ? messages.question : null,
   );

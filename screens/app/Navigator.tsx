@@ -1,14 +1,29 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ComponentType, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { useWords } from "i18n";
+import { InFrontContext } from "components/page/Page";
+import { BatteryEditorScreen } from "screens/batteryEditor/BatteryEditorScreen";
+import { ChargerEditorScreen } from "screens/ChargerEditorScreen";
+import { LibraryScreen } from "screens/library/LibraryScreen";
+import { LoadEditorScreen } from "screens/loadEditor/LoadEditorScreen";
+import { MainCableScreen } from "screens/MainCableScreen";
+import { OverviewScreen } from "screens/overview/OverviewScreen";
+import { PreviewScreen } from "screens/PreviewScreen";
+import { SettingsScreen } from "screens/SettingsScreen";
+import { SystemEditorScreen } from "screens/SystemEditorScreen";
+import { Swipe } from "screens/systems/Swipe";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
-import type { Routes } from "types";
+import type { Destination, Routes, ScreenProps } from "types";
 import { usePalette } from "utils/theme";
-import { useBrowserHistory } from "./browser";
-import { useLaterScreens } from "./useLaterScreens";
+import { useIdle } from "utils/useIdle";
+import { LINKING } from "./linking";
 
 const {
   Navigator: Stack,
@@ -16,51 +31,54 @@ const {
   Group,
 } = createNativeStackNavigator<Routes>();
 
-const PAGES = ["Overview", "Preview", "Library", "Settings"] as const;
-const SHEETS = [
-  "SystemEditor",
-  "LoadEditor",
-  "MainCable",
-  "BatteryEditor",
-  "ChargerEditor",
-] as const;
+type LayoutProps = { children: ReactElement };
+
+function InFront({ children }: LayoutProps): ReactElement {
+  return <InFrontContext value={useIsFocused()}>{children}</InFrontContext>;
+}
+
+const pageLayout = ({ children }: LayoutProps): ReactElement => (
+  <InFront>{children}</InFront>
+);
 
 /** An iOS sheet lies outside the app's root view, and has insets of its own. */
-const sheetLayout = ({ children }: { children: ReactElement }): ReactElement =>
+const sheetLayout = (props: LayoutProps): ReactElement =>
   Platform.OS === "ios" ? (
-    <SafeAreaProvider>{children}</SafeAreaProvider>
+    <SafeAreaProvider>{pageLayout(props)}</SafeAreaProvider>
   ) : (
-    children
+    pageLayout(props)
   );
 
-const Downloading = (): null => null;
+function Home({ navigation }: ScreenProps<"Systems">): ReactElement {
+  // Gestures and their animations would double the start-up, so they join afterwards.
+  const isIdle = useIdle();
+  return (
+    <SystemsScreen open={navigation.navigate} swipe={isIdle ? Swipe : null} />
+  );
+}
 
-export function Navigator(): ReactElement {
-  const { t, language } = useWords();
+/** `first` is a screen that was asked for before the navigator was there. */
+export function Navigator({ first }: { first?: Destination }): ReactElement {
   const { page } = usePalette();
-  const linking = useBrowserHistory(language);
-  const later = useLaterScreens();
-  const screen = (
-    name: (typeof PAGES | typeof SHEETS)[number],
-  ): ReactElement => (
-    <Screen
-      key={name}
-      name={name}
-      getComponent={() => (later?.[name]() ?? Downloading) as ComponentType}
-    />
-  );
+  const container = useNavigationContainerRef<Routes>();
+  // `getComponent` keeps a screen's code from running before the screen is opened.
   return (
     <NavigationContainer
-      linking={linking}
+      ref={container}
+      onReady={() => first && container.navigate(...first)}
+      linking={LINKING}
       theme={{
         ...DefaultTheme,
         colors: { ...DefaultTheme.colors, background: page },
       }}
-      documentTitle={{ formatter: () => t("app.name") }}
+      documentTitle={{ enabled: false }}
     >
-      <Stack screenOptions={{ headerShown: false }}>
-        <Screen name="Systems" component={SystemsScreen} />
-        {PAGES.map(screen)}
+      <Stack screenLayout={pageLayout} screenOptions={{ headerShown: false }}>
+        <Screen name="Systems" component={Home} />
+        <Screen name="Overview" getComponent={() => OverviewScreen} />
+        <Screen name="Preview" getComponent={() => PreviewScreen} />
+        <Screen name="Library" getComponent={() => LibraryScreen} />
+        <Screen name="Settings" getComponent={() => SettingsScreen} />
         <Group
           screenLayout={sheetLayout}
           screenOptions={{
@@ -68,7 +86,17 @@ export function Navigator(): ReactElement {
             animation: "slide_from_bottom",
           }}
         >
-          {SHEETS.map(screen)}
+          <Screen name="SystemEditor" getComponent={() => SystemEditorScreen} />
+          <Screen name="LoadEditor" getComponent={() => LoadEditorScreen} />
+          <Screen name="MainCable" getComponent={() => MainCableScreen} />
+          <Screen
+            name="BatteryEditor"
+            getComponent={() => BatteryEditorScreen}
+          />
+          <Screen
+            name="ChargerEditor"
+            getComponent={() => ChargerEditorScreen}
+          />
         </Group>
       </Stack>
     </NavigationContainer>

@@ -9,15 +9,13 @@ import type { Format } from "documents/export/fileName";
 import { useExporter } from "documents/export/useExporter";
 import { useWords } from "i18n";
 import { evaluationOf } from "store";
+import { afterPaint } from "utils/afterPaint";
 import { usePalette } from "utils/theme";
 
 /** One export at a time in the whole app: Android throws on a second share sheet. */
 const useRunning = create<{ kind: DocumentRequest["kind"] | null }>(() => ({
   kind: null,
 }));
-
-const afterPaint = (): Promise<void> =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 export function ExportButtons({
   plan,

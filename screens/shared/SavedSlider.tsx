@@ -3,6 +3,7 @@ import { SliderField } from "components/form/SliderField";
 import type { NumberFieldState } from "components/form/useForm";
 import { useWords } from "i18n";
 import type { Change } from "store";
+import { afterPaint } from "utils/afterPaint";
 import { readNumber } from "utils/readNumber";
 import { save } from "./save";
 
@@ -39,7 +40,7 @@ export function SavedSlider({
         ? changeFor(value)
         : entry.current?.hasStored && entry.current.undo;
     if (entry.current) entry.current.hasStored = value !== null;
-    if (change) void save(words, change);
+    if (change) void afterPaint().then(() => save(words, change));
   }
 
   return <SliderField {...field} onSettle={store} onEnter={enter} />;

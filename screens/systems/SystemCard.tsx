@@ -1,5 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, type ComponentType, type ReactElement } from "react";
+import {
+  memo,
+  useDeferredValue,
+  type ComponentType,
+  type ReactElement,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "components/buttons";
 import { Card } from "components/layout";
@@ -53,16 +57,19 @@ function PlanStatus({ plan }: { plan: Plan }): ReactElement {
   );
 }
 
-export function SystemCard({
+/** Memoised, so that a change to one system does not redraw the others behind its screen. */
+export const SystemCard = memo(function SystemCard({
   systemId,
   Swipe,
+  onOpen,
 }: {
+  onOpen: (systemId: string) => void;
   systemId: string;
   Swipe: ComponentType<SwipeProps> | null;
 }): ReactElement | null {
   const words = useWords();
   const { t } = words;
-  const navigation = useNavigation();
+
   const plan = usePlan(systemId);
   if (!plan) return null;
 
@@ -82,10 +89,7 @@ export function SystemCard({
 
   const card = (isOpen: boolean): ReactElement => (
     <Card gap={0} style={styles.card}>
-      <Tap
-        onPress={() => isOpen || navigation.navigate("Overview", { systemId })}
-        style={styles.open}
-      >
+      <Tap onPress={() => isOpen || onOpen(systemId)} style={styles.open}>
         <Row
           icon={system.vesselType}
           title={system.name}
@@ -105,7 +109,7 @@ export function SystemCard({
     </Card>
   );
   return Swipe ? <Swipe actions={actions}>{card}</Swipe> : card(false);
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", padding: 0, paddingRight: 4 },

@@ -1,7 +1,7 @@
-import type { ComponentType, ReactElement } from "react";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useDeferredValue, type ComponentType, type ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { AddCard } from "components/buttons";
-import { pageStyles } from "components/page/Page";
+import { Wrap } from "components/layout";
 import { useWords } from "i18n";
 import type { System } from "sizing";
 import type { SwipeProps } from "./Swipe";
@@ -12,40 +12,36 @@ const LEAST_ROW_HEIGHT = 108;
 
 interface SystemListProps {
   systems: readonly System[];
-  header: ReactElement | null;
   swipe: ComponentType<SwipeProps> | null;
   onAdd: () => void;
+  onOpen: (systemId: string) => void;
 }
 
 export function SystemList({
   systems,
-  header,
   swipe,
   onAdd,
+  onOpen,
 }: SystemListProps): ReactElement {
   const { t } = useWords();
   const { width, height } = useWindowDimensions();
   const columns = width >= TWO_COLUMNS_FROM ? 2 : 1;
+  // The first frame draws only what fits the screen.
+  const drawn = useDeferredValue(
+    Infinity,
+    columns * Math.floor(height / LEAST_ROW_HEIGHT),
+  );
+  const cell = { width: columns > 1 ? "49%" : "100%" } as const;
   return (
-    <FlatList
-      key={columns}
-      data={systems}
-      numColumns={columns}
-      columnWrapperStyle={columns > 1 && styles.columns}
-      initialNumToRender={Math.ceil(height / LEAST_ROW_HEIGHT)}
-      contentContainerStyle={pageStyles.content}
-      ListHeaderComponent={header}
-      ListFooterComponent={<AddCard label={t("systems.add")} onPress={onAdd} />}
-      renderItem={({ item }) => (
-        <View style={columns > 1 && styles.column}>
-          <SystemCard systemId={item.id} Swipe={swipe} />
+    <Wrap gap={0} style={{ rowGap: 12 }}>
+      {systems.slice(0, drawn).map(({ id }) => (
+        <View key={id} style={cell}>
+          <SystemCard systemId={id} Swipe={swipe} onOpen={onOpen} />
         </View>
-      )}
-    />
+      ))}
+      <View style={cell}>
+        <AddCard label={t("systems.add")} onPress={onAdd} />
+      </View>
+    </Wrap>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { justifyContent: "space-between" },
-  column: { width: "49%" },
-});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ComponentType, ReactElement } from "react";
 import { IconButton, Pill, QuietLink } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
 import { Notice } from "components/Notice";
@@ -7,25 +7,34 @@ import { Scroll } from "components/page/Scroll";
 import { useWords } from "i18n";
 import { save } from "screens/shared/save";
 import { addPlan, exampleVan, useSettings, useStore } from "store";
-import type { ScreenProps } from "types";
+import type { Destination } from "types";
+import { useStableCallback } from "utils/useStableCallback";
+import type { SwipeProps } from "./Swipe";
 import { SystemList } from "./SystemList";
-import { useSwipe } from "./useSwipe";
+
+interface SystemsScreenProps {
+  open: (...destination: Destination) => void;
+  swipe: ComponentType<SwipeProps> | null;
+}
 
 export function SystemsScreen({
-  navigation,
-}: ScreenProps<"Systems">): ReactElement {
+  open,
+  swipe,
+}: SystemsScreenProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const settings = useSettings();
   const systems = useStore((state) => state.data.systems);
   const damaged = useStore((state) => state.damaged);
-  const swipe = useSwipe();
-  const create = (): void => navigation.navigate("SystemEditor");
+  const openSystem = useStableCallback((systemId: string) =>
+    open("Overview", { systemId }),
+  );
+  const create = (): void => open("SystemEditor");
 
   async function openExample(): Promise<void> {
     const plan = exampleVan((part) => t(`example.${part}`), settings);
     if (await save(words, addPlan(plan)))
-      navigation.navigate("Overview", { systemId: plan.system.id });
+      open("Overview", { systemId: plan.system.id });
   }
 
   const damage =
@@ -43,12 +52,12 @@ export function SystemsScreen({
       <IconButton
         icon="library"
         label={t("library.title")}
-        onPress={() => navigation.navigate("Library")}
+        onPress={() => open("Library")}
       />
       <IconButton
         icon="settings"
         label={t("settings.title")}
-        onPress={() => navigation.navigate("Settings")}
+        onPress={() => open("Settings")}
       />
     </>
   );
@@ -65,23 +74,23 @@ export function SystemsScreen({
       actions={actions}
       footer={systems.length === 0 && start}
     >
-      {systems.length > 0 ? (
-        <SystemList
-          systems={systems}
-          header={damage}
-          swipe={swipe}
-          onAdd={create}
-        />
-      ) : (
-        <Scroll>
-          {damage}
+      <Scroll>
+        {damage}
+        {systems.length > 0 ? (
+          <SystemList
+            systems={systems}
+            swipe={swipe}
+            onAdd={create}
+            onOpen={openSystem}
+          />
+        ) : (
           <EmptyState
             icon="bolt"
             title={t("systems.emptyTitle")}
             text={t("systems.emptyText")}
           />
-        </Scroll>
-      )}
+        )}
+      </Scroll>
     </Page>
   );
 }
