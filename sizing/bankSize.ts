@@ -38,7 +38,7 @@ export function demandOf(
     ageingFactor: ageing ? AGEING_FACTOR : 1,
     marginPct,
     countsHeavyLoads: heavyLoads,
-    heavyLoadFactor: heavyLoadFactor(energy, chemistry),
+    heavyLoadFactor: heavyLoadFactor(energy.draws, chemistry),
   };
 }
 

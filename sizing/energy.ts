@@ -1,5 +1,6 @@
 import { exceeds, sum } from "./arithmetic";
 import { finding, type Finding } from "./findings";
+import { drawsOf, type Draw } from "./heavyLoads";
 import type { Load, LoadKind, Voltage } from "./records";
 
 export const INVERTER_EFFICIENCY = 0.85;
@@ -20,6 +21,7 @@ export interface Energy {
   peakA: number;
   /** In the order of the loads. */
   uses: LoadUse[];
+  draws: Draw[];
 }
 
 function efficiencyOf(kind: LoadKind): number {
@@ -68,7 +70,8 @@ export function measureEnergy(
   const peakA = sum(loads, (load) =>
     load.kind === leftOut ? 0 : currentOf(load, voltage),
   );
-  return { dailyWh, dailyAh: dailyWh / voltage, peakA, uses };
+  const dailyAh = dailyWh / voltage;
+  return { dailyWh, dailyAh, peakA, uses, draws: drawsOf(uses, dailyAh) };
 }
 
 export function checkInverters(loads: readonly Load[]): Finding[] {

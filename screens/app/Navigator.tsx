@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { InFrontContext } from "components/page/Page";
@@ -61,11 +61,17 @@ function Home({ navigation }: ScreenProps<"Systems">): ReactElement {
 export function Navigator({ first }: { first?: Destination }): ReactElement {
   const { page } = usePalette();
   const container = useNavigationContainerRef<Routes>();
+  const [isReady, setReady] = useState(false);
+  // Not in `onReady` itself, which runs before the list has its entry in the browser's history.
+  useEffect(() => {
+    if (isReady && first) container.navigate(...first);
+  }, [container, first, isReady]);
+
   // `getComponent` keeps a screen's code from running before the screen is opened.
   return (
     <NavigationContainer
       ref={container}
-      onReady={() => first && container.navigate(...first)}
+      onReady={() => setReady(true)}
       linking={LINKING}
       theme={{
         ...DefaultTheme,

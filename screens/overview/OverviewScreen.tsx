@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton, Pill } from "components/buttons";
 import { Page, pageStyles } from "components/page/Page";
@@ -24,8 +24,6 @@ function Overview({
   const { t } = words;
   const [tab, setTab] = useState<Tab>("loads");
   const { id: systemId, name } = plan.system;
-  // The planner already shows what it has just stored, so the stored copy must not hold up the frame.
-  const settledPlan = useDeferredValue(plan);
 
   function addLoad(): void {
     if (plan.loads.length >= MAX_LOADS) showRefusal(words, "tooManyLoads");
@@ -73,7 +71,7 @@ function Overview({
         />
       </View>
       {tab === "loads" && <LoadsTab plan={plan} />}
-      {tab === "batteries" && <BatteriesTab stored={settledPlan} />}
+      {tab === "batteries" && <BatteriesTab stored={plan} />}
       {tab === "chargers" && <ChargersTab plan={plan} />}
       {tab === "summary" && <SummaryTab plan={plan} onOpenTab={setTab} />}
     </Page>

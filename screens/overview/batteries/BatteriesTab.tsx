@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Fold } from "components/Fold";
 import { FormScroll } from "components/form/FormScroll";
@@ -16,22 +16,55 @@ import { Headline } from "./Headline";
 import { Runtimes } from "./Runtimes";
 import { SizingWorking } from "./SizingWorking";
 import { Suggestions } from "./Suggestions";
-import { usePlanner } from "./usePlanner";
+import { Trailing } from "./Trailing";
+import { usePlanner, type Planner } from "./usePlanner";
+
+function Banks({ planner }: { planner: Planner }): ReactElement {
+  const { bank, findings } = planner.evaluation;
+  const { forecast } = planner.planning;
+  return (
+    <>
+      {/* This page is itself the answer to "no battery yet". */}
+      <FindingList
+        findings={findingsAbout(findings, { kind: "bank" }).filter(
+          ({ code }) => code !== "noBattery",
+        )}
+      />
+      <BatteryCards plan={planner.plan} findings={findings} />
+      {bank.recommendedAh > 0 && <Suggestions planner={planner} />}
+      {forecast && (
+        <ChargeChart forecast={forecast} capacityAh={bank.plannedAh} />
+      )}
+    </>
+  );
+}
+
+function Details({ planner }: { planner: Planner }): ReactElement | null {
+  const { t } = useWords();
+  if (planner.evaluation.bank.recommendedAh === 0) return null;
+  return (
+    <>
+      <Fold title={t("working.title")}>
+        <SizingWorking planner={planner} />
+      </Fold>
+      <Fold title={t("planner.compare.title")}>
+        <ChemistryTable planner={planner} />
+      </Fold>
+      <Fold title={t("planner.runtime.title")}>
+        <Runtimes planner={planner} />
+      </Fold>
+    </>
+  );
+}
 
 export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
   const { t } = useWords();
   const planner = usePlanner(stored);
-  const { bank, findings } = planner.evaluation;
-  // The headline follows a slider at once. What lies below the sliders follows as soon as there is time.
-  const later = useDeferredValue(planner);
-  const { forecast } = later.planning;
-  const hasUse = later.evaluation.bank.recommendedAh > 0;
-
   return (
     <FormScroll>
       <Headline planner={planner} />
       <ChemistryChoice
-        value={bank.demand.chemistry}
+        value={planner.evaluation.bank.demand.chemistry}
         onChange={planner.planFor}
       />
       <Stack gap={0}>
@@ -46,35 +79,10 @@ export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
           label={t("planner.depth")}
         />
       </Stack>
-      {/* This page is itself the answer to "no battery yet". */}
-      <FindingList
-        findings={findingsAbout(findings, { kind: "bank" }).filter(
-          ({ code }) => code !== "noBattery",
-        )}
-      />
-      <BatteryCards plan={later.plan} findings={later.evaluation.findings} />
-      {hasUse && <Suggestions planner={later} />}
-      {forecast && (
-        <ChargeChart
-          forecast={forecast}
-          capacityAh={later.evaluation.bank.plannedAh}
-        />
-      )}
+      <Trailing planner={planner} Part={Banks} />
       <View>
         <Conditions planner={planner} />
-        {hasUse && (
-          <>
-            <Fold title={t("working.title")}>
-              <SizingWorking planner={later} />
-            </Fold>
-            <Fold title={t("planner.compare.title")}>
-              <ChemistryTable planner={later} />
-            </Fold>
-            <Fold title={t("planner.runtime.title")}>
-              <Runtimes planner={later} />
-            </Fold>
-          </>
-        )}
+        <Trailing planner={planner} Part={Details} />
       </View>
     </FormScroll>
   );
