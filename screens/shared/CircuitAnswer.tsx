@@ -84,7 +84,7 @@ export function CircuitAnswer({
     : sized?.fuse.family && t(`circuit.family.${sized.fuse.family}`);
 
   return (
-    <AnswerCard gap={4} style={styles.card}>
+    <AnswerCard gap={6} style={styles.card}>
       <Wrap gap={6} style={styles.figures}>
         <Figure
           label={t("circuit.wire")}
@@ -148,7 +148,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
     minHeight: 44,
-    paddingVertical: 6,
+    paddingVertical: 4,
+    alignContent: "center",
     flexWrap: "wrap",
   },
 });
