@@ -1,13 +1,11 @@
 import {
   createContext,
   useContext,
-  useEffect,
   useMemo,
   type ReactElement,
   type ReactNode,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import type { Language } from "utils/languages";
 import { translatorFor } from "./translator";
 import { createWords, type Words } from "./words";
@@ -28,11 +26,6 @@ export function WordsProvider({
   );
   const { t } = useTranslation("translation", options);
   const words = useMemo(() => createWords(t, language), [t, language]);
-  useEffect(() => {
-    // For a browser's screen reader.
-    if (Platform.OS === "web")
-      document.documentElement.setAttribute("lang", language);
-  }, [language]);
   return <WordsContext value={words}>{children}</WordsContext>;
 }
 

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from "react";
+import { useWords } from "i18n";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
 import type { Destination } from "types";
 import { useIdle } from "utils/useIdle";
@@ -19,6 +20,13 @@ export function Shell(): ReactElement {
         setLater(new Error("The screens did not load", { cause })),
       ),
     [],
+  );
+
+  // For screen readers.
+  const { language } = useWords();
+  useEffect(
+    () => document.documentElement.setAttribute("lang", language),
+    [language],
   );
 
   if (later instanceof Error) throw later;
