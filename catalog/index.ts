@@ -21,9 +21,5 @@ export function findComponent(id: string | null | undefined): Component | null {
   return (id && components.find((component) => component.id === id)) || null;
 }
 
-export function productName({ maker, name }: Component): string {
-  return `${maker} ${name}`;
-}
-
 export * from "./attach";
 export { searchComponents } from "./search";

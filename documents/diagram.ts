@@ -1,16 +1,14 @@
-import { findComponent, productName } from "catalog";
+import { findComponent } from "catalog";
 import {
-  arrangementText,
+  productName,
+  batteryLines,
   facts,
   findingHeadline,
   fuseText,
   routeText,
-  unitText,
   type Words,
 } from "i18n";
 import {
-  bankVoltageOf,
-  capacityOf,
   findingsAbout,
   problemsIn,
   type CircuitResult,
@@ -89,17 +87,14 @@ function bankOf(
 ): Paragraph[] {
   const { t } = words;
   const rows = batteries.flatMap((battery): Paragraph[] => {
-    const part = findComponent(battery.componentId);
+    const { title, detail } = batteryLines(
+      words,
+      battery,
+      findComponent(battery.componentId),
+    );
     return [
-      ["plain", part ? productName(part) : unitText(words, battery)],
-      [
-        "detail",
-        facts(
-          arrangementText(words, battery),
-          words.volts(bankVoltageOf(battery)),
-          words.ampHours(capacityOf(battery)),
-        ),
-      ],
+      ["plain", title],
+      ["detail", detail],
       ...alertsOf(
         words,
         findingsAbout(findings, { kind: "battery", id: battery.id }),

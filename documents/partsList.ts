@@ -1,5 +1,6 @@
-import { findComponent, productName } from "catalog";
+import { findComponent } from "catalog";
 import {
+  productName,
   arrangementText,
   facts,
   findingTitle,
@@ -19,6 +20,7 @@ import {
   type Plan,
   type SizedCircuit,
 } from "sizing";
+import { groupBy, type Group } from "utils/groupBy";
 import { scaleOf } from "utils/readNumber";
 
 export interface PartRow {
@@ -33,18 +35,11 @@ export interface PartRow {
 /** There and back, and a tenth to spare. */
 const WIRE_PER_METRE = 2 * 1.1;
 
-type Group = [SizedCircuit, ...SizedCircuit[]];
-
 function grouped(
   circuits: readonly SizedCircuit[],
   keyOf: (circuit: SizedCircuit) => string,
-): Group[] {
-  const groups = new Map<string, Group>();
-  for (const circuit of circuits) {
-    const key = keyOf(circuit);
-    if (!groups.get(key)?.push(circuit)) groups.set(key, [circuit]);
-  }
-  return [...groups.values()];
+): Group<SizedCircuit>[] {
+  return [...groupBy(circuits, keyOf).values()];
 }
 
 const nameOf = (part: Component | null): string =>
@@ -70,7 +65,7 @@ function wireRow(
   words: Words,
   plan: Plan,
   item: string,
-  group: Group,
+  group: Group<SizedCircuit>,
 ): PartRow {
   const [{ chosenSize, run }] = group;
   const unit = plan.system.lengthUnit;

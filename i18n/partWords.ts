@@ -1,4 +1,6 @@
 import {
+  bankVoltageOf,
+  capacityOf,
   COPPER_RESISTIVITY,
   INSULATION_C,
   sizeOfProduct,
@@ -82,6 +84,26 @@ export function arrangementText(
   });
 }
 
+export function productName({ maker, name }: Component): string {
+  return `${maker} ${name}`;
+}
+
+/** A battery row in two lines: what its units are, and what they make together. */
+export function batteryLines(
+  words: Words,
+  battery: Battery,
+  part: Component | null,
+): { title: string; detail: string } {
+  return {
+    title: part ? productName(part) : unitText(words, battery),
+    detail: facts(
+      arrangementText(words, battery),
+      words.volts(bankVoltageOf(battery)),
+      words.ampHours(capacityOf(battery)),
+    ),
+  };
+}
+
 export function assumptionTexts(
   words: Words,
   standard: WireStandard,
@@ -135,8 +157,6 @@ export function suggestionText(
   words: Words,
   { source, product, battery, units }: Suggestion,
 ): string {
-  const unit = product
-    ? `${product.maker} ${product.name}`
-    : unitText(words, battery);
+  const unit = product ? productName(product) : unitText(words, battery);
   return `${units} × ${source === "own" ? words.t("planner.ownUnit", { unit }) : unit}`;
 }

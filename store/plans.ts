@@ -1,11 +1,12 @@
 import { components } from "catalog";
 import { evaluate, type Evaluation, type Plan, type System } from "sizing";
+import { groupBy } from "utils/groupBy";
 import type { Data } from "./data";
 
 type Row = { systemId: string };
 
 const NO_ROWS: readonly never[] = [];
-const groups = new WeakMap<readonly Row[], Map<string, Row[]>>();
+const groups = new WeakMap<readonly Row[], Map<string, readonly Row[]>>();
 const lastPlans = new WeakMap<System, Plan>();
 const evaluations = new WeakMap<Plan, Evaluation>();
 
@@ -14,16 +15,10 @@ function rowsOf<Kind extends Row>(
   rows: readonly Kind[],
   systemId: string,
 ): readonly Kind[] {
-  let bySystem = groups.get(rows);
-  if (!bySystem) {
-    bySystem = new Map();
-    groups.set(rows, bySystem);
-    for (const row of rows) {
-      if (!bySystem.get(row.systemId)?.push(row))
-        bySystem.set(row.systemId, [row]);
-    }
-  }
-  return (bySystem.get(systemId) as Kind[] | undefined) ?? NO_ROWS;
+  const bySystem =
+    groups.get(rows) ?? groupBy<Row>(rows, (row) => row.systemId);
+  groups.set(rows, bySystem);
+  return (bySystem.get(systemId) as readonly Kind[] | undefined) ?? NO_ROWS;
 }
 
 function areSame(a: readonly Row[], b: readonly Row[]): boolean {

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { productName } from "catalog";
 import { IconButton } from "components/buttons";
 import { Icon } from "components/Icon";
 import { Card, Fill, Line } from "components/layout";
 import { Tap } from "components/Tap";
 import { Type } from "components/Type";
-import { useWords } from "i18n";
+import { productName, useWords } from "i18n";
 import type { Component } from "sizing";
 import { useStableCallback } from "utils/useStableCallback";
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
-import { productName } from "catalog";
 import { Pill } from "components/buttons";
 import { Card, Hint, Wrap } from "components/layout";
 import { showToast } from "components/page/messages";
 import { Row } from "components/Row";
-import { facts, ratingText, useWords } from "i18n";
+import { productName, facts, ratingText, useWords } from "i18n";
 import type { Component } from "sizing";
 
 interface ProductRowProps {

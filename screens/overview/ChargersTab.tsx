@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { findComponent, productName } from "catalog";
+import { findComponent } from "catalog";
 import { EmptyState } from "components/EmptyState";
 import { Figure } from "components/Figure";
 import { Icon } from "components/Icon";
@@ -8,7 +8,7 @@ import { AnswerCard, Card, Hint, Wrap } from "components/layout";
 import { FindingLine, FindingList } from "components/Notice";
 import { Scroll } from "components/page/Scroll";
 import { Row } from "components/Row";
-import { facts, useWords } from "i18n";
+import { productName, facts, useWords } from "i18n";
 import { LeadFigures } from "screens/shared/LeadFigures";
 import { dailyAhOf, findingsAbout, type Plan } from "sizing";
 import { evaluationOf } from "store";

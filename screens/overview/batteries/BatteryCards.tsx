@@ -1,19 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { findComponent, productName } from "catalog";
+import { findComponent } from "catalog";
 import { AddCard } from "components/buttons";
 import { Icon } from "components/Icon";
 import { Card, Section } from "components/layout";
 import { FindingList } from "components/Notice";
 import { Row } from "components/Row";
-import { arrangementText, facts, unitText, useWords } from "i18n";
-import {
-  bankVoltageOf,
-  capacityOf,
-  findingsAbout,
-  type Finding,
-  type Plan,
-} from "sizing";
+import { batteryLines, useWords } from "i18n";
+import { findingsAbout, type Finding, type Plan } from "sizing";
 
 export function BatteryCards({
   plan,
@@ -39,12 +33,7 @@ export function BatteryCards({
           >
             <Row
               icon="battery"
-              title={part ? productName(part) : unitText(words, battery)}
-              detail={facts(
-                arrangementText(words, battery),
-                words.volts(bankVoltageOf(battery)),
-                words.ampHours(capacityOf(battery)),
-              )}
+              {...batteryLines(words, battery, part)}
               end={<Icon name="next" tone="muted" />}
             />
             <FindingList
