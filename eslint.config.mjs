@@ -37,5 +37,5 @@ export default defineConfig([
       "Imports run downward.",
     ),
   ),
-  forbid(["sizing/**"], "^(?!\\./)", "sizing/ imports nothing else."),
+  forbid(["sizing/**"], "^(?!\\./|sizing/)", "sizing/ imports nothing else."),
 ]);

@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-/** Without `id` the editor makes a new row. `partId` attaches a library part to it. */
+/** Without `id` the editor makes a new row. `componentId` attaches a library part to it. */
 interface RowParams {
   systemId: string;
   id?: string;
-  partId?: string;
+  componentId?: string;
 }
 
 export type Routes = {

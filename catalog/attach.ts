@@ -2,7 +2,7 @@ import {
   CHEMISTRY,
   matchingSeries,
   same,
-  unitOfProduct,
+  unitOfComponent,
   type Battery,
   type Charger,
   type Component,
@@ -11,20 +11,20 @@ import {
 } from "sizing";
 
 export function loadFieldsOf(
-  part: Component,
+  component: Component,
 ): Partial<Pick<Load, "wireComponentId" | "fuseComponentId">> {
-  return part.category === "wire"
-    ? { wireComponentId: part.id }
-    : { fuseComponentId: part.id };
+  return component.category === "wire"
+    ? { wireComponentId: component.id }
+    : { fuseComponentId: component.id };
 }
 
 /** The depth stays the user's own unless the chemistry changes. */
 export function batteryFieldsOf(
-  part: Component,
+  component: Component,
   current: Pick<Battery, "chemistry" | "dodPct">,
   voltage: Voltage,
 ): Partial<Battery> {
-  const unit = unitOfProduct(part);
+  const unit = unitOfComponent(component);
   if (!unit) return {};
   return {
     ...unit,
@@ -38,13 +38,13 @@ export function batteryFieldsOf(
 
 /** A charger that cannot serve the system keeps its own voltage, so that the mismatch is flagged. */
 export function chargerFieldsOf(
-  part: Component,
+  component: Component,
   voltage: Voltage,
 ): Partial<Charger> {
-  const { chargerType, ratingA, systemVoltages = [] } = part;
+  const { chargerType, ratingA, systemVoltages = [] } = component;
   if (!chargerType || ratingA === null) return {};
   return {
-    componentId: part.id,
+    componentId: component.id,
     type: chargerType,
     outputA: ratingA,
     outputV: systemVoltages.includes(voltage)
@@ -53,23 +53,26 @@ export function chargerFieldsOf(
   };
 }
 
-/** False once the figures are edited into another battery, which the parts list must not name as this product. */
-export function isStillBattery(part: Component, battery: Battery): boolean {
+/** False once the figures are edited into another battery, which the found list must not name as this product. */
+export function isStillBattery(
+  component: Component,
+  battery: Battery,
+): boolean {
   return (
-    part.chemistry === battery.chemistry &&
-    same(part.voltage ?? 0, battery.unitVoltage) &&
-    same(part.capacityAh ?? 0, battery.unitAh)
+    component.chemistry === battery.chemistry &&
+    same(component.voltage ?? 0, battery.unitVoltage) &&
+    same(component.capacityAh ?? 0, battery.unitAh)
   );
 }
 
 /** A charger may run below its rating, as a solar controller on a small panel does. */
 export function isStillCharger(
-  part: Component,
+  component: Component,
   { type, outputA, outputV }: Charger,
 ): boolean {
   return (
-    part.chargerType === type &&
-    outputA <= (part.ratingA ?? 0) &&
-    (part.systemVoltages ?? []).includes(outputV)
+    component.chargerType === type &&
+    outputA <= (component.ratingA ?? 0) &&
+    (component.systemVoltages ?? []).includes(outputV)
   );
 }

@@ -1,11 +1,11 @@
 import { findComponent } from "catalog";
 import {
-  productName,
+  componentName,
   batteryLines,
   facts,
   findingHeadline,
   fuseText,
-  routeText,
+  surroundingsText,
   type Words,
 } from "i18n";
 import {
@@ -73,8 +73,8 @@ function labelsOf(
         : words.length(run.lengthOneWayM, lengthUnit),
     remarks: facts(
       chosenSize ? drop : t("documents.notSized"),
-      routeText(words, run),
-      run.pickedWire && productName(run.pickedWire),
+      surroundingsText(words, run),
+      run.pickedWire && componentName(run.pickedWire),
     ),
     hasProblem: circuit.status !== "ok",
   };
@@ -182,7 +182,7 @@ export function diagramOf(
         [
           "detail",
           facts(
-            part && productName(part),
+            part && componentName(part),
             words.amps(outputA),
             !enabled && t("chargers.off"),
           ),

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { components } from "catalog";
 import { evaluate } from "sizing";
-import { plans, plansWithParts, SEEDED } from "testing/arbitraries";
+import { plans, plansWithComponents, SEEDED } from "testing/arbitraries";
 import { crowdedPlan, planOf } from "testing/plans";
 import { wordsIn } from "testing/words";
 import { compose } from "./compose";
@@ -88,7 +88,7 @@ test("a small system lists everything it needs", () => {
 
 test("every run has its fuse or breaker in the list, or a row saying that it is not sized", () => {
   fc.assert(
-    fc.property(fc.oneof(plans, plansWithParts), (plan) => {
+    fc.property(fc.oneof(plans, plansWithComponents), (plan) => {
       const { circuits, main, chargerLeads } = evaluate(plan, components);
       const counts = rowsOf(plan).map(({ item, spec, quantity }) =>
         ["Fuse", "Breaker"].includes(item)

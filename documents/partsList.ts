@@ -1,6 +1,6 @@
 import { findComponent } from "catalog";
 import {
-  productName,
+  componentName,
   arrangementText,
   facts,
   findingTitle,
@@ -43,7 +43,7 @@ function grouped(
 }
 
 const nameOf = (part: Component | null): string =>
-  part ? productName(part) : "";
+  part ? componentName(part) : "";
 
 function pieces(
   { t }: Words,

@@ -1,6 +1,6 @@
-export * from "./findingWords";
-export * from "./partWords";
-export * from "./problemWords";
+export * from "./phrases/findings";
+export * from "./phrases/records";
+export * from "./phrases/input";
 export { DASH, facts, sentences, type Words } from "./words";
 export { useWords, WordsProvider } from "./WordsProvider";
-export { workingSteps } from "./workingWords";
+export { workingSteps } from "./phrases/working";

@@ -25,13 +25,13 @@ import {
   saveRow,
 } from "store";
 import type { Routes, ScreenProps } from "types";
-import { PartField } from "./library/PartField";
-import { PartPicker } from "./library/PartPicker";
-import { EditorPage } from "./shared/EditorPage";
-import { LeadFigures } from "./shared/LeadFigures";
-import { RULES } from "./shared/rules";
-import { useEditor } from "./shared/useEditor";
-import { WithPlan } from "./shared/WithPlan";
+import { ComponentField } from "./library/ComponentField";
+import { ComponentPicker } from "./library/ComponentPicker";
+import { EditorPage } from "./editing/EditorPage";
+import { LeadFigures } from "./cable/LeadFigures";
+import { RULES } from "./editing/rules";
+import { useEditor } from "./editing/useEditor";
+import { WithPlan } from "./editing/WithPlan";
 
 type ChargerValues = Omit<Charger, "outputA"> & { outputA: number | null };
 
@@ -69,7 +69,7 @@ function ChargerEditor({
         outputV: voltage,
       }),
   );
-  const offered = findComponent(params.partId);
+  const offered = findComponent(params.componentId);
   const form = useForm(
     record,
     rules,
@@ -106,7 +106,7 @@ function ChargerEditor({
     </AnswerCard>
   );
   const picker = (
-    <PartPicker
+    <ComponentPicker
       categories={["charger"]}
       onPick={(picked) => form.set(chargerFieldsOf(picked, voltage))}
       onClose={() => setPicking(false)}
@@ -167,9 +167,9 @@ function ChargerEditor({
         value={enabled}
         onChange={(isOn) => form.set({ enabled: isOn })}
       />
-      <PartField
+      <ComponentField
         label={t("chargerEditor.part")}
-        part={findComponent(charger ? charger.componentId : componentId)}
+        component={findComponent(charger ? charger.componentId : componentId)}
         onPick={() => setPicking(true)}
         onDetach={() => form.set({ componentId: null })}
       />

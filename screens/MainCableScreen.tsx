@@ -7,12 +7,12 @@ import { useWords } from "i18n";
 import { findingsAbout, RANGES, type Plan } from "sizing";
 import { editSystem, evaluationOf, planAfter } from "store";
 import type { ScreenProps } from "types";
-import { CircuitAnswer } from "./shared/CircuitAnswer";
-import { EditorPage } from "./shared/EditorPage";
-import { RouteFields } from "./shared/RouteFields";
-import { useEditor } from "./shared/useEditor";
-import { WithPlan } from "./shared/WithPlan";
-import { WorkingSheet } from "./shared/WorkingSheet";
+import { CircuitAnswer } from "./cable/CircuitAnswer";
+import { EditorPage } from "./editing/EditorPage";
+import { SurroundingsFields } from "./cable/SurroundingsFields";
+import { useEditor } from "./editing/useEditor";
+import { WithPlan } from "./editing/WithPlan";
+import { WorkingSheet } from "./cable/WorkingSheet";
 
 function MainCableEditor({ plan }: { plan: Plan }): ReactElement {
   const { t } = useWords();
@@ -51,11 +51,11 @@ function MainCableEditor({ plan }: { plan: Plan }): ReactElement {
       onSave={() => editor.submit(change)}
     >
       <NumberField
-        label={t("route.length")}
+        label={t("cable.length")}
         hint={t("mainCable.lengthHint")}
         {...form.number("lengthOneWayM")}
       />
-      <RouteFields
+      <SurroundingsFields
         routing={form.values.routing}
         engineSpace={form.values.engineSpace}
         onChange={form.set}

@@ -12,10 +12,10 @@ import { editSettings, useSettings, type Settings } from "store";
 import type { ScreenProps } from "types";
 import { LANGUAGE_NAMES, LANGUAGES } from "utils/languages";
 import { version } from "../package.json";
-import { LengthUnitChoice, StandardChoice } from "./shared/choices";
-import { RULES } from "./shared/rules";
-import { save } from "./shared/save";
-import { SavedSlider } from "./shared/SavedSlider";
+import { LengthUnitChoice, StandardChoice } from "./editing/choices";
+import { RULES } from "./editing/rules";
+import { save } from "./editing/save";
+import { SavedSlider } from "./editing/SavedSlider";
 
 export function SettingsScreen({
   navigation,

@@ -26,11 +26,11 @@ import {
 } from "store";
 import type { ScreenProps } from "types";
 import { freeName } from "utils/names";
-import { LengthUnitChoice, StandardChoice } from "./shared/choices";
-import { EditorPage } from "./shared/EditorPage";
-import { RULES } from "./shared/rules";
-import { useEditor } from "./shared/useEditor";
-import { WithPlan } from "./shared/WithPlan";
+import { LengthUnitChoice, StandardChoice } from "./editing/choices";
+import { EditorPage } from "./editing/EditorPage";
+import { RULES } from "./editing/rules";
+import { useEditor } from "./editing/useEditor";
+import { WithPlan } from "./editing/WithPlan";
 
 const rules = (): Rules<System> => ({
   defaultDropPct: RULES.dropPct,

@@ -1,11 +1,15 @@
-import { sizeBank, type Bank } from "./bank";
-import { checkBank } from "./bankChecks";
-import { checkCharging, measureCharging, type Charging } from "./charging";
-import { checkInverters, measureEnergy, type Energy } from "./energy";
+import { sizeBank, type Bank } from "./bank/bank";
+import { checkBank } from "./bank/bankChecks";
+import {
+  checkCharging,
+  measureCharging,
+  type Charging,
+} from "./charging/charging";
+import { checkInverters, measureEnergy, type Energy } from "./bank/energy";
 import { statusOf, type Finding, type Status } from "./findings";
-import { fuseDuties } from "./fuseChoice";
-import type { Component, Plan } from "./records";
-import { sizeWiring, type Wiring } from "./wiring";
+import { fuseRequirements } from "./wiring/fuseChoice";
+import type { Component, Plan } from "./model/records";
+import { sizeWiring, type Wiring } from "./wiring/wiring";
 
 export interface Evaluation extends Wiring {
   energy: Energy;
@@ -33,7 +37,7 @@ export function evaluate(
     ({ componentId, outputV }) =>
       components.find(({ id }) => id === componentId)?.chargingV ?? outputV,
   );
-  const duties = fuseDuties(
+  const duties = fuseRequirements(
     system.voltage,
     { hasLithium, capacityAh: bank.plannedAh },
     chargingVolts,

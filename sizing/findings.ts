@@ -1,4 +1,4 @@
-import type { WireSize } from "./wires";
+import type { WireSize } from "./wiring/wires";
 
 export type Severity = "error" | "warning" | "note";
 export type Status = "ok" | "warning" | "error";

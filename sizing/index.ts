@@ -1,21 +1,21 @@
 export { roundUp, same, sum } from "./arithmetic";
-export type { Bank } from "./bank";
-export type { SizingSteps } from "./bankSize";
+export type { Bank } from "./bank/bank";
+export type { SizingSteps } from "./bank/bankSize";
 export {
   bankVoltageOf,
   capacityOf,
   matchingSeries,
   unitLimitA,
   usualUnitVoltage,
-} from "./batteries";
-export { dailyAhOf } from "./charging";
-export { CHEMISTRY } from "./chemistry";
+} from "./bank/batteries";
+export { dailyAhOf } from "./charging/charging";
+export { CHEMISTRY } from "./model/chemistry";
 export {
   currentOf,
   INVERTER_EFFICIENCY,
   powerOf,
   type LoadUse,
-} from "./energy";
+} from "./bank/energy";
 export { evaluate, type Evaluation } from "./evaluate";
 export {
   countOf,
@@ -28,24 +28,28 @@ export {
   type Status,
   type Subject,
 } from "./findings";
-export type { FuseChoice, FuseFamily } from "./fuseChoice";
-export * from "./limits";
+export type { FuseChoice, FuseFamily } from "./wiring/fuseChoice";
+export * from "./model/limits";
 export {
   planBank,
   suggestionsFor,
-  type BankPlanning,
+  type BankAdvice,
   type ChemistryOption,
   type Runtime,
-} from "./planner";
-export { SAFETY_FACTOR } from "./protection";
-export * from "./records";
-export type { CircuitResult, Run, SizedCircuit } from "./run";
-export { STEPS_PER_DAY, type ChargeForecast } from "./stateOfCharge";
-export { isSameUnit, unitOfProduct, type Suggestion } from "./suggestions";
+} from "./bank/planner";
+export { SAFETY_FACTOR } from "./wiring/protection";
+export * from "./model/records";
+export type { CircuitResult, Run, SizedCircuit } from "./wiring/run";
+export { STEPS_PER_DAY, type ChargeForecast } from "./bank/stateOfCharge";
+export {
+  isSameUnit,
+  unitOfComponent,
+  type Suggestion,
+} from "./bank/suggestions";
 export {
   COPPER_RESISTIVITY,
   INSULATION_C,
-  sizeOfProduct,
+  sizeOfComponent,
   type WireSize,
-} from "./wires";
-export * from "./defaults";
+} from "./wiring/wires";
+export * from "./model/defaults";

@@ -5,7 +5,7 @@ import {
   type Plan,
   type System,
 } from "sizing";
-import type { Change } from "./archive";
+import type { Change } from "./persistence/archive";
 import {
   settingsOf,
   type Data,

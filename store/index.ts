@@ -1,11 +1,15 @@
 import { create } from "zustand";
 import type { Plan } from "sizing";
-import { createArchive, UNOPENED, type ArchiveState } from "./archive";
+import {
+  createArchive,
+  UNOPENED,
+  type ArchiveState,
+} from "./persistence/archive";
 import { settingsOf, type Settings } from "./data";
-import { deviceStorage } from "./deviceStorage";
+import { deviceStorage } from "./persistence/deviceStorage";
 import { planIn } from "./plans";
 
-export type { Change } from "./archive";
+export type { Change } from "./persistence/archive";
 export * from "./changes";
 export type { Collection, RowCollection, Settings } from "./data";
 export { exampleVan } from "./example";

@@ -113,7 +113,7 @@ const plansWith = (loadArbitrary) =>
 
 export const plans = plansWith(loads);
 
-export const plansWithParts = plansWith(
+export const plansWithComponents = plansWith(
   fc.record({
     ...loadFields,
     wireComponentId: partOf("wire"),

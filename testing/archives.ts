@@ -1,4 +1,4 @@
-import { createArchive } from "store/archive";
+import { createArchive } from "store/persistence/archive";
 
 /** Starts the store on a storage, as the app does. */
 export async function openArchive(storage) {

@@ -15,7 +15,7 @@ import { LibraryScreen } from "screens/library/LibraryScreen";
 import { LoadEditorScreen } from "screens/loadEditor/LoadEditorScreen";
 import { MainCableScreen } from "screens/MainCableScreen";
 import { OverviewScreen } from "screens/overview/OverviewScreen";
-import { PreviewScreen } from "screens/PreviewScreen";
+import { PreviewScreen } from "screens/preview/PreviewScreen";
 import { SettingsScreen } from "screens/SettingsScreen";
 import { SystemEditorScreen } from "screens/SystemEditorScreen";
 import { Swipe } from "screens/systems/Swipe";

@@ -12,13 +12,13 @@ import {
 import { AnswerCard, Hint, Wrap } from "components/layout";
 import { FindingLine, FindingNotice } from "components/Notice";
 import { unitText, useWords } from "i18n";
-import { PartField } from "screens/library/PartField";
-import { PartPicker } from "screens/library/PartPicker";
-import { ChemistryChoice } from "screens/shared/choices";
-import { EditorPage } from "screens/shared/EditorPage";
-import { RULES } from "screens/shared/rules";
-import { useEditor } from "screens/shared/useEditor";
-import { WithPlan } from "screens/shared/WithPlan";
+import { ComponentField } from "screens/library/ComponentField";
+import { ComponentPicker } from "screens/library/ComponentPicker";
+import { ChemistryChoice } from "screens/editing/choices";
+import { EditorPage } from "screens/editing/EditorPage";
+import { RULES } from "screens/editing/rules";
+import { useEditor } from "screens/editing/useEditor";
+import { WithPlan } from "screens/editing/WithPlan";
 import {
   bankVoltageOf,
   BATTERY_DEFAULTS,
@@ -79,7 +79,7 @@ function BatteryEditor({
   const [record] = useState(
     () => plan.batteries.find(({ id }) => id === params.id) ?? newBattery(plan),
   );
-  const offered = findComponent(params.partId);
+  const offered = findComponent(params.componentId);
   const form = useForm(
     record,
     rules,
@@ -183,7 +183,7 @@ function BatteryEditor({
     </AnswerCard>
   );
   const picker = (
-    <PartPicker
+    <ComponentPicker
       categories={["battery"]}
       onPick={(picked) => form.set(batteryFieldsOf(picked, battery, voltage))}
       onClose={() => setPicking(false)}
@@ -243,9 +243,9 @@ function BatteryEditor({
         })}
         {...form.number("maxDischargeA")}
       />
-      <PartField
+      <ComponentField
         label={t("batteryEditor.part")}
-        part={part}
+        component={part}
         onPick={() => setPicking(true)}
         onDetach={() => form.set({ componentId: null })}
       />

@@ -5,7 +5,7 @@ import { useWords } from "i18n";
 import { CATEGORIES, type Component } from "sizing";
 import { useStore } from "store";
 import type { ScreenProps } from "types";
-import { ProductList } from "./ProductList";
+import { ComponentList } from "./ComponentList";
 
 /** Asks only where there is a choice. */
 async function chooseAmong(
@@ -28,8 +28,11 @@ export function LibraryScreen({
   const { t } = useWords();
   const { systems, loads } = useStore((state) => state.data);
 
-  // The part opens in an editor, where its findings show before anything is saved.
-  async function attach({ id: partId, category }: Component): Promise<void> {
+  // The component opens in an editor, where its findings show before anything is saved.
+  async function attach({
+    id: componentId,
+    category,
+  }: Component): Promise<void> {
     const systemId =
       route.params?.systemId ??
       (await chooseAmong(
@@ -39,9 +42,9 @@ export function LibraryScreen({
       ));
     if (!systemId) return;
     if (category === "battery")
-      return navigation.navigate("BatteryEditor", { systemId, partId });
+      return navigation.navigate("BatteryEditor", { systemId, componentId });
     if (category === "charger")
-      return navigation.navigate("ChargerEditor", { systemId, partId });
+      return navigation.navigate("ChargerEditor", { systemId, componentId });
 
     const wired = loads.filter(
       (load) => load.systemId === systemId && load.kind !== "appliance",
@@ -51,12 +54,12 @@ export function LibraryScreen({
       t("library.chooseLoad"),
       t("library.noLoad"),
     );
-    if (id) navigation.navigate("LoadEditor", { systemId, id, partId });
+    if (id) navigation.navigate("LoadEditor", { systemId, id, componentId });
   }
 
   return (
     <Page title={t("library.title")} onBack={navigation.goBack}>
-      <ProductList
+      <ComponentList
         categories={CATEGORIES}
         useLabel={t("library.use")}
         onUse={attach}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { FieldPair, NumberField } from "components/form/NumberField";
 import type { Form, NumberFieldState } from "components/form/useForm";
 import { useWords } from "i18n";
-import { RULES } from "screens/shared/rules";
+import { RULES } from "screens/editing/rules";
 import type { Load } from "sizing";
 import { formatForField } from "utils/formatNumber";
 import { POWER_RULE, type LoadValues } from "./loadValues";

@@ -5,9 +5,9 @@ import { NumberField } from "components/form/NumberField";
 import type { Form } from "components/form/useForm";
 import { Choice } from "components/Segments";
 import { Toggle } from "components/Toggle";
-import { facts, routeText, useWords } from "i18n";
-import { PartField } from "screens/library/PartField";
-import { RouteFields } from "screens/shared/RouteFields";
+import { facts, surroundingsText, useWords } from "i18n";
+import { ComponentField } from "screens/library/ComponentField";
+import { SurroundingsFields } from "screens/cable/SurroundingsFields";
 import { CIRCUIT_TYPES } from "sizing";
 import type { LoadValues } from "./loadValues";
 
@@ -25,7 +25,7 @@ export function CircuitFields({
   const { t } = words;
   const { values } = form;
   const moreSet = facts(
-    routeText(words, values),
+    surroundingsText(words, values),
     values.makerFuseA !== null &&
       `${t("loadEditor.makerFuse")} ${words.amps(values.makerFuseA)}`,
     values.ownFeed && t("loadEditor.ownFeed"),
@@ -40,15 +40,15 @@ export function CircuitFields({
         value={values.circuitType}
         onChange={(circuitType) => form.set({ circuitType })}
       />
-      <PartField
+      <ComponentField
         label={t("loadEditor.wirePart")}
-        part={findComponent(values.wireComponentId)}
+        component={findComponent(values.wireComponentId)}
         onPick={() => onPick("wire")}
         onDetach={() => form.set({ wireComponentId: null })}
       />
-      <PartField
+      <ComponentField
         label={t("loadEditor.fusePart")}
-        part={findComponent(values.fuseComponentId)}
+        component={findComponent(values.fuseComponentId)}
         onPick={() => onPick("fuse")}
         onDetach={() => form.set({ fuseComponentId: null })}
       />
@@ -57,7 +57,7 @@ export function CircuitFields({
         summary={moreSet || t("loadEditor.moreHint")}
         mustOpen={!form.isValid("makerFuseA")}
       >
-        <RouteFields
+        <SurroundingsFields
           routing={values.routing}
           engineSpace={values.engineSpace}
           onChange={form.set}

@@ -9,12 +9,12 @@ import { FindingList } from "components/Notice";
 import { Fact } from "components/Row";
 import { Choice } from "components/Segments";
 import { energyText, useWords, type Words } from "i18n";
-import { PartPicker } from "screens/library/PartPicker";
-import { CircuitAnswer } from "screens/shared/CircuitAnswer";
-import { EditorPage } from "screens/shared/EditorPage";
-import { useEditor } from "screens/shared/useEditor";
-import { WithPlan } from "screens/shared/WithPlan";
-import { WorkingSheet } from "screens/shared/WorkingSheet";
+import { ComponentPicker } from "screens/library/ComponentPicker";
+import { CircuitAnswer } from "screens/cable/CircuitAnswer";
+import { EditorPage } from "screens/editing/EditorPage";
+import { useEditor } from "screens/editing/useEditor";
+import { WithPlan } from "screens/editing/WithPlan";
+import { WorkingSheet } from "screens/cable/WorkingSheet";
 import {
   findingsAbout,
   INVERTER_EFFICIENCY,
@@ -73,7 +73,7 @@ function LoadEditor({
     );
     return stored ? valuesOf(stored) : newRow(systemId, blankValues(name));
   });
-  const part = findComponent(route.params.partId);
+  const part = findComponent(route.params.componentId);
   const form = useForm(
     record,
     (values) => rulesOf(values, lengthUnit),
@@ -114,7 +114,7 @@ function LoadEditor({
           ? (["wire"] as const)
           : (["fuse", "breaker"] as const);
       return (
-        <PartPicker
+        <ComponentPicker
           categories={categories}
           onPick={(picked) => form.set(loadFieldsOf(picked))}
           onClose={uncover}
@@ -163,7 +163,7 @@ function LoadEditor({
         <Stack gap={6}>
           <FieldPair>
             <NumberField
-              label={t("route.length")}
+              label={t("cable.length")}
               {...form.number("lengthOneWayM")}
             />
             <NumberField

@@ -1,5 +1,5 @@
 import type { Rules } from "components/form/useForm";
-import { RULES } from "screens/shared/rules";
+import { RULES } from "screens/editing/rules";
 import {
   currentOf,
   LOAD_DEFAULTS,

@@ -8,8 +8,8 @@ import { AnswerCard, Card, Hint, Wrap } from "components/layout";
 import { FindingLine, FindingList } from "components/Notice";
 import { Scroll } from "components/page/Scroll";
 import { Row } from "components/Row";
-import { productName, facts, useWords } from "i18n";
-import { LeadFigures } from "screens/shared/LeadFigures";
+import { componentName, facts, useWords } from "i18n";
+import { LeadFigures } from "screens/cable/LeadFigures";
 import { dailyAhOf, findingsAbout, type Plan } from "sizing";
 import { evaluationOf } from "store";
 
@@ -52,7 +52,7 @@ export function ChargersTab({ plan }: { plan: Plan }): ReactElement {
         const { id, systemId, type } = charger;
         const part = findComponent(charger.componentId);
         const detail = facts(
-          part && productName(part),
+          part && componentName(part),
           amps(charger.outputA),
           volts(charger.outputV),
           charger.enabled

@@ -8,7 +8,7 @@ import { Scroll } from "components/page/Scroll";
 import { Row } from "components/Row";
 import { Tap } from "components/Tap";
 import { subjectName, useWords } from "i18n";
-import { ExportButtons } from "screens/shared/ExportButtons";
+import { ExportButtons } from "screens/preview/ExportButtons";
 import { worstFirst, type Plan, type Subject } from "sizing";
 import { evaluationOf } from "store";
 import { MainCard } from "./MainCard";

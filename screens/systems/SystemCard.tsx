@@ -12,7 +12,7 @@ import { Row } from "components/Row";
 import { StatusBadge } from "components/StatusBadge";
 import { Tap } from "components/Tap";
 import { facts, systemText, useWords, type Words } from "i18n";
-import { confirmDelete, save } from "screens/shared/save";
+import { confirmDelete, save } from "screens/editing/save";
 import type { Plan } from "sizing";
 import {
   addPlan,

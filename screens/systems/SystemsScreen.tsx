@@ -5,7 +5,7 @@ import { Notice } from "components/Notice";
 import { Page } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
 import { useWords } from "i18n";
-import { save } from "screens/shared/save";
+import { save } from "screens/editing/save";
 import { addPlan, exampleVan, useSettings, useStore } from "store";
 import type { Destination } from "types";
 import { useStableCallback } from "utils/useStableCallback";

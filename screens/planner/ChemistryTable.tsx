@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { Figure } from "components/Figure";
+import { Card, Hint, Stack, Wrap } from "components/layout";
+import { Row } from "components/Row";
+import { StatusBadge } from "components/StatusBadge";
+import { sentences, useWords } from "i18n";
+import type { Planner } from "./usePlanner";
+
+export function ChemistryTable({
+  planner,
+}: {
+  planner: Planner;
+}): ReactElement {
+  const { t, ampHours, amount, hours, number } = useWords();
+  const { bank, charging } = planner.evaluation;
+  return (
+    <Stack gap={8}>
+      {planner.advice.chemistries.map(
+        ({ chemistry, capacityAh, weightKg, fullChargeH, cycles }) => (
+          <Card
+            key={chemistry}
+            gap={6}
+            onPress={() => planner.planFor(chemistry)}
+          >
+            <Row
+              title={t(`chemistry.${chemistry}`)}
+              end={
+                chemistry === bank.demand.chemistry && (
+                  <StatusBadge
+                    status="ok"
+                    label={t("planner.compare.planned")}
+                  />
+                )
+              }
+            />
+            <Wrap gap={6}>
+              <Figure
+                size="strong"
+                share="23%"
+                label={t("planner.compare.capacity")}
+                value={ampHours(capacityAh)}
+              />
+              <Figure
+                size="strong"
+                share="22%"
+                label={t("planner.compare.weight")}
+                value={amount(weightKg, "kg", 0)}
+              />
+              <Figure
+                size="strong"
+                share="22%"
+                label={t("planner.compare.recharge")}
+                value={hours(fullChargeH)}
+              />
+              <Figure
+                size="strong"
+                share="18%"
+                label={t("planner.compare.cycles")}
+                value={number(cycles)}
+              />
+            </Wrap>
+          </Card>
+        ),
+      )}
+      <Hint>
+        {sentences(
+          t("planner.compare.hint"),
+          charging.outputA === 0 && t("planner.compare.needsCharger"),
+        )}
+      </Hint>
+    </Stack>
+  );
+}

@@ -1,0 +1,130 @@
+import { same } from "sizing/arithmetic";
+import type {
+  Component,
+  Insulation,
+  Surroundings,
+  Routing,
+  WireStandard,
+} from "sizing/model/records";
+
+/** Ω·mm²/m, ideal copper at 20 °C. */
+export const COPPER_RESISTIVITY = 0.0172;
+
+export interface WireSize {
+  id: string;
+  standard: WireStandard;
+  insulation: Insulation;
+  label: string;
+  areaMm2: number;
+  /** At 30 °C in open air, before `derating`. */
+  ampacityA: number;
+}
+
+type Row = [gauge: string, areaMm2: number, standardA: number, marineA: number];
+
+// Metric: ISO 10133 table A.1 and ISO 13297 (70 and 105 °C), from two transcriptions that agree.
+// AWG: 33 CFR 183.425 table 5 (75 and 105 °C). Both start at the smallest single conductor allowed on boats.
+const ROWS: Record<WireStandard, Row[]> = {
+  metric: [
+    ["1", 1, 14, 20],
+    ["1.5", 1.5, 18, 25],
+    ["2.5", 2.5, 25, 35],
+    ["4", 4, 35, 45],
+    ["6", 6, 45, 60],
+    ["10", 10, 65, 90],
+    ["16", 16, 90, 130],
+    ["25", 25, 120, 170],
+    ["35", 35, 160, 210],
+    ["50", 50, 210, 270],
+    ["70", 70, 265, 330],
+    ["95", 95, 310, 390],
+    ["120", 120, 360, 450],
+  ],
+  awg: [
+    ["16", 1.309, 15, 25],
+    ["14", 2.081, 20, 35],
+    ["12", 3.309, 25, 45],
+    ["10", 5.261, 40, 60],
+    ["8", 8.366, 65, 80],
+    ["6", 13.302, 95, 120],
+    ["4", 21.151, 125, 160],
+    ["2", 33.631, 170, 210],
+    ["1", 42.408, 195, 245],
+    ["1/0", 53.475, 230, 285],
+    ["2/0", 67.431, 265, 330],
+    ["3/0", 85.029, 310, 385],
+    ["4/0", 107.219, 360, 445],
+  ],
+};
+
+// AWG: ABYC E-11's factors. Each metric factor rests on a single source.
+const ROUTING_FACTOR: Record<WireStandard, Record<Routing, number>> = {
+  metric: { open: 1, normal: 0.7, bundle: 0.6 },
+  awg: { open: 1, normal: 0.7, bundle: 0.5 },
+};
+
+const ENGINE_SPACE_FACTOR: Record<WireStandard, Record<Insulation, number>> = {
+  metric: { standard: 0.75, marine: 0.86 },
+  awg: { standard: 0.75, marine: 0.85 },
+};
+
+export const INSULATION_C: Record<WireStandard, Record<Insulation, number>> = {
+  metric: { standard: 70, marine: 105 },
+  awg: { standard: 75, marine: 105 },
+};
+
+function table(standard: WireStandard, insulation: Insulation): WireSize[] {
+  return ROWS[standard].map(([gauge, areaMm2, standardA, marineA]) => ({
+    id: `${standard}-${gauge}`,
+    standard,
+    insulation,
+    label: `${gauge} ${standard === "awg" ? "AWG" : "mm²"}`,
+    areaMm2,
+    ampacityA: insulation === "marine" ? marineA : standardA,
+  }));
+}
+
+/** From thin to thick. */
+export const WIRE_SIZES: Record<
+  WireStandard,
+  Record<Insulation, readonly WireSize[]>
+> = {
+  metric: {
+    standard: table("metric", "standard"),
+    marine: table("metric", "marine"),
+  },
+  awg: { standard: table("awg", "standard"), marine: table("awg", "marine") },
+};
+
+/** The share of the table's ampacity that is left on a route. */
+export function derating(
+  standard: WireStandard,
+  insulation: Insulation,
+  route: Surroundings,
+): number {
+  return (
+    ROUTING_FACTOR[standard][route.routing] *
+    (route.engineSpace ? ENGINE_SPACE_FACTOR[standard][insulation] : 1)
+  );
+}
+
+export function nextSizeUp(size: WireSize): WireSize | null {
+  return (
+    WIRE_SIZES[size.standard][size.insulation].find(
+      ({ areaMm2 }) => areaMm2 > size.areaMm2,
+    ) ?? null
+  );
+}
+
+/** A library wire's row, in its own standard's table and with its own insulation. */
+export function sizeOfComponent(wire: Component): WireSize | null {
+  const standard = wire.awg ? "awg" : "metric";
+  const isMarine = (wire.insulationC ?? 0) >= INSULATION_C[standard].marine;
+  return (
+    WIRE_SIZES[standard][isMarine ? "marine" : "standard"].find((size) =>
+      wire.awg
+        ? size.id === `awg-${wire.awg}`
+        : same(size.areaMm2, wire.areaMm2 ?? 0),
+    ) ?? null
+  );
+}
