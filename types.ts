@@ -14,6 +14,12 @@ export type Routes = {
   LoadEditor: RowParams;
   BatteryEditor: RowParams;
   ChargerEditor: RowParams;
+  QuickCheck: undefined;
+  BlockEditor: { systemId: string; id?: string };
+  /** Chooses the loads that a block feeds. */
+  BlockLoads: { systemId: string; id: string };
+  DayHours: { systemId: string };
+  Import: undefined;
   MainCable: { systemId: string };
   Preview: { systemId: string; kind: "diagram" | "parts" };
   Library: { systemId: string } | undefined;

@@ -23,7 +23,7 @@ import OtherGlyph from "@material-symbols/svg-400/rounded/electrical_services.sv
 import BatteryGlyph from "@material-symbols/svg-400/rounded/battery_full.svg";
 import CopyGlyph from "@material-symbols/svg-400/rounded/content_copy.svg";
 import DeleteGlyph from "@material-symbols/svg-400/rounded/delete.svg";
-import LibraryGlyph from "@material-symbols/svg-400/rounded/inventory_2.svg";
+import LibraryGlyph from "@material-symbols/svg-400/rounded/storefront.svg";
 import ShoreGlyph from "@material-symbols/svg-400/rounded/power.svg";
 import SolarGlyph from "@material-symbols/svg-400/rounded/solar_power.svg";
 import DcdcGlyph from "@material-symbols/svg-400/rounded/swap_horiz.svg";
@@ -31,6 +31,14 @@ import AlternatorGlyph from "@material-symbols/svg-400/rounded/directions_car.sv
 import GeneratorGlyph from "@material-symbols/svg-400/rounded/local_gas_station.svg";
 import DiagramGlyph from "@material-symbols/svg-400/rounded/schema.svg";
 import PartsGlyph from "@material-symbols/svg-400/rounded/receipt_long.svg";
+import LessGlyph from "@material-symbols/svg-400/rounded/remove.svg";
+import BlockGlyph from "@material-symbols/svg-400/rounded/account_tree.svg";
+import FixGlyph from "@material-symbols/svg-400/rounded/build.svg";
+import CheckedGlyph from "@material-symbols/svg-400/rounded/check_box-fill.svg";
+import UncheckedGlyph from "@material-symbols/svg-400/rounded/check_box_outline_blank.svg";
+import ShareGlyph from "@material-symbols/svg-400/rounded/ios_share.svg";
+import OpenGlyph from "@material-symbols/svg-400/rounded/folder_open.svg";
+import ListGlyph from "@material-symbols/svg-400/rounded/list.svg";
 import { usePalette } from "utils/theme";
 import type { Tone } from "./Type";
 
@@ -66,6 +74,14 @@ const GLYPHS = {
   generator: () => GeneratorGlyph,
   diagram: () => DiagramGlyph,
   parts: () => PartsGlyph,
+  less: () => LessGlyph,
+  block: () => BlockGlyph,
+  fix: () => FixGlyph,
+  checked: () => CheckedGlyph,
+  unchecked: () => UncheckedGlyph,
+  share: () => ShareGlyph,
+  open: () => OpenGlyph,
+  list: () => ListGlyph,
 } satisfies Record<string, () => FC<SvgProps>>;
 
 export type IconName = keyof typeof GLYPHS;

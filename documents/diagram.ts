@@ -144,14 +144,14 @@ export function diagramOf(
 
   // Numbered in the order in which they are drawn.
   const wired = [
-    ...plan.loads.filter((load) => load.ownFeed),
-    ...plan.loads.filter((load) => !load.ownFeed),
+    ...plan.loads.filter((load) => load.feed === "battery"),
+    ...plan.loads.filter((load) => load.feed !== "battery"),
   ];
   for (const load of wired) {
     const circuit = circuits[load.id];
     if (!circuit) continue;
     const number = diagram.atBattery.length + diagram.onBus.length + 1;
-    diagram[load.ownFeed ? "atBattery" : "onBus"].push({
+    diagram[load.feed === "battery" ? "atBattery" : "onBus"].push({
       run: labelsOf(words, circuit, lengthUnit),
       device: [
         ["strong", `${number}. ${load.name}`],

@@ -106,7 +106,7 @@ test("every run has its fuse or breaker in the list, or a row saying that it is 
 
 test("the diagram runs from the bank over own feeds and chargers to the main fuse, the bus and its loads", () => {
   const plan = planOf({
-    loads: [{ name: "Lamp" }, { name: "Winch", ownFeed: true }],
+    loads: [{ name: "Lamp" }, { name: "Winch", feed: "battery" }],
     chargers: [{}],
   });
   expect(textOf(plan)).toMatch(

@@ -94,7 +94,7 @@ function storedAs(plans, settings) {
   };
   return Object.entries(collections).map(([name, records]) => [
     `wiring.${name}`,
-    JSON.stringify({ version: 1, records }),
+    JSON.stringify({ version: 2, records }),
   ]);
 }
 

@@ -19,7 +19,7 @@ function expectToMatch(actual, expected) {
 }
 
 test.each(examples)("$name", ({ plan, result }) => {
-  const evaluation = evaluate(plan, components);
+  const evaluation = evaluate(planOf(plan), components);
   expectToMatch(evaluation, result);
   expect(Object.keys(evaluation.circuits)).toEqual(
     Object.keys(result.circuits),

@@ -1,20 +1,11 @@
-import { sizeBank, type Bank } from "./bank/bank";
-import { checkBank } from "./bank/bankChecks";
-import {
-  checkCharging,
-  measureCharging,
-  type Charging,
-} from "./charging/charging";
-import { checkInverters, measureEnergy, type Energy } from "./bank/energy";
+import { evaluateBank, type BankEvaluation } from "./bank/evaluateBank";
 import { statusOf, type Finding, type Status } from "./findings";
 import { fuseRequirements } from "./wiring/fuseChoice";
-import type { Component, Plan } from "./model/records";
+import type { Component } from "./model/component";
+import type { Plan } from "./model/records";
 import { sizeWiring, type Wiring } from "./wiring/wiring";
 
-export interface Evaluation extends Wiring {
-  energy: Energy;
-  bank: Bank;
-  charging: Charging;
+export interface Evaluation extends Wiring, BankEvaluation {
   /** All of them, the circuits' too. */
   findings: Finding[];
   status: Status;
@@ -24,10 +15,9 @@ export function evaluate(
   plan: Plan,
   components: readonly Component[] = [],
 ): Evaluation {
-  const { system, loads, batteries, chargers } = plan;
-  const energy = measureEnergy(loads, system.voltage);
-  const bank = sizeBank(plan, energy);
-  const charging = measureCharging(chargers, bank);
+  const { system, batteries, chargers } = plan;
+  const stored = evaluateBank(plan, components);
+  const { bank } = stored;
 
   // One lithium row is enough to raise the short-circuit current, even where lead governs.
   const hasLithium = [bank.demand, ...batteries].some(
@@ -51,15 +41,11 @@ export function evaluate(
   ];
   const findings = [
     ...runs.flatMap((circuit) => circuit?.findings ?? []),
-    ...checkInverters(loads),
-    ...checkBank(plan, energy, bank),
-    ...checkCharging(plan, bank, charging),
+    ...stored.findings,
   ];
   return {
     ...wiring,
-    energy,
-    bank,
-    charging,
+    ...stored,
     findings,
     status: statusOf(findings),
   };

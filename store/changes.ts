@@ -13,6 +13,7 @@ import {
   type RowCollection,
   type Settings,
 } from "./data";
+import { planIn } from "./plans";
 import { Refusal } from "./refusal";
 
 export type SystemEdits = Partial<Omit<System, "id" | "bankPlan">> & {
@@ -52,6 +53,48 @@ export function addPlan(plan: Plan): Change {
           batteries: adding(data.batteries, plan.batteries),
           chargers: adding(data.chargers, plan.chargers),
         };
+}
+
+/** One system's rows in a collection become `after`. The others keep their places. */
+function swapping<Row extends { systemId: string }>(
+  rows: readonly Row[],
+  before: readonly Row[],
+  after: readonly Row[],
+): readonly Row[] {
+  if (
+    after.length === before.length &&
+    after.every((row, index) => row === before[index])
+  )
+    return rows;
+  const old = new Set(before);
+  let next = 0;
+  const kept = rows.flatMap((row) =>
+    old.has(row) ? after.slice(next, ++next) : [row],
+  );
+  return [...kept, ...after.slice(next)];
+}
+
+/** Any edit of one system and its rows, as one change. */
+export function changePlan(
+  systemId: string,
+  edit: (plan: Plan) => Plan,
+): Change {
+  return (data) => {
+    const before = planIn(data, systemId);
+    if (!before) throw new Refusal("systemGone");
+    const after = edit(before);
+    const system = { ...after.system, updatedAt: new Date().toISOString() };
+    return {
+      ...data,
+      systems:
+        after.system === before.system
+          ? data.systems
+          : data.systems.map((each) => (each.id === systemId ? system : each)),
+      loads: swapping(data.loads, before.loads, after.loads),
+      batteries: swapping(data.batteries, before.batteries, after.batteries),
+      chargers: swapping(data.chargers, before.chargers, after.chargers),
+    };
+  };
 }
 
 export function editSystem(systemId: string, edits: SystemEdits): Change {

@@ -24,7 +24,7 @@ const LOADS = {
     hoursPerDay: 3,
     lengthOneWayM: 1,
     routing: "open",
-    ownFeed: true,
+    feed: "battery",
   },
   coffee: { kind: "appliance", powerW: 800, hoursPerDay: 0.2 },
   laptop: { kind: "appliance", powerW: 65, hoursPerDay: 2 },

@@ -2,6 +2,9 @@ export type RefusalReason =
   | "writeFailed"
   | "storeFull"
   | "tooManyLoads"
+  | "tooManyBlocks"
+  | "tooManyChargers"
+  | "tooManyBatteries"
   | "systemGone"
   | "invalid"
   | "locked";

@@ -58,7 +58,7 @@ const loadFields = {
   dropLimitPct: sometimes(between(1, 10)),
   circuitType: oneOf(CIRCUIT_TYPES),
   makerFuseA: sometimes(between(0.5, 500)),
-  ownFeed: fc.boolean(),
+  feed: oneOf(["bus", "battery"]),
 };
 
 export const dcLoads = fc.record(loadFields);

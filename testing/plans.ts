@@ -1,5 +1,7 @@
 import {
   BATTERY_DEFAULTS,
+  BLOCK_DEFAULTS,
+  CABLE_DEFAULTS,
   CHARGER_DEFAULTS,
   currentOf,
   LOAD_DEFAULTS,
@@ -8,55 +10,84 @@ import {
 
 const NOW = "2027-01-06T00:00:00.000Z";
 
-/** A whole plan from the few fields that a test cares about. Rows get the ids `<system>-l0`, `-b0`, `-c0`. */
-export function planOf({
-  system = {},
-  loads = [],
-  batteries = [],
-  chargers = [],
-}: any = {}) {
-  const whole = {
-    ...SYSTEM_DEFAULTS,
-    id: "s",
-    name: "Van",
-    createdAt: NOW,
-    updatedAt: NOW,
-    ...system,
-    main: { ...SYSTEM_DEFAULTS.main, ...system.main },
-    bankPlan: { ...SYSTEM_DEFAULTS.bankPlan, ...system.bankPlan },
-  };
+/** Refuses a field that the record lacks, so that a rename cannot turn into a default. */
+function overriding(record, fields = {}) {
+  for (const key of Object.keys(fields))
+    if (!(key in record)) throw new Error(`There is no field "${key}"`);
+  return { ...record, ...fields };
+}
+
+/** A whole plan from the few fields that a test cares about. Ids are `<system>-l0`, `-b0`, `-c0`, and `-k0` for a block. */
+export function planOf(fields = {}) {
+  const { system, loads, batteries, chargers } = overriding(
+    { system: {}, loads: [], batteries: [], chargers: [] },
+    fields,
+  );
+  const { id = "s", voltage = 12 } = system;
   const owned = (letter, index) => ({
-    id: `${whole.id}-${letter}${index}`,
-    systemId: whole.id,
+    id: `${id}-${letter}${index}`,
+    systemId: id,
   });
   return {
-    system: whole,
-    loads: loads.map(({ amps = 10, ...fields }, index) => {
-      const load = {
-        ...LOAD_DEFAULTS,
-        ...owned("l", index),
-        name: `Load ${index + 1}`,
-        powerW: amps * whole.voltage,
-        lengthOneWayM: fields.kind === "appliance" ? null : 5,
-        ...fields,
-      };
-      return { ...load, currentA: currentOf(load, whole.voltage) };
+    system: overriding(
+      { ...SYSTEM_DEFAULTS, id, name: "Van", createdAt: NOW, updatedAt: NOW },
+      {
+        ...system,
+        main: overriding(SYSTEM_DEFAULTS.main, system.main),
+        bankPlan: overriding(SYSTEM_DEFAULTS.bankPlan, system.bankPlan),
+        blocks: (system.blocks ?? []).map((block, index) =>
+          overriding(
+            {
+              ...BLOCK_DEFAULTS,
+              id: `${id}-k${index}`,
+              name: `Block ${index + 1}`,
+              lengthOneWayM: 3,
+            },
+            block,
+          ),
+        ),
+      },
+    ),
+    loads: loads.map(({ amps = 10, ...row }, index) => {
+      const load = overriding(
+        {
+          ...LOAD_DEFAULTS,
+          ...owned("l", index),
+          name: `Load ${index + 1}`,
+          powerW: amps * voltage,
+          currentA: 0,
+          lengthOneWayM: row.kind === "appliance" ? null : 5,
+        },
+        row,
+      );
+      return { ...load, currentA: currentOf(load, voltage) };
     }),
-    batteries: batteries.map((fields, index) => ({
-      ...BATTERY_DEFAULTS,
-      ...owned("b", index),
-      chemistry: "agm",
-      unitVoltage: 12,
-      dodPct: 50,
-      ...fields,
-    })),
-    chargers: chargers.map((fields, index) => ({
-      ...CHARGER_DEFAULTS,
-      ...owned("c", index),
-      outputA: 20,
-      outputV: whole.voltage,
-      ...fields,
-    })),
+    batteries: batteries.map((row, index) =>
+      overriding(
+        {
+          ...BATTERY_DEFAULTS,
+          ...owned("b", index),
+          chemistry: "agm",
+          unitVoltage: 12,
+          dodPct: 50,
+        },
+        row,
+      ),
+    ),
+    chargers: chargers.map(({ supply, ...row }, index) =>
+      overriding(
+        {
+          ...CHARGER_DEFAULTS,
+          ...owned("c", index),
+          outputA: 20,
+          outputV: voltage,
+          supply: supply
+            ? overriding({ ...CABLE_DEFAULTS, voltage: 12 }, supply)
+            : null,
+        },
+        row,
+      ),
+    ),
   };
 }
 
@@ -83,7 +114,7 @@ export function crowdedPlan(system = {}) {
       name: `${LONG_NAMES[index % 4]} ${index}`,
       amps: index % 25 === 3 ? 400 : 0.5 + (index % 3),
       lengthOneWayM: 1.25 + (index % 9),
-      ownFeed: index % 25 === 3,
+      feed: index % 25 === 3 ? "battery" : "bus",
       routing: index % 5 === 0 ? "bundle" : "normal",
       engineSpace: index % 10 === 0,
       ...(index % 20 === 1 && {

@@ -1,20 +1,14 @@
+import { facts, type Words } from "i18n/words";
 import {
-  bankVoltageOf,
-  capacityOf,
   COPPER_RESISTIVITY,
   INSULATION_C,
-  sizeOfComponent,
-  type Battery,
-  type Component,
   type FuseChoice,
   type Insulation,
-  type Surroundings,
   type Run,
-  type Suggestion,
+  type Surroundings,
   type System,
   type WireStandard,
 } from "sizing";
-import { DASH, facts, type Words } from "i18n/words";
 
 export function insulationText(
   { amount }: Words,
@@ -60,50 +54,6 @@ export function surroundingsText(
   );
 }
 
-export function systemText(
-  { t, volts }: Words,
-  { voltage, vesselType }: System,
-): string {
-  return facts(volts(voltage), t(`vessel.${vesselType}`));
-}
-
-export function unitText(
-  words: Words,
-  unit: Pick<Battery, "chemistry" | "unitVoltage" | "unitAh">,
-): string {
-  return `${words.t(`chemistry.${unit.chemistry}`)} ${words.volts(unit.unitVoltage)} ${words.ampHours(unit.unitAh)}`;
-}
-
-export function arrangementText(
-  { t }: Words,
-  row: Pick<Battery, "seriesCount" | "parallelCount">,
-): string {
-  return t("planner.arrangement", {
-    series: row.seriesCount,
-    parallel: row.parallelCount,
-  });
-}
-
-export function componentName({ maker, name }: Component): string {
-  return `${maker} ${name}`;
-}
-
-/** A battery row in two lines: what its units are, and what they make together. */
-export function batteryLines(
-  words: Words,
-  battery: Battery,
-  part: Component | null,
-): { title: string; detail: string } {
-  return {
-    title: part ? componentName(part) : unitText(words, battery),
-    detail: facts(
-      arrangementText(words, battery),
-      words.volts(bankVoltageOf(battery)),
-      words.ampHours(capacityOf(battery)),
-    ),
-  };
-}
-
 export function assumptionTexts(
   words: Words,
   standard: WireStandard,
@@ -129,34 +79,9 @@ export function batteryFuseTexts(
   ];
 }
 
-export function energyText(
-  { amount, ampHours }: Words,
-  use: { dailyWh: number; dailyAh: number } | undefined,
+export function systemText(
+  { t, volts }: Words,
+  { voltage, vesselType }: System,
 ): string {
-  return use
-    ? facts(amount(use.dailyWh, "Wh", 0), ampHours(use.dailyAh))
-    : DASH;
-}
-
-/** The figures that tell a component from its neighbours. */
-export function ratingText(words: Words, part: Component): string {
-  const size = part.category === "wire" ? sizeOfComponent(part) : null;
-  return facts(
-    size && words.wire(size),
-    part.insulationC !== undefined && words.amount(part.insulationC, "°C"),
-    part.ratingA !== null && words.amps(part.ratingA),
-    part.capacityAh !== null && words.ampHours(part.capacityAh),
-    part.systemVoltages
-      ? `${part.systemVoltages.join("/")} V`
-      : part.voltage !== null && words.volts(part.voltage),
-    part.maxVoltageDc !== undefined && `≤ ${words.volts(part.maxVoltageDc)} DC`,
-  );
-}
-
-export function suggestionText(
-  words: Words,
-  { source, component, battery, units }: Suggestion,
-): string {
-  const unit = component ? componentName(component) : unitText(words, battery);
-  return `${units} × ${source === "own" ? words.t("planner.ownUnit", { unit }) : unit}`;
+  return facts(volts(voltage), t(`vessel.${vesselType}`));
 }

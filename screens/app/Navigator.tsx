@@ -18,6 +18,11 @@ import { OverviewScreen } from "screens/overview/OverviewScreen";
 import { PreviewScreen } from "screens/preview/PreviewScreen";
 import { SettingsScreen } from "screens/SettingsScreen";
 import { SystemEditorScreen } from "screens/SystemEditorScreen";
+import { QuickCheckScreen } from "screens/quickCheck/QuickCheckScreen";
+import { BlockEditorScreen } from "screens/blocks/BlockEditorScreen";
+import { BlockLoadsScreen } from "screens/blocks/BlockLoadsScreen";
+import { DayHoursScreen } from "screens/planner/DayHoursScreen";
+import { ImportScreen } from "screens/backup/ImportScreen";
 import { Swipe } from "screens/systems/Swipe";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
 import type { Destination, Routes, ScreenProps } from "types";
@@ -103,6 +108,11 @@ export function Navigator({ first }: { first?: Destination }): ReactElement {
             name="ChargerEditor"
             getComponent={() => ChargerEditorScreen}
           />
+          <Screen name="QuickCheck" getComponent={() => QuickCheckScreen} />
+          <Screen name="BlockEditor" getComponent={() => BlockEditorScreen} />
+          <Screen name="BlockLoads" getComponent={() => BlockLoadsScreen} />
+          <Screen name="DayHours" getComponent={() => DayHoursScreen} />
+          <Screen name="Import" getComponent={() => ImportScreen} />
         </Group>
       </Stack>
     </NavigationContainer>

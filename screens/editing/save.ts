@@ -25,6 +25,17 @@ export function save(words: Words, change: Change): Promise<boolean> {
   );
 }
 
+/** As `save`, with a toast that says what was done. */
+export async function saveUndoably(
+  words: Words,
+  change: Change,
+  done: string,
+): Promise<boolean> {
+  const isSaved = await save(words, change);
+  if (isSaved) showToast(done, false);
+  return isSaved;
+}
+
 export function confirmDelete(
   { t }: Words,
   name: string,

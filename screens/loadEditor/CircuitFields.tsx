@@ -28,7 +28,7 @@ export function CircuitFields({
     surroundingsText(words, values),
     values.makerFuseA !== null &&
       `${t("loadEditor.makerFuse")} ${words.amps(values.makerFuseA)}`,
-    values.ownFeed && t("loadEditor.ownFeed"),
+    values.feed === "battery" && t("loadEditor.ownFeed"),
   );
   return (
     <>
@@ -70,8 +70,8 @@ export function CircuitFields({
         <Toggle
           label={t("loadEditor.ownFeed")}
           hint={t("loadEditor.ownFeedHint")}
-          value={values.ownFeed}
-          onChange={(ownFeed) => form.set({ ownFeed })}
+          value={values.feed === "battery"}
+          onChange={(isOn) => form.set({ feed: isOn ? "battery" : "bus" })}
         />
       </Fold>
     </>

@@ -51,7 +51,7 @@ export function LoadsTab({ plan }: { plan: Plan }): ReactElement {
           circuit && words.length(load.lengthOneWayM, system.lengthUnit),
           t("units.perDay", { amount: energyText(words, energy.uses[index]) }),
           circuit?.run.isCritical && t("loadEditor.circuitOption.critical"),
-          circuit && load.ownFeed && t("loadEditor.ownFeed"),
+          circuit && load.feed === "battery" && t("loadEditor.ownFeed"),
         )}
         circuit={circuit}
         findings={findingsAbout(findings, { kind: "load", id: load.id })}

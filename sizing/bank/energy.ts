@@ -25,7 +25,7 @@ export interface Energy {
 }
 
 function efficiencyOf(kind: LoadKind): number {
-  return kind === "dc" ? 1 : INVERTER_EFFICIENCY;
+  return kind === "dc" || kind === "motor" ? 1 : INVERTER_EFFICIENCY;
 }
 
 /** The current on the battery's side at full power. */

@@ -11,12 +11,8 @@ import { rechargeOf } from "sizing/charging/charging";
 import { CHEMISTRY } from "sizing/model/chemistry";
 import type { Evaluation } from "sizing/evaluate";
 import { rateFactor } from "./heavyLoads";
-import {
-  CHEMISTRIES,
-  type Chemistry,
-  type Component,
-  type Plan,
-} from "sizing/model/records";
+import type { Component } from "sizing/model/component";
+import { CHEMISTRIES, type Chemistry, type Plan } from "sizing/model/records";
 import { forecastCharge, type ChargeForecast } from "./stateOfCharge";
 import {
   energyKwh,

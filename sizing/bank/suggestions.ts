@@ -15,7 +15,8 @@ import {
 } from "./batteries";
 import { CHEMISTRY } from "sizing/model/chemistry";
 import { RANGES } from "sizing/model/limits";
-import type { Battery, Component, Voltage } from "sizing/model/records";
+import type { Component } from "sizing/model/component";
+import type { Battery, Voltage } from "sizing/model/records";
 
 const MOST_SHOWN = 3;
 const LOOSE_CELL_V = 3.65;
@@ -67,10 +68,7 @@ function arrange(
   const unit = { chemistry, unitVoltage, unitAh, maxDischargeA, componentId };
   const { component } = origin;
   const seriesCount = matchingSeries(unit, voltage);
-  if (
-    seriesCount === null ||
-    (seriesCount > 1 && component?.note === "parallelOnly")
-  )
+  if (seriesCount === null || (seriesCount > 1 && component?.parallelOnly))
     return null;
 
   const forEnergy = Math.max(1, roundUp(neededAh / unitAh));
@@ -87,7 +85,13 @@ function arrange(
   const capacityAh = unitAh * parallelCount;
   return {
     ...origin,
-    battery: { ...unit, seriesCount, parallelCount, dodPct: demand.dodPct },
+    battery: {
+      ...unit,
+      shortCircuitA: null,
+      seriesCount,
+      parallelCount,
+      dodPct: demand.dodPct,
+    },
     units,
     capacityAh,
     energyKwh: energyKwh(capacityAh, voltage),
@@ -96,7 +100,7 @@ function arrange(
     sizedBy: parallelCount > forEnergy ? "current" : "energy",
     withinAdvisedStrings: parallelCount <= CHEMISTRY[chemistry].advisedStrings,
     needsExternalBms:
-      component?.note === "externalBms" ||
+      component?.needsExternalBms ||
       (chemistry === "lifepo4" && unitVoltage <= LOOSE_CELL_V),
   };
 }

@@ -1,5 +1,18 @@
 import { CHEMISTRY } from "./chemistry";
-import type { Battery, Charger, Load, System } from "./records";
+import type { Battery, Block, Cable, Charger, Load, System } from "./records";
+
+export const CABLE_DEFAULTS: Cable = {
+  lengthOneWayM: null,
+  routing: "normal",
+  engineSpace: false,
+  dropLimitPct: null,
+  makerFuseA: null,
+  insulation: null,
+  cables: 1,
+  ownWire: null,
+  wireComponentId: null,
+  fuseComponentId: null,
+};
 
 export const SYSTEM_DEFAULTS = {
   voltage: 12,
@@ -9,7 +22,9 @@ export const SYSTEM_DEFAULTS = {
   lengthUnit: "m",
   autonomyDays: 2,
   insulation: "standard",
-  main: { lengthOneWayM: null, routing: "normal", engineSpace: false },
+  main: CABLE_DEFAULTS,
+  blocks: [],
+  dayNames: null,
   bankPlan: {
     chemistry: "agm",
     dodPct: CHEMISTRY.agm.defaultDodPct,
@@ -20,20 +35,21 @@ export const SYSTEM_DEFAULTS = {
   },
 } satisfies Partial<System>;
 
+export const BLOCK_DEFAULTS = {
+  ...CABLE_DEFAULTS,
+  feed: "bus",
+} satisfies Partial<Block>;
+
 export const LOAD_DEFAULTS = {
+  ...CABLE_DEFAULTS,
   kind: "dc",
+  peakW: null,
   hoursPerDay: 1,
+  otherHoursPerDay: null,
   dutyPct: 100,
   idleW: 0,
-  lengthOneWayM: null,
-  dropLimitPct: null,
   circuitType: "general",
-  routing: "normal",
-  engineSpace: false,
-  makerFuseA: null,
-  ownFeed: false,
-  wireComponentId: null,
-  fuseComponentId: null,
+  feed: "bus",
 } satisfies Partial<Load>;
 
 export const NEW_INVERTER_IDLE_W = 15;
@@ -43,12 +59,18 @@ export const BATTERY_DEFAULTS = {
   seriesCount: 1,
   parallelCount: 1,
   maxDischargeA: null,
+  shortCircuitA: null,
   componentId: null,
 } satisfies Partial<Battery>;
 
 export const CHARGER_DEFAULTS = {
+  ...CABLE_DEFAULTS,
   type: "shore",
   hoursPerDay: 4,
+  otherHoursPerDay: null,
+  panelW: null,
+  feed: "bus",
+  supply: null,
   enabled: true,
   componentId: null,
 } satisfies Partial<Charger>;

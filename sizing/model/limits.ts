@@ -7,6 +7,9 @@ export interface Range {
 }
 
 export const MAX_LOADS = 100;
+export const MAX_BLOCKS = 12;
+export const MAX_CHARGERS = 20;
+export const MAX_BATTERY_ROWS = 20;
 export const MAX_NAME_LENGTH = 60;
 export const METRES_PER_FOOT = 0.3048;
 
@@ -15,6 +18,8 @@ export const RANGES = {
   powerW: { min: 0, max: 100_000, aboveMin: true },
   idleW: { min: 0, max: 100_000 },
   currentA: { min: 0, max: 2000, aboveMin: true },
+  shortCircuitA: { min: 0, max: 100_000, aboveMin: true },
+  cables: { min: 1, max: 4, whole: true },
   lengthM: { min: 0, max: 1000, aboveMin: true },
   hours: { min: 0, max: 24 },
   dutyPct: { min: 1, max: 100 },

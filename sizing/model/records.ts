@@ -1,4 +1,5 @@
 export const VOLTAGES = [12, 24, 48] as const;
+export const SUPPLY_VOLTAGES = [12, 24] as const;
 export const VESSEL_TYPES = [
   "boat",
   "rv",
@@ -10,7 +11,7 @@ export const WIRE_STANDARDS = ["metric", "awg"] as const;
 export const LENGTH_UNITS = ["m", "ft"] as const;
 export const INSULATIONS = ["standard", "marine"] as const;
 export const ROUTINGS = ["open", "normal", "bundle"] as const;
-export const LOAD_KINDS = ["dc", "inverter", "appliance"] as const;
+export const LOAD_KINDS = ["dc", "motor", "inverter", "appliance"] as const;
 export const CIRCUIT_TYPES = ["general", "critical"] as const;
 /** In the order that breaks a tie for the governing battery. */
 export const CHEMISTRIES = ["flooded", "agm", "gel", "lifepo4"] as const;
@@ -20,15 +21,6 @@ export const CHARGER_TYPES = [
   "dcdc",
   "alternator",
   "generator",
-] as const;
-export const CATEGORIES = [
-  "wire",
-  "fuse",
-  "breaker",
-  "battery",
-  "charger",
-  "busbar",
-  "switch",
 ] as const;
 
 export type Voltage = (typeof VOLTAGES)[number];
@@ -41,7 +33,6 @@ export type LoadKind = (typeof LOAD_KINDS)[number];
 export type CircuitType = (typeof CIRCUIT_TYPES)[number];
 export type Chemistry = (typeof CHEMISTRIES)[number];
 export type ChargerType = (typeof CHARGER_TYPES)[number];
-export type Category = (typeof CATEGORIES)[number];
 
 /** Where a cable runs, which decides how well it sheds heat. */
 export interface Surroundings {
@@ -49,8 +40,33 @@ export interface Surroundings {
   engineSpace: boolean;
 }
 
-export interface MainCable extends Surroundings {
+/** What the user says of any run: a load's circuit, the main cable, a feeder, a charger's lead or its supply. */
+export interface Cable extends Surroundings {
+  /** Null where it is not known, and for a mains appliance, which has no circuit. */
   lengthOneWayM: number | null;
+  dropLimitPct: number | null;
+  /** On a main cable or a feeder, the user's own choice. */
+  makerFuseA: number | null;
+  /** Null for the system's. */
+  insulation: Insulation | null;
+  /** Equal cables a pole. */
+  cables: number;
+  /** A size of either table, by its label. A library wire comes first. */
+  ownWire: string | null;
+  wireComponentId: string | null;
+  fuseComponentId: string | null;
+}
+
+/** A fuse block or breaker panel, with its feeder. */
+export interface Block extends Cable {
+  id: string;
+  name: string;
+  feed: "bus" | "battery";
+}
+
+/** A DC-DC charger's cable from the starter battery. */
+export interface Supply extends Cable {
+  voltage: (typeof SUPPLY_VOLTAGES)[number];
 }
 
 export interface BankSettings {
@@ -73,13 +89,16 @@ export interface System {
   lengthUnit: LengthUnit;
   autonomyDays: number;
   insulation: Insulation;
-  main: MainCable;
+  main: Cable;
+  blocks: readonly Block[];
+  /** Null for one kind of day. */
+  dayNames: readonly [string, string] | null;
   bankPlan: BankSettings;
   createdAt: string;
   updatedAt: string;
 }
 
-export interface Load extends Surroundings {
+export interface Load extends Cable {
   id: string;
   systemId: string;
   name: string;
@@ -87,17 +106,16 @@ export interface Load extends Surroundings {
   powerW: number;
   /** Follows from `powerW` and the system voltage. The rules never read it. */
   currentA: number;
+  /** The start-up or highest draw. It sizes wire and fuse, and never energy. */
+  peakW: number | null;
   hoursPerDay: number;
+  /** On the second kind of day. Null for the same hours. */
+  otherHoursPerDay: number | null;
   dutyPct: number;
   idleW: number;
-  /** Null for a mains appliance, which has no circuit. */
-  lengthOneWayM: number | null;
-  dropLimitPct: number | null;
   circuitType: CircuitType;
-  makerFuseA: number | null;
-  ownFeed: boolean;
-  wireComponentId: string | null;
-  fuseComponentId: string | null;
+  /** "bus", "battery" or a block's id. */
+  feed: string;
 }
 
 export interface Battery {
@@ -111,17 +129,25 @@ export interface Battery {
   dodPct: number;
   /** One unit's continuous (BMS) limit. */
   maxDischargeA: number | null;
+  /** The maker's figure for one unit. */
+  shortCircuitA: number | null;
   componentId: string | null;
 }
 
-export interface Charger {
+export interface Charger extends Cable {
   id: string;
   systemId: string;
   type: ChargerType;
   outputA: number;
   outputV: number;
   hoursPerDay: number;
+  otherHoursPerDay: number | null;
+  /** For solar: the panels behind the controller. */
+  panelW: number | null;
   enabled: boolean;
+  /** "bus", "battery", or an inverter's id for an inverter/charger, which has no lead of its own. */
+  feed: string;
+  supply: Supply | null;
   componentId: string | null;
 }
 
@@ -131,42 +157,3 @@ export interface Plan {
   batteries: readonly Battery[];
   chargers: readonly Charger[];
 }
-
-export interface Component {
-  id: string;
-  category: Category;
-  maker: string;
-  name: string;
-  ratingA: number | null;
-  areaMm2: number | null;
-  capacityAh: number | null;
-  voltage: number | null;
-  affiliateUrl: string;
-  catalogVersion: string;
-  partNumber?: string;
-  awg?: string;
-  insulationC?: number;
-  family?: string;
-  maxVoltageDc?: number;
-  interrupt?: readonly { volts: number; amps: number }[];
-  chemistry?: Chemistry;
-  maxContinuousDischargeA?: number;
-  weightKg?: number;
-  chargerType?: ChargerType;
-  /** A fixed charging voltage, where the maker states one. */
-  chargingV?: number;
-  systemVoltages?: readonly number[];
-  note?: ComponentNote;
-}
-
-export type ComponentNote =
-  | "dryRunsOnly"
-  | "packOfFive"
-  | "holder5191"
-  | "holder5007100"
-  | "holder5502100"
-  | "externalBms"
-  | "parallelOnly"
-  | "twentyHourRating"
-  | "thirtyAmpCircuits"
-  | "megaPositions";

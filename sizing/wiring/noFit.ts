@@ -1,5 +1,6 @@
 import { atLeast, exceeds, roundUp } from "sizing/arithmetic";
-import { finding, type Finding, type HeatRemedy } from "sizing/findings";
+import { finding, type Finding } from "sizing/findings";
+import type { HeatRemedy } from "./figures";
 import { RANGES } from "sizing/model/limits";
 import type { Insulation, Routing } from "sizing/model/records";
 import type { Run } from "./run";

@@ -1,7 +1,7 @@
 import type { Finding, Status, Subject } from "sizing/findings";
 import type { FuseChoice, FuseRequirement } from "./fuseChoice";
+import type { Component } from "sizing/model/component";
 import type {
-  Component,
   Insulation,
   Surroundings,
   Voltage,

@@ -1,7 +1,8 @@
 import { exceeds, same } from "sizing/arithmetic";
 import { CRITICAL_DROP_PCT } from "./drop";
 import { finding, type Finding } from "sizing/findings";
-import type { Component, Voltage } from "sizing/model/records";
+import type { Component } from "sizing/model/component";
+import type { Voltage } from "sizing/model/records";
 import type { SizedCircuit } from "./run";
 import { nextSizeUp } from "./wires";
 

@@ -1,6 +1,6 @@
 import { same } from "sizing/arithmetic";
+import type { Component } from "sizing/model/component";
 import type {
-  Component,
   Insulation,
   Surroundings,
   Routing,
@@ -95,6 +95,11 @@ export const WIRE_SIZES: Record<
   },
   awg: { standard: table("awg", "standard"), marine: table("awg", "marine") },
 };
+
+export const WIRE_LABELS: readonly string[] = [
+  ...WIRE_SIZES.metric.standard,
+  ...WIRE_SIZES.awg.standard,
+].map(({ label }) => label);
 
 /** The share of the table's ampacity that is left on a route. */
 export function derating(

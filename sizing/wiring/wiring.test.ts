@@ -101,7 +101,7 @@ describe("laws", () => {
 
   test("more current or length never gives a thinner wire at the same limit", () => {
     const areaOf = (load, system) =>
-      circuitOf({ ...load, ownFeed: true }, system).chosenSize?.areaMm2 ??
+      circuitOf({ ...load, feed: "battery" }, system).chosenSize?.areaMm2 ??
       Infinity;
     fc.assert(
       fc.property(systems, dcLoads, between(1, 3), (system, load, more) => {
@@ -206,17 +206,17 @@ test.each([
   ],
   [
     "a blade fuse on an own feed",
-    { fuseComponentId: "littelfuse-atof-blade-fuse-15-a", ownFeed: true },
+    { fuseComponentId: "littelfuse-atof-blade-fuse-15-a", feed: "battery" },
     ["warning:partBreaking"],
   ],
   [
     "a fuse with no breaking figure on an own feed",
-    { fuseComponentId: "victron-midi-fuse-40-a-58-v", ownFeed: true },
+    { fuseComponentId: "victron-midi-fuse-40-a-58-v", feed: "battery" },
     ["warning:partBreaking"],
   ],
   [
     "an MRBF on an own feed from a small lead bank",
-    { fuseComponentId: "blue-mrbf-terminal-fuse-30-a", ownFeed: true },
+    { fuseComponentId: "blue-mrbf-terminal-fuse-30-a", feed: "battery" },
     [],
   ],
   [
@@ -256,7 +256,7 @@ test("a maker's fuse above the main fuse is a note about that load", () => {
 });
 
 test("a system with only own feeds has no main cable", () => {
-  expect(evaluate(planOf({ loads: [{ ownFeed: true }] })).main).toBeNull();
+  expect(evaluate(planOf({ loads: [{ feed: "battery" }] })).main).toBeNull();
 });
 
 test("a drop of 2.87% under a 3% limit names the next size", () => {
@@ -281,27 +281,27 @@ test.each([
     58.4,
     null,
   ],
-  [{ makerFuseA: 15, ownFeed: true }, {}, null, 32, 5000],
-  [{ makerFuseA: 60, ownFeed: true }, {}, "mrbf", 32, 5000],
-  [{ makerFuseA: 70, ownFeed: true }, {}, null, 32, 5000],
-  [{ makerFuseA: 50, ownFeed: true }, LITHIUM, "cartridge", 32, 20000],
-  [{ makerFuseA: 150, ownFeed: true }, LITHIUM, "classT", 32, 20000],
+  [{ makerFuseA: 15, feed: "battery" }, {}, null, 32, 5000],
+  [{ makerFuseA: 60, feed: "battery" }, {}, "mrbf", 32, 5000],
+  [{ makerFuseA: 70, feed: "battery" }, {}, null, 32, 5000],
+  [{ makerFuseA: 50, feed: "battery" }, LITHIUM, "cartridge", 32, 20000],
+  [{ makerFuseA: 150, feed: "battery" }, LITHIUM, "classT", 32, 20000],
   [
-    { makerFuseA: 150, ownFeed: true },
+    { makerFuseA: 150, feed: "battery" },
     { batteries: [{ parallelCount: 6 }] },
     "classT",
     32,
     20000,
   ],
   [
-    { makerFuseA: 150, ownFeed: true, hoursPerDay: 24 },
+    { makerFuseA: 150, feed: "battery", hoursPerDay: 24 },
     {},
     "classT",
     32,
     20000,
   ],
   [
-    { makerFuseA: 150, ownFeed: true },
+    { makerFuseA: 150, feed: "battery" },
     { batteries: [{}, { chemistry: "lifepo4", dodPct: 80 }] },
     "classT",
     32,

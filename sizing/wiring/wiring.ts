@@ -3,13 +3,8 @@ import { CRITICAL_DROP_PCT } from "./drop";
 import { currentOf } from "sizing/bank/energy";
 import { finding, type Finding, type Subject } from "sizing/findings";
 import type { FuseRequirement } from "./fuseChoice";
-import type {
-  Category,
-  Component,
-  Load,
-  Plan,
-  System,
-} from "sizing/model/records";
+import type { Category, Component } from "sizing/model/component";
+import type { Load, Plan, System } from "sizing/model/records";
 import type { CircuitResult, Run } from "./run";
 import { sizeRun } from "./sizeRun";
 
@@ -122,17 +117,18 @@ export function sizeWiring(
         ) ?? null);
 
   const wired = loads.filter((load) => load.kind !== "appliance");
-  const onBus = wired.filter((load) => !load.ownFeed);
+  const onBus = wired.filter((load) => load.feed !== "battery");
   const main = sizeMain(system, onBus, duties.battery);
 
   const circuits: Wiring["circuits"] = {};
   for (const load of wired) {
-    const upstreamDropPct = load.ownFeed ? null : (main?.dropPct ?? null);
+    const upstreamDropPct =
+      load.feed === "battery" ? null : (main?.dropPct ?? null);
     const { limitPct, limitSource } = limitOf(load, system, upstreamDropPct);
     circuits[load.id] = sizeRun({
       subject: { kind: "load", id: load.id },
       currentA: currentOf(load, system.voltage),
-      fuseRequirement: load.ownFeed ? duties.battery : duties.bus,
+      fuseRequirement: load.feed === "battery" ? duties.battery : duties.bus,
       voltage: system.voltage,
       standard: system.wireStandard,
       insulation: system.insulation,

@@ -10,6 +10,7 @@ import {
   editSystem,
   saveRow,
 } from "store/changes";
+import { fromFormat1 } from "./migrations";
 import { COLLECTIONS } from "store/data";
 import { keyOf, MAX_VALUE_BYTES } from "./format";
 import { createMemoryStorage } from "testing/memoryStorage";
@@ -19,6 +20,8 @@ const FIXTURE = Object.entries(stored).map(([key, value]) => [
   key,
   JSON.stringify(value),
 ]);
+const migrated = (name, records) =>
+  records.map((record) => fromFormat1(name, record));
 const VAN = planOf({ loads: [{}, {}], batteries: [{}], chargers: [{}] });
 const reasonOf = (promise) =>
   promise.then(
@@ -32,7 +35,9 @@ test("a store of format 1 opens whole, and opening it writes nothing", async () 
   const { state } = await openArchive(storage);
   expect(state()).toMatchObject({ phase: "ready", damaged: [] });
   for (const name of COLLECTIONS)
-    expect(state().data[name]).toEqual(stored[keyOf(name)].records);
+    expect(state().data[name]).toEqual(
+      migrated(name, stored[keyOf(name)].records),
+    );
   expect([...storage.values]).toEqual(FIXTURE);
   expect(
     evaluate(planIn(state().data, "boat")).circuits["boat-l0"].chosenSize.label,
@@ -212,7 +217,7 @@ describe.each(COLLECTIONS)("the %s key", (name) => {
   });
 
   test("from a newer version stops every write", async () => {
-    const storage = withValue(key, JSON.stringify({ version: 2, rows: {} }));
+    const storage = withValue(key, JSON.stringify({ version: 3, rows: {} }));
     const before = [...storage.values];
     const archive = await openArchive(storage);
     expect(archive.state().phase).toBe("newer");
@@ -228,7 +233,7 @@ describe.each(COLLECTIONS)("the %s key", (name) => {
     expect(await reasonOf(touchEveryKey(archive))).toBe("locked");
     storage.failRead = () => false;
     await archive.open();
-    expect(archive.state().data[name]).toEqual(records);
+    expect(archive.state().data[name]).toEqual(migrated(name, records));
   });
 });
 
@@ -241,7 +246,9 @@ test("one bad load leaves the others open", async () => {
       records: [{ ...first, powerW: "a lot" }, ...rest],
     }),
   );
-  expect((await openArchive(storage)).state().data.loads).toEqual(rest);
+  expect((await openArchive(storage)).state().data.loads).toEqual(
+    migrated("loads", rest),
+  );
 });
 
 test("rows whose systems key is missing are set aside, not swept", async () => {

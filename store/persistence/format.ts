@@ -1,9 +1,10 @@
 import { is } from "valibot";
 import type { Collection, Records } from "store/data";
 import { Refusal } from "store/refusal";
+import { fromFormat1 } from "./migrations";
 import { SCHEMAS } from "./schemas";
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** Android accepts a value over 2 MiB and then cannot read it back. */
 export const MAX_VALUE_BYTES = 2_000_000;
 
@@ -36,16 +37,18 @@ export function decode<Name extends Collection>(
   const { version, records: stored } = parseJson(text) ?? {};
   if (typeof version === "number" && version > FORMAT_VERSION)
     return { condition: "newer", records: [] };
-  if (version !== FORMAT_VERSION || !Array.isArray(stored))
+  if ((version !== 1 && version !== FORMAT_VERSION) || !Array.isArray(stored))
     return { condition: "damaged", records: [] };
 
   const ids = new Set<unknown>();
-  const records = stored.filter((record): boolean => {
-    const id: unknown = record?.id;
-    const isGood = !ids.has(id) && is(SCHEMAS[collection], record);
-    if (isGood) ids.add(id);
-    return isGood;
-  });
+  const records = stored
+    .map((record) => (version === 1 ? fromFormat1(collection, record) : record))
+    .filter((record): boolean => {
+      const id: unknown = record?.id;
+      const isGood = !ids.has(id) && is(SCHEMAS[collection], record);
+      if (isGood) ids.add(id);
+      return isGood;
+    });
   return {
     condition: records.length === stored.length ? "whole" : "damaged",
     records,

@@ -1,5 +1,6 @@
 import {
   type GenericSchema,
+  array,
   boolean,
   custom,
   nullable,
@@ -7,6 +8,7 @@ import {
   object,
   picklist,
   string,
+  tuple,
 } from "valibot";
 import {
   CHARGER_TYPES,
@@ -18,8 +20,10 @@ import {
   LOAD_KINDS,
   RANGES,
   ROUTINGS,
+  SUPPLY_VOLTAGES,
   VESSEL_TYPES,
   VOLTAGES,
+  WIRE_LABELS,
   WIRE_STANDARDS,
   type Range,
 } from "sizing";
@@ -34,8 +38,23 @@ const name = custom<string>(
   (value) => typeof value === "string" && isValidName(value),
 );
 const row = { id: string(), systemId: string() };
-const route = { routing: picklist(ROUTINGS), engineSpace: boolean() };
 const componentId = nullable(string());
+const cable = {
+  lengthOneWayM: nullable(within(RANGES.lengthM)),
+  routing: picklist(ROUTINGS),
+  engineSpace: boolean(),
+  dropLimitPct: nullable(within(RANGES.dropPct)),
+  makerFuseA: nullable(within(RANGES.currentA)),
+  insulation: nullable(picklist(INSULATIONS)),
+  cables: within(RANGES.cables),
+  ownWire: nullable(picklist(WIRE_LABELS)),
+  wireComponentId: componentId,
+  fuseComponentId: componentId,
+};
+const hours = {
+  hoursPerDay: within(RANGES.hours),
+  otherHoursPerDay: nullable(within(RANGES.hours)),
+};
 
 export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
   systems: object({
@@ -48,10 +67,16 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
     lengthUnit: picklist(LENGTH_UNITS),
     autonomyDays: within(RANGES.autonomyDays),
     insulation: picklist(INSULATIONS),
-    main: object({
-      ...route,
-      lengthOneWayM: nullable(within(RANGES.lengthM)),
-    }),
+    main: object(cable),
+    blocks: array(
+      object({
+        ...cable,
+        id: string(),
+        name,
+        feed: picklist(["bus", "battery"]),
+      }),
+    ),
+    dayNames: nullable(tuple([name, name])),
     bankPlan: object({
       chemistry: picklist(CHEMISTRIES),
       dodPct: within(RANGES.dodPct),
@@ -65,21 +90,17 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
   }),
   loads: object({
     ...row,
-    ...route,
+    ...cable,
+    ...hours,
     name,
     kind: picklist(LOAD_KINDS),
     powerW: within(RANGES.powerW),
     currentA: number(),
-    hoursPerDay: within(RANGES.hours),
+    peakW: nullable(within(RANGES.powerW)),
     dutyPct: within(RANGES.dutyPct),
     idleW: within(RANGES.idleW),
-    lengthOneWayM: nullable(within(RANGES.lengthM)),
-    dropLimitPct: nullable(within(RANGES.dropPct)),
     circuitType: picklist(CIRCUIT_TYPES),
-    makerFuseA: nullable(within(RANGES.currentA)),
-    ownFeed: boolean(),
-    wireComponentId: componentId,
-    fuseComponentId: componentId,
+    feed: string(),
   }),
   batteries: object({
     ...row,
@@ -89,6 +110,7 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
     seriesCount: within(RANGES.count),
     parallelCount: within(RANGES.count),
     dodPct: within(RANGES.dodPct),
+    shortCircuitA: nullable(within(RANGES.shortCircuitA)),
     maxDischargeA: nullable(within(RANGES.currentA)),
     componentId,
   }),
@@ -97,7 +119,11 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
     type: picklist(CHARGER_TYPES),
     outputA: within(RANGES.currentA),
     outputV: within(RANGES.volts),
-    hoursPerDay: within(RANGES.hours),
+    ...cable,
+    ...hours,
+    panelW: nullable(within(RANGES.powerW)),
+    feed: string(),
+    supply: nullable(object({ ...cable, voltage: picklist(SUPPLY_VOLTAGES) })),
     enabled: boolean(),
     componentId,
   }),

@@ -1,0 +1,3 @@
+export function BlockEditorScreen(): null {
+  return null;
+}

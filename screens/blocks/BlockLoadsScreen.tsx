@@ -1,0 +1,3 @@
+export function BlockLoadsScreen(): null {
+  return null;
+}

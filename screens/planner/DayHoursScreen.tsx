@@ -1,0 +1,3 @@
+export function DayHoursScreen(): null {
+  return null;
+}

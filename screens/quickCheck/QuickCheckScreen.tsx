@@ -1,0 +1,3 @@
+export function QuickCheckScreen(): null {
+  return null;
+}
