@@ -5,7 +5,6 @@ import { useWords } from "i18n";
 import { formatForField } from "utils/formatNumber";
 import { TOUCH_SIZE, usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
-import { drawNow } from "utils/drawNow";
 import { NumberField, type NumberFieldProps } from "./NumberField";
 
 interface SliderFieldProps extends Omit<NumberFieldProps, "slider"> {
@@ -32,7 +31,7 @@ function Track({
   onRelease,
 }: TrackProps): ReactElement {
   const palette = usePalette();
-  const move = useStableCallback((to: number) => drawNow(() => onMove(to)));
+  const move = useStableCallback(onMove);
   const release = useStableCallback(onRelease);
   return (
     <View aria-hidden testID={`slider:${label}`}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "components/buttons";
 import { Type } from "components/Type";
 import { useWords } from "i18n";
-import { TOUCH_SIZE } from "utils/theme";
+import { GUTTER, TOUCH_SIZE } from "utils/theme";
 
 /** A long system name gets smaller type instead of being cut off. */
 const LONG_TITLE = 32;
@@ -13,6 +13,8 @@ export interface TitleBarProps {
   onBack?: () => void;
   onClose?: () => void;
   actions?: ReactNode;
+  /** Lies over the title, so that showing it moves nothing. */
+  banner?: ReactNode;
 }
 
 /** Centred between its buttons, or large and at the left on the home screen. */
@@ -21,6 +23,7 @@ export function TitleBar({
   onBack,
   onClose,
   actions,
+  banner,
 }: TitleBarProps): ReactElement {
   const { t } = useWords();
   const isHome = !onBack && !onClose;
@@ -40,10 +43,11 @@ export function TitleBar({
         role="heading"
         aria-level={1}
         centred={!isHome}
-        style={isHome && styles.home}
+        style={[isHome && styles.home, Boolean(banner) && styles.covered]}
       >
         {title}
       </Type>
+      {banner ? <View style={styles.banner}>{banner}</View> : null}
       <View style={[styles.side, styles.end]}>
         {actions}
         {onClose && (
@@ -69,5 +73,14 @@ const styles = StyleSheet.create({
   },
   home: { paddingLeft: 10, paddingVertical: 12 },
   side: { flexDirection: "row", flexGrow: 1, minWidth: TOUCH_SIZE },
+  covered: { opacity: 0 },
+  banner: {
+    position: "absolute",
+    top: 2,
+    bottom: 2,
+    left: GUTTER,
+    right: TOUCH_SIZE + 10,
+    justifyContent: "center",
+  },
   end: { justifyContent: "flex-end" },
 });

@@ -1,12 +1,46 @@
-import type { ReactElement } from "react";
-import type { ScrollViewProps } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useEffect, useRef, type ReactElement } from "react";
+import { useWindowDimensions, type ScrollViewProps } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardController,
+  KeyboardEvents,
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 
 export { KeyboardProvider } from "react-native-keyboard-controller";
 
-/** Leaves room for the error message under the focused field. */
-const CLEARANCE = 48;
+/** From the caret down to the keyboard: room for an error message, or just for the field's edge. */
+const CLEARANCE = { roomy: 48, tight: 16 };
+/** With less than this above the keyboard, as on a phone on its side, the message would push the field out of view. */
+const LEAST_ROOMY_HEIGHT = 200;
+
+export function useKeyboardHeight(): number {
+  return useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+}
 
 export function KeyboardClearScroll(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={CLEARANCE} {...props} />;
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const room = useWindowDimensions().height - useKeyboardHeight();
+
+  // The library measures the field as the keyboard starts to rise, and an answer above it may move or grow later.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener("keyboardDidShow", () =>
+      scroll.current?.assureFocusedInputVisible(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      ref={scroll}
+      bottomOffset={CLEARANCE[room < LEAST_ROOMY_HEIGHT ? "tight" : "roomy"]}
+      onLayout={(event) => {
+        props.onLayout?.(event);
+        if (KeyboardController.isVisible())
+          scroll.current?.assureFocusedInputVisible();
+      }}
+    />
+  );
 }

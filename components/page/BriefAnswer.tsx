@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Type } from "components/Type";
+import { keepTogether } from "utils/keepTogether";
+import { CORNERS, PaletteContext, PALETTES, usePalette } from "utils/theme";
+
+/** Two lines of this size still fit the title bar. */
+const MOST_FONT_SCALE = 1.3;
+
+/** The answer card in a line, for the title bar. */
+export function BriefAnswer({ text }: { text: string }): ReactElement {
+  const backgroundColor = usePalette().answerCard;
+  return (
+    <PaletteContext value={PALETTES.dark}>
+      <View testID="brief-answer" style={[styles.card, { backgroundColor }]}>
+        <Type
+          look="label"
+          centred
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MOST_FONT_SCALE}
+        >
+          {keepTogether(text)}
+        </Type>
+      </View>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 40,
+    justifyContent: "center",
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: CORNERS.card,
+  },
+});
