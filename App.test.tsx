@@ -4,7 +4,7 @@ import { useNetworkState } from "expo-network";
 import { shareAsync } from "expo-sharing";
 import { BackHandler, Linking } from "react-native";
 import { captureRef } from "react-native-view-shot";
-import { hideToast } from "components/page/messages";
+import { hideToast } from "components/page/toast";
 import { archive } from "store";
 import App from "./App";
 

@@ -1,13 +1,7 @@
-import {
-  currentOf,
-  MAX_LOADS,
-  type Battery,
-  type Plan,
-  type System,
-} from "sizing";
-import type { Change } from "./persistence/archive";
+import { type Battery, type Plan, type System } from "sizing";
 import {
   settingsOf,
+  type Change,
   type Data,
   type Records,
   type RowCollection,
@@ -111,14 +105,6 @@ export function editSystem(systemId: string, edits: SystemEdits): Change {
       systems: data.systems.map((system) =>
         system === before ? after : system,
       ),
-      loads:
-        after.voltage === before.voltage
-          ? data.loads
-          : data.loads.map((load) =>
-              load.systemId === systemId
-                ? { ...load, currentA: currentOf(load, after.voltage) }
-                : load,
-            ),
     };
   };
 }
@@ -158,13 +144,7 @@ export function saveRow<Name extends RowCollection>(
 ): Change {
   return (data) => {
     systemIn(data, row.systemId);
-    const after = putRow(collection, row)(data);
-    const loadCount = after.loads.filter(
-      ({ systemId }) => systemId === row.systemId,
-    ).length;
-    if (after.loads.length > data.loads.length && loadCount > MAX_LOADS)
-      throw new Refusal("tooManyLoads");
-    return after;
+    return putRow(collection, row)(data);
   };
 }
 

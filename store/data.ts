@@ -30,6 +30,8 @@ export type Collection = keyof Records;
 /** Everything the user has stored. `settings` holds one record at most. */
 export type Data = { [Name in Collection]: readonly Records[Name][] };
 
+export type Change = (data: Data) => Data;
+
 /** The collections whose rows belong to a system. */
 export const ROW_COLLECTIONS = ["loads", "batteries", "chargers"] as const;
 export const COLLECTIONS = ["systems", ...ROW_COLLECTIONS, "settings"] as const;

@@ -9,13 +9,14 @@ import { settingsOf, type Settings } from "./data";
 import { deviceStorage } from "./persistence/deviceStorage";
 import { planIn } from "./plans";
 
-export type { Change } from "./persistence/archive";
 export * from "./changes";
-export type { Collection, RowCollection, Settings } from "./data";
+export type { Change, Collection, RowCollection, Settings } from "./data";
 export { exampleVan } from "./example";
 export { copyOfPlan, newRow, newSystem } from "./newRecords";
 export { evaluationOf, planAfter } from "./plans";
 export { Refusal } from "./refusal";
+export { MOST_IN_A_SYSTEM } from "./rules";
+export { undoing } from "./undo";
 
 export const useStore = create<ArchiveState>(() => UNOPENED);
 

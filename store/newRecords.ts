@@ -25,12 +25,38 @@ export function newRow<Fields>(
   return { ...fields, id: randomUUID(), systemId };
 }
 
-export function copyOfPlan(plan: Plan, name: string): Plan {
-  const system = { ...plan.system, ...freshIdentity(), name };
+/** The same installation under other ids. A feed follows the block or inverter that it names. */
+export function withIds(plan: Plan, nextId: () => string): Plan {
+  const { system, loads, batteries, chargers } = plan;
+  const systemId = nextId();
+  const ids = new Map(
+    [...system.blocks, ...loads].map(({ id }) => [id, nextId()]),
+  );
+  const renamed = (id: string): string => ids.get(id) ?? id;
   return {
-    system,
-    loads: plan.loads.map((load) => newRow(system.id, load)),
-    batteries: plan.batteries.map((battery) => newRow(system.id, battery)),
-    chargers: plan.chargers.map((charger) => newRow(system.id, charger)),
+    system: {
+      ...system,
+      id: systemId,
+      blocks: system.blocks.map((each) => ({ ...each, id: renamed(each.id) })),
+    },
+    loads: loads.map((load) => ({
+      ...load,
+      id: renamed(load.id),
+      systemId,
+      feed: renamed(load.feed),
+    })),
+    batteries: batteries.map((each) => ({ ...each, id: nextId(), systemId })),
+    chargers: chargers.map((charger) => ({
+      ...charger,
+      id: nextId(),
+      systemId,
+      feed: renamed(charger.feed),
+    })),
   };
+}
+
+export function copyOfPlan(plan: Plan, name: string): Plan {
+  const { createdAt, updatedAt } = freshIdentity();
+  const system = { ...plan.system, name, createdAt, updatedAt };
+  return withIds({ ...plan, system }, randomUUID);
 }

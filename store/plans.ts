@@ -29,9 +29,7 @@ function areSame(a: readonly Row[], b: readonly Row[]): boolean {
 }
 
 /** A system with its rows. It is the same object for as long as none of them changes. */
-export function planIn(data: Data, systemId: string | undefined): Plan | null {
-  const system = data.systems.find(({ id }) => id === systemId);
-  if (!system) return null;
+function planOf(data: Data, system: System): Plan {
   const loads = rowsOf(data.loads, system.id);
   const batteries = rowsOf(data.batteries, system.id);
   const chargers = rowsOf(data.chargers, system.id);
@@ -47,6 +45,16 @@ export function planIn(data: Data, systemId: string | undefined): Plan | null {
   const plan = { system, loads, batteries, chargers };
   lastPlans.set(system, plan);
   return plan;
+}
+
+export function planIn(data: Data, systemId: string | undefined): Plan | null {
+  const system = data.systems.find(({ id }) => id === systemId);
+  return system ? planOf(data, system) : null;
+}
+
+/** Every plan by its system's id, in the list's order. */
+export function plansIn(data: Data): Map<string, Plan> {
+  return new Map(data.systems.map((each) => [each.id, planOf(data, each)]));
 }
 
 /** The one evaluation of a plan that every screen and document shows. */

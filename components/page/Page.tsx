@@ -30,9 +30,6 @@ function Frame({
 }: FrameProps & { isCovered?: boolean }): ReactElement {
   const backgroundColor = usePalette().page;
   const isFocused = useContext(InFrontContext);
-  const toast = useMessages((messages) =>
-    isFocused && !isCovered ? messages.toast : null,
-  );
   return (
     <SafeAreaView
       style={[styles.fill, { backgroundColor }]}
@@ -42,7 +39,7 @@ function Frame({
         <TitleBar {...titleBar} />
         <View style={styles.fill}>
           {children}
-          {toast && <ToastView toast={toast} />}
+          {isFocused && !isCovered && <ToastView />}
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

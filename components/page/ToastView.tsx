@@ -1,34 +1,70 @@
-import { useEffect, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { IconButton } from "components/buttons";
+import { useEffect, useState, type ReactElement } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { IconButton, Pill } from "components/buttons";
 import { Icon } from "components/Icon";
-import { Fill, Line } from "components/layout";
+import { Line } from "components/layout";
 import { Type } from "components/Type";
 import { useWords } from "i18n";
 import { CORNERS, GUTTER, PaletteContext, PALETTES } from "utils/theme";
-import { hideToast, type Toast } from "./messages";
+import { hideToast, useToast, type Toast } from "./toast";
 
 const SHOWN_MS = 8000;
+const SHOWN_WITH_ACTION_MS = 12_000;
 
-export function ToastView({ toast }: { toast: Toast }): ReactElement {
+/** Reaching a button by ear takes longer than any timer allows. A browser cannot tell, and always says yes. */
+async function waitsForScreenReader({ action }: Toast): Promise<boolean> {
+  return (
+    action !== undefined &&
+    Platform.OS !== "web" &&
+    AccessibilityInfo.isScreenReaderEnabled()
+  );
+}
+
+async function expire(toast: Toast): Promise<void> {
+  const waits = await waitsForScreenReader(toast);
+  if (!waits && useToast.getState() === toast) hideToast();
+}
+
+function Shown({ toast }: { toast: Toast }): ReactElement {
   const { t } = useWords();
+  const { text, isError, action } = toast;
+  const [hasFocus, setFocus] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(hideToast, SHOWN_MS);
+    if (hasFocus) return undefined;
+    const timer = setTimeout(
+      () => void expire(toast),
+      toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
+    );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, hasFocus]);
 
   return (
     <PaletteContext value={PALETTES.dark}>
-      <View role="alert" style={styles.toast}>
-        <Line>
+      <View
+        role="alert"
+        style={styles.toast}
+        onFocus={() => setFocus(true)}
+        onBlur={() => setFocus(false)}
+      >
+        <Line style={styles.message}>
           <Icon
-            name={toast.isError ? "error" : "note"}
+            name={isError ? "error" : "note"}
             size={20}
-            tone={toast.isError ? "error" : "accent"}
+            tone={isError ? "error" : "accent"}
           />
-          <Fill>
-            <Type look="small">{toast.text}</Type>
-          </Fill>
+          <Type look="small" style={styles.text}>
+            {text}
+          </Type>
+        </Line>
+        <Line gap={0}>
+          {action && (
+            <Pill
+              compact
+              look="outlined"
+              label={action.label}
+              onPress={action.run}
+            />
+          )}
           <IconButton
             icon="close"
             label={t("common.close")}
@@ -40,12 +76,23 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
+export function ToastView(): ReactElement | null {
+  const toast = useToast();
+  return toast && <Shown toast={toast} />;
+}
+
 const styles = StyleSheet.create({
   toast: {
     position: "absolute",
     left: GUTTER,
     right: GUTTER,
     bottom: 8,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: 8,
+    rowGap: 4,
     paddingVertical: 8,
     paddingLeft: 14,
     paddingRight: 4,
@@ -54,4 +101,7 @@ const styles = StyleSheet.create({
     borderColor: PALETTES.dark.outline,
     backgroundColor: PALETTES.dark.answerCard,
   },
+  // The buttons go to a line of their own before the text gets narrower than this.
+  message: { flexGrow: 1, flexBasis: 150 },
+  text: { flex: 1 },
 });

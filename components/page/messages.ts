@@ -1,10 +1,6 @@
-import { AccessibilityInfo, Keyboard } from "react-native";
 import { create } from "zustand";
 
-export interface Toast {
-  text: string;
-  isError: boolean;
-}
+export { showToast } from "./toast";
 
 export interface Answer<Value> {
   label: string;
@@ -21,25 +17,13 @@ export interface Question<Value> {
 }
 
 interface Messages {
-  toast: Toast | null;
   question: (Question<unknown> & { settle: (value: unknown) => void }) | null;
 }
 
 /** Shown by whichever page is in front, because on iOS a sheet covers everything at the app's root. */
 export const useMessages = create<Messages>(() => ({
-  toast: null,
   question: null,
 }));
-
-export function showToast(text: string, isError = true): void {
-  Keyboard.dismiss();
-  AccessibilityInfo.announceForAccessibility(text);
-  useMessages.setState({ toast: { text, isError } });
-}
-
-export function hideToast(): void {
-  useMessages.setState({ toast: null });
-}
 
 /** Resolves with the chosen answer's value, or null when dismissed. */
 export function ask<Value>(question: Question<Value>): Promise<Value | null> {

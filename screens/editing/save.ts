@@ -1,21 +1,35 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { Platform } from "react-native";
-import { confirm, hideToast, showToast } from "components/page/messages";
+import { confirm } from "components/page/messages";
+import {
+  hideToast,
+  offerInToast,
+  showToast,
+  useToast,
+  type Toast,
+} from "components/page/toast";
 import type { Words } from "i18n";
-import { MAX_LOADS } from "sizing";
-import { archive, type Change, type Refusal } from "store";
+import {
+  archive,
+  MOST_IN_A_SYSTEM,
+  undoing,
+  type Change,
+  type Refusal,
+} from "store";
 
 export function showRefusal({ t }: Words, reason: Refusal["reason"]): void {
   if (Platform.OS !== "web")
     void notificationAsync(NotificationFeedbackType.Error);
-  showToast(t(`storage.${reason}`, { max: MAX_LOADS }));
+  const limits: Partial<Record<typeof reason, number>> = MOST_IN_A_SYSTEM;
+  showToast(t(`storage.${reason}`, { max: limits[reason] }));
 }
 
-/** Says whether the change was stored, and tells the user why not. */
-export function save(words: Words, change: Change): Promise<boolean> {
-  return archive.commit(change).then(
+/** Says whether the store did it, and tells the user why not. */
+export function reportOn(words: Words, task: Promise<void>): Promise<boolean> {
+  return task.then(
     () => {
-      hideToast();
+      // An earlier change can still be undone after this one.
+      if (!useToast.getState()?.action) hideToast();
       return true;
     },
     (refusal: Refusal) => {
@@ -25,21 +39,64 @@ export function save(words: Words, change: Change): Promise<boolean> {
   );
 }
 
-/** As `save`, with a toast that says what was done. */
+export function save(words: Words, change: Change): Promise<boolean> {
+  return reportOn(words, archive.commit(change));
+}
+
+/** What the Undo on screen takes back, the latest step first. */
+let offer: { toast: Toast | null; run?: string; steps: Change[] } | undefined;
+
+function offerUndo(
+  words: Words,
+  text: string,
+  steps: Change[],
+  run?: string,
+): void {
+  const { t } = words;
+  async function undo(): Promise<void> {
+    hideToast();
+    const change: Change = (data) =>
+      steps.reduce((result, step) => step(result), data);
+    try {
+      await archive.commit(change);
+      showToast(t("undo.done"), false);
+    } catch (error) {
+      const { reason } = error as Refusal;
+      // The toast holds the only way back, so a failed write must not end the offer.
+      if (reason === "writeFailed") offerUndo(words, t("undo.failed"), steps);
+      else showRefusal(words, reason);
+    }
+  }
+  offerInToast(text, { label: t("undo.action"), run: undo });
+  offer = { toast: useToast.getState(), run, steps };
+}
+
+/** As `save`, with a toast that says what was done and offers Undo. Steps of the same `run` undo as one. */
 export async function saveUndoably(
   words: Words,
   change: Change,
   done: string,
+  run?: string,
 ): Promise<boolean> {
-  const isSaved = await save(words, change);
-  if (isSaved) showToast(done, false);
-  return isSaved;
+  let step: Change = (data) => data;
+  const isSaved = await save(words, (before) => {
+    const after = change(before);
+    step = undoing(before, after);
+    return after;
+  });
+  if (!isSaved) return false;
+  const earlier =
+    run && offer?.run === run && offer.toast === useToast.getState()
+      ? offer.steps
+      : [];
+  offerUndo(words, done, [step, ...earlier], run);
+  return true;
 }
 
 export function confirmDelete(
   { t }: Words,
   name: string,
-  text: string = t("common.deleteText"),
+  text?: string,
 ): Promise<boolean> {
   return confirm(t("common.delete"), {
     title: t("common.deleteTitle", { name }),

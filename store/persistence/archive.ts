@@ -1,6 +1,13 @@
-import { COLLECTIONS, NO_DATA, type Collection, type Data } from "store/data";
+import {
+  COLLECTIONS,
+  NO_DATA,
+  type Change,
+  type Collection,
+  type Data,
+} from "store/data";
 import { encode, keyOf } from "./format";
 import { Refusal } from "store/refusal";
+import { upholdRules } from "store/rules";
 import { readTexts, setAside, snapshotOf, type Texts } from "./snapshot";
 import type { Storage } from "./storage";
 
@@ -11,8 +18,6 @@ export interface ArchiveState {
   /** The collections in which something could not be read. */
   damaged: readonly Collection[];
 }
-
-export type Change = (data: Data) => Data;
 
 export interface Archive {
   open(): Promise<void>;
@@ -114,7 +119,7 @@ export function createArchive(
     if (state.phase !== "ready") throw new Refusal("locked");
 
     const before = state.data;
-    const after = change(before);
+    const after = upholdRules(before, change(before));
     const changed = COLLECTIONS.filter((name) => after[name] !== before[name]);
     // One write decides: a new system goes last, after its rows; any other change to the systems goes first.
     const addsSystem = after.systems.length > before.systems.length;

@@ -1,0 +1,15 @@
+export type Fields = Record<string, unknown>;
+
+export const hasFields = (value: unknown): value is Fields =>
+  typeof value === "object" && value !== null;
+
+/** Whether two pieces of stored data say the same, in whatever order their keys stand. */
+export function areEqual(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (!hasFields(a) || !hasFields(b)) return false;
+  const keys = Object.keys(a);
+  return (
+    keys.length === Object.keys(b).length &&
+    keys.every((key) => areEqual(a[key], b[key]))
+  );
+}

@@ -1,0 +1,70 @@
+import { ROW_COLLECTIONS, type Change, type Data } from "./data";
+import { areEqual, hasFields } from "./equal";
+import { Refusal } from "./refusal";
+
+type Listed = { id: string };
+
+const isListOfRecords = (value: unknown): value is readonly Listed[] =>
+  Array.isArray(value) && value.every((item) => hasFields(item) && item.id);
+
+const byId = (list: readonly Listed[]): Map<string, Listed> =>
+  new Map(list.map((record) => [record.id, record]));
+
+function revertedList(
+  before: readonly Listed[],
+  after: readonly Listed[],
+  now: readonly Listed[],
+): Listed[] {
+  const [was, became, is] = [byId(before), byId(after), byId(now)];
+  const list = now.flatMap((record) => {
+    const [old, changed] = [was.get(record.id), became.get(record.id)];
+    if (!changed) return [record];
+    return old ? [reverted(old, changed, record) as Listed] : [];
+  });
+  // A deleted record returns behind the nearest one that stood before it.
+  let previous: string | undefined;
+  for (const record of before) {
+    const returns = !became.has(record.id) && !is.has(record.id);
+    if (returns)
+      list.splice(list.findIndex(({ id }) => id === previous) + 1, 0, record);
+    if (returns || is.has(record.id)) previous = record.id;
+  }
+  return list;
+}
+
+/** Field by field: what the change set goes back, unless it has been set again since. */
+function reverted(before: unknown, after: unknown, now: unknown): unknown {
+  if (areEqual(before, after)) return now;
+  if (areEqual(after, now)) return before;
+  if (isListOfRecords(before) && isListOfRecords(after) && isListOfRecords(now))
+    return revertedList(before, after, now);
+  if (!hasFields(before) || !hasFields(after) || !hasFields(now)) return now;
+  const fields = Object.entries(now).map(
+    ([key, value]) => [key, reverted(before[key], after[key], value)] as const,
+  );
+  return Array.isArray(now)
+    ? fields.map(([, value]) => value)
+    : Object.fromEntries(fields);
+}
+
+/** Takes back the change from `before` to `after`, and keeps whatever was changed since. */
+export function undoing(before: Data, after: Data): Change {
+  return (now) => {
+    const data = reverted(before, after, now) as Data;
+    const systemIds = new Set(data.systems.map(({ id }) => id));
+    const presentIds = new Set(now.systems.map(({ id }) => id));
+    const isOrphan = (row: { systemId: string }): boolean =>
+      !systemIds.has(row.systemId);
+    const result = { ...data };
+    for (const name of ROW_COLLECTIONS) {
+      const rows: readonly { systemId: string }[] = data[name];
+      const orphans = rows.filter(isOrphan);
+      if (orphans.some((row) => !presentIds.has(row.systemId)))
+        throw new Refusal("systemGone");
+      // Rows that were since added to an imported system leave with it.
+      if (orphans.length > 0)
+        Object.assign(result, { [name]: rows.filter((row) => !isOrphan(row)) });
+    }
+    return result;
+  };
+}
