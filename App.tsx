@@ -9,11 +9,16 @@ import {
 import { KeyboardProvider } from "components/page/keyboard";
 import { WordsProvider } from "i18n";
 import { CrashGuard } from "screens/app/CrashGuard";
+import { GestureRoot } from "screens/app/GestureRoot";
+import {
+  useChosenLanguage,
+  useMissingLanguageToast,
+} from "screens/app/language";
 import { LockedScreen } from "screens/app/LockedScreen";
-import { Shell } from "screens/app/Shell";
-import { useSettings, useStore } from "store";
-import { useAppFonts } from "utils/useAppFonts";
-import { useDeviceLanguage } from "utils/useDeviceLanguage";
+import { Navigator } from "screens/app/Navigator";
+import { useOffline } from "screens/app/useOffline";
+import { useStore } from "store";
+import type { Language } from "utils/languages";
 import { PaletteContext, PALETTES } from "utils/theme";
 
 // Without them the provider draws nothing until it has measured. A browser has no insets to start with.
@@ -24,31 +29,42 @@ const FIRST_METRICS = initialWindowMetrics ?? {
 
 void SplashScreen.preventAutoHideAsync();
 
+/** Mounted once the stored data and the language are there. */
+function Started({
+  language,
+  children,
+}: {
+  language: Language;
+  children: ReactElement;
+}): ReactElement {
+  useEffect(() => SplashScreen.hide(), []);
+  useMissingLanguageToast(language);
+  useOffline();
+  return <CrashGuard>{children}</CrashGuard>;
+}
+
 export default function App(): ReactElement | null {
-  const mayDrawText = useAppFonts();
   const phase = useStore((state) => state.phase);
-  const { language } = useSettings();
-  const deviceLanguage = useDeviceLanguage();
+  const language = useChosenLanguage();
   const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
-  const isReady = phase !== "opening" && mayDrawText;
 
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
-  if (!isReady) return null;
+  if (phase === "opening") return null;
   return (
     <PaletteContext value={palette}>
-      <WordsProvider
-        language={language === "device" ? deviceLanguage : language}
-      >
-        <SafeAreaProvider initialMetrics={FIRST_METRICS}>
-          <KeyboardProvider>
-            <CrashGuard>
-              {phase === "ready" ? <Shell /> : <LockedScreen phase={phase} />}
-            </CrashGuard>
-          </KeyboardProvider>
-        </SafeAreaProvider>
+      <WordsProvider language={language}>
+        <GestureRoot>
+          <SafeAreaProvider initialMetrics={FIRST_METRICS}>
+            <KeyboardProvider>
+              <Started language={language}>
+                {phase === "ready" ? (
+                  <Navigator />
+                ) : (
+                  <LockedScreen phase={phase} />
+                )}
+              </Started>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureRoot>
         <StatusBar style="auto" />
       </WordsProvider>
     </PaletteContext>

@@ -6,9 +6,4 @@ declare module "*.svg" {
   export default drawing;
 }
 
-declare module "*.ttf" {
-  const asset: number;
-  export default asset;
-}
-
 declare module "intl-pluralrules";

@@ -13,6 +13,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     actionTimeout: 15_000,
+    // e2e/offline.test.ts allows it. Elsewhere it would only copy the app for every journey.
+    serviceWorkers: "block",
     launchOptions: { executablePath: findChromium() },
   },
 });

@@ -1,32 +1,66 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useMemo,
+  useState,
   type ReactElement,
   type ReactNode,
 } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import type { Language } from "utils/languages";
+import { useOnDemand } from "utils/onDemand";
+import { TEXTS, type Texts } from "./texts";
 import { translatorFor } from "./translator";
 import { createWords, type Words } from "./words";
 
 const WordsContext = createContext<Words | null>(null);
 
-/** One subscription to i18next serves the whole app, which keeps long lists cheap. */
-export function WordsProvider({
-  language,
-  children,
-}: {
+interface ProviderProps {
   language: Language;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** One subscription to i18next serves the whole app, which keeps long lists cheap. */
+function Translated({
+  language,
+  texts,
+  children,
+}: ProviderProps & { texts: Texts }): ReactElement {
   const options = useMemo(
-    () => ({ i18n: translatorFor(language), lng: language }),
-    [language],
+    () => ({ i18n: translatorFor(language, texts), lng: language }),
+    [language, texts],
   );
   const { t } = useTranslation("translation", options);
   const words = useMemo(() => createWords(t, language), [t, language]);
+
+  // A browser's screen reader takes its voice from the page.
+  useEffect(() => {
+    if (Platform.OS === "web")
+      document.documentElement.setAttribute("lang", language);
+  }, [language]);
+
   return <WordsContext value={words}>{children}</WordsContext>;
+}
+
+/** Until a language has arrived, the one before it stays. At the start there is none, and nothing is drawn. */
+export function WordsProvider({
+  language,
+  children,
+}: ProviderProps): ReactElement | null {
+  const { value, hasFailed } = useOnDemand(TEXTS[language]);
+  const [before, setBefore] = useState<Language | null>(null);
+  const shown = value ? language : (before ?? (hasFailed ? "en" : null));
+  if (shown !== before) setBefore(shown);
+
+  const texts = shown && TEXTS[shown].arrival.getState().value;
+  if (!shown || !texts) return null;
+  return (
+    <Translated language={shown} texts={texts}>
+      {children}
+    </Translated>
+  );
 }
 
 export function useWords(): Words {

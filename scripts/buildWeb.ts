@@ -1,7 +1,7 @@
 import { runExpo } from "./runExpo";
+import { writeServiceWorker } from "./serviceWorker";
 
-// Live bindings load every default import at once, which defeats Metro's inline requires.
-// Expo calls the switch unstable, so only the build that the journeys run gets it.
-runExpo(["export", "--platform", "web", "--output-dir", "dist/web"], {
-  env: { EXPO_UNSTABLE_LIVE_BINDINGS: "false" },
-});
+const FOLDER = "dist/web";
+
+runExpo(["export", "--platform", "web", "--output-dir", FOLDER]);
+void writeServiceWorker(FOLDER);

@@ -1,9 +1,5 @@
-import medium from "@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf";
-import bold from "@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf";
-
+/** The files of public/fonts. Phones have them built in (app.config.ts), and public/index.html declares them. */
 export const FONTS = {
-  regular: "Montserrat_500Medium",
-  bold: "Montserrat_700Bold",
+  regular: "Montserrat-Medium",
+  bold: "Montserrat-Bold",
 } as const;
-
-export const FONT_FILES = { [FONTS.regular]: medium, [FONTS.bold]: bold };

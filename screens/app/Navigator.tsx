@@ -2,32 +2,16 @@ import {
   DefaultTheme,
   NavigationContainer,
   useIsFocused,
-  useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { InFrontContext } from "components/page/Page";
-import { BatteryEditorScreen } from "screens/batteryEditor/BatteryEditorScreen";
-import { ChargerEditorScreen } from "screens/ChargerEditorScreen";
-import { LibraryScreen } from "screens/library/LibraryScreen";
-import { LoadEditorScreen } from "screens/loadEditor/LoadEditorScreen";
-import { MainCableScreen } from "screens/MainCableScreen";
-import { OverviewScreen } from "screens/overview/OverviewScreen";
-import { PreviewScreen } from "screens/preview/PreviewScreen";
-import { SettingsScreen } from "screens/SettingsScreen";
-import { SystemEditorScreen } from "screens/SystemEditorScreen";
-import { QuickCheckScreen } from "screens/quickCheck/QuickCheckScreen";
-import { BlockEditorScreen } from "screens/blocks/BlockEditorScreen";
-import { BlockLoadsScreen } from "screens/blocks/BlockLoadsScreen";
-import { DayHoursScreen } from "screens/planner/DayHoursScreen";
-import { ImportScreen } from "screens/backup/ImportScreen";
-import { Swipe } from "screens/systems/Swipe";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
-import type { Destination, Routes, ScreenProps } from "types";
+import type { Routes } from "types";
 import { usePalette } from "utils/theme";
-import { useIdle } from "utils/useIdle";
+import { LaterScreen, laterScreens } from "./LaterScreen";
 import { LINKING } from "./linking";
 
 const {
@@ -35,6 +19,20 @@ const {
   Screen,
   Group,
 } = createNativeStackNavigator<Routes>();
+
+const PAGES = ["Overview", "Preview", "Library", "Settings"] as const;
+const SHEETS = [
+  "SystemEditor",
+  "LoadEditor",
+  "MainCable",
+  "BatteryEditor",
+  "ChargerEditor",
+  "QuickCheck",
+  "BlockEditor",
+  "BlockLoads",
+  "DayHours",
+  "Import",
+] as const;
 
 type LayoutProps = { children: ReactElement };
 
@@ -54,29 +52,11 @@ const sheetLayout = (props: LayoutProps): ReactElement =>
     pageLayout(props)
   );
 
-function Home({ navigation }: ScreenProps<"Systems">): ReactElement {
-  // Gestures and their animations would double the start-up, so they join afterwards.
-  const isIdle = useIdle();
-  return (
-    <SystemsScreen open={navigation.navigate} swipe={isIdle ? Swipe : null} />
-  );
-}
-
-/** `first` is a screen that was asked for before the navigator was there. */
-export function Navigator({ first }: { first?: Destination }): ReactElement {
+export function Navigator(): ReactElement {
   const { page } = usePalette();
-  const container = useNavigationContainerRef<Routes>();
-  const [isReady, setReady] = useState(false);
-  // Not in `onReady` itself, which runs before the list has its entry in the browser's history.
-  useEffect(() => {
-    if (isReady && first) container.navigate(...first);
-  }, [container, first, isReady]);
-
-  // `getComponent` keeps a screen's code from running before the screen is opened.
   return (
     <NavigationContainer
-      ref={container}
-      onReady={() => setReady(true)}
+      onReady={() => void laterScreens.load()}
       linking={LINKING}
       theme={{
         ...DefaultTheme,
@@ -84,12 +64,13 @@ export function Navigator({ first }: { first?: Destination }): ReactElement {
       }}
       documentTitle={{ enabled: false }}
     >
-      <Stack screenLayout={pageLayout} screenOptions={{ headerShown: false }}>
-        <Screen name="Systems" component={Home} />
-        <Screen name="Overview" getComponent={() => OverviewScreen} />
-        <Screen name="Preview" getComponent={() => PreviewScreen} />
-        <Screen name="Library" getComponent={() => LibraryScreen} />
-        <Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack screenLayout={pageLayout} screenOptions={{ headerShown: false,
+// From iOS 26 the back swipe would start anywhere, also on a slider.
+fullScreenGestureEnabled: false }}>
+        <Screen name="Systems" component={SystemsScreen} />
+        {PAGES.map((name) => (
+          <Screen key={name} name={name} component={LaterScreen} />
+        ))}
         <Group
           screenLayout={sheetLayout}
           screenOptions={{
@@ -97,22 +78,9 @@ export function Navigator({ first }: { first?: Destination }): ReactElement {
             animation: "slide_from_bottom",
           }}
         >
-          <Screen name="SystemEditor" getComponent={() => SystemEditorScreen} />
-          <Screen name="LoadEditor" getComponent={() => LoadEditorScreen} />
-          <Screen name="MainCable" getComponent={() => MainCableScreen} />
-          <Screen
-            name="BatteryEditor"
-            getComponent={() => BatteryEditorScreen}
-          />
-          <Screen
-            name="ChargerEditor"
-            getComponent={() => ChargerEditorScreen}
-          />
-          <Screen name="QuickCheck" getComponent={() => QuickCheckScreen} />
-          <Screen name="BlockEditor" getComponent={() => BlockEditorScreen} />
-          <Screen name="BlockLoads" getComponent={() => BlockLoadsScreen} />
-          <Screen name="DayHours" getComponent={() => DayHoursScreen} />
-          <Screen name="Import" getComponent={() => ImportScreen} />
+          {SHEETS.map((name) => (
+            <Screen key={name} name={name} component={LaterScreen} />
+          ))}
         </Group>
       </Stack>
     </NavigationContainer>

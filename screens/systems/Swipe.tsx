@@ -1,9 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import Swipeable, {
-  type SwipeableMethods,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
+import Swipeable from "react-native-gesture-handler/Swipeable";
 import { Icon, type IconName } from "components/Icon";
 import { Tap } from "components/Tap";
 import { Type } from "components/Type";
@@ -16,12 +13,13 @@ export interface SwipeAction {
   run: () => Promise<void>;
 }
 
-export interface SwipeProps {
+interface SwipeProps {
   actions: SwipeAction[];
   /** Letting go of a mouse swipe also presses the card, so the card must ignore presses while open. */
   children: (isOpen: boolean) => ReactNode;
 }
 
+/** Not on ReanimatedSwipeable, whose worklets would be set up for every card before the first screen. */
 export function Swipe({ actions, children }: SwipeProps): ReactElement {
   const palette = usePalette();
   const [isOpen, setOpen] = useState(false);
@@ -30,7 +28,7 @@ export function Swipe({ actions, children }: SwipeProps): ReactElement {
   const renderActions = (
     _progress: unknown,
     _translation: unknown,
-    row: SwipeableMethods,
+    row: Swipeable,
   ): ReactElement[] =>
     actions.map(({ label, icon, tone, run }) => (
       <View key={label} style={styles.slot}>
@@ -52,21 +50,21 @@ export function Swipe({ actions, children }: SwipeProps): ReactElement {
     ));
 
   return (
-    <GestureHandlerRootView testID="swipe" style={styles.root}>
-      <Swipeable
+<View testID="swipe">      <Swipeable
         renderRightActions={renderActions}
         overshootRight={false}
+        // A native animation hides the actions' place from React, which then drops taps on them.
+        useNativeAnimations={false}
         onSwipeableOpenStartDrag={() => setOpen(true)}
         onSwipeableClose={() => setOpen(false)}
       >
         {children(isOpen)}
       </Swipeable>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flexGrow: 0 },
   slot: { width: 96, paddingLeft: 8 },
   action: {
     flex: 1,

@@ -1,7 +1,6 @@
 import {
   memo,
   useDeferredValue,
-  type ComponentType,
   type ReactElement,
 } from "react";
 import { StyleSheet, View } from "react-native";
@@ -22,7 +21,7 @@ import {
   usePlan,
 } from "store";
 import { copyName } from "utils/names";
-import type { SwipeAction, SwipeProps } from "./Swipe";
+import { Swipe, type SwipeAction } from "./Swipe";
 
 function actionsFor(words: Words, plan: Plan): SwipeAction[] {
   const { t } = words;
@@ -60,12 +59,10 @@ function PlanStatus({ plan }: { plan: Plan }): ReactElement {
 /** Memoised, so that a change to one system does not redraw the others behind its screen. */
 export const SystemCard = memo(function SystemCard({
   systemId,
-  Swipe,
   onOpen,
 }: {
   onOpen: (systemId: string) => void;
   systemId: string;
-  Swipe: ComponentType<SwipeProps> | null;
 }): ReactElement | null {
   const words = useWords();
   const { t } = words;
@@ -108,7 +105,7 @@ export const SystemCard = memo(function SystemCard({
       />
     </Card>
   );
-  return Swipe ? <Swipe actions={actions}>{card}</Swipe> : card(false);
+  return <Swipe actions={actions}>{card}</Swipe>;
 });
 
 const styles = StyleSheet.create({

@@ -1,10 +1,9 @@
-import { useDeferredValue, type ComponentType, type ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AddCard } from "components/buttons";
 import { Wrap } from "components/layout";
 import { useWords } from "i18n";
 import type { System } from "sizing";
-import type { SwipeProps } from "./Swipe";
 import { SystemCard } from "./SystemCard";
 
 const TWO_COLUMNS_FROM = 600;
@@ -12,14 +11,12 @@ const LEAST_ROW_HEIGHT = 108;
 
 interface SystemListProps {
   systems: readonly System[];
-  swipe: ComponentType<SwipeProps> | null;
   onAdd: () => void;
   onOpen: (systemId: string) => void;
 }
 
 export function SystemList({
   systems,
-  swipe,
   onAdd,
   onOpen,
 }: SystemListProps): ReactElement {
@@ -36,7 +33,7 @@ export function SystemList({
     <Wrap gap={0} style={{ rowGap: 12 }}>
       {systems.slice(0, drawn).map(({ id }) => (
         <View key={id} style={cell}>
-          <SystemCard systemId={id} Swipe={swipe} onOpen={onOpen} />
+          <SystemCard systemId={id} onOpen={onOpen} />
         </View>
       ))}
       <View style={cell}>

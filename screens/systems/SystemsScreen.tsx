@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { IconButton, Pill, QuietLink } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
 import { Notice } from "components/Notice";
@@ -7,34 +7,27 @@ import { Scroll } from "components/page/Scroll";
 import { useWords } from "i18n";
 import { save } from "screens/editing/save";
 import { addPlan, exampleVan, useSettings, useStore } from "store";
-import type { Destination } from "types";
+import type { ScreenProps } from "types";
 import { useStableCallback } from "utils/useStableCallback";
-import type { SwipeProps } from "./Swipe";
 import { SystemList } from "./SystemList";
 
-interface SystemsScreenProps {
-  open: (...destination: Destination) => void;
-  swipe: ComponentType<SwipeProps> | null;
-}
-
 export function SystemsScreen({
-  open,
-  swipe,
-}: SystemsScreenProps): ReactElement {
+  navigation,
+}: ScreenProps<"Systems">): ReactElement {
   const words = useWords();
   const { t } = words;
   const settings = useSettings();
   const systems = useStore((state) => state.data.systems);
   const damaged = useStore((state) => state.damaged);
   const openSystem = useStableCallback((systemId: string) =>
-    open("Overview", { systemId }),
+    navigation.navigate("Overview", { systemId }),
   );
-  const create = (): void => open("SystemEditor");
+  const create = (): void => navigation.navigate("SystemEditor");
 
   async function openExample(): Promise<void> {
     const plan = exampleVan((part) => t(`example.${part}`), settings);
     if (await save(words, addPlan(plan)))
-      open("Overview", { systemId: plan.system.id });
+      navigation.navigate("Overview", { systemId: plan.system.id });
   }
 
   const damage =
@@ -52,12 +45,12 @@ export function SystemsScreen({
       <IconButton
         icon="library"
         label={t("library.title")}
-        onPress={() => open("Library")}
+        onPress={() => navigation.navigate("Library")}
       />
       <IconButton
         icon="settings"
         label={t("settings.title")}
-        onPress={() => open("Settings")}
+        onPress={() => navigation.navigate("Settings")}
       />
     </>
   );
@@ -79,7 +72,6 @@ export function SystemsScreen({
         {systems.length > 0 ? (
           <SystemList
             systems={systems}
-            swipe={swipe}
             onAdd={create}
             onOpen={openSystem}
           />

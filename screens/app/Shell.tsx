@@ -1,1 +1,0 @@
-export { Navigator as Shell } from "./Navigator";

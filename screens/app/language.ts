@@ -1,0 +1,26 @@
+import { useLocales } from "expo-localization";
+import { useEffect } from "react";
+import { showToast } from "components/page/toast";
+import { useWords } from "i18n";
+import { TEXTS } from "i18n/texts";
+import { useSettings } from "store";
+import { firstSpoken, LANGUAGE_NAMES, type Language } from "utils/languages";
+import { useOnDemand } from "utils/onDemand";
+
+export function useChosenLanguage(): Language {
+  const { language } = useSettings();
+  const locales = useLocales();
+  return language === "device"
+    ? firstSpoken(locales.map((locale) => locale.languageCode))
+    : language;
+}
+
+/** Says why the app is not in the chosen language. */
+export function useMissingLanguageToast(chosen: Language): void {
+  const { t } = useWords();
+  const { hasFailed } = useOnDemand(TEXTS[chosen]);
+  useEffect(() => {
+    if (hasFailed)
+      showToast(t("start.languageText", { language: LANGUAGE_NAMES[chosen] }));
+  }, [chosen, hasFailed, t]);
+}
