@@ -11,23 +11,26 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import type { Language } from "utils/languages";
 import { useOnDemand } from "utils/onDemand";
+import en from "./en.json";
 import { TEXTS, type Texts } from "./texts";
 import { translatorFor } from "./translator";
 import { createWords, type Words } from "./words";
 
 const WordsContext = createContext<Words | null>(null);
 
-interface ProviderProps {
+interface Spoken {
   language: Language;
-  children: ReactNode;
+  texts: Texts;
 }
+
+const ENGLISH: Spoken = { language: "en", texts: en };
 
 /** One subscription to i18next serves the whole app, which keeps long lists cheap. */
 function Translated({
   language,
   texts,
   children,
-}: ProviderProps & { texts: Texts }): ReactElement {
+}: Spoken & { children: ReactNode }): ReactElement {
   const options = useMemo(
     () => ({ i18n: translatorFor(language, texts), lng: language }),
     [language, texts],
@@ -48,19 +51,16 @@ function Translated({
 export function WordsProvider({
   language,
   children,
-}: ProviderProps): ReactElement | null {
+}: {
+  language: Language;
+  children: ReactNode;
+}): ReactElement | null {
   const { value, hasFailed } = useOnDemand(TEXTS[language]);
-  const [before, setBefore] = useState<Language | null>(null);
-  const shown = value ? language : (before ?? (hasFailed ? "en" : null));
-  if (shown !== before) setBefore(shown);
+  const [shown, setShown] = useState<Spoken | null>(null);
+  if (value && value !== shown?.texts) setShown({ language, texts: value });
 
-  const texts = shown && TEXTS[shown].arrival.getState().value;
-  if (!shown || !texts) return null;
-  return (
-    <Translated language={shown} texts={texts}>
-      {children}
-    </Translated>
-  );
+  const spoken = shown ?? (hasFailed ? ENGLISH : null);
+  return spoken && <Translated {...spoken}>{children}</Translated>;
 }
 
 export function useWords(): Words {

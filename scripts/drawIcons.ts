@@ -10,8 +10,18 @@ const ICONS = [
   { file: "assets/icon.png", size: 1024, share: 0.92, ground: NAVY },
   { file: "assets/favicon.png", size: 64, share: 1, ground: NAVY },
   // Android masks all but the middle 61% of an adaptive icon, and its splash image likewise.
-  { file: "assets/adaptive-icon.png", size: 1024, share: 0.62, ground: "transparent" },
-  { file: "assets/splash-icon.png", size: 1024, share: 0.9, ground: "transparent" },
+  {
+    file: "assets/adaptive-icon.png",
+    size: 1024,
+    share: 0.62,
+    ground: "transparent",
+  },
+  {
+    file: "assets/splash-icon.png",
+    size: 1024,
+    share: 0.9,
+    ground: "transparent",
+  },
   { file: "public/icon-192.png", size: 192, share: 0.92, ground: NAVY },
   { file: "public/icon-512.png", size: 512, share: 0.92, ground: NAVY },
   { file: "public/icon-maskable.png", size: 512, share: 0.72, ground: NAVY },

@@ -64,9 +64,14 @@ export function Navigator(): ReactElement {
       }}
       documentTitle={{ enabled: false }}
     >
-      <Stack screenLayout={pageLayout} screenOptions={{ headerShown: false,
-// From iOS 26 the back swipe would start anywhere, also on a slider.
-fullScreenGestureEnabled: false }}>
+      <Stack
+        screenLayout={pageLayout}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 the back swipe would start anywhere, also on a slider.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Screen name="Systems" component={SystemsScreen} />
         {PAGES.map((name) => (
           <Screen key={name} name={name} component={LaterScreen} />

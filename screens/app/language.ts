@@ -1,6 +1,6 @@
 import { useLocales } from "expo-localization";
 import { useEffect } from "react";
-import { showToast } from "components/page/toast";
+import { showToast } from "components/page/messages";
 import { useWords } from "i18n";
 import { TEXTS } from "i18n/texts";
 import { useSettings } from "store";

@@ -50,7 +50,9 @@ export function Swipe({ actions, children }: SwipeProps): ReactElement {
     ));
 
   return (
-<View testID="swipe">      <Swipeable
+    <View testID="swipe">
+      {" "}
+      <Swipeable
         renderRightActions={renderActions}
         overshootRight={false}
         // A native animation hides the actions' place from React, which then drops taps on them.

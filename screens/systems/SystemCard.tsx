@@ -1,8 +1,4 @@
-import {
-  memo,
-  useDeferredValue,
-  type ReactElement,
-} from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "components/buttons";
 import { Card } from "components/layout";

@@ -70,11 +70,7 @@ export function SystemsScreen({
       <Scroll>
         {damage}
         {systems.length > 0 ? (
-          <SystemList
-            systems={systems}
-            onAdd={create}
-            onOpen={openSystem}
-          />
+          <SystemList systems={systems} onAdd={create} onOpen={openSystem} />
         ) : (
           <EmptyState
             icon="bolt"

@@ -1,4 +1,0 @@
-/** Only a browser needs telling. */
-export function drawNow(update: () => void): void {
-  update();
-}
