@@ -1,6 +1,14 @@
 import { MAX_NAME_LENGTH } from "sizing";
 
-/** An emoji counts as one character. */
+/** Spaces, controls, direction marks, joiners, fillers and the blank Braille cell. */
+const NOTHING_TO_SEE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+const COPY_NUMBER = /^(.*) \((\d\d?)\)$/;
+
+export function isBlank(name: string): boolean {
+  return NOTHING_TO_SEE.test(name);
+}
+
+/** What may be stored, which includes the invisible names that earlier versions took. An emoji counts as one character. */
 export function isValidName(name: string): boolean {
   const trimmed = name.trim();
   // A character is one or two code units, so only the lengths in between need counting.
@@ -23,12 +31,22 @@ export function freeName(
   return nameFor(number);
 }
 
+/** A number in brackets counts copies only if it follows another of its series. Otherwise it is a year or a size. */
+function withoutCopyNumber(
+  name: string,
+  taken: readonly { name: string }[],
+): string {
+  const [, stem, number] = COPY_NUMBER.exec(name) ?? [];
+  const before = number === "2" ? stem : `${stem} (${Number(number) - 1})`;
+  return stem && taken.some((other) => other.name === before) ? stem : name;
+}
+
 /** "Pump" becomes "Pump (2)", shortened where the number would not fit. */
 export function copyName(
   name: string,
   taken: readonly { name: string }[],
 ): string {
-  const stem = [...name.replace(/ \(\d+\)$/, "")];
+  const stem = [...withoutCopyNumber(name, taken)];
   const numbered = (number: number): string => {
     const suffix = ` (${number})`;
     return stem.slice(0, MAX_NAME_LENGTH - suffix.length).join("") + suffix;

@@ -8,6 +8,7 @@ const AMPS = { range: RANGES.currentA, unit: "A" };
 const WATTS = { range: RANGES.powerW, unit: "W" };
 const METRES = { range: RANGES.lengthM, unit: "m" };
 const FEET = { range: RANGES.lengthM, unit: "ft" };
+const HOURS = { range: RANGES.hours, unit: "h" };
 const CELSIUS = { range: RANGES.coldestC, unit: "°C" };
 
 test.each([
@@ -30,9 +31,61 @@ test.each([
   ["10'", FEET, 3.048],
   ["−5 °C", CELSIUS, -5],
   ["-0", CELSIUS, 0],
+  ["１２．５　Ａ", AMPS, 12.5],
+  ["١٢٫٥", AMPS, 12.5],
+  ["۱٬۲۰۹", AMPS, 1209],
+  ["\u200e12,5\u200f A\u202c", AMPS, 12.5],
+  ["\u2066-5\u2069", CELSIUS, -5],
   ["", { ...AMPS, optional: true }, null],
 ])("%j is read as its number", (text, rule, value) => {
   expect(readNumber(text, rule)).toEqual({ value, problem: null });
+});
+
+test.each([
+  ["500 mA", AMPS, 0.5],
+  ["350ma", AMPS, 0.35],
+  ["2 kW", WATTS, 2000],
+  ["1,1 Kilowatt", WATTS, 1100],
+  ["500 mW", WATTS, 0.5],
+  ["16 ft", METRES, 4.8768],
+  ["16 pieds", METRES, 4.8768],
+  ["5 m", FEET, 5],
+  ["80 cm", METRES, 0.8],
+  ["35 Zentimeter", FEET, 0.35],
+  ["2500 mm", METRES, 2.5],
+  ["18 pulgadas", METRES, 0.4572],
+  ["12'6\"", METRES, 3.81],
+  ["12’ 6”", FEET, 3.81],
+  ["12'-6''", FEET, 3.81],
+  ["12 ft. 6 in.", FEET, 3.81],
+  ["12'6", FEET, 3.81],
+  ["1m50", METRES, 1.5],
+  ["1 m 5 cm", METRES, 1.05],
+  ["30 min", HOURS, 0.5],
+  ["45 minuten", HOURS, 0.75],
+  ["1:30", HOURS, 1.5],
+  ["１：３０ Std.", HOURS, 1.5],
+  ["1h30", HOURS, 1.5],
+  ["1 uur 6 min", HOURS, 1.1],
+  ["2h 15m", HOURS, 2.25],
+  ["36 h", { range: RANGES.autonomyDays, unit: "days" }, 1.5],
+  ["14 °F", CELSIUS, -10],
+  ["-4F", CELSIUS, -20],
+])("%j is converted", (text, rule, value) => {
+  expect(readNumber(text, rule)).toEqual({
+    value,
+    problem: null,
+    isConverted: true,
+  });
+});
+
+test("1.500 kW names both readings in kilowatts", () => {
+  expect(readNumber("1.500 kW", WATTS).problem).toEqual({
+    cause: "ambiguous",
+    asThousands: 1500,
+    asDecimal: 1.5,
+    typedUnit: "kW",
+  });
 });
 
 test.each([
@@ -44,9 +97,26 @@ test.each([
   ["1 2", AMPS, "notANumber"],
   ["1.200.5", AMPS, "notANumber"],
   [".", AMPS, "notANumber"],
-  ["5 ft", METRES, "wrongUnit"],
-  ["500 mA", AMPS, "wrongUnit"],
-  ["2 kW", WATTS, "wrongUnit"],
+  ["60 W", AMPS, "wrongUnit"],
+  ["2 MW", WATTS, "wrongUnit"],
+  ["2 kWh", WATTS, "wrongUnit"],
+  ["6 mm²", METRES, "wrongUnit"],
+  ["5²", METRES, "wrongUnit"],
+  ["30 m", HOURS, "wrongUnit"],
+  ["1:30", METRES, "notANumber"],
+  ["1:3", HOURS, "notANumber"],
+  ["1:60", HOURS, "notANumber"],
+  ["1:30 min", HOURS, "notANumber"],
+  ["1:30:00", HOURS, "notANumber"],
+  ["1h5", HOURS, "notANumber"],
+  ["1m5", METRES, "notANumber"],
+  ["1'200", METRES, "notANumber"],
+  ["5'12\"", FEET, "notANumber"],
+  ["5 ft 6 cm", FEET, "notANumber"],
+  ["\u202e12", AMPS, "notANumber"],
+  ["\u200f", AMPS, "missing"],
+  ["24:01", HOURS, "outOfRange"],
+  ["101 kW", WATTS, "outOfRange"],
   ["0", AMPS, "outOfRange"],
   ["-3", METRES, "outOfRange"],
   ["3281", FEET, "outOfRange"],

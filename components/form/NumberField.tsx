@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
-import { unitLabel, useWords } from "i18n";
+import { conversionText, unitLabel, useWords } from "i18n";
 import type { Range } from "sizing";
 import { Field, type FieldProps } from "./Field";
 import type { NumberFieldState } from "./useForm";
@@ -25,6 +25,7 @@ export function NumberField({
     <Field
       {...field}
       unit={unitLabel(words, rule.unit)}
+      readAs={conversionText(words, field.text, rule)}
       keyboardType={keypadFor(rule.range)}
     />
   );

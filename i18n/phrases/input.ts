@@ -1,6 +1,8 @@
 import { MAX_NAME_LENGTH } from "sizing";
-import { isValidName } from "utils/names";
+import { formatForField } from "utils/formatNumber";
+import { isBlank, isValidName } from "utils/names";
 import {
+  readNumber,
   scaleOf,
   type NumberRule,
   type Problem,
@@ -11,6 +13,18 @@ import type { Words } from "i18n/words";
 export function unitLabel({ t }: Words, unit: Unit): string {
   if (unit === "count") return "";
   return unit === "days" ? t("units.dayUnit") : unit;
+}
+
+/** Says what a text in another unit was read as: "= 4.88 m" for "16 ft". */
+export function conversionText(
+  words: Words,
+  text: string,
+  rule: NumberRule,
+): string | undefined {
+  const { value, isConverted } = readNumber(text, rule);
+  if (!isConverted || value === null) return undefined;
+  const size = formatForField(value / scaleOf(rule.unit), words.decimalMark);
+  return `= ${size} ${unitLabel(words, rule.unit)}`;
 }
 
 export function problemText(
@@ -25,9 +39,10 @@ export function problemText(
       const decimal = number(problem.asDecimal, 3);
       // Three decimals would be ambiguous again, so that reading is offered with a fourth.
       const typeable = /\D\d{3}$/.test(decimal) ? `${decimal}0` : decimal;
+      const typedUnit = problem.typedUnit ? ` ${problem.typedUnit}` : "";
       return t("input.ambiguous", {
-        thousands: number(problem.asThousands),
-        decimal: typeable,
+        thousands: number(problem.asThousands) + typedUnit,
+        decimal: typeable + typedUnit,
       });
     }
     case "wrongUnit":
@@ -48,8 +63,8 @@ export function problemText(
 }
 
 export function nameProblemText({ t }: Words, name: string): string | null {
-  if (isValidName(name)) return null;
-  return name.trim() === ""
-    ? t("input.nameMissing")
+  if (isBlank(name)) return t("input.nameMissing");
+  return isValidName(name)
+    ? null
     : t("input.nameTooLong", { max: MAX_NAME_LENGTH });
 }
