@@ -7,37 +7,36 @@ import {
 import {
   Pressable,
   StyleSheet,
-  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
 import { TOUCH_SIZE } from "utils/theme";
+import { useTapGuard } from "./doubleTap";
 
 interface TapProps extends Pick<
   PressableProps,
   "aria-label" | "aria-checked" | "aria-selected" | "aria-expanded" | "testID"
 > {
-  role?: "button" | "radio" | "tab" | "switch";
+  role?: "button" | "checkbox" | "radio" | "tab" | "switch";
   /** While a returned promise is pending, further taps are ignored. */
   onPress: () => unknown;
+  /** Takes quick taps in a row, as a stepper must. Any other button takes a double tap as one. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
-}
-
-/** In a browser, the second click of a double click would land on whatever the first one opened. */
-function isSecondClick({ nativeEvent }: GestureResponderEvent): boolean {
-  return "detail" in nativeEvent && Number(nativeEvent.detail) > 1;
 }
 
 /** Everything that can be tapped. Its text is its name, unless it has an `aria-label`. */
 export function Tap({
   role = "button",
   onPress,
+  repeats = role !== "button",
   style,
   ...rest
 }: TapProps): ReactElement {
   const busy = useRef(false);
+  const guard = useTapGuard(repeats);
 
   function press(): void {
     if (busy.current) return;
@@ -63,9 +62,8 @@ export function Tap({
       {...rest}
       {...spaceBar}
       role={role}
-      onPress={(event) =>
-        role === "button" && event && isSecondClick(event) ? undefined : press()
-      }
+      onTouchStart={guard.onTouchStart}
+      onPress={(event) => guard.admits(event) && press()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

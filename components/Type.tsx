@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { keepTogether } from "utils/keepTogether";
 import { FONTS } from "utils/fonts";
@@ -11,6 +11,7 @@ interface TypeProps extends TextProps {
   look?: keyof typeof LOOKS;
   tone?: Tone;
   centred?: boolean;
+  ref?: Ref<Text>;
 }
 
 /** All of the app's text. */

@@ -78,15 +78,28 @@ export function QuietLink({ label, onPress }: ButtonProps): ReactElement {
   );
 }
 
+interface IconButtonProps extends ButtonProps {
+  icon: IconName;
+  round?: boolean;
+  /** For a stepper: see `Tap`. */
+  repeats?: boolean;
+}
+
 export function IconButton({
   label,
   onPress,
   icon,
   round,
-}: ButtonProps & { icon: IconName; round?: boolean }): ReactElement {
+  repeats,
+}: IconButtonProps): ReactElement {
   const palette = usePalette();
   return (
-    <Tap onPress={onPress} aria-label={label} style={styles.middle}>
+    <Tap
+      onPress={onPress}
+      repeats={repeats}
+      aria-label={label}
+      style={styles.middle}
+    >
       <View
         style={
           round && [

@@ -21,13 +21,12 @@ import { useWords } from "i18n";
 import { FONTS } from "utils/fonts";
 import { CORNERS, usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
+import { FieldCaption, nameProps } from "./FieldCaption";
 import { FieldOrderContext } from "./FieldOrder";
 import type { FieldState } from "./useForm";
+import { useShownError } from "./useShownError";
 
-/** "0" on the way to "0.5" is no mistake yet, so an error waits for a pause in typing. */
-const ERROR_DELAY_MS = 700;
 const LEAST_INPUT_WIDTH = 60;
-const LEAST_LABEL_WIDTH = 130;
 
 export interface FieldProps
   extends
@@ -39,6 +38,8 @@ export interface FieldProps
   label: string;
   unit?: string;
   hint?: string;
+  /** What the text was understood as, where that is not plain. */
+  readAs?: string;
   onEnter?: () => void;
   /** Stands under a short input that shares the label's line. */
   slider?: ReactNode;
@@ -48,6 +49,7 @@ export function Field({
   label,
   unit,
   hint,
+  readAs,
   text,
   error,
   refusals,
@@ -64,12 +66,15 @@ export function Field({
   const { fontScale } = useWindowDimensions();
   const order = useContext(FieldOrderContext);
   const input = useRef<TextInput>(null);
+  const captionId = useId();
   const errorId = useId();
   const [isFocused, setFocused] = useState(false);
-  const [settledText, setSettledText] = useState(text);
+  const shownError = useShownError(label, { text, error, refusals }, isFocused);
   const hasError = error !== null;
   const changeText = useStableCallback(onChangeText);
   const focus = useStableCallback(() => {
+    // On iOS `selectTextOnFocus` acts only when the app moves the focus, not on a tap.
+    if (Platform.OS === "ios") input.current?.setSelection(0, text.length);
     setFocused(true);
     onEnter?.();
   });
@@ -81,16 +86,8 @@ export function Field({
         : undefined,
     [order, hasError],
   );
-  useEffect(() => {
-    const timer = hasError
-      ? setTimeout(() => setSettledText(text), ERROR_DELAY_MS)
-      : undefined;
-    return () => clearTimeout(timer);
-  }, [hasError, text]);
 
   const isInline = Boolean(slider);
-  const shownError =
-    !isFocused || refusals > 0 || settledText === text ? error : null;
   const borderColor = shownError
     ? palette.error
     : isFocused
@@ -115,11 +112,14 @@ export function Field({
         maxLength={maxLength}
         ref={input}
         value={text}
-        aria-label={unit ? `${label} (${unit})` : label}
+        {...nameProps({ id: captionId, label, unit })}
+        accessibilityHint={shownError ?? undefined}
         aria-invalid={shownError !== null}
         aria-describedby={shownError ? errorId : undefined}
         autoCorrect={false}
         autoComplete="off"
+        // On its side, Android would put a bare text box over the form and its answer.
+        disableFullscreenUI
         // A browser selects a moment late, which can swallow a fast first key.
         selectTextOnFocus={Platform.OS !== "web"}
         returnKeyType={order ? "next" : "done"}
@@ -146,15 +146,12 @@ export function Field({
     </View>
   );
   const caption = (
-    <Type
-      look="label"
-      aria-hidden
-      style={
-        isInline && { flexGrow: 1, flexBasis: LEAST_LABEL_WIDTH * fontScale }
-      }
-    >
-      {label}
-    </Type>
+    <FieldCaption
+      id={captionId}
+      label={label}
+      unit={unit}
+      isInline={isInline}
+    />
   );
 
   return (
@@ -182,6 +179,7 @@ export function Field({
           {shownError}
         </Type>
       ) : null}
+      {readAs ? <Type look="label">{readAs}</Type> : null}
       {hint ? <Hint>{hint}</Hint> : null}
     </Stack>
   );
@@ -197,7 +195,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNERS.field,
   },
   focused: { padding: 0, borderWidth: 2 },
-  // The box shows the focus, in place of the browser's outline.
   inlineBox: { minWidth: 120, justifyContent: "space-between" },
   filling: { flexGrow: 1 },
   input: {
@@ -208,6 +205,7 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     fontFamily: FONTS.regular,
     fontSize: 16,
+    // The box shows the focus, in place of the browser's outline.
     outlineWidth: 0,
     outlineStyle: "solid",
   },

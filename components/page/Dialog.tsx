@@ -1,13 +1,15 @@
-import type { ReactElement } from "react";
+import { useLayoutEffect, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Pill } from "components/buttons";
+import { useTapGuard } from "components/doubleTap";
 import { Card } from "components/layout";
 import { Type } from "components/Type";
 import { useWords } from "i18n";
 import { GUTTER, usePalette } from "utils/theme";
 import type { Question } from "./messages";
 import { Overlay } from "./Overlay";
+import { useReaderFocus } from "./useReaderFocus";
 
 interface DialogProps extends Question<unknown> {
   settle: (value: unknown) => void;
@@ -23,14 +25,22 @@ export function Dialog({
   const { t } = useWords();
   const palette = usePalette();
   const dismiss = (): void => settle(null);
+  const heading = useReaderFocus(title);
+  const guard = useTapGuard(false);
+  // Only the page in front shows a dialog, so this ends a question whose page is left.
+  useLayoutEffect(() => () => settle(null), [settle]);
   return (
     <Overlay label={title} onDismiss={dismiss}>
       <SafeAreaView style={[styles.scrim, { backgroundColor: palette.scrim }]}>
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
+          testID="scrim"
+          onTouchStart={guard.onTouchStart}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={dismiss}
+          onResponderRelease={(event) => {
+            if (guard.admits(event)) dismiss();
+          }}
         />
         <View
           style={[
@@ -39,7 +49,7 @@ export function Dialog({
           ]}
         >
           <ScrollView contentContainerStyle={styles.content}>
-            <Type look="heading" role="heading" centred>
+            <Type ref={heading} look="heading" role="heading" centred>
               {title}
             </Type>
             {text ? (

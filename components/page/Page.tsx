@@ -1,6 +1,8 @@
+import { NavigationContext } from "@react-navigation/native";
 import {
   createContext,
   useContext,
+  useEffect,
   type ReactElement,
   type ReactNode,
 } from "react";
@@ -12,6 +14,7 @@ import { useMessages } from "./messages";
 import { Overlay } from "./Overlay";
 import { TitleBar, type TitleBarProps } from "./TitleBar";
 import { ToastView } from "./ToastView";
+import { useReaderFocus } from "./useReaderFocus";
 
 /** Whether a page is the one in front, which shows the toast and the dialog. */
 export const InFrontContext = createContext(true);
@@ -47,6 +50,16 @@ function Frame({
   );
 }
 
+/** iOS gestures act on the screen under an overlay: pulling down a picker would close its editor. */
+function useNoGestureWhile(isCovered: boolean): void {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (!isCovered) return undefined;
+    navigation?.setOptions({ gestureEnabled: false });
+    return () => navigation?.setOptions({ gestureEnabled: true });
+  }, [isCovered, navigation]);
+}
+
 /** A screen. `sheet` is a `Sheet` that covers it for a moment. */
 export function Page({
   sheet,
@@ -56,9 +69,11 @@ export function Page({
   const question = useMessages((messages) =>
     isFocused ? messages.question : null,
   );
+  const isCovered = Boolean(sheet || question);
+  useNoGestureWhile(isCovered);
   return (
     <View role="main" style={styles.fill}>
-      <Frame {...frame} isCovered={Boolean(sheet ?? question)} />
+      <Frame {...frame} isCovered={isCovered} />
       {sheet}
       {question && <Dialog {...question} />}
     </View>
@@ -68,9 +83,11 @@ export function Page({
 export function Sheet(
   props: FrameProps & { onClose: () => void },
 ): ReactElement {
+  const titleRef = useReaderFocus(props.title);
+  const isAsking = useMessages(({ question }) => question !== null);
   return (
     <Overlay label={props.title} onDismiss={props.onClose}>
-      <Frame {...props} />
+      <Frame {...props} titleRef={titleRef} isCovered={isAsking} />
     </Overlay>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { StyleSheet, View, type Text } from "react-native";
 import { IconButton } from "components/buttons";
 import { Type } from "components/Type";
 import { useWords } from "i18n";
@@ -15,6 +15,7 @@ export interface TitleBarProps {
   actions?: ReactNode;
   /** Lies over the title, so that showing it moves nothing. */
   banner?: ReactNode;
+  titleRef?: Ref<Text>;
 }
 
 /** Centred between its buttons, or large and at the left on the home screen. */
@@ -24,6 +25,7 @@ export function TitleBar({
   onClose,
   actions,
   banner,
+  titleRef,
 }: TitleBarProps): ReactElement {
   const { t } = useWords();
   const isHome = !onBack && !onClose;
@@ -37,6 +39,7 @@ export function TitleBar({
         </View>
       )}
       <Type
+        ref={titleRef}
         look={
           isHome ? "title" : title.length > LONG_TITLE ? "label" : "heading"
         }

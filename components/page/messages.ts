@@ -25,12 +25,13 @@ export const useMessages = create<Messages>(() => ({
   question: null,
 }));
 
-/** Resolves with the chosen answer's value, or null when dismissed. */
+/** Resolves with the chosen answer's value, or null when it is dismissed or its page is left. */
 export function ask<Value>(question: Question<Value>): Promise<Value | null> {
   useMessages.getState().question?.settle(null);
   return new Promise((resolve) => {
     const settle = (value: unknown): void => {
-      useMessages.setState({ question: null });
+      if (useMessages.getState().question?.settle === settle)
+        useMessages.setState({ question: null });
       resolve(value as Value | null);
     };
     useMessages.setState({ question: { ...question, settle } });
