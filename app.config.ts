@@ -1,9 +1,24 @@
 import type { ExpoConfig } from "expo/config";
+import de from "./i18n/de.json";
+import en from "./i18n/en.json";
+import es from "./i18n/es.json";
+import fr from "./i18n/fr.json";
+import nl from "./i18n/nl.json";
 import { version } from "./package.json";
 
 const NAVY = "#0B0D26";
 const APP_ID = "app.lowvoltagewiring.calculator";
-const LANGUAGES = ["en", "de", "es", "fr", "nl"];
+const TEXTS = { en, de, es, fr, nl };
+
+/** The stores want a number that rises with each release: 1.2.3 is 10203. */
+const build = version
+  .split(".")
+  .reduce((number, part) => number * 100 + parseInt(part, 10), 0);
+
+// "Save Image" in the share sheet ends an app that lacks this text. iOS asks only on that tap.
+const iosTexts = ({ phone }: Pick<typeof en, "phone">): object => ({
+  NSPhotoLibraryAddUsageDescription: phone.savePicture,
+});
 
 // A debug build needs the network to reach Metro. NODE_ENV cannot tell: prebuild sets "development" for a release too.
 const allowsMetro = process.env.WIRING_ALLOW_METRO === "1";
@@ -16,12 +31,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(build),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDisplayName: "Wiring" },
+    infoPlist: { CFBundleDisplayName: "Wiring", ...iosTexts(en) },
   },
   android: {
     package: APP_ID,
+    versionCode: build,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -37,9 +54,18 @@ const config: ExpoConfig = {
       "android.permission.ACCESS_WIFI_STATE",
     ],
   },
+  locales: Object.fromEntries(
+    Object.entries(TEXTS).map(([language, texts]) => [
+      language,
+      { ios: iosTexts(texts) },
+    ]),
+  ),
   web: { favicon: "./assets/favicon.png", output: "single" },
   plugins: [
-    ["expo-localization", { supportedLocales: LANGUAGES }],
+    ["expo-localization", { supportedLocales: Object.keys(TEXTS) }],
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "./plugins/withoutDeviceTransfer.ts",
     [
       "expo-splash-screen",
       {

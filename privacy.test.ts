@@ -59,7 +59,7 @@ test("by default there is no cloud backup, and no network, storage or overlay pe
   expect(ALLOWED).toEqual(expect.arrayContaining(asked));
   expect(
     Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription")),
-  ).toEqual([]);
+  ).toEqual(["NSPhotoLibraryAddUsageDescription"]);
   expect(infoPlist.RCTAsyncStorageExcludeFromBackup).not.toBe(false);
 });
 
