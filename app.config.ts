@@ -62,6 +62,15 @@ const config: ExpoConfig = {
   ),
   web: { favicon: "./assets/favicon.png", output: "single" },
   plugins: [
+    [
+      "expo-font",
+      {
+        fonts: [
+          "./public/fonts/Montserrat-Medium.ttf",
+          "./public/fonts/Montserrat-Bold.ttf",
+        ],
+      },
+    ],
     ["expo-localization", { supportedLocales: Object.keys(TEXTS) }],
     // Built with Xcode 27, an app without scenes stops at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],

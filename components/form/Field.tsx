@@ -36,6 +36,8 @@ export interface FieldProps
       "keyboardType" | "placeholder" | "autoCapitalize" | "maxLength"
     > {
   label: string;
+  /** For a table's cell: only screen readers get the label. */
+  hideLabel?: boolean;
   unit?: string;
   hint?: string;
   /** What the text was understood as, where that is not plain. */
@@ -47,6 +49,7 @@ export interface FieldProps
 
 export function Field({
   label,
+  hideLabel,
   unit,
   hint,
   readAs,
@@ -151,6 +154,7 @@ export function Field({
       label={label}
       unit={unit}
       isInline={isInline}
+      isHidden={hideLabel}
     />
   );
 

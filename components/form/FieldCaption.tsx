@@ -32,8 +32,16 @@ export function FieldCaption({
   label,
   unit,
   isInline,
-}: Caption & { isInline: boolean }): ReactElement {
+  isHidden,
+}: Caption & { isInline: boolean; isHidden?: boolean }): ReactElement | null {
   const { fontScale } = useWindowDimensions();
+  if (isHidden) {
+    return NAMES_THE_INPUT ? (
+      <Text nativeID={id} style={[styles.spokenOnly, styles.outOfFlow]}>
+        {label + inBrackets(unit)}
+      </Text>
+    ) : null;
+  }
   return (
     <Type
       look="label"
@@ -50,7 +58,7 @@ export function FieldCaption({
   );
 }
 
-// The eye finds the unit in the field's box.
 const styles = StyleSheet.create({
   spokenOnly: { fontSize: 1, color: "transparent" },
+  outOfFlow: { position: "absolute" },
 });

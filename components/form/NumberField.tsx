@@ -6,7 +6,10 @@ import { Field, type FieldProps } from "./Field";
 import type { NumberFieldState } from "./useForm";
 
 export type NumberFieldProps = NumberFieldState &
-  Pick<FieldProps, "label" | "hint" | "placeholder" | "onEnter" | "slider">;
+  Pick<
+    FieldProps,
+    "label" | "hideLabel" | "hint" | "placeholder" | "onEnter" | "slider"
+  >;
 
 function keypadFor({ min, whole }: Range): FieldProps["keyboardType"] {
   // The iPhone's decimal pad has no minus sign.
