@@ -2,7 +2,12 @@ import { DASH, facts, type Words } from "i18n/words";
 import {
   bankVoltageOf,
   capacityOf,
+  needsExternalBms,
+  unitsOf,
+  type Arrangement,
+  type Bank,
   type Battery,
+  type LoadUse,
   type Component,
   type Suggestion,
 } from "sizing";
@@ -15,14 +20,51 @@ export function unitText(
   return `${words.t(`chemistry.${unit.chemistry}`)} ${words.volts(unit.unitVoltage)} ${words.ampHours(unit.unitAh)}`;
 }
 
-export function arrangementText(
-  { t }: Words,
-  row: Pick<Battery, "seriesCount" | "parallelCount">,
-): string {
-  return t("planner.arrangement", {
-    series: row.seriesCount,
-    parallel: row.parallelCount,
+/** How many batteries, and how they are joined. */
+export function arrangementText({ t }: Words, row: Arrangement): string {
+  const { seriesCount: series, parallelCount: parallel } = row;
+  const units = unitsOf(row);
+  if (units === 1) return t("planner.joined.single");
+  if (series > 1 && parallel > 1)
+    return t("planner.joined.both", { units, series, parallel });
+  return t(series > 1 ? "planner.joined.series" : "planner.joined.parallel", {
+    units,
   });
+}
+
+/** Null for a battery that protects itself, or needs no BMS. */
+export function bmsText(
+  { t }: Words,
+  battery: Battery,
+  component: Component | null,
+): string | null {
+  return needsExternalBms(battery, component) ? t("planner.needsBms") : null;
+}
+
+/** Null once a bank is installed, whose limit is then checked. */
+export function mustDeliverText(words: Words, bank: Bank): string | null {
+  return bank.mustDeliverA === null
+    ? null
+    : words.t("planner.mustDeliver", { current: words.amps(bank.mustDeliverA) });
+}
+
+export function recommendedText(words: Words, bank: Bank): string {
+  return facts(
+    words.t("documents.bankNeeded", {
+      capacity: words.ampHours(bank.recommendedAh),
+    }),
+    mustDeliverText(words, bank),
+  );
+}
+
+/** Null unless an inverter counts as on for longer than its own hours. */
+export function raisedHoursText(
+  words: Words,
+  use: LoadUse | undefined,
+): string | null {
+  return use?.isRaised
+    ? words.t("planner.raisedHours", { hours: words.hours(use.hours) })
+    : null;
 }
 
 /** A battery row in two lines: what its units are, and what they make together. */
@@ -37,6 +79,7 @@ export function batteryLines(
       arrangementText(words, battery),
       words.volts(bankVoltageOf(battery)),
       words.ampHours(capacityOf(battery)),
+      bmsText(words, battery, component),
     ),
   };
 }

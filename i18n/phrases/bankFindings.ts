@@ -1,7 +1,35 @@
 import { sentences, type Words } from "i18n/words";
-import type { BankFinding } from "sizing";
+import { PARALLEL_SHARE, type BankFinding, type Gap } from "sizing";
 
-export function bankFindingText(words: Words, found: BankFinding): string {
+function gapText({ t, amount, amps }: Words, { solar, hours }: Gap): string {
+  if (!solar && !hours) return t("findings.gap.none");
+  return sentences(
+    solar &&
+      t("findings.gap.solar", {
+        power: amount(solar.panelW, "W"),
+        current: amps(solar.currentA),
+        sun: amount(solar.sunHours, "h"),
+      }),
+    hours &&
+      t(solar ? "findings.gap.orHours" : "findings.gap.hours", {
+        hours: amount(hours.moreH, "h"),
+        charger: t(`chargerType.${hours.type}`),
+      }),
+  );
+}
+
+/** What to do about chargers that do not keep up. */
+export function shortfallAdvice(
+  words: Words,
+  { gap, unused }: Extract<BankFinding, { gap: Gap }>,
+): string {
+  return sentences(
+    unused && words.t(`findings.gap.${unused}`),
+    gapText(words, gap),
+  );
+}
+
+function causeText(words: Words, found: BankFinding): string {
   const { t, amps, volts, ampHours, amount, days, percent } = words;
   switch (found.code) {
     case "bankVoltage": {
@@ -29,6 +57,11 @@ export function bankFindingText(words: Words, found: BankFinding): string {
           found.systemV === 48 &&
           t("working.chargingVoltage"),
       );
+    case "chargerTooLow":
+      return t("findings.chargerTooLow.text", {
+        output: volts(found.outputV),
+        system: volts(found.systemV),
+      });
     case "bankTooSmall":
       return t("findings.bankTooSmall.text", {
         installed: ampHours(found.installedAh),
@@ -40,11 +73,22 @@ export function bankFindingText(words: Words, found: BankFinding): string {
         asked: days(found.autonomyDays),
       });
     case "chargeDeficit":
-      return t("findings.chargeDeficit.text", {
-        used: ampHours(found.usedAh),
-        charged: ampHours(found.chargedAh),
-        short: ampHours(found.shortAh),
-      });
+      return sentences(
+        t("findings.chargeDeficit.text", {
+          used: ampHours(found.usedAh),
+          charged: ampHours(found.chargedAh),
+          short: ampHours(found.shortAh),
+        }),
+        shortfallAdvice(words, found),
+      );
+    case "bankRunsDown":
+      return sentences(
+        found.floorDay === null
+          ? t("planner.chart.sinking")
+          : t("planner.chart.reachesFloor", { day: found.floorDay }),
+        t("planner.chart.losses"),
+        shortfallAdvice(words, found),
+      );
     case "chargeRate":
       return t("findings.chargeRate.text", {
         current: amps(found.chargeA),
@@ -56,6 +100,13 @@ export function bankFindingText(words: Words, found: BankFinding): string {
           peak: amps(found.peakA),
           limit: amps(found.limitA),
         }),
+        found.strings > 1 &&
+          t("findings.dischargeLimit.shared", {
+            strings: found.strings,
+            limit: amps(found.unitLimitA),
+            share: percent(PARALLEL_SHARE * 100),
+          }),
+        found.omitsMotors && t("findings.dischargeLimit.motors"),
         found.isAssumed && t("findings.dischargeLimit.assumed"),
       );
     case "coldLithium":
@@ -63,13 +114,16 @@ export function bankFindingText(words: Words, found: BankFinding): string {
         temperature: amount(found.coldestC, "°C"),
       });
     case "applianceTooLarge":
-      return t("findings.applianceTooLarge.text", {
+    case "inverterOverloaded":
+    case "appliancesTakeTurns":
+      return t(`findings.${found.code}.text`, {
         power: amount(found.powerW, "W"),
         inverter: amount(found.inverterW, "W"),
       });
     case "noBattery":
       return t("findings.noBattery.text", {
         capacity: ampHours(found.recommendedAh),
+ current: amps(found.peakA),
       });
     case "noCharger":
       return t("findings.noCharger.text", { capacity: ampHours(found.usedAh) });
@@ -84,7 +138,8 @@ export function bankFindingText(words: Words, found: BankFinding): string {
         advised: amps(found.advisedA),
       });
     case "leadFreezing":
-      return t("findings.leadFreezing.text", {
+    case "leadTooDeep":
+      return t(`findings.${found.code}.text`, {
         depth: percent(found.dodPct),
         advised: percent(found.advisedDodPct),
       });
@@ -93,10 +148,18 @@ export function bankFindingText(words: Words, found: BankFinding): string {
         strings: found.strings,
         advised: found.advised,
       });
+    case "externalBms":
     case "mixedChemistry":
     case "noAppliances":
     case "noInverter":
     case "unequalUnits":
       return t(`findings.${found.code}.text`);
   }
+}
+
+export function bankFindingText(words: Words, found: BankFinding): string {
+  const text = causeText(words, found);
+  return "day" in found && found.day !== null
+    ? words.t("days.named", { day: found.day, text })
+    : text;
 }

@@ -4,6 +4,7 @@ import { Figure } from "components/Figure";
 import { AnswerCard, Divider, Fill, Hint, Line, Wrap } from "components/layout";
 import { Type } from "components/Type";
 import { facts, useWords } from "i18n";
+import { energyKwh } from "sizing";
 import type { Planner } from "./usePlanner";
 
 export function Headline({ planner }: { planner: Planner }): ReactElement {
@@ -33,7 +34,7 @@ export function Headline({ planner }: { planner: Planner }): ReactElement {
           caption={
             recommendedAh > 0
               ? facts(
-                  amount(advice.recommendedKwh, "kWh", 1),
+                  amount(energyKwh(recommendedAh, plan.system.voltage), "kWh", 1),
                   volts(plan.system.voltage),
                   t(`chemistry.${demand.chemistry}`),
                 )

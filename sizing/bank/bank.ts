@@ -30,11 +30,25 @@ export interface Bank {
   installedV: number | null;
   installedAh: number;
   usableAh: number;
-  /** Negative when the installed bank is short. */
+  /** Negative when the installed bank is short. What heavy loads take is not spare. */
   spareAh: number;
   /** The installed bank, or the recommended one while there is none. */
   plannedAh: number;
   daysReached: number | null;
+  /** The current to ask of a bank that is only recommended. Null once one is installed. */
+  mustDeliverA: number | null;
+}
+
+function spareAhOf(
+  installedAh: number,
+  recommendedAh: number,
+  askedDays: number,
+  reachedDays: number | null,
+): number {
+  const unusedAh = reachedDays
+    ? Math.max(0, installedAh * (1 - askedDays / reachedDays))
+    : installedAh;
+  return Math.min(installedAh - recommendedAh, unusedAh);
 }
 
 export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
@@ -45,6 +59,7 @@ export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
   const steps = sizingSteps(demand);
   const recommendedAh = recommendedAhOf(steps);
   const installedAh = sum(rows, capacityOf);
+  const reachedDays = daysReached(demand, installedAh);
   return {
     demand,
     steps,
@@ -55,8 +70,9 @@ export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
     installedV: governing && rows.length > 0 ? bankVoltageOf(governing) : null,
     installedAh,
     usableAh: usableAh(demand, installedAh),
-    spareAh: installedAh - recommendedAh,
+    spareAh: spareAhOf(installedAh, recommendedAh, demand.autonomyDays, reachedDays),
     plannedAh: installedAh > 0 ? installedAh : recommendedAh,
-    daysReached: daysReached(demand, installedAh),
+    daysReached: reachedDays,
+ mustDeliverA: installedAh === 0 && recommendedAh > 0 ? energy.peakA : null,
   };
 }

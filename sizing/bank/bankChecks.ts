@@ -1,21 +1,26 @@
 import { exceeds } from "sizing/arithmetic";
+import { finding, type Finding, type Subject } from "sizing/findings";
+import { CHEMISTRY } from "sizing/model/chemistry";
+import type { Component } from "sizing/model/component";
+import type { Battery, Plan } from "sizing/model/records";
 import type { Bank } from "./bank";
 import {
   bankLimitA,
   bankVoltageOf,
+  limitedCurrentA,
   matchingSeries,
+  needsExternalBms,
   stringsOf,
   unitLimitA,
 } from "./batteries";
-import { CHEMISTRY } from "sizing/model/chemistry";
-import type { Energy } from "./energy";
-import { finding, type Finding, type Subject } from "sizing/findings";
-import type { Battery, Plan } from "sizing/model/records";
+import type { Peak } from "./energy";
+import type { Day } from "./measureDays";
 
 const BANK: Subject = { kind: "bank" };
 const ENOUGH_DAYS_SHARE = 0.95;
 /** A lead battery drained further than this can freeze. */
 const FROST_DOD_PCT = 40;
+const DEEPEST_LEAD_DOD_PCT = 80;
 
 function checkVoltages({ system, batteries }: Plan, bank: Bank): Finding[] {
   return batteries
@@ -33,42 +38,61 @@ function checkVoltages({ system, batteries }: Plan, bank: Bank): Finding[] {
     );
 }
 
-function checkCapacity({ batteries }: Plan, bank: Bank): Finding[] {
+function checkBms(
+  { batteries }: Plan,
+  components: readonly Component[],
+): Finding[] {
+  return batteries
+    .filter((row) =>
+      needsExternalBms(
+        row,
+        components.find(({ id }) => id === row.componentId),
+      ),
+    )
+    .map(({ id }) => finding("externalBms", { kind: "battery", id }, {}));
+}
+
+export function checkCapacity(
+  { batteries }: Plan,
+  { bank, energy, name: day }: Day,
+): Finding[] {
   const { installedAh, recommendedAh, daysReached } = bank;
   const { autonomyDays } = bank.demand;
   if (batteries.length === 0)
     return recommendedAh > 0
-      ? [finding("noBattery", BANK, { recommendedAh })]
+      ? [finding("noBattery", BANK, { recommendedAh, peakA: energy.peakA, day })]
       : [];
-  if (installedAh > 0 && exceeds(recommendedAh, installedAh)) {
-    return [finding("bankTooSmall", BANK, { installedAh, recommendedAh })];
-  }
+  if (installedAh > 0 && exceeds(recommendedAh, installedAh))
+    return [finding("bankTooSmall", BANK, { installedAh, recommendedAh, day })];
   return daysReached !== null &&
     exceeds(ENOUGH_DAYS_SHARE * autonomyDays, daysReached)
-    ? [finding("heavyLoads", BANK, { daysReached, autonomyDays })]
+    ? [finding("heavyLoads", BANK, { daysReached, autonomyDays, day })]
     : [];
 }
 
 function checkDischarge(
-  { peakA }: Energy,
+  peak: Peak,
   { rows, installedAh, demand }: Bank,
 ): Finding[] {
-  const [weakest] = [...rows].sort((a, b) => unitLimitA(a) - unitLimitA(b));
-  if (!weakest) return [];
-  const limitA = bankLimitA(unitLimitA(weakest), stringsOf(rows));
-  if (exceeds(peakA, limitA)) {
-    return [
-      finding("dischargeLimit", BANK, {
-        peakA,
-        limitA,
-        isAssumed: weakest.maxDischargeA === null,
-      }),
-    ];
-  }
+  if (rows.length === 0) return [];
+  const strings = stringsOf(rows);
+  const [overload] = rows
+    .map((row) => ({
+      peakA: limitedCurrentA(row, peak),
+      limitA: bankLimitA(unitLimitA(row), strings),
+      unitLimitA: unitLimitA(row),
+      strings,
+      isAssumed: row.maxDischargeA === null,
+      omitsMotors: limitedCurrentA(row, peak) < peak.peakA,
+    }))
+    .filter(({ peakA, limitA }) => exceeds(peakA, limitA))
+    .sort((a, b) => a.limitA - b.limitA);
+  if (overload) return [finding("dischargeLimit", BANK, overload)];
+
   const advisedA =
     (CHEMISTRY[demand.chemistry].advisedDischargeC ?? Infinity) * installedAh;
-  return exceeds(peakA, advisedA)
-    ? [finding("leadHighDischarge", BANK, { peakA, advisedA })]
+  return exceeds(peak.sustainedA, advisedA)
+    ? [finding("leadHighDischarge", BANK, { peakA: peak.sustainedA, advisedA })]
     : [];
 }
 
@@ -77,7 +101,8 @@ function checkMakeUp({ rows, demand: { chemistry } }: Bank): Finding[] {
     new Set(rows.map((row) => row[key])).size > 1;
   const findings: Finding[] = [];
   if (differIn("chemistry")) findings.push(finding("mixedChemistry", BANK, {}));
-  else if (differIn("unitAh") || differIn("unitVoltage"))
+  // Every row here matches the system, so 12 V and 12.8 V are two labels of one size.
+  else if (differIn("unitAh") || differIn("seriesCount"))
     findings.push(finding("unequalUnits", BANK, {}));
 
   const strings = stringsOf(rows);
@@ -87,25 +112,37 @@ function checkMakeUp({ rows, demand: { chemistry } }: Bank): Finding[] {
   return findings;
 }
 
-function checkFrost(
-  { system }: Plan,
-  { demand: { chemistry, dodPct } }: Bank,
-): Finding[] {
+function checkTreatment({ system }: Plan, { rows, demand }: Bank): Finding[] {
   const { coldestC } = system.bankPlan;
-  if (coldestC >= 0) return [];
-  if (chemistry === "lifepo4")
-    return [finding("coldLithium", BANK, { coldestC })];
-  return dodPct > FROST_DOD_PCT
-    ? [finding("leadFreezing", BANK, { dodPct, advisedDodPct: FROST_DOD_PCT })]
-    : [];
+  const { dodPct } = demand;
+  const units = [demand, ...rows];
+  const hasLithium = units.some(({ chemistry }) => chemistry === "lifepo4");
+  const lead = units.find(({ chemistry }) => chemistry !== "lifepo4");
+  const findings: Finding[] = [];
+  if (lead && dodPct > DEEPEST_LEAD_DOD_PCT) {
+    const advisedDodPct = CHEMISTRY[lead.chemistry].defaultDodPct;
+    findings.push(finding("leadTooDeep", BANK, { dodPct, advisedDodPct }));
+  }
+  if (coldestC < 0 && hasLithium)
+    findings.push(finding("coldLithium", BANK, { coldestC }));
+  if (coldestC < 0 && lead && dodPct > FROST_DOD_PCT)
+    findings.push(
+      finding("leadFreezing", BANK, { dodPct, advisedDodPct: FROST_DOD_PCT }),
+    );
+  return findings;
 }
 
-export function checkBank(plan: Plan, energy: Energy, bank: Bank): Finding[] {
+/** What is wrong with the batteries on any day. */
+export function checkBatteries(
+  plan: Plan,
+  { energy, bank }: Day,
+  components: readonly Component[],
+): Finding[] {
   return [
     ...checkVoltages(plan, bank),
-    ...checkCapacity(plan, bank),
     ...checkDischarge(energy, bank),
     ...checkMakeUp(bank),
-    ...checkFrost(plan, bank),
+    ...checkTreatment(plan, bank),
+    ...checkBms(plan, components),
   ];
 }

@@ -1,26 +1,37 @@
-import { exceeds, sum } from "sizing/arithmetic";
-import { finding, type Finding } from "sizing/findings";
-import { drawsOf, type Draw } from "./heavyLoads";
+import { sum } from "sizing/arithmetic";
 import type { Load, LoadKind, Voltage } from "sizing/model/records";
+import { hoursOn, type DayIndex } from "./days";
+import type { Draw } from "./heavyLoads";
+import { raisedIdleHours, type Mains } from "./inverters";
 
 export const INVERTER_EFFICIENCY = 0.85;
 
 export interface LoadUse {
   id: string;
+  hours: number;
+  /** An inverter that counts as on for longer than its own hours, because an appliance is. */
+  isRaised: boolean;
   dailyWh: number;
   dailyAh: number;
   /** What it takes from the bank while it draws. For an inverter, its idle current. */
   drawA: number;
-  allDay: boolean;
+  /** With nothing else on. An appliance keeps an inverter idling. */
+  aloneA: number;
 }
 
-export interface Energy {
-  dailyWh: number;
-  dailyAh: number;
+export interface Peak {
   /** Everything on at once. */
   peakA: number;
+  /** The same without motors, which run for minutes at most. */
+  sustainedA: number;
+}
+
+export interface Energy extends Peak {
+  dailyWh: number;
+  dailyAh: number;
   /** In the order of the loads. */
   uses: LoadUse[];
+  /** Heaviest first. */
   draws: Draw[];
 }
 
@@ -43,51 +54,72 @@ export function powerOf(
   return currentA * efficiencyOf(kind) * voltage;
 }
 
-function energyUseOf(load: Load, voltage: Voltage): LoadUse {
-  const isInverter = load.kind === "inverter";
-  const drawW = isInverter ? load.idleW : load.powerW / efficiencyOf(load.kind);
-  const dailyWh =
-    drawW * load.hoursPerDay * (isInverter ? 1 : load.dutyPct / 100);
-  return {
-    id: load.id,
-    dailyWh,
-    dailyAh: dailyWh / voltage,
-    drawA: drawW / voltage,
-    allDay: load.hoursPerDay === 24,
-  };
-}
-
-export function measureEnergy(
+export function measurePeak(
   loads: readonly Load[],
+  { inverters }: Mains,
   voltage: Voltage,
-): Energy {
-  const uses = loads.map((load) => energyUseOf(load, voltage));
-  const dailyWh = sum(uses, (use) => use.dailyWh);
+): Peak {
   // Appliances draw through the inverter, so only one of the two kinds counts.
-  const leftOut = loads.some((load) => load.kind === "inverter")
-    ? "appliance"
-    : "inverter";
-  const peakA = sum(loads, (load) =>
-    load.kind === leftOut ? 0 : currentOf(load, voltage),
-  );
-  const dailyAh = dailyWh / voltage;
-  return { dailyWh, dailyAh, peakA, uses, draws: drawsOf(uses, dailyAh) };
+  const leftOut = inverters.length > 0 ? "appliance" : "inverter";
+  const peak = { peakA: 0, sustainedA: 0 };
+  for (const load of loads) {
+    if (load.kind === leftOut) continue;
+    const currentA = currentOf(load, voltage);
+    peak.peakA += currentA;
+    if (load.kind !== "motor") peak.sustainedA += currentA;
+  }
+  return peak;
 }
 
-export function checkInverters(loads: readonly Load[]): Finding[] {
-  const inverters = loads.filter((load) => load.kind === "inverter");
-  const appliances = loads.filter((load) => load.kind === "appliance");
-  if (inverters.length === 0)
-    return appliances.length > 0
-      ? [finding("noInverter", { kind: "loads" }, {})]
-      : [];
-  if (appliances.length === 0)
-    return [finding("noAppliances", { kind: "loads" }, {})];
+function usesOf(
+  loads: readonly Load[],
+  mains: Mains,
+  voltage: Voltage,
+  day: DayIndex,
+): LoadUse[] {
+  const [largest] = mains.inverters;
+  const raisedH = raisedIdleHours(mains, day);
+  const idleW = largest?.idleW ?? 0;
+  return loads.map((load) => {
+    const { id, kind } = load;
+    const isRaised = load === largest && raisedH !== null;
+    const hours = isRaised ? raisedH : hoursOn(load, day);
+    const isInverter = kind === "inverter";
+    const drawW = isInverter ? load.idleW : load.powerW / efficiencyOf(kind);
+    const dailyWh = drawW * hours * (isInverter ? 1 : load.dutyPct / 100);
+    return {
+      id,
+      hours,
+      isRaised,
+      dailyWh,
+      dailyAh: dailyWh / voltage,
+      drawA: drawW / voltage,
+      aloneA: (kind === "appliance" ? drawW + idleW : drawW) / voltage,
+    };
+  });
+}
 
-  const inverterW = Math.max(...inverters.map((inverter) => inverter.powerW));
-  return appliances
-    .filter(({ powerW }) => exceeds(powerW, inverterW))
-    .map(({ id, powerW }) =>
-      finding("applianceTooLarge", { kind: "load", id }, { powerW, inverterW }),
-    );
+function drawsOf(uses: readonly LoadUse[], dailyAh: number): Draw[] {
+  if (dailyAh === 0) return [];
+  const averageA = (use: LoadUse): number =>
+    use.hours === 24 ? use.dailyAh / 24 : 0;
+  const backgroundA = sum(uses, averageA);
+  return uses
+    .map((use) => ({
+      share: use.dailyAh / dailyAh,
+      currentA: use.drawA + backgroundA - averageA(use),
+    }))
+    .sort((a, b) => b.currentA - a.currentA);
+}
+
+export function measureUse(
+  loads: readonly Load[],
+  mains: Mains,
+  voltage: Voltage,
+  day: DayIndex,
+): Omit<Energy, keyof Peak> {
+  const uses = usesOf(loads, mains, voltage, day);
+  const dailyWh = sum(uses, (use) => use.dailyWh);
+  const dailyAh = dailyWh / voltage;
+  return { dailyWh, dailyAh, uses, draws: drawsOf(uses, dailyAh) };
 }

@@ -1,9 +1,10 @@
-import { sum } from "sizing/arithmetic";
 import { CHEMISTRY } from "sizing/model/chemistry";
-import type { LoadUse } from "./energy";
 import type { Chemistry } from "sizing/model/records";
 
 const RATED_HOURS = 20;
+/** Drained faster than in five hours, lead gives even less than Peukert's law says. */
+const KNEE_HOURS = 5;
+const KNEE_EXPONENT = 0.1;
 
 /** Peukert's law against the 20-hour rating, with no credit for a slow discharge. */
 export function rateFactor(
@@ -11,10 +12,12 @@ export function rateFactor(
   currentA: number,
   capacityAh: number,
 ): number {
-  return Math.max(
-    1,
-    ((RATED_HOURS * currentA) / capacityAh) **
-      (CHEMISTRY[chemistry].peukert - 1),
+  const { peukert } = CHEMISTRY[chemistry];
+  const rateC = currentA / capacityAh;
+  if (peukert === 1 || RATED_HOURS * rateC <= 1) return 1;
+  return (
+    (RATED_HOURS * rateC) ** (peukert - 1) *
+    Math.max(1, KNEE_HOURS * rateC) ** KNEE_EXPONENT
   );
 }
 
@@ -25,23 +28,10 @@ export interface Draw {
   currentA: number;
 }
 
-/** Heaviest first. */
-export function drawsOf(uses: readonly LoadUse[], dailyAh: number): Draw[] {
-  if (dailyAh === 0) return [];
-  const averageA = (use: LoadUse): number =>
-    use.allDay ? use.dailyAh / 24 : 0;
-  const backgroundA = sum(uses, averageA);
-  return uses
-    .map((use) => ({
-      share: use.dailyAh / dailyAh,
-      currentA: use.drawA + backgroundA - averageA(use),
-    }))
-    .sort((a, b) => b.currentA - a.currentA);
-}
-
 /** How much more than its Ah a day's use costs a bank of a given size. */
 export type HeavyLoadFactor = (capacityAh: number) => number;
 
+/** `draws` come heaviest first. */
 export function heavyLoadFactor(
   draws: readonly Draw[],
   chemistry: Chemistry,

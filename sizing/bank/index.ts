@@ -1,25 +1,52 @@
-export { dailyAhOf } from "sizing/charging/charging";
+export {
+  chargeCurrentOf,
+  chargedAhOf,
+  dailyAhOf,
+  PANEL_YIELD,
+} from "sizing/charging/chargers";
+export { STEPS_PER_DAY } from "sizing/charging/cycle";
+export {
+  forecastCharge,
+  refillOf,
+  type ChargeForecast,
+} from "sizing/charging/forecast";
 export type { Bank } from "./bank";
 export type { SizingSteps } from "./bankSize";
 export {
   bankVoltageOf,
   capacityOf,
+  matchingArrangements,
   matchingSeries,
+  needsExternalBms,
+  PARALLEL_SHARE,
   unitLimitA,
+  unitsOf,
+  usualString,
   usualUnitVoltage,
+  type Arrangement,
 } from "./batteries";
+export { dailyHoursOf, hoursOn, type DayIndex } from "./days";
 export {
   currentOf,
   INVERTER_EFFICIENCY,
   powerOf,
   type LoadUse,
 } from "./energy";
+export type { Gap } from "./figures";
+export type { Day } from "./measureDays";
 export {
+  compareChemistries,
+  heavyLoadsAhOf,
   planBank,
+  runtimesOf,
   suggestionsFor,
   type BankAdvice,
   type ChemistryOption,
   type Runtime,
 } from "./planner";
-export { STEPS_PER_DAY, type ChargeForecast } from "./stateOfCharge";
-export { isSameUnit, unitOfComponent, type Suggestion } from "./suggestions";
+export {
+  energyKwh,
+  isSameUnit,
+  unitOfComponent,
+  type Suggestion,
+} from "./suggestions";

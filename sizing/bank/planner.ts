@@ -1,25 +1,20 @@
 import { exceeds, quotient, roundUp } from "sizing/arithmetic";
+import { rechargeOf } from "sizing/charging/charging";
+import { forecastCharge, type ChargeForecast } from "sizing/charging/forecast";
+import { CHEMISTRY } from "sizing/model/chemistry";
+import type { Component } from "sizing/model/component";
+import { CHEMISTRIES, type Chemistry, type Plan } from "sizing/model/records";
 import {
   demandOf,
   recommendedAhOf,
   sizingSteps,
   usableAh,
   withHeavyLoadsAh,
-  type Demand,
 } from "./bankSize";
-import { rechargeOf } from "sizing/charging/charging";
-import { CHEMISTRY } from "sizing/model/chemistry";
-import type { Evaluation } from "sizing/evaluate";
+import type { BankEvaluation } from "./evaluateBank";
 import { rateFactor } from "./heavyLoads";
-import type { Component } from "sizing/model/component";
-import { CHEMISTRIES, type Chemistry, type Plan } from "sizing/model/records";
-import { forecastCharge, type ChargeForecast } from "./stateOfCharge";
-import {
-  energyKwh,
-  suggestBanks,
-  type BankBrief,
-  type Suggestion,
-} from "./suggestions";
+import type { Day } from "./measureDays";
+import { suggestBanks, type BankBrief, type Suggestion } from "./suggestions";
 
 /** Heavy loads are worth a mention once they add more than 5%. */
 const NOTABLE_RATIO = 1.05;
@@ -39,10 +34,9 @@ export interface Runtime {
 }
 
 export interface BankAdvice {
-  recommendedKwh: number;
-  /** The size with heavy loads counted, where they are not and would add much. */
   heavyLoadsAh: number | null;
   suggestions: Suggestion[];
+  /** Of the deciding day. */
   forecast: ChargeForecast | null;
   chemistries: ChemistryOption[];
   runtimes: Runtime[];
@@ -51,24 +45,31 @@ export interface BankAdvice {
 /** The governing chemistry keeps its depth; any other starts from its default. */
 function briefFor(
   { system }: Plan,
-  { energy, bank }: Evaluation,
+  { days, decidingDay, energy, charging }: BankEvaluation,
   chemistry: Chemistry,
 ): BankBrief {
-  const governs = chemistry === bank.demand.chemistry;
-  const demand = governs
-    ? bank.demand
-    : demandOf(system, energy, chemistry, CHEMISTRY[chemistry].defaultDodPct);
+  function sized(day: Day): Pick<Day["bank"], "demand" | "steps"> {
+    if (chemistry === day.bank.demand.chemistry) return day.bank;
+    const { defaultDodPct } = CHEMISTRY[chemistry];
+    const demand = demandOf(system, day.energy, chemistry, defaultDodPct);
+    return { demand, steps: sizingSteps(demand) };
+  }
+  const deciding = sized(decidingDay);
+  const all = days.map((day) => (day === decidingDay ? deciding : sized(day)));
   return {
-    demand,
-    steps: governs ? bank.steps : sizingSteps(demand),
+    demand: deciding.demand,
+    // The margin is spare on top of the days, so it is left out of what reaches them.
+    days: all.map(({ demand, steps }) => ({ demand, lightAh: steps.ageing })),
+    recommendedAh: Math.max(...all.map(({ steps }) => recommendedAhOf(steps))),
     voltage: system.voltage,
-    peakA: energy.peakA,
+    peak: energy,
+    chargeA: charging.outputA,
   };
 }
 
 export function suggestionsFor(
   plan: Plan,
-  evaluation: Evaluation,
+  evaluation: BankEvaluation,
   chemistry: Chemistry,
   components: readonly Component[],
 ): Suggestion[] {
@@ -79,63 +80,61 @@ export function suggestionsFor(
   );
 }
 
-function optionFor(
+export function compareChemistries(
   plan: Plan,
-  evaluation: Evaluation,
-  chemistry: Chemistry,
-): ChemistryOption {
-  const { demand, steps, voltage } = briefFor(plan, evaluation, chemistry);
-  const { whPerKg, cycles } = CHEMISTRY[chemistry];
-  const capacityAh = recommendedAhOf(steps);
-  return {
-    chemistry,
-    capacityAh,
-    weightKg: (capacityAh * voltage) / whPerKg,
-    fullChargeH:
-      rechargeOf(demand, capacityAh, evaluation.charging.outputA)?.totalH ??
-      null,
-    cycles,
-  };
+  evaluation: BankEvaluation,
+): ChemistryOption[] {
+  return CHEMISTRIES.map((chemistry) => {
+    const brief = briefFor(plan, evaluation, chemistry);
+    const { demand, recommendedAh: capacityAh, voltage, chargeA } = brief;
+    const { whPerKg, cycles } = CHEMISTRY[chemistry];
+    return {
+      chemistry,
+      capacityAh,
+      weightKg: (capacityAh * voltage) / whPerKg,
+      fullChargeH: rechargeOf(demand, capacityAh, chargeA)?.totalH ?? null,
+      cycles,
+    };
+  });
 }
 
-function runtimeH(
-  demand: Demand,
-  capacityAh: number,
-  currentA: number,
-): number | null {
-  return quotient(
-    usableAh(demand, capacityAh),
-    currentA * rateFactor(demand.chemistry, currentA, capacityAh),
+/** The size with heavy loads counted, where they are not and would add much. */
+export function heavyLoadsAhOf({ bank, days }: BankEvaluation): number | null {
+  if (bank.demand.countsHeavyLoads) return null;
+  const heavyAh = Math.max(
+    ...days.map((day) => withHeavyLoadsAh(day.bank.demand, day.bank.steps.margin)),
   );
+  return exceeds(heavyAh, NOTABLE_RATIO * bank.steps.margin) &&
+    roundUp(heavyAh) > bank.recommendedAh
+    ? roundUp(heavyAh)
+    : null;
 }
 
-/** What the planner shows beyond `evaluate`, for the installed bank or else the recommended one. */
+export function runtimesOf({ bank, energy }: BankEvaluation): Runtime[] {
+  const { demand, plannedAh } = bank;
+  if (plannedAh === 0) return [];
+  const givesAh = usableAh(demand, plannedAh);
+  return energy.uses.map(({ id, aloneA }) => ({
+    loadId: id,
+    hours: quotient(
+      givesAh,
+      aloneA * rateFactor(demand.chemistry, aloneA, plannedAh),
+    ),
+  }));
+}
+
+/** All that the planner shows beyond `evaluate`, for the installed bank or else the recommended one. */
 export function planBank(
   plan: Plan,
-  evaluation: Evaluation,
+  evaluation: BankEvaluation,
   components: readonly Component[] = [],
 ): BankAdvice {
-  const { demand, steps, recommendedAh, plannedAh } = evaluation.bank;
-  const heavyAh = demand.countsHeavyLoads
-    ? steps.margin
-    : withHeavyLoadsAh(demand, steps.margin);
-  const isNotable =
-    exceeds(heavyAh, NOTABLE_RATIO * steps.margin) &&
-    roundUp(heavyAh) > recommendedAh;
+  const { chemistry } = evaluation.bank.demand;
   return {
-    recommendedKwh: energyKwh(recommendedAh, plan.system.voltage),
-    heavyLoadsAh: isNotable ? roundUp(heavyAh) : null,
-    suggestions: suggestionsFor(plan, evaluation, demand.chemistry, components),
-    forecast: forecastCharge(demand, plannedAh, plan.chargers),
-    chemistries: CHEMISTRIES.map((chemistry) =>
-      optionFor(plan, evaluation, chemistry),
-    ),
-    runtimes:
-      plannedAh === 0
-        ? []
-        : evaluation.energy.uses.map(({ id, drawA }) => ({
-            loadId: id,
-            hours: runtimeH(demand, plannedAh, drawA),
-          })),
+    heavyLoadsAh: heavyLoadsAhOf(evaluation),
+    suggestions: suggestionsFor(plan, evaluation, chemistry, components),
+    forecast: forecastCharge(evaluation.decidingDay),
+    chemistries: compareChemistries(plan, evaluation),
+    runtimes: runtimesOf(evaluation),
   };
 }

@@ -3,26 +3,26 @@ import {
   daysReached,
   withHeavyLoadsAh,
   type Demand,
-  type SizingSteps,
-  recommendedAhOf,
 } from "./bankSize";
 import {
   bankLimitA,
-  LITHIUM_LABEL_RATIO,
+  limitedCurrentA,
   matchingSeries,
+  needsExternalBms,
   unitLimitA,
   type BatteryUnit,
 } from "./batteries";
+import type { Peak } from "./energy";
+import { unitToLookFor } from "./unitToLookFor";
 import { CHEMISTRY } from "sizing/model/chemistry";
 import { RANGES } from "sizing/model/limits";
 import type { Component } from "sizing/model/component";
 import type { Battery, Voltage } from "sizing/model/records";
 
 const MOST_SHOWN = 3;
-const LOOSE_CELL_V = 3.65;
 
 export interface Suggestion {
-  /** A library component, the user's own unit, or a unit size to look for. */
+  /** A library component, the user's own unit, or a unit size to look for, which is no real battery and is never stored. */
   source: "catalog" | "own" | "lookFor";
   component: Component | null;
   battery: Omit<Battery, "id" | "systemId">;
@@ -34,13 +34,19 @@ export interface Suggestion {
   sizedBy: "energy" | "current";
   withinAdvisedStrings: boolean;
   needsExternalBms: boolean;
+  /** The most that it should be charged with, where the chargers give more. */
+  exceededChargeA: number | null;
 }
 
 export interface BankBrief {
+  /** Of the day that decides the size. */
   demand: Demand;
-  steps: SizingSteps;
+  /** Of every kind of day, with the Ah that reach its days before heavy loads. */
+  days: { demand: Demand; lightAh: number }[];
+  recommendedAh: number;
   voltage: Voltage;
-  peakA: number;
+  peak: Peak;
+  chargeA: number;
 }
 
 export function energyKwh(capacityAh: number, voltage: Voltage): number {
@@ -55,17 +61,19 @@ export function unitOfComponent(component: Component): BatteryUnit | null {
     unitVoltage: voltage,
     unitAh: capacityAh,
     maxDischargeA: component.maxContinuousDischargeA ?? null,
+    shortCircuitA: null,
     componentId: component.id,
   };
 }
 
 function arrange(
-  { demand, voltage, peakA }: BankBrief,
+  { demand, voltage, peak, chargeA }: BankBrief,
   neededAh: number,
-  { chemistry, unitVoltage, unitAh, maxDischargeA, componentId }: BatteryUnit,
+  unit: BatteryUnit,
   origin: Pick<Suggestion, "source" | "component">,
 ): Suggestion | null {
-  const unit = { chemistry, unitVoltage, unitAh, maxDischargeA, componentId };
+  const { chemistry, unitAh } = unit;
+  const peakA = limitedCurrentA(unit, peak);
   const { component } = origin;
   const seriesCount = matchingSeries(unit, voltage);
   if (seriesCount === null || (seriesCount > 1 && component?.parallelOnly))
@@ -83,11 +91,17 @@ function arrange(
 
   const units = seriesCount * parallelCount;
   const capacityAh = unitAh * parallelCount;
+  const { advisedStrings, maxChargeC } = CHEMISTRY[chemistry];
+  const mostChargeA = maxChargeC * capacityAh;
   return {
     ...origin,
     battery: {
-      ...unit,
-      shortCircuitA: null,
+      chemistry,
+      unitVoltage: unit.unitVoltage,
+      unitAh,
+      maxDischargeA: unit.maxDischargeA,
+      shortCircuitA: unit.shortCircuitA,
+      componentId: unit.componentId,
       seriesCount,
       parallelCount,
       dodPct: demand.dodPct,
@@ -98,57 +112,9 @@ function arrange(
     weightKg: component?.weightKg ? component.weightKg * units : null,
     daysReached: daysReached(demand, capacityAh),
     sizedBy: parallelCount > forEnergy ? "current" : "energy",
-    withinAdvisedStrings: parallelCount <= CHEMISTRY[chemistry].advisedStrings,
-    needsExternalBms:
-      component?.needsExternalBms ||
-      (chemistry === "lifepo4" && unitVoltage <= LOOSE_CELL_V),
-  };
-}
-
-/** The largest capacities commonly sold as one block, by the block's voltage. */
-const LARGEST_LITHIUM_AH = 300;
-const LARGEST_12_V_LEAD_AH = 260;
-const LARGEST_6_V_LEAD_AH = 450;
-const LARGEST_2_V_LEAD_AH = 3000;
-
-function roundUpToSold(value: number): number {
-  const step = value < 50 ? 5 : 10;
-  return Math.max(step, roundUp(value / step) * step);
-}
-
-/** A unit that would make a neat bank, for when no listed one does. */
-function unitToLookFor(
-  { demand: { chemistry }, voltage, peakA }: BankBrief,
-  neededAh: number,
-): BatteryUnit {
-  const isLithium = chemistry === "lifepo4";
-  const strings = Math.min(
-    CHEMISTRY[chemistry].advisedStrings,
-    Math.max(
-      1,
-      roundUp(
-        neededAh / (isLithium ? LARGEST_LITHIUM_AH : LARGEST_2_V_LEAD_AH),
-      ),
-    ),
-  );
-  const unitA = peakA / bankLimitA(1, strings);
-  // Unless its maker says more, a unit is trusted with 1C.
-  const unitAh = Math.min(
-    RANGES.capacityAh.max,
-    roundUpToSold(Math.max(neededAh / strings, unitA)),
-  );
-  const leadV =
-    unitAh <= LARGEST_12_V_LEAD_AH ? 12 : unitAh <= LARGEST_6_V_LEAD_AH ? 6 : 2;
-  return {
-    chemistry,
-    unitVoltage: isLithium
-      ? Number((voltage * LITHIUM_LABEL_RATIO).toFixed(1))
-      : leadV,
-    unitAh,
-    maxDischargeA: isLithium
-      ? Math.min(RANGES.currentA.max, roundUpToSold(unitA))
-      : null,
-    componentId: null,
+    withinAdvisedStrings: parallelCount <= advisedStrings,
+ needsExternalBms: needsExternalBms(unit, component),
+ exceededChargeA: exceeds(chargeA, mostChargeA) ? mostChargeA : null,
   };
 }
 
@@ -168,13 +134,11 @@ export function suggestBanks(
   ownUnit: BatteryUnit | null,
   components: readonly Component[],
 ): Suggestion[] {
-  const { demand, steps } = brief;
-  const recommendedAh = recommendedAhOf(steps);
+  const { demand, days, recommendedAh, voltage, peak } = brief;
   if (recommendedAh === 0) return [];
-  // The margin is spare on top of the days, so it is left out of what reaches them.
   const neededAh = Math.max(
     recommendedAh,
-    withHeavyLoadsAh(demand, steps.ageing),
+    ...days.map((day) => withHeavyLoadsAh(day.demand, day.lightAh)),
   );
 
   const candidates: (Suggestion | null)[] = [];
@@ -185,14 +149,17 @@ export function suggestBanks(
         ? unitOfComponent(component)
         : null;
     if (!unit) continue;
-    ownIsListed ||= ownUnit !== null && isSameUnit(unit, ownUnit);
+    const isOwn = ownUnit !== null && isSameUnit(unit, ownUnit);
+    ownIsListed ||= isOwn;
     candidates.push(
-      arrange(brief, neededAh, unit, { source: "catalog", component }),
+      arrange(brief, neededAh, isOwn ? ownUnit : unit, { source: "catalog", component }),
     );
   }
   if (ownUnit?.chemistry === demand.chemistry && !ownIsListed) {
+    const component =
+      components.find(({ id }) => id === ownUnit.componentId) ?? null;
     candidates.unshift(
-      arrange(brief, neededAh, ownUnit, { source: "own", component: null }),
+      arrange(brief, neededAh, ownUnit, { source: "own", component }),
     );
   }
 
@@ -200,18 +167,23 @@ export function suggestBanks(
     .filter((candidate) => candidate !== null)
     .sort(
       (a, b) =>
+        Number(a.needsExternalBms) - Number(b.needsExternalBms) ||
         Number(b.withinAdvisedStrings) - Number(a.withinAdvisedStrings) ||
         a.units - b.units ||
         a.capacityAh - b.capacityAh,
-    );
+    )
+    .slice(0, MOST_SHOWN);
   const isNeat = (bank: Suggestion): boolean =>
     bank.withinAdvisedStrings && !atLeast(bank.capacityAh, 2 * recommendedAh);
-  if (ranked.some(isNeat)) return ranked.slice(0, MOST_SHOWN);
+  if (ranked.some(isNeat)) return ranked;
 
-  const lookFor = arrange(brief, neededAh, unitToLookFor(brief, neededAh), {
+  const { chemistry } = demand;
+  const peakA = limitedCurrentA({ chemistry, maxDischargeA: null }, peak);
+  const wanted = unitToLookFor(chemistry, voltage, neededAh, peakA);
+  const lookFor = arrange(brief, neededAh, wanted, {
     source: "lookFor",
     component: null,
   });
-  if (lookFor && exceeds(brief.peakA, neededAh)) lookFor.sizedBy = "current";
+  if (lookFor && exceeds(peakA, neededAh)) lookFor.sizedBy = "current";
   return [...(lookFor ? [lookFor] : []), ...ranked].slice(0, MOST_SHOWN);
 }
