@@ -9,6 +9,7 @@ import {
   type Battery,
   type LoadUse,
   type Component,
+  type Remedy,
   type Suggestion,
 } from "sizing";
 import { componentName } from "./components";
@@ -45,7 +46,9 @@ export function bmsText(
 export function mustDeliverText(words: Words, bank: Bank): string | null {
   return bank.mustDeliverA === null
     ? null
-    : words.t("planner.mustDeliver", { current: words.amps(bank.mustDeliverA) });
+    : words.t("planner.mustDeliver", {
+        current: words.amps(bank.mustDeliverA),
+      });
 }
 
 export function recommendedText(words: Words, bank: Bank): string {
@@ -99,4 +102,34 @@ export function suggestionText(
 ): string {
   const unit = component ? componentName(component) : unitText(words, battery);
   return `${units} × ${source === "own" ? words.t("planner.ownUnit", { unit }) : unit}`;
+}
+
+export function remedyText(words: Words, remedy: Remedy): string {
+  const { t } = words;
+  switch (remedy.kind) {
+    case "arrange":
+      return t("planner.remedy.arrange", {
+        arrangement: arrangementText(words, remedy.arrangement),
+      });
+    case "enlarge":
+      return t("planner.remedy.enlarge", {
+        units: remedy.units,
+        capacity: words.ampHours(remedy.capacityAh),
+      });
+    case "depth":
+      return t("planner.remedy.depth", { depth: words.percent(remedy.dodPct) });
+    case "hours":
+      return t("planner.remedy.hours", {
+        charger: t(`chargerType.${remedy.type}`),
+        hours: words.amount(remedy.hours, "h"),
+      });
+    case "switchOn":
+      return t("planner.remedy.switchOn", {
+        charger: t(`chargerType.${remedy.type}`),
+      });
+    case "nominalVoltage":
+      return t("chargerEditor.useNominal", {
+        voltage: words.volts(remedy.volts),
+      });
+  }
 }

@@ -123,7 +123,7 @@ function causeText(words: Words, found: BankFinding): string {
     case "noBattery":
       return t("findings.noBattery.text", {
         capacity: ampHours(found.recommendedAh),
- current: amps(found.peakA),
+        current: amps(found.peakA),
       });
     case "noCharger":
       return t("findings.noCharger.text", { capacity: ampHours(found.usedAh) });

@@ -5,6 +5,7 @@ import { Figure } from "components/Figure";
 import { AnswerCard, Line, Wrap } from "components/layout";
 import { Type } from "components/Type";
 import { useWords } from "i18n";
+import { DaySwitch, useShownDay } from "screens/planner/shownDay";
 import { sum, type Evaluation, type Plan } from "sizing";
 import { PALETTES } from "utils/theme";
 
@@ -13,11 +14,11 @@ const COLORS = PALETTES.dark.series;
 /** Where the day's energy goes, largest first. */
 export function EnergyCard({
   plan,
-  energy,
 }: {
   plan: Plan;
-  energy: Evaluation["energy"];
+  energy?: Evaluation["energy"];
 }): ReactElement {
+  const { energy } = useShownDay(plan);
   const { t, amount, ampHours, volts, percent } = useWords();
   const ranked = energy.uses
     .map(({ dailyWh }, index) => ({
@@ -41,6 +42,7 @@ export function EnergyCard({
 
   return (
     <AnswerCard gap={10}>
+      <DaySwitch plan={plan} />
       <Wrap gap={8}>
         <Figure
           share="47%"

@@ -34,7 +34,11 @@ export function Headline({ planner }: { planner: Planner }): ReactElement {
           caption={
             recommendedAh > 0
               ? facts(
-                  amount(energyKwh(recommendedAh, plan.system.voltage), "kWh", 1),
+                  amount(
+                    energyKwh(recommendedAh, plan.system.voltage),
+                    "kWh",
+                    1,
+                  ),
                   volts(plan.system.voltage),
                   t(`chemistry.${demand.chemistry}`),
                 )

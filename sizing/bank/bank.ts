@@ -70,9 +70,14 @@ export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
     installedV: governing && rows.length > 0 ? bankVoltageOf(governing) : null,
     installedAh,
     usableAh: usableAh(demand, installedAh),
-    spareAh: spareAhOf(installedAh, recommendedAh, demand.autonomyDays, reachedDays),
+    spareAh: spareAhOf(
+      installedAh,
+      recommendedAh,
+      demand.autonomyDays,
+      reachedDays,
+    ),
     plannedAh: installedAh > 0 ? installedAh : recommendedAh,
     daysReached: reachedDays,
- mustDeliverA: installedAh === 0 && recommendedAh > 0 ? energy.peakA : null,
+    mustDeliverA: installedAh === 0 && recommendedAh > 0 ? energy.peakA : null,
   };
 }

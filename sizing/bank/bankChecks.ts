@@ -60,7 +60,13 @@ export function checkCapacity(
   const { autonomyDays } = bank.demand;
   if (batteries.length === 0)
     return recommendedAh > 0
-      ? [finding("noBattery", BANK, { recommendedAh, peakA: energy.peakA, day })]
+      ? [
+          finding("noBattery", BANK, {
+            recommendedAh,
+            peakA: energy.peakA,
+            day,
+          }),
+        ]
       : [];
   if (installedAh > 0 && exceeds(recommendedAh, installedAh))
     return [finding("bankTooSmall", BANK, { installedAh, recommendedAh, day })];

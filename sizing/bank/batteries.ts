@@ -19,7 +19,12 @@ const LEAST_PROTECTED_V = 12;
 
 export type BatteryUnit = Pick<
   Battery,
-  "chemistry" | "unitVoltage" | "unitAh" | "maxDischargeA" | "shortCircuitA" | "componentId"
+  | "chemistry"
+  | "unitVoltage"
+  | "unitAh"
+  | "maxDischargeA"
+  | "shortCircuitA"
+  | "componentId"
 >;
 
 export type Arrangement = Pick<Battery, "seriesCount" | "parallelCount">;
@@ -139,5 +144,8 @@ export function usualString(
   chemistry: Chemistry,
   voltage: Voltage,
 ): Pick<Battery, "unitVoltage" | "seriesCount"> {
-  return { unitVoltage: usualUnitVoltage(chemistry), seriesCount: voltage / 12 };
+  return {
+    unitVoltage: usualUnitVoltage(chemistry),
+    seriesCount: voltage / 12,
+  };
 }

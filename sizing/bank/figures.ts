@@ -45,11 +45,22 @@ export interface BankFigures {
   bankTooSmall: OnDay & { installedAh: number; recommendedAh: number };
   heavyLoads: OnDay & { daysReached: number; autonomyDays: number };
   /** `floorDay` is null for a bank that sinks and stays above its floor for now. */
- bankRunsDown: Shortfall & { floorDay: number | null };
- chargeDeficit: Shortfall & { chargedAh: number; usedAh: number; shortAh: number };
+  bankRunsDown: Shortfall & { floorDay: number | null };
+  chargeDeficit: Shortfall & {
+    chargedAh: number;
+    usedAh: number;
+    shortAh: number;
+  };
   chargeRate: { chargeA: number; limitA: number };
-  dischargeLimit: { peakA: number; limitA: number; unitLimitA: number; strings: number; isAssumed: boolean; omitsMotors: boolean };
- leadTooDeep: { dodPct: number; advisedDodPct: number };
+  dischargeLimit: {
+    peakA: number;
+    limitA: number;
+    unitLimitA: number;
+    strings: number;
+    isAssumed: boolean;
+    omitsMotors: boolean;
+  };
+  leadTooDeep: { dodPct: number; advisedDodPct: number };
   mixedChemistry: object;
   coldLithium: { coldestC: number };
   noAppliances: object;

@@ -25,7 +25,16 @@ export {
   usualUnitVoltage,
   type Arrangement,
 } from "./batteries";
-export { dailyHoursOf, hoursOn, type DayIndex } from "./days";
+export { dailyHoursOf, hoursOn, type DailyHours, type DayIndex } from "./days";
+export {
+  withBankSettings,
+  withChemistry,
+  withDays,
+  withDepth,
+  withoutBattery,
+  withoutSecondDay,
+  type PlanEdit,
+} from "./edits";
 export {
   currentOf,
   INVERTER_EFFICIENCY,
@@ -44,6 +53,7 @@ export {
   type ChemistryOption,
   type Runtime,
 } from "./planner";
+export { remediesFor, type Remedy } from "./remedies";
 export {
   energyKwh,
   isSameUnit,

@@ -102,7 +102,9 @@ export function compareChemistries(
 export function heavyLoadsAhOf({ bank, days }: BankEvaluation): number | null {
   if (bank.demand.countsHeavyLoads) return null;
   const heavyAh = Math.max(
-    ...days.map((day) => withHeavyLoadsAh(day.bank.demand, day.bank.steps.margin)),
+    ...days.map((day) =>
+      withHeavyLoadsAh(day.bank.demand, day.bank.steps.margin),
+    ),
   );
   return exceeds(heavyAh, NOTABLE_RATIO * bank.steps.margin) &&
     roundUp(heavyAh) > bank.recommendedAh

@@ -1,9 +1,5 @@
 import { atLeast, exceeds, roundUp, same } from "sizing/arithmetic";
-import {
-  daysReached,
-  withHeavyLoadsAh,
-  type Demand,
-} from "./bankSize";
+import { daysReached, withHeavyLoadsAh, type Demand } from "./bankSize";
 import {
   bankLimitA,
   limitedCurrentA,
@@ -113,8 +109,8 @@ function arrange(
     daysReached: daysReached(demand, capacityAh),
     sizedBy: parallelCount > forEnergy ? "current" : "energy",
     withinAdvisedStrings: parallelCount <= advisedStrings,
- needsExternalBms: needsExternalBms(unit, component),
- exceededChargeA: exceeds(chargeA, mostChargeA) ? mostChargeA : null,
+    needsExternalBms: needsExternalBms(unit, component),
+    exceededChargeA: exceeds(chargeA, mostChargeA) ? mostChargeA : null,
   };
 }
 
@@ -152,7 +148,10 @@ export function suggestBanks(
     const isOwn = ownUnit !== null && isSameUnit(unit, ownUnit);
     ownIsListed ||= isOwn;
     candidates.push(
-      arrange(brief, neededAh, isOwn ? ownUnit : unit, { source: "catalog", component }),
+      arrange(brief, neededAh, isOwn ? ownUnit : unit, {
+        source: "catalog",
+        component,
+      }),
     );
   }
   if (ownUnit?.chemistry === demand.chemistry && !ownIsListed) {

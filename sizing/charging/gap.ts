@@ -36,7 +36,10 @@ function leastThat(
   if (!passes(last)) return null;
   let [failing, passing] = [first, last];
   for (let stride = 1; passing - failing > 1; stride *= 4) {
-    const next = Math.min(failing + stride, Math.floor((failing + passing) / 2));
+    const next = Math.min(
+      failing + stride,
+      Math.floor((failing + passing) / 2),
+    );
     if (passes(next)) passing = next;
     else failing = next;
   }
@@ -67,7 +70,11 @@ function moreSolar(
   );
   return steps === null
     ? null
-    : { panelW: steps * PANEL_STEP_W, currentA: steps * stepA, sunHours: hours };
+    : {
+        panelW: steps * PANEL_STEP_W,
+        currentA: steps * stepA,
+        sunHours: hours,
+      };
 }
 
 /** Nobody can add hours of sun. Of the others, a charger in daily use comes first, then the stronger. */
@@ -87,7 +94,8 @@ function moreHours(
     const totalOf = (steps: number): number =>
       Math.min(24, Number((hours + steps / STEPS_PER_HOUR).toFixed(9)));
     const steps = leastThat(
-      (count) => holds(loaded, [...others, { currentA, hours: totalOf(count) }]),
+      (count) =>
+        holds(loaded, [...others, { currentA, hours: totalOf(count) }]),
       Math.max(1, roundUp((missingAh / currentA) * STEPS_PER_HOUR)),
       roundUp((24 - hours) * STEPS_PER_HOUR),
     );
