@@ -1,3 +1,0 @@
-import { runExpo } from "./runExpo";
-
-runExpo(process.argv.slice(2));
