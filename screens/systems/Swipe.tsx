@@ -51,7 +51,6 @@ export function Swipe({ actions, children }: SwipeProps): ReactElement {
 
   return (
     <View testID="swipe">
-      {" "}
       <Swipeable
         renderRightActions={renderActions}
         overshootRight={false}
