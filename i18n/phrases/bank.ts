@@ -14,6 +14,9 @@ import {
 } from "sizing";
 import { componentName } from "./components";
 
+export { shortfallAdvice } from "./bankFindings";
+export * from "./bankWorking";
+
 export function unitText(
   words: Words,
   unit: Pick<Battery, "chemistry" | "unitVoltage" | "unitAh">,

@@ -1,88 +1,103 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
+import { QuietLink } from "components/buttons";
 import { Fold } from "components/Fold";
 import { FormScroll } from "components/form/FormScroll";
 import { Stack } from "components/layout";
-import { FindingList } from "components/Notice";
 import { useWords } from "i18n";
 import { ChemistryChoice } from "screens/editing/choices";
 import { findingsAbout, type Plan } from "sizing";
+import { evaluationOf } from "store";
+import { planFor } from "./bankActions";
 import { BatteryCards } from "./BatteryCards";
 import { ChargeChart } from "./ChargeChart";
 import { ChemistryTable } from "./ChemistryTable";
 import { Conditions } from "./Conditions";
-import { DialSlider } from "./DialSlider";
+import { DialSlider, useDialledPlan } from "./dials";
 import { Headline } from "./Headline";
+import { RemediedFindings } from "./Remedies";
 import { Runtimes } from "./Runtimes";
 import { SizingWorking } from "./SizingWorking";
 import { Suggestions } from "./Suggestions";
-import { Trailing } from "./Trailing";
-import { usePlanner, type Planner } from "./usePlanner";
 
-function Banks({ planner }: { planner: Planner }): ReactElement {
-  const { bank, findings } = planner.evaluation;
-  const { forecast } = planner.advice;
+function Banks({ plan }: { plan: Plan }): ReactElement {
+  const { bank, findings } = evaluationOf(plan);
+  // This page is itself the answer to "no battery yet".
+  const shown = findingsAbout(findings, { kind: "bank" }).filter(
+    ({ code }) => code !== "noBattery",
+  );
   return (
     <>
-      {/* This page is itself the answer to "no battery yet". */}
-      <FindingList
-        findings={findingsAbout(findings, { kind: "bank" }).filter(
-          ({ code }) => code !== "noBattery",
-        )}
-      />
-      <BatteryCards plan={planner.plan} findings={findings} />
-      {bank.recommendedAh > 0 && <Suggestions planner={planner} />}
-      {forecast && (
-        <ChargeChart forecast={forecast} capacityAh={bank.plannedAh} />
+      <RemediedFindings plan={plan} findings={shown} />
+      <BatteryCards plan={plan} />
+      {bank.recommendedAh > 0 && (
+        <>
+          <Suggestions plan={plan} />
+          <ChargeChart plan={plan} />
+        </>
       )}
     </>
   );
 }
 
-function Details({ planner }: { planner: Planner }): ReactElement | null {
+function Details({ plan }: { plan: Plan }): ReactElement | null {
   const { t } = useWords();
-  if (planner.evaluation.bank.recommendedAh === 0) return null;
+  if (evaluationOf(plan).bank.recommendedAh === 0) return null;
   return (
     <>
-      <Fold title={t("working.title")}>
-        <SizingWorking planner={planner} />
+      <Fold title={t("planner.why")}>
+        <SizingWorking plan={plan} />
       </Fold>
       <Fold title={t("planner.compare.title")}>
-        <ChemistryTable planner={planner} />
+        <ChemistryTable plan={plan} />
       </Fold>
       <Fold title={t("planner.runtime.title")}>
-        <Runtimes planner={planner} />
+        <Runtimes plan={plan} />
       </Fold>
     </>
   );
 }
 
-export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
+function DaysLink({ plan }: { plan: Plan }): ReactElement | null {
   const { t } = useWords();
-  const planner = usePlanner(stored);
+  const navigation = useNavigation();
+  const { id: systemId, dayNames } = plan.system;
+  if (!dayNames && plan.loads.length === 0) return null;
+  return (
+    <QuietLink
+      label={t(dayNames ? "days.edit" : "days.add")}
+      onPress={() => navigation.navigate("DayHours", { systemId })}
+    />
+  );
+}
+
+export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const [plan, dials] = useDialledPlan(stored);
+  // The headline answers a key or a slider at once, and the rest of the page follows.
+  const trailing = useDeferredValue(plan);
   return (
     <FormScroll>
-      <Headline planner={planner} />
+      <Headline plan={plan} />
       <ChemistryChoice
-        value={planner.evaluation.bank.demand.chemistry}
-        onChange={planner.planFor}
+        value={evaluationOf(stored).bank.demand.chemistry}
+        onChange={(chemistry) => planFor(words, stored, chemistry)}
       />
       <Stack gap={0}>
         <DialSlider
-          planner={planner}
-          dial="autonomyDays"
+          dials={dials}
+          name="autonomy"
           label={t("systemEditor.autonomy")}
         />
-        <DialSlider
-          planner={planner}
-          dial="dodPct"
-          label={t("planner.depth")}
-        />
+        <DialSlider dials={dials} name="depth" label={t("planner.depth")} />
+        <DaysLink plan={stored} />
       </Stack>
-      <Trailing planner={planner} Part={Banks} />
+      <Banks plan={trailing} />
       <View>
-        <Conditions planner={planner} />
-        <Trailing planner={planner} Part={Details} />
+        <Conditions plan={plan} dials={dials} />
+        <Details plan={trailing} />
       </View>
     </FormScroll>
   );

@@ -4,51 +4,55 @@ import { findComponent } from "catalog";
 import { AddCard } from "components/buttons";
 import { Icon } from "components/Icon";
 import { Card, Section } from "components/layout";
-import { FindingList } from "components/Notice";
 import { Row } from "components/Row";
+import { Tap } from "components/Tap";
 import { batteryLines, useWords } from "i18n";
-import { findingsAbout, type Finding, type Plan } from "sizing";
+import { showRefusal } from "screens/editing/save";
+import {
+  findingsAbout,
+  MAX_BATTERY_ROWS,
+  problemsIn,
+  type Plan,
+} from "sizing";
+import { evaluationOf } from "store";
+import { RemediedFindings } from "./Remedies";
 
-export function BatteryCards({
-  plan,
-  findings,
-}: {
-  plan: Plan;
-  findings: readonly Finding[];
-}): ReactElement {
+export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
   const systemId = plan.system.id;
+  const problems = problemsIn(evaluationOf(plan).findings);
+
+  function add(): void {
+    if (plan.batteries.length >= MAX_BATTERY_ROWS)
+      showRefusal(words, "tooManyBatteries");
+    else navigation.navigate("BatteryEditor", { systemId });
+  }
+
   return (
     <Section title={t("planner.batteries")}>
       {plan.batteries.map((battery) => {
-        const part = findComponent(battery.componentId);
+        const { id, componentId } = battery;
         return (
-          <Card
-            key={battery.id}
-            onPress={() =>
-              navigation.navigate("BatteryEditor", { systemId, id: battery.id })
-            }
-          >
-            <Row
-              icon="battery"
-              {...batteryLines(words, battery, part)}
-              end={<Icon name="next" tone="muted" />}
-            />
-            <FindingList
-              findings={findingsAbout(findings, {
-                kind: "battery",
-                id: battery.id,
-              })}
+          <Card key={id}>
+            <Tap
+              onPress={() => navigation.navigate("BatteryEditor", { systemId, id })}
+            >
+              <Row
+                icon="battery"
+                {...batteryLines(words, battery, findComponent(componentId))}
+                end={<Icon name="next" tone="muted" />}
+              />
+            </Tap>
+            <RemediedFindings
+              plan={plan}
+              findings={findingsAbout(problems, { kind: "battery", id })}
             />
           </Card>
         );
       })}
-      <AddCard
-        label={t("planner.add")}
-        onPress={() => navigation.navigate("BatteryEditor", { systemId })}
-      />
+      <AddCard label={t("planner.add")} onPress={add} />
     </Section>
   );
 }

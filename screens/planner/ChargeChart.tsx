@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Card, Hint, Line, Section, Wrap } from "components/layout";
+import { Card, Divider, Hint, Line, Section, Stack, Wrap } from "components/layout";
 import { Type } from "components/Type";
-import { sentences, useWords, type Words } from "i18n";
-import type { ChargeForecast } from "sizing";
+import { sentences, shortfallAdvice, useWords, type Words } from "i18n";
+import { forecastCharge, type Bank, type ChargeForecast, type Plan } from "sizing";
+import { evaluationOf } from "store";
 import { usePalette } from "utils/theme";
 import { ChargePlot, UNCHARGED_DASHES } from "./ChargePlot";
+import { Remedies } from "./Remedies";
+import { DaySwitch, useShownDay } from "./shownDay";
 
 function verdictText({ t, days }: Words, forecast: ChargeForecast): string {
   const { verdict, charged } = forecast;
@@ -45,46 +48,80 @@ function Key({
   );
 }
 
-export function ChargeChart({
+function Forecast({
   forecast,
-  capacityAh,
+  bank,
 }: {
   forecast: ChargeForecast;
-  capacityAh: number;
+  bank: Bank;
 }): ReactElement {
   const words = useWords();
   const { t } = words;
   const palette = usePalette();
+  const subject = t(
+    bank.installedAh > 0 ? "planner.chart.ofInstalled" : "planner.chart.ifRecommended",
+    { capacity: words.ampHours(bank.plannedAh) },
+  );
+  const runsDown = forecast.charged !== null && forecast.verdict.kind !== "holds";
+  return (
+    <>
+      <Stack gap={2}>
+        <Hint>{subject}</Hint>
+        <Type look="strong" tone={runsDown ? "warning" : "ink"}>
+          {verdictText(words, forecast)}
+        </Type>
+      </Stack>
+      <ChargePlot forecast={forecast} />
+      <Wrap style={styles.keys}>
+        {forecast.charged && (
+          <Key label={t("planner.chart.charged")} color={palette.accent} />
+        )}
+        <Key
+          label={t("planner.chart.uncharged")}
+          color={palette.muted}
+          dashes={UNCHARGED_DASHES}
+        />
+        <Key
+          label={t("planner.chart.floor", {
+            share: words.percent(forecast.floor * 100),
+          })}
+          color={palette.error}
+        />
+      </Wrap>
+      <Hint>
+        {sentences(
+          forecast.lossesDecide && t("planner.chart.losses"),
+          t("planner.chart.averaged"),
+        )}
+      </Hint>
+    </>
+  );
+}
+
+export function ChargeChart({ plan }: { plan: Plan }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const day = useShownDay(plan);
+  const forecast = forecastCharge(day);
+  const shortfall = evaluationOf(plan)
+    .findings.filter((found) => "gap" in found)
+    .find((found) => found.day === day.name);
   return (
     <Section title={t("planner.chart.title")}>
       <Card>
-        <Type look="strong">{verdictText(words, forecast)}</Type>
-        <ChargePlot forecast={forecast} />
-        <Wrap style={styles.keys}>
-          {forecast.charged && (
-            <Key label={t("planner.chart.charged")} color={palette.accent} />
-          )}
-          <Key
-            label={t("planner.chart.uncharged")}
-            color={palette.muted}
-            dashes={UNCHARGED_DASHES}
-          />
-          <Key
-            label={t("planner.chart.floor", {
-              share: words.percent(forecast.floor * 100),
-            })}
-            color={palette.error}
-          />
-        </Wrap>
-        <Hint>
-          {sentences(
-            forecast.lossesDecide && t("planner.chart.losses"),
-            t("planner.chart.forBank", {
-              capacity: words.ampHours(capacityAh),
-            }),
-            t("planner.chart.averaged"),
-          )}
-        </Hint>
+        <DaySwitch plan={plan} />
+        {forecast ? (
+          <Forecast forecast={forecast} bank={day.bank} />
+        ) : (
+          <Hint>{t("days.noUse")}</Hint>
+        )}
+        {shortfall && (
+          <>
+            <Divider />
+            <Type look="small">{shortfallAdvice(words, shortfall)}</Type>
+            <Remedies plan={plan} finding={shortfall} />
+          </>
+        )}
       </Card>
     </Section>
   );

@@ -4,23 +4,24 @@ import { Card, Hint, Stack, Wrap } from "components/layout";
 import { Row } from "components/Row";
 import { StatusBadge } from "components/StatusBadge";
 import { sentences, useWords } from "i18n";
-import type { Planner } from "./usePlanner";
+import { compareChemistries, type Plan } from "sizing";
+import { evaluationOf } from "store";
+import { planFor } from "./bankActions";
 
 export function ChemistryTable({
-  planner,
-}: {
-  planner: Planner;
-}): ReactElement {
-  const { t, ampHours, amount, hours, number } = useWords();
-  const { bank, charging } = planner.evaluation;
+plan }: { plan: Plan }): ReactElement {
+  const words = useWords();
+const { t, ampHours, amount, hours, number } = words;
+const evaluation = evaluationOf(plan);
+  const { bank, charging } = evaluation;
   return (
     <Stack gap={8}>
-      {planner.advice.chemistries.map(
+      {compareChemistries(plan, evaluation).map(
         ({ chemistry, capacityAh, weightKg, fullChargeH, cycles }) => (
           <Card
             key={chemistry}
             gap={6}
-            onPress={() => planner.planFor(chemistry)}
+            onPress={() => planFor(words, plan, chemistry)}
           >
             <Row
               title={t(`chemistry.${chemistry}`)}

@@ -4,13 +4,17 @@ import { Card } from "components/layout";
 import { Fact } from "components/Row";
 import { Toggle } from "components/Toggle";
 import { facts, useWords } from "i18n";
-import { DialSlider } from "./DialSlider";
-import type { Planner } from "./usePlanner";
+import type { Plan } from "sizing";
+import { evaluationOf } from "store";
+import { setCondition } from "./bankActions";
+import { DialSlider, type Dials } from "./dials";
 
-export function Conditions({ planner }: { planner: Planner }): ReactElement {
-  const { t, amount, percent, ampHours } = useWords();
+export function Conditions({ plan, dials }: { plan: Plan; dials: Dials }): ReactElement {
+  const words = useWords();
+const { t, amount, percent, ampHours } = words;
+const { id, bankPlan } = plan.system;
   const { coldestC, ageing, marginPct, heavyLoads } =
-    planner.plan.system.bankPlan;
+    bankPlan;
   const summary = facts(
     amount(coldestC, "°C"),
     ageing && t("planner.conditions.ageing"),
@@ -23,12 +27,12 @@ export function Conditions({ planner }: { planner: Planner }): ReactElement {
       <Card>
         <Fact
           label={t("planner.recommended")}
-          value={ampHours(planner.evaluation.bank.recommendedAh)}
+          value={ampHours(evaluationOf(plan).bank.recommendedAh)}
         />
       </Card>
       <DialSlider
-        planner={planner}
-        dial="coldestC"
+        dials={dials}
+        name="coldest"
         label={t("planner.conditions.coldest")}
         hint={t("planner.conditions.coldestHint")}
       />
@@ -36,18 +40,18 @@ export function Conditions({ planner }: { planner: Planner }): ReactElement {
         label={t("planner.conditions.ageing")}
         hint={t("planner.conditions.ageingHint")}
         value={ageing}
-        onChange={(isOn) => planner.setCondition({ ageing: isOn })}
+        onChange={(isOn) => setCondition(words, id, { ageing: isOn })}
       />
       <DialSlider
-        planner={planner}
-        dial="marginPct"
+        dials={dials}
+        name="margin"
         label={t("planner.conditions.margin")}
       />
       <Toggle
         label={t("planner.conditions.heavyLoads")}
         hint={t("planner.conditions.heavyLoadsHint")}
         value={heavyLoads}
-        onChange={(isOn) => planner.setCondition({ heavyLoads: isOn })}
+        onChange={(isOn) => setCondition(words, id, { heavyLoads: isOn })}
       />
     </Fold>
   );

@@ -3,25 +3,85 @@ import { Pill } from "components/buttons";
 import { Figure } from "components/Figure";
 import { AnswerCard, Divider, Fill, Hint, Line, Wrap } from "components/layout";
 import { Type } from "components/Type";
-import { facts, useWords } from "i18n";
-import { energyKwh } from "sizing";
-import type { Planner } from "./usePlanner";
+import { facts, mustDeliverText, useWords } from "i18n";
+import { energyKwh, heavyLoadsAhOf, type Bank, type Plan } from "sizing";
+import { evaluationOf } from "store";
+import { setCondition } from "./bankActions";
 
-export function Headline({ planner }: { planner: Planner }): ReactElement {
-  const { t, amount, ampHours, volts, days } = useWords();
-  const { plan, evaluation, advice } = planner;
-  const {
-    recommendedAh,
-    installedAh,
-    installedV,
-    usableAh,
-    daysReached,
-    spareAh,
-    demand,
-  } = evaluation.bank;
-  const isShort = evaluation.findings.some(
-    ({ code }) => code === "bankTooSmall",
+function InstalledFigures({ bank }: { bank: Bank }): ReactElement {
+  const { t, ampHours, days } = useWords();
+  const { usableAh, daysReached, spareAh, shortfall, demand } = bank;
+  const isShort = shortfall === "capacity";
+  const endsEarly = shortfall === "heavyLoads";
+  return (
+    <>
+      <Divider />
+      <Wrap gap={8}>
+        <Figure
+          size="strong"
+          share="30%"
+          label={t("planner.usable")}
+          value={ampHours(usableAh)}
+        />
+        <Figure
+          size="strong"
+          share="30%"
+          label={t("planner.lasts")}
+          value={days(daysReached)}
+          tone={endsEarly ? "warning" : "ink"}
+          caption={
+            endsEarly && t("planner.ofAsked", { days: days(demand.autonomyDays) })
+          }
+        />
+        <Figure
+          size="strong"
+          share="30%"
+          label={t(isShort ? "planner.short" : "planner.spare")}
+          value={ampHours(Math.abs(spareAh))}
+          tone={isShort ? "warning" : "ink"}
+          caption={bank.heavyLoadsTakeSpare && t("planner.afterHeavyLoads")}
+        />
+      </Wrap>
+    </>
   );
+}
+
+function HeavyLoadsOffer({
+  systemId,
+  capacityAh,
+}: {
+  systemId: string;
+  capacityAh: number;
+}): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  return (
+    <Line>
+      <Fill>
+        <Type look="label" tone="warning">
+          {t("planner.heavyOffer", { capacity: words.ampHours(capacityAh) })}
+        </Type>
+        <Hint>{t("planner.conditions.heavyLoadsHint")}</Hint>
+      </Fill>
+      <Pill
+        compact
+        look="outlined"
+        label={t("planner.heavyAdopt")}
+        onPress={() => setCondition(words, systemId, { heavyLoads: true })}
+      />
+    </Line>
+  );
+}
+
+export function Headline({ plan }: { plan: Plan }): ReactElement {
+  const words = useWords();
+  const { t, amount, ampHours, volts } = words;
+  const evaluation = evaluationOf(plan);
+  const { bank, days, decidingDay } = evaluation;
+  const { recommendedAh, installedAh, installedV, demand } = bank;
+  const { id, voltage } = plan.system;
+  const otherDay = days.find((day) => day !== decidingDay);
+  const heavyLoadsAh = heavyLoadsAhOf(evaluation);
 
   return (
     <AnswerCard>
@@ -34,13 +94,10 @@ export function Headline({ planner }: { planner: Planner }): ReactElement {
           caption={
             recommendedAh > 0
               ? facts(
-                  amount(
-                    energyKwh(recommendedAh, plan.system.voltage),
-                    "kWh",
-                    1,
-                  ),
-                  volts(plan.system.voltage),
+                  amount(energyKwh(recommendedAh, voltage), "kWh", 1),
+                  volts(voltage),
                   t(`chemistry.${demand.chemistry}`),
+                  mustDeliverText(words, bank),
                 )
               : t("planner.noUse")
           }
@@ -52,55 +109,26 @@ export function Headline({ planner }: { planner: Planner }): ReactElement {
             value={ampHours(installedV === null ? null : installedAh)}
             caption={
               installedV === null
-                ? t("planner.noMatch", { voltage: volts(plan.system.voltage) })
+                ? t("planner.noMatch", { voltage: volts(voltage) })
                 : volts(installedV)
             }
           />
         )}
       </Wrap>
-      {installedAh > 0 && (
-        <>
-          <Divider />
-          <Wrap gap={8}>
-            <Figure
-              size="strong"
-              share="30%"
-              label={t("planner.usable")}
-              value={ampHours(usableAh)}
-            />
-            <Figure
-              size="strong"
-              share="30%"
-              label={t("planner.lasts")}
-              value={days(daysReached)}
-            />
-            <Figure
-              size="strong"
-              share="30%"
-              label={t(isShort ? "planner.short" : "planner.spare")}
-              value={ampHours(Math.abs(spareAh))}
-              tone={isShort ? "warning" : "ink"}
-            />
-          </Wrap>
-        </>
-      )}
-      {advice.heavyLoadsAh !== null && (
-        <Line>
-          <Fill>
-            <Type look="label" tone="warning">
-              {t("planner.heavyOffer", {
-                capacity: ampHours(advice.heavyLoadsAh),
+      {otherDay && recommendedAh > 0 && (
+        <Type look="small">
+          {otherDay.bank.recommendedAh === recommendedAh
+            ? t("days.sameSize")
+            : t("days.decidedBy", {
+                day: decidingDay.name,
+                other: otherDay.name,
+                capacity: ampHours(otherDay.bank.recommendedAh),
               })}
-            </Type>
-            <Hint>{t("planner.conditions.heavyLoadsHint")}</Hint>
-          </Fill>
-          <Pill
-            compact
-            look="outlined"
-            label={t("planner.heavyAdopt")}
-            onPress={() => planner.setCondition({ heavyLoads: true })}
-          />
-        </Line>
+        </Type>
+      )}
+      {installedAh > 0 && <InstalledFigures bank={bank} />}
+      {heavyLoadsAh !== null && (
+        <HeavyLoadsOffer systemId={id} capacityAh={heavyLoadsAh} />
       )}
     </AnswerCard>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Hint, Stack } from "components/layout";
 import { Fact } from "components/Row";
 import { useWords, type Words } from "i18n";
-import type { Runtime } from "sizing";
-import type { Planner } from "./usePlanner";
+import { runtimesOf, type Plan, type Runtime } from "sizing";
+import { evaluationOf } from "store";
 
 const DAYS_FROM_H = 72;
 
@@ -16,13 +16,13 @@ function runtimeText(words: Words, { hours }: Runtime): string {
   });
 }
 
-export function Runtimes({ planner }: { planner: Planner }): ReactElement {
+export function Runtimes({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
-  const { plan, advice, evaluation } = planner;
+  const evaluation = evaluationOf(plan);
   const names = new Map(plan.loads.map(({ id, name }) => [id, name]));
   return (
     <Stack gap={8}>
-      {advice.runtimes.map((runtime) => (
+      {runtimesOf(evaluation).map((runtime) => (
         <Fact
           key={runtime.loadId}
           label={names.get(runtime.loadId) ?? ""}

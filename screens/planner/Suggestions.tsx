@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { components } from "catalog";
 import { Pill } from "components/buttons";
 import { Card, Hint, Section } from "components/layout";
 import { Row } from "components/Row";
@@ -12,8 +13,9 @@ import {
   useWords,
   type Words,
 } from "i18n";
-import { isSameUnit, type Battery, type Suggestion } from "sizing";
-import type { Planner } from "./usePlanner";
+import { isSameUnit, suggestionsFor, type Battery, type Plan, type Suggestion } from "sizing";
+import { evaluationOf } from "store";
+import { applySuggestion } from "./bankActions";
 
 function isInstalled(
   { battery }: Suggestion,
@@ -34,26 +36,31 @@ function remarksOn(words: Words, suggestion: Suggestion): string {
     suggestion;
   const note = needsExternalBms ? "externalBms" : suggestion.component?.note;
   return sentences(
-    `${arrangementText(words, battery)}.`,
+    suggestion.units > 1 && `${arrangementText(words, battery)}.`,
     t(`planner.sizedBy.${sizedBy}`),
     source === "lookFor" &&
       battery.maxDischargeA !== null &&
       t("planner.lookForLimit", { current: words.amps(battery.maxDischargeA) }),
     note && t(`library.note.${note}`),
     !withinAdvisedStrings && t("planner.manyStrings"),
+    suggestion.exceededChargeA !== null &&
+      t("planner.chargersTooFast", { current: words.amps(suggestion.exceededChargeA) }),
+    source === "lookFor" && t("planner.lookForThen"),
   );
 }
 
-export function Suggestions({ planner }: { planner: Planner }): ReactElement {
+export function Suggestions({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t, amount } = words;
-  const { suggestions } = planner.advice;
+  const evaluation = evaluationOf(plan);
+const { chemistry } = evaluation.bank.demand;
+const suggestions = suggestionsFor(plan, evaluation, chemistry, components);
   return (
     <Section title={t("planner.suggested")}>
       {suggestions.length === 0 && <Hint>{t("planner.noSuggestion")}</Hint>}
       {suggestions.map((suggestion, rank) => {
         const bank = suggestionText(words, suggestion);
-        const action = isInstalled(suggestion, planner.plan.batteries) ? (
+        const action = isInstalled(suggestion, plan.batteries) ? (
           <StatusBadge status="ok" label={t("planner.applied")} />
         ) : (
           <Pill
@@ -61,7 +68,7 @@ export function Suggestions({ planner }: { planner: Planner }): ReactElement {
             look="outlined"
             label={t("planner.apply")}
             fullLabel={`${t("planner.apply")}: ${bank}`}
-            onPress={() => planner.apply(suggestion)}
+            onPress={() => applySuggestion(words, plan, suggestion)}
           />
         );
         return (
@@ -72,7 +79,8 @@ export function Suggestions({ planner }: { planner: Planner }): ReactElement {
                   ? t("planner.lookFor", { unit: bank })
                   : bank
               }
-              end={action}
+              // A size to look for is no battery yet, so it cannot be stored.
+end={suggestion.source !== "lookFor" && action}
             />
             <Type look="small">
               {facts(

@@ -1,4 +1,4 @@
-import { roundUp, sum } from "sizing/arithmetic";
+import { exceeds, roundUp, sum } from "sizing/arithmetic";
 import {
   daysReached,
   demandOf,
@@ -32,6 +32,11 @@ export interface Bank {
   usableAh: number;
   /** Negative when the installed bank is short. What heavy loads take is not spare. */
   spareAh: number;
+  heavyLoadsTakeSpare: boolean;
+  /** Why the installed bank is not enough, if it is not. */
+  shortfall: "capacity" | "heavyLoads" | null;
+  /** What a day takes from the installed bank, with what heavy loads cost. */
+  drainAh: number;
   /** The installed bank, or the recommended one while there is none. */
   plannedAh: number;
   daysReached: number | null;
@@ -39,16 +44,35 @@ export interface Bank {
   mustDeliverA: number | null;
 }
 
-function spareAhOf(
+/** Heavy loads may cost a bank this much of its days before that is a warning. */
+const ENOUGH_DAYS_SHARE = 0.95;
+
+type Balance = Pick<
+  Bank,
+  "drainAh" | "daysReached" | "spareAh" | "heavyLoadsTakeSpare" | "shortfall"
+>;
+
+function balanceOf(
+  demand: Demand,
   installedAh: number,
   recommendedAh: number,
-  askedDays: number,
-  reachedDays: number | null,
-): number {
-  const unusedAh = reachedDays
-    ? Math.max(0, installedAh * (1 - askedDays / reachedDays))
-    : installedAh;
-  return Math.min(installedAh - recommendedAh, unusedAh);
+): Balance {
+  const reached = daysReached(demand, installedAh);
+  const overAh = installedAh - recommendedAh;
+  const unusedAh = reached
+    ? Math.max(0, installedAh * (1 - demand.autonomyDays / reached))
+    : overAh;
+  const heavyLoadsTakeSpare = exceeds(overAh, unusedAh);
+  const isSmall = installedAh > 0 && exceeds(recommendedAh, installedAh);
+  const endsEarly =
+    reached !== null && exceeds(ENOUGH_DAYS_SHARE * demand.autonomyDays, reached);
+  return {
+    drainAh: demand.dailyAh * (reached ? demand.heavyLoadFactor(installedAh) : 1),
+    daysReached: reached,
+    spareAh: heavyLoadsTakeSpare ? unusedAh : overAh,
+    heavyLoadsTakeSpare,
+    shortfall: isSmall ? "capacity" : endsEarly ? "heavyLoads" : null,
+  };
 }
 
 export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
@@ -59,7 +83,6 @@ export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
   const steps = sizingSteps(demand);
   const recommendedAh = recommendedAhOf(steps);
   const installedAh = sum(rows, capacityOf);
-  const reachedDays = daysReached(demand, installedAh);
   return {
     demand,
     steps,
@@ -70,14 +93,8 @@ export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
     installedV: governing && rows.length > 0 ? bankVoltageOf(governing) : null,
     installedAh,
     usableAh: usableAh(demand, installedAh),
-    spareAh: spareAhOf(
-      installedAh,
-      recommendedAh,
-      demand.autonomyDays,
-      reachedDays,
-    ),
+    ...balanceOf(demand, installedAh, recommendedAh),
     plannedAh: installedAh > 0 ? installedAh : recommendedAh,
-    daysReached: reachedDays,
     mustDeliverA: installedAh === 0 && recommendedAh > 0 ? energy.peakA : null,
   };
 }

@@ -17,7 +17,6 @@ import type { Peak } from "./energy";
 import type { Day } from "./measureDays";
 
 const BANK: Subject = { kind: "bank" };
-const ENOUGH_DAYS_SHARE = 0.95;
 /** A lead battery drained further than this can freeze. */
 const FROST_DOD_PCT = 40;
 const DEEPEST_LEAD_DOD_PCT = 80;
@@ -56,7 +55,7 @@ export function checkCapacity(
   { batteries }: Plan,
   { bank, energy, name: day }: Day,
 ): Finding[] {
-  const { installedAh, recommendedAh, daysReached } = bank;
+  const { installedAh, recommendedAh, daysReached, shortfall } = bank;
   const { autonomyDays } = bank.demand;
   if (batteries.length === 0)
     return recommendedAh > 0
@@ -68,10 +67,9 @@ export function checkCapacity(
           }),
         ]
       : [];
-  if (installedAh > 0 && exceeds(recommendedAh, installedAh))
+  if (shortfall === "capacity")
     return [finding("bankTooSmall", BANK, { installedAh, recommendedAh, day })];
-  return daysReached !== null &&
-    exceeds(ENOUGH_DAYS_SHARE * autonomyDays, daysReached)
+  return shortfall === "heavyLoads" && daysReached !== null
     ? [finding("heavyLoads", BANK, { daysReached, autonomyDays, day })]
     : [];
 }

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from "react";
+import { RULES } from "screens/editing/rules";
+import { SavedSlider } from "screens/editing/SavedSlider";
+import {
+  RANGES,
+  withBankSettings,
+  withDepth,
+  type Plan,
+  type PlanEdit,
+} from "sizing";
+import { changePlan, evaluationOf } from "store";
+import type { NumberRule } from "utils/readNumber";
+
+/** A value of the plan that a slider sets. */
+interface Dial {
+  rule: NumberRule;
+  step: number;
+  valueIn(plan: Plan): number;
+  edit(value: number): PlanEdit;
+}
+
+const DIALS = {
+  autonomy: {
+    rule: RULES.autonomyDays,
+    step: 0.5,
+    valueIn: ({ system }) => system.autonomyDays,
+    edit: (autonomyDays) => (plan) => ({
+      ...plan,
+      system: { ...plan.system, autonomyDays },
+    }),
+  },
+  depth: {
+    rule: RULES.dodPct,
+    step: 5,
+    valueIn: (plan) => evaluationOf(plan).bank.demand.dodPct,
+    edit: withDepth,
+  },
+  coldest: {
+    rule: { range: RANGES.coldestC, unit: "°C" },
+    step: 1,
+    valueIn: ({ system }) => system.bankPlan.coldestC,
+    edit: (coldestC) => withBankSettings({ coldestC }),
+  },
+  margin: {
+    rule: { range: RANGES.marginPct, unit: "%" },
+    step: 5,
+    valueIn: ({ system }) => system.bankPlan.marginPct,
+    edit: (marginPct) => withBankSettings({ marginPct }),
+  },
+} satisfies Record<string, Dial>;
+
+type DialName = keyof typeof DIALS;
+
+export interface Dials {
+  stored: Plan;
+  preview(name: DialName, value: number | null): void;
+}
+
+/** The stored plan with a slider where it stands, which during a drag is not stored yet. */
+export function useDialledPlan(stored: Plan): [Plan, Dials] {
+  const [moved, setMoved] = useState<{ name: DialName; value: number } | null>(
+    null,
+  );
+  const preview: Dials["preview"] = (name, value) =>
+    setMoved((before) => {
+      if (value !== null) return { name, value };
+      return before?.name === name ? null : before;
+    });
+  const plan = moved ? DIALS[moved.name].edit(moved.value)(stored) : stored;
+  return [plan, { stored, preview }];
+}
+
+export function DialSlider({
+  dials: { stored, preview },
+  name,
+  label,
+  hint,
+}: {
+  dials: Dials;
+  name: DialName;
+  label: string;
+  hint?: string;
+}): ReactElement {
+  const { rule, step, valueIn, edit }: Dial = DIALS[name];
+  const systemId = stored.system.id;
+  return (
+    <SavedSlider
+      label={label}
+      hint={hint}
+      rule={rule}
+      step={step}
+      value={valueIn(stored)}
+      changeFor={(value) => changePlan(systemId, edit(value))}
+      onPreview={(value) => preview(name, value)}
+    />
+  );
+}
