@@ -64,7 +64,11 @@ export function sizeSteps(words: Words, system: System, day: Day): BankStep[] {
 }
 
 /** From the installed capacity to the days that it lasts. Empty without a bank. */
-export function lastingSteps(words: Words, system: System, day: Day): BankStep[] {
+export function lastingSteps(
+  words: Words,
+  system: System,
+  day: Day,
+): BankStep[] {
   const { t, ampHours, percent, number, days } = words;
   const { demand, installedAh, usableAh, drainAh, daysReached } = day.bank;
   if (daysReached === null) return [];

@@ -26,7 +26,11 @@ interface Typing {
   undos: Change[];
 }
 
-function quantityText(words: Words, value: number, { unit }: NumberRule): string {
+function quantityText(
+  words: Words,
+  value: number,
+  { unit }: NumberRule,
+): string {
   if (unit === "days") return words.days(value);
   return unit === "%"
     ? words.percent(value)

@@ -8,12 +8,7 @@ import { Row } from "components/Row";
 import { Tap } from "components/Tap";
 import { batteryLines, useWords } from "i18n";
 import { showRefusal } from "screens/editing/save";
-import {
-  findingsAbout,
-  MAX_BATTERY_ROWS,
-  problemsIn,
-  type Plan,
-} from "sizing";
+import { findingsAbout, MAX_BATTERY_ROWS, problemsIn, type Plan } from "sizing";
 import { evaluationOf } from "store";
 import { RemediedFindings } from "./Remedies";
 
@@ -37,7 +32,9 @@ export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
         return (
           <Card key={id}>
             <Tap
-              onPress={() => navigation.navigate("BatteryEditor", { systemId, id })}
+              onPress={() =>
+                navigation.navigate("BatteryEditor", { systemId, id })
+              }
             >
               <Row
                 icon="battery"

@@ -1,10 +1,23 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Card, Divider, Hint, Line, Section, Stack, Wrap } from "components/layout";
+import {
+  Card,
+  Divider,
+  Hint,
+  Line,
+  Section,
+  Stack,
+  Wrap,
+} from "components/layout";
 import { Type } from "components/Type";
 import { sentences, shortfallAdvice, useWords, type Words } from "i18n";
-import { forecastCharge, type Bank, type ChargeForecast, type Plan } from "sizing";
+import {
+  forecastCharge,
+  type Bank,
+  type ChargeForecast,
+  type Plan,
+} from "sizing";
 import { evaluationOf } from "store";
 import { usePalette } from "utils/theme";
 import { ChargePlot, UNCHARGED_DASHES } from "./ChargePlot";
@@ -59,10 +72,13 @@ function Forecast({
   const { t } = words;
   const palette = usePalette();
   const subject = t(
-    bank.installedAh > 0 ? "planner.chart.ofInstalled" : "planner.chart.ifRecommended",
+    bank.installedAh > 0
+      ? "planner.chart.ofInstalled"
+      : "planner.chart.ifRecommended",
     { capacity: words.ampHours(bank.plannedAh) },
   );
-  const runsDown = forecast.charged !== null && forecast.verdict.kind !== "holds";
+  const runsDown =
+    forecast.charged !== null && forecast.verdict.kind !== "holds";
   return (
     <>
       <Stack gap={2}>

@@ -8,11 +8,10 @@ import { compareChemistries, type Plan } from "sizing";
 import { evaluationOf } from "store";
 import { planFor } from "./bankActions";
 
-export function ChemistryTable({
-plan }: { plan: Plan }): ReactElement {
+export function ChemistryTable({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
-const { t, ampHours, amount, hours, number } = words;
-const evaluation = evaluationOf(plan);
+  const { t, ampHours, amount, hours, number } = words;
+  const evaluation = evaluationOf(plan);
   const { bank, charging } = evaluation;
   return (
     <Stack gap={8}>

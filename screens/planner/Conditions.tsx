@@ -9,12 +9,17 @@ import { evaluationOf } from "store";
 import { setCondition } from "./bankActions";
 import { DialSlider, type Dials } from "./dials";
 
-export function Conditions({ plan, dials }: { plan: Plan; dials: Dials }): ReactElement {
+export function Conditions({
+  plan,
+  dials,
+}: {
+  plan: Plan;
+  dials: Dials;
+}): ReactElement {
   const words = useWords();
-const { t, amount, percent, ampHours } = words;
-const { id, bankPlan } = plan.system;
-  const { coldestC, ageing, marginPct, heavyLoads } =
-    bankPlan;
+  const { t, amount, percent, ampHours } = words;
+  const { id, bankPlan } = plan.system;
+  const { coldestC, ageing, marginPct, heavyLoads } = bankPlan;
   const summary = facts(
     amount(coldestC, "°C"),
     ageing && t("planner.conditions.ageing"),

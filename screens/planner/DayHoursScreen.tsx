@@ -1,3 +1,184 @@
-export function DayHoursScreen(): null {
-  return null;
+import { useDeferredValue, useState, type ReactElement } from "react";
+import { QuietLink } from "components/buttons";
+import { Figure } from "components/Figure";
+import { Field } from "components/form/Field";
+import { FieldPair } from "components/form/NumberField";
+import { useForm } from "components/form/useForm";
+import { AnswerCard, Hint, Wrap } from "components/layout";
+import { Type } from "components/Type";
+import { facts, recommendedText, useWords, type Words } from "i18n";
+import { EditorPage } from "screens/editing/EditorPage";
+import { RULES } from "screens/editing/rules";
+import { useEditor } from "screens/editing/useEditor";
+import { WithPlan } from "screens/editing/WithPlan";
+import {
+  dailyHoursOf,
+  hoursOn,
+  withDays,
+  withoutSecondDay,
+  type DailyHours,
+  type DayIndex,
+  type Plan,
+  type System,
+} from "sizing";
+import { changePlan, evaluationOf } from "store";
+import type { ScreenProps } from "types";
+import { readNumber } from "utils/readNumber";
+import { HoursTable, type TypedHours } from "./HoursTable";
+
+type DayNames = NonNullable<System["dayNames"]>;
+
+function usualDayNames({ t }: Words, { vesselType }: System): DayNames {
+  return vesselType === "boat"
+    ? [t("days.atAnchor"), t("days.underWay")]
+    : [t("days.summer"), t("days.winter")];
+}
+
+const hoursIn = (text: string | undefined): number | null =>
+  text === undefined ? null : readNumber(text, RULES.hours).value;
+
+/** A cell that was not typed in, or is refused, keeps its stored hours. */
+function typedOver(row: DailyHours, texts: TypedHours): DailyHours {
+  const on = (day: DayIndex): number =>
+    hoursIn(texts[day]) ?? hoursOn(row, day);
+  return dailyHoursOf(on(0), on(1));
+}
+
+function DaysAnswer({ plan }: { plan: Plan }): ReactElement {
+  const words = useWords();
+  const { t, ampHours } = words;
+  const { days, bank } = evaluationOf(plan);
+  const hasChargers = plan.chargers.length > 0;
+  return (
+    <AnswerCard gap={6}>
+      <Wrap>
+        {days.map(({ index, name, energy, charging }) => (
+          <Figure
+            key={index}
+            share="45%"
+            label={name ?? ""}
+            value={ampHours(energy.dailyAh)}
+            tone={hasChargers && !charging.keepsUp ? "warning" : "accent"}
+            caption={facts(
+              t("chargers.used"),
+              hasChargers &&
+                t("days.charged", { charge: ampHours(charging.dailyAh) }),
+            )}
+          />
+        ))}
+      </Wrap>
+      <Type look="label">{recommendedText(words, bank)}</Type>
+    </AnswerCard>
+  );
+}
+
+function DayHours({ plan }: { plan: Plan }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { system, loads, chargers } = plan;
+  const startNames = system.dayNames ?? usualDayNames(words, system);
+  const first = useForm({ name: startNames[0] }, () => ({}));
+  const second = useForm({ name: startNames[1] }, () => ({}));
+  const [typed, setTyped] = useState<Partial<Record<string, TypedHours>>>({});
+  const [refusals, setRefusals] = useState(0);
+
+  const dayNames: DayNames = [
+    first.values.name.trim(),
+    second.values.name.trim(),
+  ];
+  const areAlike = dayNames[0] === dayNames[1];
+  const edit = withDays(dayNames, (row) => {
+    const texts = typed[row.id];
+    return texts && typedOver(row, texts);
+  });
+  const preview = edit(plan);
+  const editor = useEditor({
+    isDirty: first.isDirty || second.isDirty || Object.keys(typed).length > 0,
+    validate() {
+      const isValid =
+        first.isValid() &&
+        second.isValid() &&
+        !areAlike &&
+        [...loads, ...chargers]
+          .flatMap(({ id }) => Object.values(typed[id] ?? {}))
+          .every((text) => hoursIn(text) !== null);
+      if (!isValid) setRefusals(refusals + 1);
+      return isValid;
+    },
+  });
+  const firstName = useDeferredValue(dayNames[0]);
+  const secondName = useDeferredValue(dayNames[1]);
+  const cells = {
+    dayNames: [firstName, secondName] as const,
+    typed,
+    refusals,
+    onType: (id: string, day: DayIndex, text: string) =>
+      setTyped((before) => ({
+        ...before,
+        [id]: { ...before[id], [day]: text },
+      })),
+  };
+  const secondField = second.name();
+
+  return (
+    <EditorPage
+      title={t("days.title")}
+      answer={<DaysAnswer plan={preview} />}
+      briefAnswer={recommendedText(words, evaluationOf(preview).bank)}
+      refusals={refusals}
+      onSave={() => editor.submit(changePlan(system.id, edit))}
+    >
+      <Hint>{t("days.intro")}</Hint>
+      <FieldPair>
+        <Field label={t("days.first")} {...first.name()} refusals={refusals} />
+        <Field
+          label={t("days.second")}
+          {...secondField}
+          error={secondField.error ?? (areAlike ? t("days.sameName") : null)}
+          refusals={refusals}
+        />
+      </FieldPair>
+      <HoursTable
+        {...cells}
+        title={t("overview.tabs.loads")}
+        rows={loads}
+        nameOf={({ name }) => name}
+      />
+      <HoursTable
+        {...cells}
+        title={t("overview.tabs.chargers")}
+        rows={chargers}
+        nameOf={({ type, outputA }) =>
+          `${t(`chargerType.${type}`)} ${words.amps(outputA)}`
+        }
+      />
+      {chargers.some(({ type }) => type === "solar") && (
+        <Hint>{t("chargerEditor.solarHint")}</Hint>
+      )}
+      {system.dayNames && (
+        <QuietLink
+          label={t("days.remove")}
+          onPress={() =>
+            editor.remove(
+              startNames[1],
+              changePlan(system.id, withoutSecondDay),
+              {
+                text: t("days.removeText", { day: startNames[0] }),
+              },
+            )
+          }
+        />
+      )}
+    </EditorPage>
+  );
+}
+
+export function DayHoursScreen({
+  route: { params },
+}: ScreenProps<"DayHours">): ReactElement {
+  return (
+    <WithPlan systemId={params.systemId}>
+      {(plan) => <DayHours plan={plan} />}
+    </WithPlan>
+  );
 }

@@ -30,7 +30,8 @@ function InstalledFigures({ bank }: { bank: Bank }): ReactElement {
           value={days(daysReached)}
           tone={endsEarly ? "warning" : "ink"}
           caption={
-            endsEarly && t("planner.ofAsked", { days: days(demand.autonomyDays) })
+            endsEarly &&
+            t("planner.ofAsked", { days: days(demand.autonomyDays) })
           }
         />
         <Figure

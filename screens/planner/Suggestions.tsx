@@ -13,7 +13,13 @@ import {
   useWords,
   type Words,
 } from "i18n";
-import { isSameUnit, suggestionsFor, type Battery, type Plan, type Suggestion } from "sizing";
+import {
+  isSameUnit,
+  suggestionsFor,
+  type Battery,
+  type Plan,
+  type Suggestion,
+} from "sizing";
 import { evaluationOf } from "store";
 import { applySuggestion } from "./bankActions";
 
@@ -44,7 +50,9 @@ function remarksOn(words: Words, suggestion: Suggestion): string {
     note && t(`library.note.${note}`),
     !withinAdvisedStrings && t("planner.manyStrings"),
     suggestion.exceededChargeA !== null &&
-      t("planner.chargersTooFast", { current: words.amps(suggestion.exceededChargeA) }),
+      t("planner.chargersTooFast", {
+        current: words.amps(suggestion.exceededChargeA),
+      }),
     source === "lookFor" && t("planner.lookForThen"),
   );
 }
@@ -53,8 +61,8 @@ export function Suggestions({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t, amount } = words;
   const evaluation = evaluationOf(plan);
-const { chemistry } = evaluation.bank.demand;
-const suggestions = suggestionsFor(plan, evaluation, chemistry, components);
+  const { chemistry } = evaluation.bank.demand;
+  const suggestions = suggestionsFor(plan, evaluation, chemistry, components);
   return (
     <Section title={t("planner.suggested")}>
       {suggestions.length === 0 && <Hint>{t("planner.noSuggestion")}</Hint>}
@@ -80,7 +88,7 @@ const suggestions = suggestionsFor(plan, evaluation, chemistry, components);
                   : bank
               }
               // A size to look for is no battery yet, so it cannot be stored.
-end={suggestion.source !== "lookFor" && action}
+              end={suggestion.source !== "lookFor" && action}
             />
             <Type look="small">
               {facts(

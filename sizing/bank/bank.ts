@@ -65,9 +65,11 @@ function balanceOf(
   const heavyLoadsTakeSpare = exceeds(overAh, unusedAh);
   const isSmall = installedAh > 0 && exceeds(recommendedAh, installedAh);
   const endsEarly =
-    reached !== null && exceeds(ENOUGH_DAYS_SHARE * demand.autonomyDays, reached);
+    reached !== null &&
+    exceeds(ENOUGH_DAYS_SHARE * demand.autonomyDays, reached);
   return {
-    drainAh: demand.dailyAh * (reached ? demand.heavyLoadFactor(installedAh) : 1),
+    drainAh:
+      demand.dailyAh * (reached ? demand.heavyLoadFactor(installedAh) : 1),
     daysReached: reached,
     spareAh: heavyLoadsTakeSpare ? unusedAh : overAh,
     heavyLoadsTakeSpare,

@@ -1,0 +1,134 @@
+import { memo, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { NumberField } from "components/form/NumberField";
+import { Section } from "components/layout";
+import { Type } from "components/Type";
+import { facts, problemText, useWords } from "i18n";
+import { RULES } from "screens/editing/rules";
+import { hoursOn, type DailyHours, type DayIndex } from "sizing";
+import { formatForField } from "utils/formatNumber";
+import { readNumber } from "utils/readNumber";
+
+const DAYS = [0, 1] as const;
+const LEAST_WIDTH = { name: 110, cells: 180 };
+
+/** What was typed into a row's two cells. */
+export type TypedHours = Partial<Record<DayIndex, string>>;
+
+interface CellProps {
+  dayNames: readonly [string, string];
+  refusals: number;
+  onType: (id: string, day: DayIndex, text: string) => void;
+}
+
+/** A name and a cell for each day, which move under it where the name would be squeezed. */
+function TableLine({
+  name,
+  cell,
+}: {
+  name?: string;
+  cell: (day: DayIndex) => ReactNode;
+}): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.line}>
+      <Type style={[styles.grow, { flexBasis: LEAST_WIDTH.name * fontScale }]}>
+        {name}
+      </Type>
+      <View
+        style={[styles.cells, { flexBasis: LEAST_WIDTH.cells * fontScale }]}
+      >
+        {DAYS.map((day) => (
+          <View key={day} style={styles.cell}>
+            {cell(day)}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const HoursRow = memo(function HoursRow({
+  row,
+  name,
+  typed,
+  dayNames,
+  refusals,
+  onType,
+}: CellProps & {
+  row: DailyHours & { id: string };
+  name: string;
+  typed: TypedHours | undefined;
+}): ReactElement {
+  const words = useWords();
+  function cell(day: DayIndex): ReactElement {
+    const text = typed?.[day];
+    const reading = text === undefined ? null : readNumber(text, RULES.hours);
+    const stored = hoursOn(row, day);
+    return (
+      <NumberField
+        hideLabel
+        label={facts(name, dayNames[day])}
+        rule={RULES.hours}
+        value={reading?.value ?? stored}
+        text={text ?? formatForField(stored, words.decimalMark)}
+        error={
+          reading?.problem
+            ? problemText(words, reading.problem, RULES.hours)
+            : null
+        }
+        refusals={refusals}
+        onChangeText={(next) => onType(row.id, day, next)}
+      />
+    );
+  }
+  return <TableLine name={name} cell={cell} />;
+});
+
+export function HoursTable<Row extends DailyHours & { id: string }>({
+  title,
+  rows,
+  nameOf,
+  typed,
+  ...cells
+}: CellProps & {
+  title: string;
+  rows: readonly Row[];
+  nameOf: (row: Row) => string;
+  typed: Partial<Record<string, TypedHours>>;
+}): ReactElement | null {
+  if (rows.length === 0) return null;
+  return (
+    <Section title={title}>
+      <TableLine
+        cell={(day) => (
+          <Type look="caps" tone="muted" aria-hidden>
+            {cells.dayNames[day]}
+          </Type>
+        )}
+      />
+      {rows.map((row) => (
+        <HoursRow
+          key={row.id}
+          row={row}
+          name={nameOf(row)}
+          typed={typed[row.id]}
+          {...cells}
+        />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
+    rowGap: 4,
+  },
+  grow: { flexGrow: 3 },
+  cells: { flexDirection: "row", flexGrow: 1, flexShrink: 1, gap: 8 },
+  cell: { flex: 1 },
+});
