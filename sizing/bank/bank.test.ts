@@ -202,6 +202,26 @@ test.each([
     { system: { bankPlan: { coldestC: -5, dodPct: 40 } } },
   ],
   [
+    "leadTooDeep",
+    { batteries: [{ dodPct: 81 }] },
+    { batteries: [{ dodPct: 80 }] },
+  ],
+  [
+    "chargerTooLow",
+    { chargers: [{ outputV: 11.9 }] },
+    { chargers: [{ outputV: 12 }] },
+  ],
+  [
+    "externalBms",
+    { batteries: [{ ...LITHIUM, unitVoltage: 6.4, seriesCount: 2 }] },
+    { batteries: [{ ...LITHIUM, unitVoltage: 12 }] },
+  ],
+  [
+    "unequalUnits",
+    { batteries: [LITHIUM, { ...LITHIUM, unitVoltage: 3.2, seriesCount: 4 }] },
+    { batteries: [LITHIUM, { ...LITHIUM, unitVoltage: 12 }] },
+  ],
+  [
     "manyStrings",
     { batteries: [{ parallelCount: 5 }] },
     { batteries: [{ parallelCount: 4 }] },

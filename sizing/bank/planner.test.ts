@@ -1,13 +1,15 @@
 import fc from "fast-check";
 import { components } from "catalog";
 import { plans, SEEDED } from "testing/arbitraries";
+import { bankPlans } from "testing/bankPlans";
+import dischargeTimes from "testing/fixtures/dischargeTimes.json";
 import published from "testing/fixtures/published.json";
 import { codesOf, planOf } from "testing/plans";
 import { evaluate, planBank, STEPS_PER_DAY } from "sizing";
 
 const planningOf = (plan) => planBank(plan, evaluate(plan), components);
 
-test.each(published.dischargeTimes)(
+test.each([...published.dischargeTimes, ...dischargeTimes])(
   "$name is never promised over 5% more than its maker's table",
   ({ chemistry, c20Ah, points }) => {
     for (const { currentA, hours } of points) {
@@ -25,7 +27,7 @@ test.each(published.dischargeTimes)(
 test("every suggestion matches the voltage and clears the capacity and discharge findings", () => {
   let applied = 0;
   fc.assert(
-    fc.property(plans, (plan) => {
+    fc.property(fc.oneof(plans, bankPlans), (plan) => {
       for (const { battery } of planningOf(plan).suggestions) {
         const after = evaluate({
           ...plan,
@@ -40,9 +42,10 @@ test("every suggestion matches the voltage and clears the capacity and discharge
         expect(codesOf(after).filter((code) => left.includes(code))).toEqual(
           [],
         );
-        expect(after.bank.daysReached).toBeGreaterThanOrEqual(
-          plan.system.autonomyDays - 1e-6,
-        );
+        for (const { bank } of after.days)
+          expect(bank.daysReached ?? Infinity).toBeGreaterThanOrEqual(
+            plan.system.autonomyDays - 1e-6,
+          );
         applied++;
       }
     }),
@@ -166,4 +169,46 @@ test("the chemistries side by side each use their own depth", () => {
     fullChargeH: null,
     cycles: 2500,
   });
+});
+
+test("LiFePO4 suggestions lead with batteries that need no external BMS", () => {
+  const { suggestions } = planningOf(
+    planOf({
+      system: { voltage: 24, bankPlan: { chemistry: "lifepo4", dodPct: 80 } },
+      loads: [{ amps: 1.6, hoursPerDay: 24 }],
+    }),
+  );
+  expect(suggestions.map((bank) => bank.needsExternalBms)).toEqual([
+    false,
+    false,
+    false,
+  ]);
+});
+
+test.each([
+  [22, null],
+  [23, 22],
+])(
+  "with %d A of chargers, 110 Ah of AGM is said to take at most %s A",
+  (outputA, limitA) => {
+    const { suggestions } = planningOf(
+      planOf({
+        system: { autonomyDays: 1, bankPlan: { chemistry: "agm", dodPct: 50 } },
+        loads: [{ amps: 2.2, hoursPerDay: 24 }],
+        chargers: [{ outputA }],
+      }),
+    );
+    expect(suggestions[0]).toMatchObject({
+      capacityAh: 110,
+      exceededChargeA: limitA,
+    });
+  },
+);
+
+test("more of the user's own battery keeps its limit and its short-circuit current", () => {
+  const own = { unitAh: 200, maxDischargeA: 50, shortCircuitA: 2800 };
+  const { suggestions } = planningOf(
+    planOf({ loads: [FRIDGE], batteries: [own] }),
+  );
+  expect(suggestions[0]).toMatchObject({ source: "own", battery: own });
 });

@@ -1,0 +1,241 @@
+import fc from "fast-check";
+import { SEEDED } from "testing/arbitraries";
+import { bankPlans } from "testing/bankPlans";
+import { codesOf, countedOf, planOf } from "testing/plans";
+import {
+  CHEMISTRY,
+  evaluate,
+  forecastCharge,
+  refillOf,
+  remediesFor,
+  STEPS_PER_DAY,
+} from "sizing";
+
+const USE_49_AH = [
+  { powerW: 60, hoursPerDay: 5 },
+  { powerW: 12, hoursPerDay: 24 },
+];
+const shortfallOf = (plan) =>
+  evaluate(plan).findings.find((found) => found.gap);
+
+test.each([
+  ["solar", 200, 50],
+  ["solar", 800, 120],
+  ["solar", null, 120],
+  ["shore", 200, 120],
+])(
+  "a 30 A %s charger under %s W of panels gives %d Ah in 4 h",
+  (type, panelW, ah) => {
+    const plan = planOf({ chargers: [{ type, outputA: 30, panelW }] });
+    expect(evaluate(plan).charging.dailyAh).toBe(ah);
+  },
+);
+
+test.each([
+  [24, 12, "error:chargerVoltage"],
+  [12, 24, "error:chargerVoltage"],
+  [12, 9.6, "warning:chargerTooLow"],
+])(
+  "on %d V a charger of %d V gives nothing, and is an %s",
+  (voltage, outputV, found) => {
+    const evaluation = evaluate(
+      planOf({
+        system: { voltage },
+        loads: USE_49_AH,
+        batteries: [{ unitVoltage: voltage, unitAh: 200 }],
+        chargers: [{ outputA: 30, outputV }],
+      }),
+    );
+    expect(evaluation.charging).toMatchObject({
+      dailyAh: 0,
+      fullChargeH: null,
+    });
+    expect(countedOf(evaluation)).toEqual(
+      [found, "warning:chargeDeficit"].sort(),
+    );
+    expect(forecastCharge(evaluation.decidingDay).charged).toBeNull();
+  },
+);
+
+test("50 Ah of charge against 49 Ah of use runs 100 Ah of AGM down on day 3, and never refills it", () => {
+  const evaluation = evaluate(
+    planOf({
+      system: { autonomyDays: 1 },
+      loads: USE_49_AH,
+      batteries: [{}],
+      chargers: [
+        { type: "solar", outputA: 10, hoursPerDay: 3 },
+        { type: "dcdc", outputA: 10, hoursPerDay: 2 },
+      ],
+    }),
+  );
+  expect(evaluation.findings).toContainEqual(
+    expect.objectContaining({ code: "bankRunsDown", floorDay: 3 }),
+  );
+  expect(evaluation.status).toBe("warning");
+  expect(refillOf(evaluation.decidingDay)).toBeNull();
+});
+
+test("20 Ah a day to spare put 160 Ah back into LiFePO4 on the 8th day", () => {
+  const { decidingDay } = evaluate(
+    planOf({
+      loads: [{ amps: 1, hoursPerDay: 24 }],
+      batteries: [{ chemistry: "lifepo4", unitAh: 200, dodPct: 80 }],
+      chargers: [{ outputA: 11, hoursPerDay: 4 }],
+    }),
+  );
+  expect(refillOf(decidingDay)).toEqual({ days: 8, share: 1 });
+});
+
+test("29 Ah short asks for 120 W at 4 h of sun, or 5.9 h more at 5 A", () => {
+  const { gap } = shortfallOf(
+    planOf({
+      loads: USE_49_AH,
+      batteries: [{ chemistry: "lifepo4", unitAh: 200, dodPct: 80 }],
+      chargers: [{ outputA: 5 }],
+    }),
+  );
+  expect(gap.solar).toMatchObject({ panelW: 120, sunHours: 4 });
+  expect(gap.hours.moreH).toBeCloseTo(5.9);
+});
+
+test("solar alone cannot carry a bank that does not last the night", () => {
+  const plan = planOf({
+    loads: USE_49_AH,
+    batteries: [{ unitAh: 40 }],
+    chargers: [{ type: "solar", outputA: 5 }],
+  });
+  expect(shortfallOf(plan).gap).toEqual({ solar: null, hours: null });
+});
+
+test("a switched-off charger that would do is offered first", () => {
+  const plan = planOf({ loads: USE_49_AH, chargers: [{ enabled: false }] });
+  const found = shortfallOf(plan);
+  expect(found.unused).toBe("switchedOff");
+  expect(remediesFor(plan, found)).toMatchObject([{ kind: "switchOn" }]);
+});
+
+test("the solar or the hours that a shortfall asks for make the bank hold", () => {
+  const applied = { solar: 0, hours: 0 };
+  fc.assert(
+    fc.property(bankPlans, (plan) => {
+      for (const found of evaluate(plan).findings.filter(({ gap }) => gap)) {
+        const expectToHold = (mended) => {
+          const { days, findings } = evaluate(mended);
+          const day = days.find(({ name }) => name === found.day);
+          expect(forecastCharge(day).verdict.kind).toBe("holds");
+          expect(
+            findings.filter((left) => left.gap && left.day === found.day),
+          ).toEqual([]);
+        };
+        const { solar, hours } = found.gap;
+        if (solar) {
+          const { panelW, sunHours: hoursPerDay } = solar;
+          const [added] = planOf({
+            system: { id: "added", voltage: plan.system.voltage },
+            chargers: [{ type: "solar", outputA: 1e9, panelW, hoursPerDay }],
+          }).chargers;
+          expectToHold({ ...plan, chargers: [...plan.chargers, added] });
+          applied.solar++;
+        }
+        if (hours) {
+          expectToHold(remediesFor(plan, found).at(-1).edit(plan));
+          applied.hours++;
+        }
+      }
+    }),
+    SEEDED,
+  );
+  expect(Math.min(applied.solar, applied.hours)).toBeGreaterThan(50);
+});
+
+/** The chart's model, one quarter of an hour after the other. */
+function stepByStep({ bank: { demand, plannedAh }, charging }, days) {
+  const { chargeEfficiency, taperH } = CHEMISTRY[demand.chemistry];
+  const loadA = (demand.dailyAh * demand.heavyLoadFactor(plannedAh)) / 24;
+  const holdsAh = (plannedAh * demand.coldShare) / demand.ageingFactor;
+  const curve = [1];
+  for (let step = 0; step < days * STEPS_PER_DAY; step++) {
+    const fromH = (step % STEPS_PER_DAY) / 4;
+    let net = -loadA / holdsAh;
+    for (const { currentA, hours } of charging.sources) {
+      const onH =
+        Math.min(fromH + 0.25, 12 + hours / 2) -
+        Math.max(fromH, 12 - hours / 2);
+      net += (4 * Math.max(0, onH) * currentA) / holdsAh;
+    }
+    const charge = curve[step];
+    const perHour =
+      net < 0 ? net : Math.min(chargeEfficiency * net, (1 - charge) / taperH);
+    curve.push(Math.min(1, Math.max(0, charge + perHour / 4)));
+  }
+  return curve;
+}
+
+test("taking a stretch at once gives the same curve as taking each step", () => {
+  fc.assert(
+    fc.property(bankPlans, (plan) => {
+      const { decidingDay } = evaluate(plan);
+      const forecast = forecastCharge(decidingDay);
+      fc.pre(Boolean(forecast?.charged));
+      const errors = stepByStep(decidingDay, forecast.days).map(
+        (charge, step) => Math.abs(charge - forecast.charged[step]),
+      );
+      expect(Math.max(...errors)).toBeLessThan(1e-9);
+    }),
+    { ...SEEDED, numRuns: 150 },
+  );
+});
+
+test("the chart, its verdict, the times and the findings tell one story", () => {
+  const seen = new Set();
+  fc.assert(
+    fc.property(bankPlans, (plan) => {
+      const { days, findings } = evaluate(plan);
+      for (const day of days) {
+        const forecast = forecastCharge(day);
+        if (!forecast || plan.chargers.length === 0) continue;
+        const { charging, bank, energy } = day;
+        const { verdict, floor, charged, uncharged } = forecast;
+        const said = codesOf({
+          findings: findings.filter(
+            (found) => found.gap && found.day === day.name,
+          ),
+        });
+        const runsDown = bank.installedAh > 0 && verdict.kind !== "holds";
+        if (charging.dailyAh < energy.dailyAh - 1e-9) {
+          expect(said).toEqual(["chargeDeficit"]);
+          expect(verdict.kind).not.toBe("holds");
+          expect(refillOf(day)).toBeNull();
+        } else expect(said).toEqual(runsDown ? ["bankRunsDown"] : []);
+        expect(charging.keepsUp).toBe(said.length === 0);
+
+        const floorStep = (charged ?? uncharged).findIndex(
+          (charge) => charge <= floor + 1e-9,
+        );
+        expect(verdict.day).toBe(
+          floorStep < 0 ? undefined : Math.ceil(floorStep / STEPS_PER_DAY),
+        );
+        if (verdict.kind === "sinking") expect(refillOf(day)).toBeNull();
+        if (charging.recharge) {
+          const { bulkH, finishH } = charging.recharge;
+          expect(charging.fullChargeH).toBeGreaterThanOrEqual(
+            charging.chargeTimeH,
+          );
+          expect(bulkH + finishH).toBeCloseTo(charging.fullChargeH);
+        }
+        seen.add(`${verdict.kind} ${said}`);
+      }
+    }),
+    SEEDED,
+  );
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      "holds ",
+      "sinking chargeDeficit",
+      "sinking bankRunsDown",
+      "reachesFloor chargeDeficit",
+      "reachesFloor bankRunsDown",
+    ]),
+  );
+});
