@@ -41,8 +41,14 @@ function curveOf(
   for (let day = 0; day < days; day++) {
     for (const { rise, steps } of stretches) {
       const charge = curve.at(-1) ?? start;
+      // Most of a day is a straight fall, which needs no call for each step.
+      const isStraight = rise <= 0 && charge + rise * steps >= 0;
       for (let step = 1; step <= steps; step++)
-        curve.push(chargeAfter(bank, charge, rise, step));
+        curve.push(
+          isStraight
+            ? charge + rise * step
+            : chargeAfter(bank, charge, rise, step),
+        );
     }
   }
   return curve;
