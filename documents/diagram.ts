@@ -65,7 +65,7 @@ function labelsOf(
       : `${t("circuit.drop")} ${words.percent(dropPct)}`;
   return {
     fuse: words.amps(circuit.fuseA),
-    fuseSpec: circuit.fuse ? fuseText(words, run, circuit.fuse) : "",
+    fuseSpec: circuit.fuse ? fuseText(words, circuit) : "",
     gauge: chosenSize ? words.wire(chosenSize) : "",
     length:
       run.lengthOneWayM === null
@@ -74,7 +74,7 @@ function labelsOf(
     remarks: facts(
       chosenSize ? drop : t("documents.notSized"),
       surroundingsText(words, run),
-      run.pickedWire && componentName(run.pickedWire),
+      run.givenWire?.component && componentName(run.givenWire.component),
     ),
     hasProblem: circuit.status !== "ok",
   };

@@ -82,7 +82,7 @@ function wireRow(
       ? Math.max(1, roundUp((metres * WIRE_PER_METRE) / scaleOf(unit)))
       : null,
     unit,
-    component: nameOf(run.pickedWire),
+    component: nameOf(run.givenWire?.component ?? null),
   };
 }
 
@@ -121,7 +121,7 @@ function wireRows(
   totalled.sort((a, b) => a.chosenSize.areaMm2 - b.chosenSize.areaMm2);
   const byGauge = grouped(
     totalled,
-    ({ chosenSize, run }) => run.pickedWire?.id ?? chosenSize.id,
+    ({ chosenSize, run }) => run.givenWire?.component?.id ?? chosenSize.id,
   );
   return [
     ...byGauge.map((group) => wireRow(words, plan, t("circuit.wire"), group)),
@@ -131,7 +131,7 @@ function wireRows(
 
 function familyText(
   words: Words,
-  { run: { pickedFuse }, fuse }: SizedCircuit,
+  { fuseComponent: pickedFuse, fuse }: SizedCircuit,
 ): string {
   if (!pickedFuse) return fuseSpecText(words, fuse);
   return facts(
@@ -147,19 +147,19 @@ function protectionRows(
 ): PartRow[] {
   const { t, amps } = words;
   const byRating = [...sized].sort((a, b) => a.fuseA - b.fuseA);
-  const isBreaker = ({ run }: SizedCircuit): boolean =>
-    run.pickedFuse?.category === "breaker";
+  const isBreaker = ({ fuseComponent }: SizedCircuit): boolean =>
+    fuseComponent?.category === "breaker";
 
   const fuses = grouped(
     byRating,
     (circuit) =>
-      circuit.run.pickedFuse?.id ??
+      circuit.fuseComponent?.id ??
       `${circuit.fuseA} ${familyText(words, circuit)}`,
   ).map((group) => {
     const [first] = group;
     // Named only where the same breaker suits every one of these circuits.
     const hasAlternative =
-      !first.run.pickedFuse &&
+      !first.fuseComponent &&
       first.breakerA !== null &&
       group.every(({ breakerA }) => breakerA === first.breakerA);
     const spec = facts(
@@ -173,7 +173,7 @@ function protectionRows(
       t(isBreaker(first) ? "library.category.breaker" : "circuit.fuse"),
       spec,
       group.length,
-      first.run.pickedFuse,
+      first.fuseComponent,
     );
   });
 

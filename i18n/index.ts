@@ -1,5 +1,7 @@
 export * from "./phrases/bank";
+export * from "./phrases/cables";
 export * from "./phrases/components";
+export * from "./phrases/fixes";
 export * from "./phrases/findings";
 export * from "./phrases/input";
 export * from "./phrases/records";

@@ -52,7 +52,7 @@ describe.each(LANGUAGES)("%s", (language) => {
             findingText(words, found),
           ]),
           ...Object.values(circuits).flatMap((circuit) =>
-            workingSteps(words, circuit, "P ÷ V", "ft").flatMap(
+            workingSteps(words, circuit, "ft").flatMap(
               (step) => step.how,
             ),
           ),

@@ -30,7 +30,6 @@ function MainCableEditor({ plan }: { plan: Plan }): ReactElement {
   const sheet = showsWorking && circuit && (
     <WorkingSheet
       circuit={circuit}
-      currentFrom={t("mainCable.sum")}
       lengthUnit={lengthUnit}
       onClose={() => setShowsWorking(false)}
     />

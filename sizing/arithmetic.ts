@@ -23,6 +23,10 @@ export function roundUp(value: number): number {
   return Math.ceil(value - TOLERANCE) + 0;
 }
 
+export function roundDown(value: number): number {
+  return Math.floor(value + TOLERANCE);
+}
+
 export function clamp(value: number, low: number, high: number): number {
   return Math.min(high, Math.max(low, value));
 }

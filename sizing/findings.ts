@@ -1,4 +1,5 @@
 import { BANK_SEVERITY, type BankFigures } from "./bank/figures";
+import type { CableSubject } from "./model/cables";
 import { WIRING_SEVERITY, type WiringFigures } from "./wiring/figures";
 
 export type Severity = "error" | "warning" | "note";
@@ -6,10 +7,19 @@ export type Status = "ok" | "warning" | "error";
 
 /** Where a finding is fixed: one record, or a part of the system. */
 export type Subject =
-  | { kind: "load" | "battery" | "charger"; id: string }
-  | { kind: "main" | "loads" | "bank" | "charging"; id?: undefined };
+  | CableSubject
+  | { kind: "battery"; id: string }
+  | { kind: "system" | "loads" | "bank" | "charging"; id?: undefined };
 
-type Figures = WiringFigures & BankFigures;
+export function isSameSubject(a: Subject, b: Subject): boolean {
+  return a.kind === b.kind && a.id === b.id;
+}
+
+export function isCable(subject: Subject): subject is CableSubject {
+  return ["load", "block", "charger", "supply", "main"].includes(subject.kind);
+}
+
+type Figures = WiringFigures & BankFigures & { dataMissing: object };
 
 export type FindingCode = keyof Figures;
 
@@ -31,6 +41,7 @@ export type Finding = { [Code in FindingCode]: FindingOf<Code> }[FindingCode];
 const SEVERITY: Record<FindingCode, Severity> = {
   ...WIRING_SEVERITY,
   ...BANK_SEVERITY,
+  dataMissing: "warning",
 };
 
 export function finding<Code extends FindingCode>(
@@ -61,11 +72,9 @@ export function problemsIn(findings: readonly Finding[]): Finding[] {
 
 export function findingsAbout(
   findings: readonly Finding[],
-  { kind, id }: Subject,
+  subject: Subject,
 ): Finding[] {
-  return findings.filter(
-    ({ subject }) => subject.kind === kind && subject.id === id,
-  );
+  return findings.filter((found) => isSameSubject(found.subject, subject));
 }
 
 const RANK: Record<Severity, number> = { error: 0, warning: 1, note: 2 };

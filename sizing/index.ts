@@ -1,10 +1,12 @@
-export { roundUp, same, sum } from "./arithmetic";
+export { roundDown, roundUp, same, sum } from "./arithmetic";
 export * from "./bank";
 export { evaluate, type Evaluation } from "./evaluate";
 export {
   countOf,
   findingsAbout,
   isAboutWiring,
+  isCable,
+  isSameSubject,
   problemsIn,
   statusOf,
   worstFirst,
@@ -15,6 +17,11 @@ export {
   type Subject,
   type WiringFinding,
 } from "./findings";
+export { fixesFor, type Fix } from "./fixes/fixes";
+export type { FixStep } from "./fixes/candidates";
+export * from "./model/cables";
+export * from "./model/feeds";
+export * from "./model/starts";
 export { CHEMISTRY } from "./model/chemistry";
 export * from "./model/component";
 export * from "./model/defaults";

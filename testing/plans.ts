@@ -33,8 +33,11 @@ export function planOf(fields = {}) {
       { ...SYSTEM_DEFAULTS, id, name: "Van", createdAt: NOW, updatedAt: NOW },
       {
         ...system,
-        main: overriding(SYSTEM_DEFAULTS.main, system.main),
-        bankPlan: overriding(SYSTEM_DEFAULTS.bankPlan, system.bankPlan),
+        main: overriding(CABLE_DEFAULTS, system.main),
+        bankPlan: overriding(
+          { ...SYSTEM_DEFAULTS.bankPlan, chemistry: "agm", dodPct: 50 },
+          system.bankPlan,
+        ),
         blocks: (system.blocks ?? []).map((block, index) =>
           overriding(
             {
@@ -130,4 +133,10 @@ export function crowdedPlan(system = {}) {
       { outputA: 30, componentId: "victron-blue-smart-ip22-charger-12-30" },
     ],
   });
+}
+
+/** "2 × 50 mm², 2 × 200 A". */
+export function sizesOf({ cables, chosenSize, fuseCount, fuseA }) {
+  const times = (count) => (count > 1 ? `${count} × ` : "");
+  return `${times(cables)}${chosenSize?.label}, ${times(fuseCount)}${fuseA} A`;
 }

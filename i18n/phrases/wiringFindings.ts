@@ -2,37 +2,39 @@ import { sentences, type Words } from "i18n/words";
 import type { WiringFinding } from "sizing";
 
 export function wiringFindingText(words: Words, found: WiringFinding): string {
-  const { t, amps, volts, amount } = words;
+  const { t, amps, volts } = words;
   // Two decimals keep "3.04% against 3%" from reading as "3% against 3%".
-  const percent = (value: number): string => words.percent(value, 2);
+  const drop = ({
+    dropPct,
+    limitPct,
+  }: {
+    dropPct: number;
+    limitPct: number;
+  }): { drop: string; limit: string } => ({
+    drop: words.percent(dropPct, 2),
+    limit: words.percent(limitPct, 2),
+  });
 
   switch (found.code) {
     case "noSizeFits":
       return sentences(
         found.neededFuseA !== null &&
           t("findings.noSizeFits.fuse", { current: amps(found.neededFuseA) }),
-        found.neededAmpacityA !== null &&
-          t("findings.noSizeFits.heat", {
-            current: amps(found.neededAmpacityA),
-          }),
-        found.blamesMakerFuse && t("findings.noSizeFits.makerFuse"),
-        ...found.heatRemedies.map((remedy) =>
-          t(`findings.noSizeFits.${remedy}`),
-        ),
-        found.neededAreaMm2 !== null &&
-          t("findings.noSizeFits.drop", {
-            area: amount(found.neededAreaMm2, "mm²"),
-          }),
-        found.workableLimitPct !== null &&
-          t("findings.noSizeFits.limit", {
-            limit: percent(found.workableLimitPct),
-          }),
+        found.blamedFuse
+          ? t(`findings.noSizeFits.blames.${found.blamedFuse}`)
+          : found.neededAmpacityA !== null &&
+              t("findings.noSizeFits.heat", {
+                current: amps(found.neededAmpacityA),
+              }),
+        found.isTooLong && t("findings.noSizeFits.tooLong"),
       );
     case "wireOverloaded":
       return t("findings.wireOverloaded.text", {
         ampacity: amps(found.ampacityA),
         needed: amps(found.neededA),
       });
+    case "dryWire":
+      return t("findings.dryWire.text", { part: found.part });
     case "fuseAboveMaker":
       return t("findings.fuseAboveMaker.text", {
         fuse: amps(found.fuseA),
@@ -46,9 +48,7 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
       });
     case "partBreaking":
       return t(
-        found.breaksA === null
-          ? "findings.partBreaking.unknown"
-          : "findings.partBreaking.text",
+        `findings.partBreaking.${found.part === null ? "slow" : found.breaksA === null ? "unknown" : "text"}`,
         {
           part: found.part,
           breaks: amps(found.breaksA),
@@ -57,33 +57,37 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
       );
     case "fuseTooSmall":
       return t(
-        found.isMakers
-          ? "findings.fuseTooSmall.maker"
-          : "findings.fuseTooSmall.text",
+        `findings.fuseTooSmall.${found.isMakers && found.subject.kind !== "main" && found.subject.kind !== "block" ? "maker" : "text"}`,
         {
           fuse: amps(found.fuseA),
           needed: amps(found.neededA),
         },
       );
     case "dropExceeded":
-      return t("findings.dropExceeded.text", {
-        drop: percent(found.dropPct),
-        limit: percent(found.limitPct),
-        area: amount(found.minAreaMm2, "mm²"),
-      });
+      return t("findings.dropExceeded.text", drop(found));
     case "criticalDrop":
-      return t("findings.criticalDrop.text", {
-        drop: percent(found.dropPct),
-        limit: percent(found.limitPct),
-      });
+    case "totalDrop":
+      return t("findings.criticalDrop.text", drop(found));
     case "nearDropLimit":
       return found.nextSize
         ? t("findings.nearDropLimit.text", { size: words.wire(found.nextSize) })
         : t("findings.nearDropLimit.largest");
     case "mainBelowBranch":
-      return t("findings.mainBelowBranch.text", {
+      return t(
+        `findings.mainBelowBranch.${found.isFeeder ? "feeder" : "text"}`,
+        { fuse: amps(found.fuseA), main: amps(found.mainFuseA) },
+      );
+    case "blockCircuit":
+      return t("findings.blockCircuit.text", {
         fuse: amps(found.fuseA),
-        main: amps(found.mainFuseA),
+        limit: amps(found.limitA),
       });
+    case "blockTotal":
+      return t("findings.blockTotal.text", {
+        current: amps(found.currentA),
+        limit: amps(found.limitA),
+      });
+    case "noStringFuse":
+      return t("findings.noStringFuse.text", { needed: amps(found.neededA) });
   }
 }

@@ -78,7 +78,7 @@ export function CircuitAnswer({
     circuit &&
     circuit.minAreaMm2 > 0 &&
     t("circuit.minArea", { area: words.amount(circuit.minAreaMm2, "mm²", 2) });
-  const picked = sized?.run.pickedFuse;
+  const picked = sized?.fuseComponent;
   const family = picked
     ? picked.family
     : sized?.fuse.family && t(`circuit.family.${sized.fuse.family}`);

@@ -15,15 +15,12 @@ import type { CircuitResult, LengthUnit } from "sizing";
 
 interface WorkingSheetProps {
   circuit: CircuitResult;
-  /** How the current was found, with the user's numbers. */
-  currentFrom: string;
   lengthUnit: LengthUnit;
   onClose: () => void;
 }
 
 export function WorkingSheet({
   circuit,
-  currentFrom,
   lengthUnit,
   onClose,
 }: WorkingSheetProps): ReactElement {
@@ -45,7 +42,7 @@ export function WorkingSheet({
     <Sheet title={t("working.title")} onClose={onClose}>
       <Scroll>
         <FindingList findings={circuit.findings} />
-        {workingSteps(words, circuit, currentFrom, lengthUnit).map(
+        {workingSteps(words, circuit, lengthUnit).map(
           ({ label, value, how }) => (
             <Card key={label} gap={2}>
               <Fact label={label} value={value} />

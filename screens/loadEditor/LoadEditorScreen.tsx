@@ -8,21 +8,14 @@ import { Hint, Stack } from "components/layout";
 import { FindingList } from "components/Notice";
 import { Fact } from "components/Row";
 import { Choice } from "components/Segments";
-import { energyText, useWords, type Words } from "i18n";
+import { energyText, useWords } from "i18n";
 import { ComponentPicker } from "screens/library/ComponentPicker";
 import { CircuitAnswer } from "screens/cable/CircuitAnswer";
 import { EditorPage } from "screens/editing/EditorPage";
 import { useEditor } from "screens/editing/useEditor";
 import { WithPlan } from "screens/editing/WithPlan";
 import { WorkingSheet } from "screens/cable/WorkingSheet";
-import {
-  findingsAbout,
-  INVERTER_EFFICIENCY,
-  LOAD_KINDS,
-  type Load,
-  type Plan,
-  type Voltage,
-} from "sizing";
+import { findingsAbout, LOAD_KINDS, type Plan } from "sizing";
 import {
   deleteRow,
   evaluationOf,
@@ -45,18 +38,6 @@ import {
 } from "./loadValues";
 
 type Props = ScreenProps<"LoadEditor">;
-
-function currentWorking(
-  { amount, volts, number }: Words,
-  { kind, powerW }: Load,
-  voltage: Voltage,
-): string {
-  const divisor =
-    kind === "dc"
-      ? volts(voltage)
-      : `(${number(INVERTER_EFFICIENCY)} × ${volts(voltage)})`;
-  return `${amount(powerW, "W")} ÷ ${divisor}`;
-}
 
 function LoadEditor({
   plan,
@@ -125,7 +106,6 @@ function LoadEditor({
     return (
       <WorkingSheet
         circuit={circuit}
-        currentFrom={currentWorking(words, load, voltage)}
         lengthUnit={lengthUnit}
         onClose={uncover}
       />

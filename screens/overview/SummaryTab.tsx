@@ -9,9 +9,10 @@ import { Row } from "components/Row";
 import { Tap } from "components/Tap";
 import { subjectName, useWords } from "i18n";
 import { ExportButtons } from "screens/preview/ExportButtons";
-import { worstFirst, type Plan, type Subject } from "sizing";
+import { isCable, worstFirst, type Plan, type Subject } from "sizing";
 import { evaluationOf } from "store";
 import { MainCard } from "./MainCard";
+import { openEditor } from "./openEditor";
 import { SummaryFigures } from "./SummaryFigures";
 import type { Tab } from "./tabs";
 
@@ -22,11 +23,6 @@ const TAB_OF = {
   loads: "loads",
   bank: "batteries",
   charging: "chargers",
-} as const;
-const EDITOR_OF = {
-  load: "LoadEditor",
-  battery: "BatteryEditor",
-  charger: "ChargerEditor",
 } as const;
 
 export function SummaryTab({
@@ -46,13 +42,9 @@ export function SummaryTab({
   const shown = showsAll ? findings : findings.slice(0, FIRST_FINDINGS);
 
   function openFix(subject: Subject): void {
-    if (subject.id !== undefined)
-      navigation.navigate(EDITOR_OF[subject.kind], {
-        systemId,
-        id: subject.id,
-      });
-    else if (subject.kind === "main")
-      navigation.navigate("MainCable", { systemId });
+    if (isCable(subject) || subject.kind === "battery")
+      openEditor(navigation, systemId, subject);
+    else if (subject.kind === "system") navigation.goBack();
     else onOpenTab(TAB_OF[subject.kind]);
   }
 

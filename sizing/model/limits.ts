@@ -11,6 +11,9 @@ export const MAX_BLOCKS = 12;
 export const MAX_CHARGERS = 20;
 export const MAX_BATTERY_ROWS = 20;
 export const MAX_NAME_LENGTH = 60;
+/** What a blade fuse block takes in one circuit, and in all. */
+export const BLOCK_CIRCUIT_A = 30;
+export const BLOCK_TOTAL_A = 100;
 export const METRES_PER_FOOT = 0.3048;
 
 /** What a form accepts and what the stored format holds. */

@@ -94,6 +94,8 @@ export interface System {
   /** Null for one kind of day. */
   dayNames: readonly [string, string] | null;
   bankPlan: BankSettings;
+  /** Some of its stored records could not be read, and the user has not settled that yet. */
+  incomplete: boolean;
   createdAt: string;
   updatedAt: string;
 }

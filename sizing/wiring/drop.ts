@@ -1,8 +1,5 @@
 import { COPPER_RESISTIVITY } from "./wires";
 
-/** Navigation lights and bilge pumps may lose this much between battery and device. */
-export const CRITICAL_DROP_PCT = 3;
-
 /** The current runs there and back, so the one-way length counts twice. */
 export function voltageDrop(
   lengthOneWayM: number,

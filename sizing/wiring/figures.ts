@@ -1,7 +1,5 @@
 import type { WireSize } from "./wires";
 
-export type HeatRemedy = "marine" | "open" | "marineAndOpen" | "coolerRoute";
-
 /** What each finding about a run says. */
 export interface WiringFigures {
   noSizeFits: {
@@ -9,23 +7,31 @@ export interface WiringFigures {
     neededFuseA: number | null;
     /** Set when the thickest wire cannot carry this much. */
     neededAmpacityA: number | null;
-    /** The load itself would fit, and only its maker's fuse does not. */
-    blamesMakerFuse: boolean;
-    heatRemedies: HeatRemedy[];
-    /** Set when the thickest wire is thinner than this. */
-    neededAreaMm2: number | null;
-    /** The lowest limit that the thickest wire meets, if the run may have it. */
-    workableLimitPct: number | null;
+    /** Set when the current itself would fit, and only this fuse does not. */
+    blamedFuse: "maker" | "picked" | null;
+    /** The thickest wire drops more than the limit. */
+    isTooLong: boolean;
+    mayRaiseVoltage: boolean;
   };
   wireOverloaded: { ampacityA: number; neededA: number };
+  dryWire: { part: string };
   fuseAboveMaker: { fuseA: number; makerFuseA: number };
   partVoltage: { part: string; ratedV: number; neededV: number };
-  partBreaking: { part: string; breaksA: number | null; neededA: number };
+  /** `part` is null for a motor's slow fuse. */
+  partBreaking: {
+    part: string | null;
+    breaksA: number | null;
+    neededA: number;
+  };
   fuseTooSmall: { fuseA: number; neededA: number; isMakers: boolean };
   dropExceeded: { dropPct: number; limitPct: number; minAreaMm2: number };
   criticalDrop: { dropPct: number; limitPct: number };
+  totalDrop: { dropPct: number; limitPct: number };
   nearDropLimit: { nextSize: WireSize | null };
-  mainBelowBranch: { mainFuseA: number; fuseA: number };
+  mainBelowBranch: { mainFuseA: number; fuseA: number; isFeeder: boolean };
+  blockCircuit: { fuseA: number; limitA: number };
+  blockTotal: { currentA: number; limitA: number };
+  noStringFuse: { neededA: number };
 }
 
 export const WIRING_SEVERITY = {
@@ -33,10 +39,15 @@ export const WIRING_SEVERITY = {
   wireOverloaded: "error",
   fuseAboveMaker: "error",
   partVoltage: "error",
+  dryWire: "warning",
   partBreaking: "warning",
   fuseTooSmall: "warning",
   dropExceeded: "warning",
   criticalDrop: "warning",
+  totalDrop: "warning",
+  noStringFuse: "warning",
   nearDropLimit: "note",
   mainBelowBranch: "note",
+  blockCircuit: "note",
+  blockTotal: "note",
 } as const;

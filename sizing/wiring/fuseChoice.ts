@@ -1,106 +1,104 @@
-import { exceeds } from "sizing/arithmetic";
-import { FUSE_RATINGS_A } from "./protection";
+import { atLeast } from "sizing/arithmetic";
 import type { Voltage } from "sizing/model/records";
+import type { FuseRequirement } from "./fuseRequirements";
+import { FUSE_RATINGS_A } from "./protection";
 
 export type FuseFamily =
   | "blade"
   | "maxi"
   | "midi"
   | "mega"
-  | "classT"
   | "blade58"
   | "midi58"
+  | "mega70"
   | "mrbf"
-  | "cartridge";
-
-/** What a fuse must withstand where it sits. */
-export interface FuseRequirement {
-  minVoltageV: number;
-  /** The short circuit it must break. Null on the bus, behind the main fuse. */
-  breakingA: number | null;
-}
+  | "cartridge"
+  | "classT"
+  | "anl"
+  | "thermal";
 
 export interface FuseChoice extends FuseRequirement {
-  /** Null where no listed family is sold in the rating. */
+  /** Null where no listed family is sold in the rating, or breaks enough. */
   family: FuseFamily | null;
 }
 
-const LOW_VOLTAGE_FUSE_V = 32;
-const HIGH_VOLTAGE_FUSE_V = 58;
-const SMALL_LEAD_BANK_AH = 500;
-const SMALL_LEAD_BREAKING_A = 5000;
-const LARGE_BANK_BREAKING_A = 20_000;
+interface Family {
+  family: FuseFamily;
+  ratingsA: readonly number[];
+  maxV: number;
+  /** Absent for a family that only serves behind another fuse. */
+  breaksA?: Record<Voltage, number>;
+}
 
-type Span = [family: FuseFamily, fromA: number, toA: number];
+const between = (fromA: number, toA: number, ...unsoldA: number[]): number[] =>
+  FUSE_RATINGS_A.filter(
+    (ratingA) =>
+      ratingA >= fromA && ratingA <= toA && !unsoldA.includes(ratingA),
+  );
 
-const SPANS: Record<"bus" | "bus48" | "smallLead" | "largeBank", Span[]> = {
-  bus: [
-    ["blade", 1, 30],
-    ["maxi", 35, 35],
-    ["midi", 40, 125],
-    ["mega", 150, 250],
-    ["classT", 300, 400],
-  ],
-  bus48: [
-    ["blade58", 2, 30],
-    ["midi58", 40, 125],
-    ["classT", 150, 400],
-  ],
-  // MRBF fuses skip 35 and 70 A.
-  smallLead: [
-    ["mrbf", 30, 30],
-    ["mrbf", 40, 60],
-    ["mrbf", 80, 300],
-    ["classT", 350, 400],
-  ],
-  // Cartridges go from 50 to 63 to 80 A.
-  largeBank: [
-    ["cartridge", 1, 50],
-    ["cartridge", 80, 100],
-    ["classT", 125, 400],
-  ],
+const TWENTY_KA = { 12: 20_000, 24: 20_000, 48: 20_000 };
+
+/** The first that suits is named, so the cheap and common ones lead. */
+const FAMILIES: Family[] = [
+  { family: "blade", ratingsA: between(1, 30), maxV: 32 },
+  { family: "maxi", ratingsA: [35], maxV: 32 },
+  { family: "midi", ratingsA: between(40, 125), maxV: 32 },
+  { family: "mega", ratingsA: between(150, 250), maxV: 32 },
+  { family: "blade58", ratingsA: between(2, 30), maxV: 58 },
+  { family: "midi58", ratingsA: between(40, 125), maxV: 58 },
+  { family: "mega70", ratingsA: between(150, 250), maxV: 70 },
+  {
+    family: "cartridge",
+    ratingsA: between(1, 30, 7.5),
+    maxV: 125,
+    breaksA: TWENTY_KA,
+  },
+  {
+    family: "classT",
+    ratingsA: between(35, 600),
+    maxV: 125,
+    breaksA: TWENTY_KA,
+  },
+];
+
+/** It bolts onto a terminal, so it is for a battery alone. */
+const MRBF: Family = {
+  family: "mrbf",
+  ratingsA: between(30, 300, 35, 70),
+  maxV: 58,
+  breaksA: { 12: 10_000, 24: 5000, 48: 2000 },
 };
 
-export function fuseRequirements(
+const AT_BATTERY = [MRBF, ...FAMILIES];
+
+export const SLOW_FUSE_BREAKS_A = 6000;
+const SMALLEST_ANL_A = 35;
+
+export function chooseFuse(
+  ratingA: number,
+  { minVoltageV, breakingA }: FuseRequirement,
   voltage: Voltage,
-  bank: { hasLithium: boolean; capacityAh: number },
-  chargingVolts: readonly number[],
-): { bus: FuseRequirement; battery: FuseRequirement } {
-  const minVoltageV =
-    voltage === 48
-      ? Math.max(HIGH_VOLTAGE_FUSE_V, ...chargingVolts)
-      : LOW_VOLTAGE_FUSE_V;
-  const isLarge =
-    voltage === 48 ||
-    bank.hasLithium ||
-    exceeds(bank.capacityAh, SMALL_LEAD_BANK_AH);
+): FuseChoice {
+  const suiting = (breakingA === null ? FAMILIES : AT_BATTERY).find(
+    ({ ratingsA, maxV, breaksA }) =>
+      ratingsA.includes(ratingA) &&
+      maxV >= minVoltageV &&
+      (breakingA === null || atLeast(breaksA?.[voltage] ?? 0, breakingA)),
+  );
+  return { minVoltageV, breakingA, family: suiting?.family ?? null };
+}
+
+/** For a motor that draws more than its fuse's rating. A fast fuse would blow on every use. */
+export function chooseSlowFuse(
+  ratingA: number,
+  requirement: FuseRequirement,
+): FuseChoice {
   return {
-    bus: { minVoltageV, breakingA: null },
-    battery: {
-      minVoltageV,
-      breakingA: isLarge ? LARGE_BANK_BREAKING_A : SMALL_LEAD_BREAKING_A,
-    },
+    ...requirement,
+    family: ratingA >= SMALLEST_ANL_A ? "anl" : "thermal",
   };
 }
 
-function spansFor({ minVoltageV, breakingA }: FuseRequirement): Span[] {
-  if (breakingA === SMALL_LEAD_BREAKING_A) return SPANS.smallLead;
-  if (breakingA !== null) return SPANS.largeBank;
-  if (minVoltageV === LOW_VOLTAGE_FUSE_V) return SPANS.bus;
-  if (minVoltageV === HIGH_VOLTAGE_FUSE_V) return SPANS.bus48;
-  // Charging above 58 V rules out the 58 V families.
-  return SPANS.bus48.filter(([family]) => family === "classT");
-}
-
-export function chooseFuse(ratingA: number, duty: FuseRequirement): FuseChoice {
-  const span = FUSE_RATINGS_A.includes(ratingA)
-    ? spansFor(duty).find(
-        ([, fromA, toA]) => ratingA >= fromA && ratingA <= toA,
-      )
-    : undefined;
-  return {
-    minVoltageV: duty.minVoltageV,
-    breakingA: duty.breakingA,
-    family: span?.[0] ?? null,
-  };
+export function isSlow({ family }: FuseChoice): boolean {
+  return family === "anl" || family === "thermal";
 }

@@ -1,4 +1,6 @@
-export type { FuseChoice, FuseFamily } from "./fuseChoice";
+export { CUT_OFF_SHARE, SUPPLY_FACTOR } from "./currents";
+export { isSlow, type FuseChoice, type FuseFamily } from "./fuseChoice";
+export type { Links, StringFuse } from "./links";
 export { SAFETY_FACTOR } from "./protection";
 export type { CircuitResult, Run, SizedCircuit } from "./run";
 export {
@@ -6,5 +8,7 @@ export {
   INSULATION_C,
   sizeOfComponent,
   WIRE_LABELS,
+  WIRE_SIZES,
   type WireSize,
 } from "./wires";
+export type { Branch } from "./wiring";

@@ -1,13 +1,14 @@
-import { atLeast, leastFor } from "sizing/arithmetic";
-import { minimumArea, voltageDrop } from "./drop";
+import { atLeast, exceeds } from "sizing/arithmetic";
 import { statusOf } from "sizing/findings";
-import { chooseFuse } from "./fuseChoice";
+import { minimumArea, voltageDrop } from "./drop";
+import { chooseFuse, chooseSlowFuse } from "./fuseChoice";
 import { explainNoFit } from "./noFit";
 import {
   BREAKER_RATINGS_A,
-  breakerWithin,
   FUSE_RATINGS_A,
+  largestRating,
   SAFETY_FACTOR,
+  SLOW_FUSE_SHARE,
   smallestRating,
 } from "./protection";
 import type {
@@ -18,38 +19,57 @@ import type {
   UnsizedCircuit,
 } from "./run";
 import { checkRun } from "./runChecks";
-import { derating, sizeOfComponent, WIRE_SIZES, type WireSize } from "./wires";
+import { derating, firstReaching, WIRE_SIZES, type WireSize } from "./wires";
 
-interface WireChoice {
-  size: WireSize;
-  decidedBy: DecidedBy;
+interface Protection {
+  /** One fuse for the whole run. Null above the largest rating. */
+  wholeA: number | null;
+  /** A fuse for each cable. */
+  eachA: number | null;
+  breakerA: number | null;
 }
 
-/** A plain loop, because it runs 300 times a key on an engine without a JIT. */
-function firstReaching(
-  sizes: readonly WireSize[],
-  column: "areaMm2" | "ampacityA",
-  needed: number,
-): number {
-  const least = leastFor(needed);
-  for (let row = 0; row < sizes.length; row++)
-    if ((sizes[row]?.[column] ?? 0) >= least) return row;
-  return -1;
+function protectionOf(run: Run, designA: number): Protection {
+  const { cables, currentA, isMotor } = run;
+  const prescribedA = run.pickedFuse?.ratingA ?? run.makerFuseA;
+  const wholeA = prescribedA ?? smallestRating(FUSE_RATINGS_A, designA);
+  if (cables > 1) {
+    const eachA =
+      prescribedA === null
+        ? smallestRating(FUSE_RATINGS_A, designA / cables)
+        : (largestRating(FUSE_RATINGS_A, 0, prescribedA / cables) ??
+          prescribedA);
+    return { wholeA, eachA, breakerA: null };
+  }
+  const breakerA =
+    prescribedA === null
+      ? smallestRating(BREAKER_RATINGS_A, designA)
+      : largestRating(
+          BREAKER_RATINGS_A,
+          isMotor ? SLOW_FUSE_SHARE * currentA : currentA,
+          prescribedA,
+        );
+  return { wholeA, eachA: wholeA, breakerA };
 }
 
+/** The figures are those of one cable. */
 function chooseWire(
   run: Run,
-  minAreaMm2: number,
-  designA: number,
+  areaMm2: number,
+  heatA: number,
   protectionA: number,
-): WireChoice | null {
-  const picked = run.pickedWire && sizeOfComponent(run.pickedWire);
-  if (picked) return { size: picked, decidedBy: "picked" };
+): { size: WireSize; decidedBy: DecidedBy } | null {
+  const { givenWire } = run;
+  if (givenWire)
+    return {
+      size: givenWire.size,
+      decidedBy: givenWire.component ? "picked" : "own",
+    };
 
   const sizes = WIRE_SIZES[run.standard][run.insulation];
   const factor = derating(run.standard, run.insulation, run);
-  const forDrop = firstReaching(sizes, "areaMm2", minAreaMm2);
-  const forHeat = firstReaching(sizes, "ampacityA", designA / factor);
+  const forDrop = firstReaching(sizes, "areaMm2", areaMm2);
+  const forHeat = firstReaching(sizes, "ampacityA", heatA / factor);
   const forProtection = firstReaching(sizes, "ampacityA", protectionA / factor);
   const row = Math.max(forDrop, forHeat, forProtection);
   const size = sizes[row];
@@ -66,69 +86,100 @@ const NOTHING_FITS = {
   dropV: null,
   dropPct: null,
   totalDropPct: null,
+  maxLengthM: null,
   fuseA: null,
+  fuseCount: null,
   fuse: null,
+  fuseComponent: null,
   breakerA: null,
   decidedBy: null,
   status: "error",
 } satisfies Partial<UnsizedCircuit>;
 
 export function sizeRun(run: Run): CircuitResult {
-  const { currentA, lengthOneWayM, voltage, upstreamDropPct } = run;
-  const designA = SAFETY_FACTOR * currentA;
-  const minAreaMm2 = minimumArea(
-    lengthOneWayM ?? 0,
-    currentA,
+  const { cables, currentA, lengthOneWayM, voltage, isMotor, fuseRequirement } =
+    run;
+  const designA = isMotor ? currentA : SAFETY_FACTOR * currentA;
+  const areaFor =
+    run.chargeA / run.chargeLimitPct > run.dropCurrentA / run.limitPct
+      ? { currentA: run.chargeA, limitPct: run.chargeLimitPct }
+      : { currentA: run.dropCurrentA, limitPct: run.limitPct };
+  const areaPerMetre = minimumArea(
+    1,
+    areaFor.currentA,
     voltage,
-    run.limitPct,
+    areaFor.limitPct,
   );
+  const minAreaMm2 = areaPerMetre * (lengthOneWayM ?? 0);
+  // A motor stops before its wire heats up, so its fuse alone sets what the wire must carry.
+  const heatA = isMotor ? 0 : designA / cables;
 
-  const prescribedA = run.pickedFuse?.ratingA ?? run.makerFuseA;
-  const fuseA = prescribedA ?? smallestRating(FUSE_RATINGS_A, designA);
-  const breakerA =
-    prescribedA === null
-      ? smallestRating(BREAKER_RATINGS_A, designA)
-      : breakerWithin(currentA, prescribedA);
-
+  const { wholeA, eachA, breakerA } = protectionOf(run, designA);
   const wire =
-    fuseA === null
+    eachA === null
       ? null
-      : chooseWire(run, minAreaMm2, designA, Math.max(fuseA, breakerA ?? 0));
-  if (fuseA === null || wire === null) {
-    const findings = [explainNoFit(run, minAreaMm2, designA, fuseA)];
-    return { ...NOTHING_FITS, run, minAreaMm2, designA, findings };
+      : chooseWire(
+          run,
+          minAreaMm2 / cables,
+          heatA,
+          Math.max(eachA, breakerA ?? 0),
+        );
+  if (eachA === null || wire === null) {
+    const findings = [explainNoFit(run, minAreaMm2, designA, eachA)];
+    return {
+      ...NOTHING_FITS,
+      run,
+      cables,
+      minAreaMm2,
+      areaFor,
+      designA,
+      findings,
+    };
   }
 
   const { size, decidedBy } = wire;
+  const areaMm2 = size.areaMm2 * cables;
   const ampacityA =
     size.ampacityA * derating(size.standard, size.insulation, run);
+  // No cable may rely on its twin: one fuse serves them all only if each carries it alone.
+  const hasOneFuse =
+    wholeA !== null && (cables === 1 || atLeast(ampacityA, wholeA));
+  const fuseA = hasOneFuse ? wholeA : eachA;
+  const fuseCount = hasOneFuse ? 1 : cables;
   const dropV =
     lengthOneWayM === null
       ? null
-      : voltageDrop(lengthOneWayM, currentA, size.areaMm2);
+      : voltageDrop(lengthOneWayM, run.dropCurrentA, areaMm2);
   const dropPct = dropV === null ? null : (dropV / voltage) * 100;
+  const upstreamPct = run.upstream?.dropPct ?? null;
   const circuit: SizedCircuit = {
     run,
+    cables,
     minAreaMm2,
+    areaFor,
     designA,
     chosenSize: size,
     ampacityA,
     dropV,
     dropPct,
     totalDropPct:
-      dropPct === null || upstreamDropPct === null
-        ? null
-        : dropPct + upstreamDropPct,
+      dropPct === null || upstreamPct === null ? null : dropPct + upstreamPct,
+    maxLengthM: areaMm2 / areaPerMetre,
     fuseA,
-    fuse: chooseFuse(fuseA, run.fuseRequirement),
-    // Only a picked wire can be too thin for the breaker.
+    fuseCount,
+    fuse:
+      isMotor && exceeds(currentA, fuseA * fuseCount)
+        ? chooseSlowFuse(fuseA, fuseRequirement)
+        : chooseFuse(fuseA, fuseRequirement, voltage),
+    fuseComponent: (hasOneFuse && run.pickedFuse?.component) || null,
+    // Only a given wire can be too thin for the breaker.
     breakerA:
       breakerA !== null && atLeast(ampacityA, breakerA) ? breakerA : null,
     decidedBy,
     status: "ok",
     findings: [],
   };
-  circuit.findings = checkRun(circuit);
+  circuit.findings = checkRun(circuit, heatA);
   circuit.status = statusOf(circuit.findings);
   return circuit;
 }

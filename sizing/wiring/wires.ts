@@ -1,4 +1,4 @@
-import { same } from "sizing/arithmetic";
+import { leastFor, same } from "sizing/arithmetic";
 import type { Component } from "sizing/model/component";
 import type {
   Insulation,
@@ -121,6 +121,19 @@ export function nextSizeUp(size: WireSize): WireSize | null {
   );
 }
 
+/** A size of either table by its label, with a cable's insulation. */
+export function sizeByLabel(
+  label: string,
+  insulation: Insulation,
+): WireSize | null {
+  const isIt = (size: WireSize): boolean => size.label === label;
+  return (
+    WIRE_SIZES.metric[insulation].find(isIt) ??
+    WIRE_SIZES.awg[insulation].find(isIt) ??
+    null
+  );
+}
+
 /** A library wire's row, in its own standard's table and with its own insulation. */
 export function sizeOfComponent(wire: Component): WireSize | null {
   const standard = wire.awg ? "awg" : "metric";
@@ -132,4 +145,28 @@ export function sizeOfComponent(wire: Component): WireSize | null {
         : same(size.areaMm2, wire.areaMm2 ?? 0),
     ) ?? null
   );
+}
+
+/** The first row whose column reaches a figure, or −1. A plain loop: it runs 300 times a key, without a JIT. */
+export function firstReaching(
+  sizes: readonly WireSize[],
+  column: "areaMm2" | "ampacityA",
+  needed: number,
+): number {
+  const least = leastFor(needed);
+  for (let row = 0; row < sizes.length; row++)
+    if ((sizes[row]?.[column] ?? 0) >= least) return row;
+  return -1;
+}
+
+/** What the table's last row offers one cable in these surroundings. */
+export function thickestFor(
+  run: Surroundings & { standard: WireStandard; insulation: Insulation },
+): { areaMm2: number; ampacityA: number } {
+  const { areaMm2 = 0, ampacityA = 0 } =
+    WIRE_SIZES[run.standard][run.insulation].at(-1) ?? {};
+  return {
+    areaMm2,
+    ampacityA: ampacityA * derating(run.standard, run.insulation, run),
+  };
 }

@@ -1,157 +1,122 @@
-import { exceeds, sum } from "sizing/arithmetic";
-import { CRITICAL_DROP_PCT } from "./drop";
-import { currentOf } from "sizing/bank/energy";
-import { finding, type Finding, type Subject } from "sizing/findings";
-import type { FuseRequirement } from "./fuseChoice";
-import type { Category, Component } from "sizing/model/component";
-import type { Load, Plan, System } from "sizing/model/records";
-import type { CircuitResult, Run } from "./run";
-import { sizeRun } from "./sizeRun";
+import type { Bank } from "sizing/bank/bank";
+import type { Finding } from "sizing/findings";
+import type { CableSubject } from "sizing/model/cables";
+import type { Component } from "sizing/model/component";
+import type { Plan } from "sizing/model/records";
+import { fuseRequirementsOf } from "./fuseRequirements";
+import { sizeBankWiring, type BankWiring } from "./links";
+import type { CircuitResult } from "./run";
+import { sizerFor, type Sizer } from "./sizer";
 
-export interface Wiring {
-  circuits: Record<string, CircuitResult>;
-  /** Null where no circuit hangs on the bus. */
+/** A run in its place in the installation. */
+export interface Branch {
+  subject: CableSubject;
+  /** "battery", "bus", or the id of a block, of a supply's charger, or of the inverter whose cable a charger shares. */
+  parent: string;
+  /** Null for a block with nothing on it, and for a charger on an inverter's cable. */
+  circuit: CircuitResult | null;
+}
+
+type ById = Record<string, CircuitResult>;
+
+export interface Wiring extends BankWiring {
+  /** In the order that screens and documents show: the main cable, the bus, each block, the battery. Each follows its parent. */
+  runs: Branch[];
+  /** Null where nothing hangs on the bus. */
   main: CircuitResult | null;
-  chargerLeads: Record<string, CircuitResult>;
+  circuits: ById;
+  feeders: ById;
+  chargerLeads: ById;
+  supplies: ById;
+  findings: Finding[];
 }
 
-type Limit = Pick<Run, "limitPct" | "limitSource">;
+function runsOf({ system }: Plan, sizer: Sizer): Branch[] {
+  const runs: Branch[] = [];
 
-/** A run with normal routing, no length and nothing picked. */
-function plainRun(
-  system: System,
-  subject: Subject,
-  currentA: number,
-  fuseRequirement: FuseRequirement,
-): Run {
-  return {
-    subject,
-    currentA,
-    fuseRequirement,
-    voltage: system.voltage,
-    standard: system.wireStandard,
-    insulation: system.insulation,
-    routing: "normal",
-    engineSpace: false,
-    lengthOneWayM: null,
-    limitPct: system.defaultDropPct,
-    limitSource: "system",
-    isCritical: false,
-    upstreamDropPct: null,
-    makerFuseA: null,
-    pickedWire: null,
-    pickedFuse: null,
-  };
-}
+  function addChargers(parent: string): void {
+    for (const charger of sizer.tree.chargersOn(parent)) {
+      const { id } = charger;
+      runs.push({
+        subject: { kind: "charger", id },
+        parent,
+        circuit: sizer.lead(charger),
+      });
+      const supply = sizer.supply(charger);
+      if (supply)
+        runs.push({ subject: supply.run.subject, parent: id, circuit: supply });
+    }
+  }
 
-function cappedLimit(
-  system: System,
-  capPct: number,
-  limitSource: Run["limitSource"],
-): Limit {
-  return capPct < system.defaultDropPct
-    ? { limitPct: capPct, limitSource }
-    : { limitPct: system.defaultDropPct, limitSource: "system" };
-}
+  function addDevices(parent: string): void {
+    for (const load of sizer.tree.loadsOn(parent)) {
+      const circuit = sizer.load(load);
+      runs.push({ subject: circuit.run.subject, parent, circuit });
+      if (load.kind === "inverter") addChargers(load.id);
+    }
+    addChargers(parent);
+  }
 
-function limitOf(
-  load: Load,
-  system: System,
-  upstreamDropPct: number | null,
-): Limit {
-  if (load.dropLimitPct !== null)
-    return { limitPct: load.dropLimitPct, limitSource: "override" };
-  const capPct =
-    load.circuitType === "critical"
-      ? CRITICAL_DROP_PCT - (upstreamDropPct ?? 0)
-      : Infinity;
-  return cappedLimit(system, capPct, "critical");
-}
+  function addBlocks(parent: string): void {
+    for (const block of system.blocks.filter(({ feed }) => feed === parent)) {
+      runs.push({
+        subject: { kind: "block", id: block.id },
+        parent,
+        circuit: sizer.feeder(block),
+      });
+      addDevices(block.id);
+    }
+  }
 
-function sizeMain(
-  system: System,
-  onBus: readonly Load[],
-  fuseRequirement: FuseRequirement,
-): CircuitResult | null {
-  if (onBus.length === 0) return null;
-  const currentA = sum(onBus, (load) => currentOf(load, system.voltage));
-  const { lengthOneWayM, routing, engineSpace } = system.main;
-  return sizeRun({
-    ...plainRun(system, { kind: "main" }, currentA, fuseRequirement),
-    lengthOneWayM,
-    routing,
-    engineSpace,
-    // A critical load keeps the other half for its own circuit.
-    ...(onBus.some((load) => load.circuitType === "critical")
-      ? cappedLimit(system, CRITICAL_DROP_PCT / 2, "mainCritical")
-      : cappedLimit(system, CRITICAL_DROP_PCT, "main")),
-  });
-}
-
-function branchesAboveMain(
-  mainFuseA: number,
-  onBus: readonly Load[],
-  circuits: Wiring["circuits"],
-): Finding[] {
-  return onBus.flatMap(({ id }) => {
-    const fuseA = circuits[id]?.fuseA ?? 0;
-    return exceeds(fuseA, mainFuseA)
-      ? [finding("mainBelowBranch", { kind: "load", id }, { mainFuseA, fuseA })]
-      : [];
-  });
+  const main = sizer.main();
+  if (main)
+    runs.push({ subject: main.run.subject, parent: "battery", circuit: main });
+  addDevices("bus");
+  addBlocks("bus");
+  addBlocks("battery");
+  addDevices("battery");
+  return runs;
 }
 
 export function sizeWiring(
-  { system, loads, chargers }: Plan,
-  duties: { bus: FuseRequirement; battery: FuseRequirement },
+  plan: Plan,
+  bank: Bank,
   components: readonly Component[],
 ): Wiring {
-  const picked = (
-    id: string | null,
-    ...categories: Category[]
-  ): Component | null =>
-    id === null
-      ? null
-      : (components.find(
-          (part) => part.id === id && categories.includes(part.category),
-        ) ?? null);
+  const requirements = fuseRequirementsOf(plan, bank, components);
+  const sizer = sizerFor(plan, requirements, components);
+  const runs = runsOf(plan, sizer);
 
-  const wired = loads.filter((load) => load.kind !== "appliance");
-  const onBus = wired.filter((load) => load.feed !== "battery");
-  const main = sizeMain(system, onBus, duties.battery);
-
-  const circuits: Wiring["circuits"] = {};
-  for (const load of wired) {
-    const upstreamDropPct =
-      load.feed === "battery" ? null : (main?.dropPct ?? null);
-    const { limitPct, limitSource } = limitOf(load, system, upstreamDropPct);
-    circuits[load.id] = sizeRun({
-      subject: { kind: "load", id: load.id },
-      currentA: currentOf(load, system.voltage),
-      fuseRequirement: load.feed === "battery" ? duties.battery : duties.bus,
-      voltage: system.voltage,
-      standard: system.wireStandard,
-      insulation: system.insulation,
-      routing: load.routing,
-      engineSpace: load.engineSpace,
-      lengthOneWayM: load.lengthOneWayM,
-      limitPct,
-      limitSource,
-      isCritical: load.circuitType === "critical",
-      upstreamDropPct,
-      makerFuseA: load.makerFuseA,
-      pickedWire: picked(load.wireComponentId, "wire"),
-      pickedFuse: picked(load.fuseComponentId, "fuse", "breaker"),
-    });
+  const byId: Record<CableSubject["kind"], ById> = {
+    main: {},
+    load: {},
+    block: {},
+    charger: {},
+    supply: {},
+  };
+  const findings: Finding[] = [];
+  const atBattery: CircuitResult[] = [];
+  for (const { subject, parent, circuit } of runs) {
+    if (!circuit) continue;
+    byId[subject.kind][subject.id ?? ""] = circuit;
+    findings.push(...circuit.findings);
+    if (parent === "battery") atBattery.push(circuit);
   }
-  if (main?.chosenSize)
-    main.findings.push(...branchesAboveMain(main.fuseA, onBus, circuits));
-
-  const chargerLeads: Wiring["chargerLeads"] = {};
-  for (const { id, outputA } of chargers) {
-    chargerLeads[id] = sizeRun(
-      plainRun(system, { kind: "charger", id }, outputA, duties.battery),
-    );
-  }
-  return { circuits, main, chargerLeads };
+  const between = sizeBankWiring(
+    plan,
+    bank.rows,
+    requirements.atBank,
+    byId.load,
+    atBattery,
+  );
+  return {
+    ...between,
+    runs,
+    main: sizer.main(),
+    circuits: byId.load,
+    feeders: byId.block,
+    chargerLeads: byId.charger,
+    supplies: byId.supply,
+    findings: [...findings, ...between.findings],
+  };
 }

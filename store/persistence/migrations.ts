@@ -14,6 +14,7 @@ const FROM_FORMAT_1: Record<Collection, (record: Stored) => Stored> = {
     main: { ...CABLE_DEFAULTS, ...(system.main as Stored) },
     blocks: [],
     dayNames: null,
+    incomplete: false,
   }),
   loads: ({ ownFeed, ...load }) => ({
     ...LOAD_DEFAULTS,

@@ -76,6 +76,7 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
         feed: picklist(["bus", "battery"]),
       }),
     ),
+    incomplete: boolean(),
     dayNames: nullable(tuple([name, name])),
     bankPlan: object({
       chemistry: picklist(CHEMISTRIES),

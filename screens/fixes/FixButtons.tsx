@@ -1,0 +1,72 @@
+import { useDeferredValue, type ReactElement } from "react";
+import { components } from "catalog";
+import { Pill } from "components/buttons";
+import { Hint } from "components/layout";
+import { beyondFixText, fixText, remedyText, useWords, type Words } from "i18n";
+import { saveUndoably } from "screens/editing/save";
+import {
+  fixesFor,
+  remediesFor,
+  withEdits,
+  type Finding,
+  type Plan,
+  type PlanEdit,
+} from "sizing";
+import { changePlan } from "store";
+
+export interface FixProps {
+  plan: Plan;
+  /** An editor takes the edit into its form. Without this it is stored, with Undo. */
+  onFix?: (edit: PlanEdit) => void;
+}
+
+function offersFor(
+  words: Words,
+  plan: Plan,
+  finding: Finding,
+): { label: string; edit: PlanEdit }[] {
+  return [
+    ...fixesFor(plan, finding, components).map((fix) => ({
+      label: fixText(words, fix, finding),
+      edit: (current: Plan) => withEdits(current, fix.edits),
+    })),
+    ...remediesFor(plan, finding).map((remedy) => ({
+      label: remedyText(words, remedy),
+      edit: remedy.edit,
+    })),
+  ];
+}
+
+/** A button for each fix of a finding, with the result that it gives. */
+export function FixButtons({
+  plan,
+  finding,
+  onFix,
+}: FixProps & { finding: Finding }): ReactElement | ReactElement[] | null {
+  const words = useWords();
+  // The answer to a key comes first, and the search for fixes a moment later.
+  const shownPlan = useDeferredValue(plan);
+  const shownFinding = useDeferredValue(finding);
+  const offers = offersFor(words, shownPlan, shownFinding);
+  if (offers.length === 0) {
+    const advice = beyondFixText(words, shownFinding);
+    return advice ? <Hint>{advice}</Hint> : null;
+  }
+  return offers.map(({ label, edit }, rank) => (
+    <Pill
+      key={rank}
+      compact
+      look="outlined"
+      label={label}
+      onPress={() =>
+        onFix
+          ? onFix(edit)
+          : saveUndoably(
+              words,
+              changePlan(plan.system.id, edit),
+              words.t("fixes.applied", { fix: label }),
+            )
+      }
+    />
+  ));
+}

@@ -1,0 +1,135 @@
+import { roundUp } from "sizing/arithmetic";
+import { evaluateBank } from "sizing/bank/evaluateBank";
+import {
+  isAboutWiring,
+  isCable,
+  isSameSubject,
+  type Finding,
+} from "sizing/findings";
+import { withEdits, type CableSubject } from "sizing/model/cables";
+import type { Component } from "sizing/model/component";
+import { feedOfCharger, feedOfLoad } from "sizing/model/feeds";
+import { RANGES } from "sizing/model/limits";
+import type { Plan } from "sizing/model/records";
+import { fuseRequirementsOf } from "sizing/wiring/fuseRequirements";
+import type { CircuitResult } from "sizing/wiring/run";
+import { circuitOf, sizerFor } from "sizing/wiring/sizer";
+import { thickestFor } from "sizing/wiring/wires";
+import { candidatesFor, type FixStep } from "./candidates";
+import { searchFixes } from "./search";
+
+export interface Fix {
+  /** `withEdits` applies them to a plan. */
+  edits: FixStep[];
+  plan: Plan;
+  /** The run that shows the result: the finding's own, or the one other cable that the fix changes. */
+  circuit: CircuitResult | null;
+}
+
+/** The feeder and the main cable that a run hangs on, nearest first. */
+function upstreamOf(plan: Plan, { kind, id }: CableSubject): CableSubject[] {
+  const isIt = (record: { id: string }): boolean => record.id === id;
+  const load = kind === "load" && plan.loads.find(isIt);
+  const charger = kind === "charger" && plan.chargers.find(isIt);
+  const block = kind === "block" && plan.system.blocks.find(isIt);
+  const feed = load
+    ? feedOfLoad(plan, load)
+    : charger
+      ? feedOfCharger(plan, charger)
+      : block
+        ? block.feed
+        : "battery";
+  if (feed === "battery") return [];
+  if (feed === "bus") return [{ kind: "main" }];
+  const feeder = { kind: "block", id: feed } as const;
+  return [feeder, ...upstreamOf(plan, feeder)];
+}
+
+function addsError(
+  before: CircuitResult | null,
+  after: CircuitResult | null,
+): boolean {
+  return (after?.findings ?? []).some(
+    ({ code, severity }) =>
+      severity === "error" &&
+      !before?.findings.some((was) => was.code === code),
+  );
+}
+
+/** The lowest limit that the thickest wire meets. */
+function leastLimitPct({ run, minAreaMm2, cables }: CircuitResult): number {
+  const neededPct =
+    (run.limitPct * minAreaMm2) / (cables * thickestFor(run).areaMm2);
+  return Math.max(RANGES.dropPct.min, roundUp(10 * neededPct) / 10);
+}
+
+/** Up to three fixes, the best first. Each clears the finding, and gives no run that it changes a new error. */
+export function fixesFor(
+  plan: Plan,
+  found: Finding,
+  components: readonly Component[] = [],
+): Fix[] {
+  if (!isAboutWiring(found) || !isCable(found.subject)) return [];
+  const target = found.subject;
+
+  // No fix touches the bank, so each try sizes only the runs that it is judged by.
+  const requirements = fuseRequirementsOf(
+    plan,
+    evaluateBank(plan, components).bank,
+    components,
+  );
+  const sizer = sizerFor(plan, requirements, components);
+  const before = (each: CableSubject): CircuitResult | null =>
+    circuitOf(sizer, plan, each);
+  const circuit = before(target);
+  if (!circuit) return [];
+
+  function tryEdits(edits: FixStep[]): Fix | null {
+    const changed = withEdits(plan, edits);
+    const changedSizer = sizerFor(changed, requirements, components);
+    const after = (each: CableSubject): CircuitResult | null =>
+      circuitOf(changedSizer, changed, each);
+    const result = after(target);
+    if (
+      result?.findings.some(({ code }) => code === found.code) ||
+      addsError(circuit, result)
+    )
+      return null;
+    const others = edits.filter((edit) => !isSameSubject(edit.subject, target));
+    if (
+      others.some((edit) =>
+        addsError(before(edit.subject), after(edit.subject)),
+      )
+    )
+      return null;
+    const [other] = others;
+    const showsOther =
+      other && other.kind !== "batteryFeed" && others.length === edits.length;
+    return {
+      edits,
+      plan: changed,
+      circuit: showsOther ? after(other.subject) : result,
+    };
+  }
+
+  function withLeastLimit(fix: Fix): Fix {
+    const { circuit: result, edits } = fix;
+    if (!result || !edits.some(({ kind }) => kind === "limit")) return fix;
+    const changes = { dropLimitPct: leastLimitPct(result) };
+    return (
+      tryEdits(
+        edits.map((edit) =>
+          edit.kind === "limit" ? { ...edit, changes } : edit,
+        ),
+      ) ?? fix
+    );
+  }
+
+  const upstream = upstreamOf(plan, target).flatMap(
+    (each) => before(each) ?? [],
+  );
+  return searchFixes(
+    candidatesFor(plan, found, circuit, upstream, sizer.tree),
+    tryEdits,
+  ).map(withLeastLimit);
+}

@@ -1,0 +1,53 @@
+import { CABLE_DEFAULTS, CHARGER_DEFAULTS } from "./defaults";
+import { BLOCK_CIRCUIT_A } from "./limits";
+import type { Charger, ChargerType, Load, LoadKind, Plan } from "./records";
+
+// What an editor fills in for a new record or a newly chosen kind, where the user has set nothing.
+
+export const LOAD_STARTS: Record<LoadKind, Partial<Load>> = {
+  dc: {},
+  motor: {
+    feed: "battery",
+    routing: "open",
+    dropLimitPct: 10,
+    hoursPerDay: 0.1,
+  },
+  inverter: { routing: "open", idleW: 15 },
+  appliance: {},
+};
+
+const LEAD = { lengthOneWayM: 2, hoursPerDay: CHARGER_DEFAULTS.hoursPerDay };
+
+export const CHARGER_STARTS: Record<ChargerType, Partial<Charger>> = {
+  shore: LEAD,
+  solar: LEAD,
+  generator: LEAD,
+  // Opening the battery switch under a running alternator can destroy it.
+  alternator: { ...LEAD, routing: "open", engineSpace: true, feed: "battery" },
+  dcdc: {
+    ...LEAD,
+    hoursPerDay: 1,
+    supply: {
+      ...CABLE_DEFAULTS,
+      voltage: 12,
+      lengthOneWayM: 5,
+      dropLimitPct: 5,
+    },
+  },
+};
+
+/** With its 25% reserve, 24 A is the most that a blade block's fuse allows. */
+const MOST_ON_BLOCK_A = BLOCK_CIRCUIT_A / 1.25;
+
+/** A small DC load starts on the block that was used last, or else on the newest. */
+export function startingFeed(
+  { system, loads }: Plan,
+  load: Pick<Load, "kind" | "peakW"> & { powerW: number | null },
+): string {
+  const highestA = Math.max(load.powerW ?? 0, load.peakW ?? 0) / system.voltage;
+  if (load.kind !== "dc" || highestA > MOST_ON_BLOCK_A)
+    return LOAD_STARTS[load.kind].feed ?? "bus";
+  const blockIds = system.blocks.map(({ id }) => id);
+  const used = loads.filter(({ feed }) => blockIds.includes(feed));
+  return used.at(-1)?.feed ?? blockIds.at(-1) ?? "bus";
+}

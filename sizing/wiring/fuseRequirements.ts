@@ -1,0 +1,83 @@
+import { clamp, exceeds, sum } from "sizing/arithmetic";
+import type { Bank } from "sizing/bank/bank";
+import { capacityOf } from "sizing/bank/batteries";
+import type { Component } from "sizing/model/component";
+import type { Battery, Plan, Voltage } from "sizing/model/records";
+
+/** What a fuse must withstand where it sits. */
+export interface FuseRequirement {
+  minVoltageV: number;
+  /** The short circuit it must break. Null on the bus or a block, behind another fuse. */
+  breakingA: number | null;
+}
+
+export interface FuseRequirements {
+  behindFuse: FuseRequirement;
+  atBank: FuseRequirement;
+}
+
+export const LOW_VOLTAGE_FUSE_V = 32;
+const HIGH_VOLTAGE_FUSE_V = 58;
+export const SMALL_BANK_AH = 500;
+const LEAST_BREAKING_A = 5000;
+const MOST_ASSUMED_BREAKING_A = 20_000;
+const BREAKING_A_PER_AH = 50;
+
+export const AT_STARTER_BATTERY: FuseRequirement = {
+  minVoltageV: LOW_VOLTAGE_FUSE_V,
+  breakingA: LEAST_BREAKING_A,
+};
+
+/** A short circuit of a bank whose maker gives no figure. docs/sizing.md has the sources. */
+function assumedBreakingA(
+  capacityAh: number,
+  isFlooded: boolean,
+  voltage: Voltage,
+): number {
+  if (voltage === 48) return MOST_ASSUMED_BREAKING_A;
+  if (isFlooded && !exceeds(capacityAh, SMALL_BANK_AH)) return LEAST_BREAKING_A;
+  return clamp(
+    BREAKING_A_PER_AH * capacityAh,
+    LEAST_BREAKING_A,
+    MOST_ASSUMED_BREAKING_A,
+  );
+}
+
+/** What these parallel rows deliver into a short circuit. */
+export function breakingOf(rows: readonly Battery[], voltage: Voltage): number {
+  if (rows.every(({ shortCircuitA }) => shortCircuitA !== null))
+    return Math.max(
+      LEAST_BREAKING_A,
+      sum(rows, (row) => (row.shortCircuitA ?? 0) * row.parallelCount),
+    );
+  const isFlooded = rows.every(({ chemistry }) => chemistry === "flooded");
+  return assumedBreakingA(sum(rows, capacityOf), isFlooded, voltage);
+}
+
+export function fuseRequirementsOf(
+  { system: { voltage }, chargers }: Plan,
+  { rows, recommendedAh, demand }: Bank,
+  components: readonly Component[],
+): FuseRequirements {
+  const chargingV = ({
+    componentId,
+    outputV,
+  }: Plan["chargers"][number]): number =>
+    components.find(({ id }) => id === componentId)?.chargingV ?? outputV;
+  const minVoltageV =
+    voltage === 48
+      ? Math.max(HIGH_VOLTAGE_FUSE_V, ...chargers.map(chargingV))
+      : LOW_VOLTAGE_FUSE_V;
+  const breakingA =
+    rows.length > 0
+      ? breakingOf(rows, voltage)
+      : assumedBreakingA(
+          recommendedAh,
+          demand.chemistry === "flooded",
+          voltage,
+        );
+  return {
+    behindFuse: { minVoltageV, breakingA: null },
+    atBank: { minVoltageV, breakingA },
+  };
+}

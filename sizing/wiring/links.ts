@@ -1,0 +1,175 @@
+import { exceeds, roundUp, sum } from "sizing/arithmetic";
+import { capacityOf, stringsOf } from "sizing/bank/batteries";
+import { finding, type Finding } from "sizing/findings";
+import type { Battery, Plan, System, Voltage } from "sizing/model/records";
+import { sharedCurrent } from "./currents";
+import { chooseFuse, type FuseChoice } from "./fuseChoice";
+import {
+  breakingOf,
+  SMALL_BANK_AH,
+  type FuseRequirement,
+} from "./fuseRequirements";
+import { FUSE_RATINGS_A, SAFETY_FACTOR, smallestRating } from "./protection";
+import type { CircuitResult } from "./run";
+import { firstReaching, thickestFor, WIRE_SIZES, type WireSize } from "./wires";
+
+/** Parallel strings never share a current evenly. */
+const STRING_SHARE = 0.75;
+
+/** The short cables between batteries, in open air. They have no length and no fuse of their own. */
+export interface Links {
+  /** Of everything on the bank. */
+  currentA: number;
+  /** Of one cable. */
+  chosenSize: WireSize;
+  ampacityA: number;
+  /** Equal cables a link. */
+  cables: number;
+  /** Links in all: one between units in series, and two between strings. */
+  count: number;
+}
+
+export interface StringFuse {
+  fuseA: number;
+  /** One a string. */
+  fuseCount: number;
+  fuse: FuseChoice;
+}
+
+export interface BankWiring {
+  /** Null with a single unit, or with nothing on the bank. */
+  links: Links | null;
+  stringFuse: StringFuse | null;
+  findings: Finding[];
+}
+
+const totalFuseA = ({ fuseA, fuseCount }: CircuitResult): number =>
+  (fuseA ?? 0) * (fuseCount ?? 0);
+
+/** A motor counts at its fuse's rating, which is what can flow for long. */
+function bankCurrentA(
+  { system, loads, chargers }: Plan,
+  circuits: Record<string, CircuitResult>,
+): number {
+  const counted = loads
+    .filter(({ kind }) => kind !== "appliance")
+    .map((load) => {
+      const circuit = circuits[load.id];
+      return load.kind === "motor" && circuit?.chosenSize
+        ? { ...load, powerW: totalFuseA(circuit) * system.voltage, peakW: null }
+        : load;
+    });
+  return sharedCurrent(counted, chargers, system.voltage).currentA;
+}
+
+/** The worst case: the weakest string is the one that fails. */
+function breakingOfOthers(rows: readonly Battery[], voltage: Voltage): number {
+  return Math.max(
+    ...rows.map((failing) =>
+      breakingOf(
+        rows.map((row) =>
+          row === failing
+            ? { ...row, parallelCount: row.parallelCount - 1 }
+            : row,
+        ),
+        voltage,
+      ),
+    ),
+  );
+}
+
+function needsStringFuses(rows: readonly Battery[]): boolean {
+  return (
+    stringsOf(rows) > 1 &&
+    (rows.some(({ chemistry }) => chemistry === "lifepo4") ||
+      exceeds(sum(rows, capacityOf), SMALL_BANK_AH))
+  );
+}
+
+/** As few cables as carry `totalA` and reach `areaMm2` together. Each carries `aloneA` by itself where any wire can. */
+function chooseLink(
+  { wireStandard: standard, insulation }: System,
+  totalA: number,
+  areaMm2: number,
+  aloneA: number,
+): Pick<Links, "chosenSize" | "cables"> {
+  const sizes = WIRE_SIZES[standard][insulation];
+  const thickest = thickestFor({
+    standard,
+    insulation,
+    routing: "open",
+    engineSpace: false,
+  });
+  const cables = Math.max(
+    1,
+    roundUp(totalA / thickest.ampacityA),
+    roundUp(areaMm2 / thickest.areaMm2),
+  );
+  const carriedA = Math.min(
+    thickest.ampacityA,
+    Math.max(totalA / cables, aloneA),
+  );
+  const row = Math.max(
+    firstReaching(sizes, "ampacityA", carriedA),
+    firstReaching(
+      sizes,
+      "areaMm2",
+      Math.min(thickest.areaMm2, areaMm2 / cables),
+    ),
+  );
+  return { chosenSize: sizes[row] as WireSize, cables };
+}
+
+/** `atBattery` are the runs that start at the bank, the main cable among them. */
+export function sizeBankWiring(
+  plan: Plan,
+  rows: readonly Battery[],
+  { minVoltageV }: FuseRequirement,
+  circuits: Record<string, CircuitResult>,
+  atBattery: readonly CircuitResult[],
+): BankWiring {
+  const { system } = plan;
+  const strings = stringsOf(rows);
+  const count =
+    sum(rows, (row) => (row.seriesCount - 1) * row.parallelCount) +
+    2 * (strings - 1);
+  if (count < 1 || atBattery.length === 0)
+    return { links: null, stringFuse: null, findings: [] };
+
+  const currentA = bankCurrentA(plan, circuits);
+  const designA = SAFETY_FACTOR * currentA;
+  const stringA = needsStringFuses(rows)
+    ? designA / (STRING_SHARE * strings)
+    : null;
+  const fuseA = stringA && smallestRating(FUSE_RATINGS_A, stringA);
+
+  const main = atBattery.find(({ run }) => run.subject.kind === "main");
+  const link = chooseLink(
+    system,
+    // A short circuit behind any of the bank's fuses flows through the links until that fuse blows.
+    Math.max(
+      smallestRating(FUSE_RATINGS_A, designA) ?? designA,
+      ...atBattery.map(totalFuseA),
+    ),
+    main?.chosenSize ? main.chosenSize.areaMm2 * main.cables : 0,
+    fuseA ?? 0,
+  );
+  return {
+    links: { ...link, currentA, count, ampacityA: link.chosenSize.ampacityA },
+    stringFuse: fuseA
+      ? {
+          fuseA,
+          fuseCount: strings,
+          fuse: chooseFuse(
+            fuseA,
+            { minVoltageV, breakingA: breakingOfOthers(rows, system.voltage) },
+            system.voltage,
+          ),
+        }
+      : null,
+    findings:
+      stringA && !fuseA
+        ? [finding("noStringFuse", { kind: "bank" }, { neededA: stringA })]
+        : [],
+  };
+}

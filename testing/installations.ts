@@ -1,0 +1,33 @@
+import { CHEMISTRY } from "sizing";
+import fixture from "./fixtures/installations.json";
+import { planOf } from "./plans";
+
+function planFrom({ name, system, loads, batteries, chargers }, index) {
+  const id = ["van", "boat", "cabin"][index];
+  const ids = new Map([
+    ...(system.blocks ?? []).map((block, at) => [block.name, `${id}-k${at}`]),
+    ...loads.map((load, at) => [load.name, `${id}-l${at}`]),
+  ]);
+  const fed = (row) =>
+    ids.has(row.feed) ? { ...row, feed: ids.get(row.feed) } : row;
+  return planOf({
+    system: { ...system, id, name },
+    loads: loads.map(fed),
+    batteries: batteries.map((row) => ({
+      dodPct: CHEMISTRY[row.chemistry].defaultDodPct,
+      ...row,
+    })),
+    chargers: chargers.map(fed),
+  });
+}
+
+/** A van, a boat and a cabin, each as a `plan` with what the rules `expect` of it. */
+export const INSTALLATIONS = fixture.installations.map(
+  (installation, index) => ({
+    name: installation.name,
+    plan: planFrom(installation, index),
+    expect: installation.expect,
+  }),
+);
+
+export const [VAN, BOAT, CABIN] = INSTALLATIONS.map(({ plan }) => plan);
