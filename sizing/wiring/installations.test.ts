@@ -71,7 +71,7 @@ test.each([
     "boat",
     BOAT,
     { cables: 1, chosenSize: { label: "3/0 AWG" }, count: 4 },
-    { fuseA: 150, fuseCount: 3, fuse: { breakingA: 20_000, family: "classT" } },
+    { fuseA: 175, fuseCount: 3, fuse: { breakingA: 20_000, family: "classT" } },
   ],
   [
     "cabin",
