@@ -1,39 +1,26 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useNetworkState } from "expo-network";
 import { shareAsync } from "expo-sharing";
-import { BackHandler, Linking } from "react-native";
+import { Linking } from "react-native";
 import { captureRef } from "react-native-view-shot";
-import { hideToast } from "components/page/toast";
-import { archive } from "store";
-import App from "./App";
+import {
+  control,
+  restartApp,
+  routeInFront,
+  settle,
+  startApp,
+  stored,
+  tap,
+  type,
+} from "testing/phone";
+import { disk } from "testing/phoneDisk";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("react-native-view-shot", () => ({
   captureRef: jest.fn(async () => btoa("picture")),
 }));
 
-const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
-const startsWith = (name) => new RegExp(`^${name}`);
-
-async function tap(name, role = "button") {
-  fireEvent.press(screen.getAllByRole(role, { name: startsWith(name) }).at(-1));
-  await settle();
-}
-
-const type = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(startsWith(`${label} \\(`)), text);
-const storedLoads = async () =>
-  JSON.parse(await AsyncStorage.getItem("wiring.loads")).records;
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  hideToast();
-  await AsyncStorage.clear();
-  await archive.open();
-  render(<App />);
-  await settle(500);
-});
+beforeEach(() => startApp());
 
 test("five actions size a load, a failed write keeps the form, and the second try stores it", async () => {
   for (const button of ["Create", "Save", "Add load"]) await tap(button);
@@ -43,27 +30,31 @@ test("five actions size a load, a failed write keeps the form, and the second tr
     /Wire6 mm².*Fuse15 A/s,
   );
 
-  AsyncStorage.multiSet.mockRejectedValueOnce(new Error("Disk full"));
+  disk.isFull = true;
   await tap("Save");
   expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("5,0")).toBeOnTheScreen();
 
+  disk.isFull = false;
   await tap("Save");
-  expect(await storedLoads()).toMatchObject([
-    { powerW: 120, lengthOneWayM: 5 },
-  ]);
+  expect(stored("loads")).toMatchObject([{ powerW: 120, lengthOneWayM: 5 }]);
   expect(screen.queryByText("New load")).toBeNull();
 });
 
-test("the back button closes a dialog and keeps the form", async () => {
-  const listen = jest.spyOn(BackHandler, "addEventListener");
-  await tap("Create");
-  await tap("24 V", "radio");
-  await tap("Close");
-  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
-  await act(async () => listen.mock.lastCall[1]());
-  expect(screen.queryByText("Discard your changes?")).toBeNull();
-  expect(screen.getByRole("radio", { name: "24 V" })).toBeChecked();
+test("a load is there after a restart at the moment that its editor closes", async () => {
+  for (const button of ["Create", "Save", "Add load"]) await tap(button);
+  type("Name", "Bilge pump");
+  type("Current", "10");
+  type("One-way length", "16 ft");
+  expect(screen.getByText("= 4.8768 m")).toBeOnTheScreen();
+  // No timer runs from here on, so a write that waited for one would be lost.
+  await act(async () => fireEvent.press(control("Save")));
+  expect(routeInFront()).toBe("Overview");
+
+  await restartApp();
+  expect(routeInFront()).toBe("Systems");
+  await tap("System 1");
+  expect(control("Bilge pump")).toHaveTextContent(/6 mm².*15 A/s);
 });
 
 test("the example's planner, editors and previews open, and its PNG reaches the share sheet", async () => {
@@ -120,7 +111,7 @@ test("a chosen language applies at once, and a system is deleted through its men
   await tap("Actions for");
   await tap("Delete");
   await tap("Delete");
-  expect(await storedLoads()).toEqual([]);
+  expect(stored("loads")).toEqual([]);
   await tap("Settings");
   await tap("Deutsch", "radio");
   expect(screen.getByText("Einstellungen")).toBeOnTheScreen();

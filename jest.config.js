@@ -12,9 +12,9 @@ const phone = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.ts"],
   moduleNameMapper: {
-    // Its source, as Metro takes it: the compiled copy hides its worklets from Babel.
-    "^react-native-gesture-handler/ReanimatedSwipeable$":
-      "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    // Its source, as Metro takes it.
+    "^react-native-keyboard-controller$":
+      "<rootDir>/node_modules/react-native-keyboard-controller/src",
     "\\.svg$": "<rootDir>/testing/svgStandIn.tsx",
   },
 });

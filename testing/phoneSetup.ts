@@ -1,17 +1,43 @@
-jest.mock("@react-native-async-storage/async-storage", () =>
-  jest.requireActual(
-    "@react-native-async-storage/async-storage/jest/async-storage-mock",
-  ),
-);
-jest.mock("react-native-keyboard-controller", () =>
-  jest.requireActual("react-native-keyboard-controller/jest"),
+// The libraries' JavaScript is real. Only what is native, or comes from the native renderer, is replaced.
+import { NativeModules, TextInput } from "react-native";
+import { disk } from "./phoneDisk";
+import * as mockKeyboard from "./phoneKeyboard";
+
+NativeModules.RNCAsyncStorage = disk;
+NativeModules.KeyboardController = mockKeyboard.keyboardModule;
+TextInput.prototype.setSelection = jest.fn();
+
+jest.mock("react-native-keyboard-controller/src/utils/findNodeHandle", () => ({
+  findNodeHandle: () => mockKeyboard.SCROLL_TAG,
+}));
+jest.mock(
+  "react-native-keyboard-controller/src/specs/KeyboardControllerViewNativeComponent",
+  () => ({
+    __esModule: true,
+    default: jest.requireActual("react-native").View,
+    Commands: mockKeyboard,
+  }),
 );
 jest.mock(
-  "react-native-safe-area-context",
-  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+  "react-native-reanimated/src/platformFunctions/scrollTo",
+  () => mockKeyboard,
 );
+jest.mock("react-native-reanimated/src/WorkletEventHandler", () => ({
+  WorkletEventHandler: class
+    extends jest.requireActual(
+      "react-native-reanimated/src/WorkletEventHandler",
+    ).WorkletEventHandler
+  {
+    registerForEvents() {
+      mockKeyboard.worklets.add(this);
+    }
+    unregisterFromEvents() {
+      mockKeyboard.worklets.delete(this);
+    }
+  },
+}));
+
 jest.mock("expo-crypto", () => ({
   randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
 }));
 jest.mock("expo-network", () => ({ useNetworkState: jest.fn(() => ({})) }));
-jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
