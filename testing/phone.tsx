@@ -68,13 +68,18 @@ export async function pressAndroidBack() {
   await settle();
 }
 
-/** The native views of a type, such as "RNSScreen", in the order of the tree. */
+/** The native views of a type, such as "RNCSlider", in the order of the tree. */
 export const nativeViews = (type, within = screen.UNSAFE_root) =>
   within.findAll((node) => node.type === type);
 
+export const nativeScreens = () => [
+  ...nativeViews("RNSScreen"),
+  ...nativeViews("RNSModalScreen"),
+];
+
 /** Swipes the screen in front away, and answers as RNSScreen.mm does. */
 export async function swipeAwayOnIos() {
-  const { props } = nativeViews("RNSScreen").at(-1);
+  const { props } = nativeScreens().at(-1);
   const event = { nativeEvent: { dismissCount: 1 } };
   await act(async () => {
     if (props.preventNativeDismiss) props.onNativeDismissCancelled(event);
