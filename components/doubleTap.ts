@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import type { GestureResponderEvent, NativeTouchEvent } from "react-native";
+import type { GestureResponderEvent } from "react-native";
 
 /** From one touch to the next. Nobody aims at a second control in the same place this fast. */
 const DOUBLE_TAP_MS = 400;
@@ -14,12 +14,22 @@ interface Touch {
 /** Kept outside React, because the second tap may land on another screen. */
 let lastTap: { touch: Touch | null; control: object } | null = null;
 
-export function touchOf({
-  nativeEvent,
-  timeStamp,
-}: GestureResponderEvent): Touch {
-  const touch: NativeTouchEvent & { screenX?: number; screenY?: number } =
-    nativeEvent.changedTouches[0] ?? nativeEvent;
+/** What the touch events of phones and browsers have in common. */
+export interface TouchEvent {
+  timeStamp: number;
+  nativeEvent: {
+    timestamp?: number;
+    changedTouches: ArrayLike<{
+      pageX: number;
+      pageY: number;
+      screenX?: number;
+      screenY?: number;
+    }>;
+  };
+}
+
+export function touchOf({ nativeEvent, timeStamp }: TouchEvent): Touch {
+  const touch = nativeEvent.changedTouches[0] ?? { pageX: NaN, pageY: NaN };
   return {
     // In an iOS sheet the page starts lower. Android gives no place on the screen, and has no such sheets.
     x: touch.screenX ?? touch.pageX,
@@ -46,7 +56,7 @@ export function isSecondClick(nativeEvent: object = {}): boolean {
 }
 
 interface TapGuard {
-  onTouchStart(event: GestureResponderEvent): void;
+  onTouchStart(event: TouchEvent): void;
   /** False for the second half of a double tap, which was aimed at what the first half hit. */
   admits(event?: GestureResponderEvent): boolean;
 }

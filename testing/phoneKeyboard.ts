@@ -43,7 +43,7 @@ export function scrollTo(_view, _x, y) {
 
 export function synchronizeFocusedInputLayout() {
   reportField();
-  queueMicrotask(() => tellJavaScript("layoutDidSynchronize"));
+  setTimeout(() => tellJavaScript("layoutDidSynchronize"));
 }
 
 const movingTo = (height) => ({ height, target: FIELD_TAG, duration: 0 });
@@ -65,6 +65,8 @@ export function finishRising(height) {
 }
 
 export function hideKeyboard() {
+  tellWorklets("onKeyboardMoveStart", movingTo(0));
+  tellWorklets("onKeyboardMoveEnd", movingTo(0));
   tellJavaScript("keyboardDidHide", movingTo(0));
 }
 

@@ -19,13 +19,13 @@ jest.mock(
   }),
 );
 jest.mock(
-  "react-native-reanimated/src/platformFunctions/scrollTo",
+  "react-native-reanimated/lib/module/platformFunctions/scrollTo",
   () => mockKeyboard,
 );
-jest.mock("react-native-reanimated/src/WorkletEventHandler", () => ({
+jest.mock("react-native-reanimated/lib/module/WorkletEventHandler", () => ({
   WorkletEventHandler: class
     extends jest.requireActual(
-      "react-native-reanimated/src/WorkletEventHandler",
+      "react-native-reanimated/lib/module/WorkletEventHandler",
     ).WorkletEventHandler
   {
     registerForEvents() {

@@ -129,9 +129,9 @@ export function Field({
         inputAccessoryViewButtonLabel={t("common.next")}
         // React Native Web reads only the older prop.
         blurOnSubmit={!order}
-        onSubmitEditing={() =>
-          input.current && order?.focusAfter(input.current)
-        }
+        onSubmitEditing={() => {
+          if (input.current) void order?.focusAfter(input.current);
+        }}
         onFocus={focus}
         onBlur={() => setFocused(false)}
         placeholderTextColor={palette.muted}

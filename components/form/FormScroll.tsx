@@ -1,7 +1,14 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { StyleSheet, type ScrollView } from "react-native";
 import { KeyboardClearScroll } from "components/page/keyboard";
 import { pageStyles } from "components/page/Page";
+import { ScrollContext } from "components/page/Reveal";
 import { createFieldOrder, FieldOrderContext } from "./FieldOrder";
 
 /** Scrolls fields clear of the keyboard, and lets "next" move through them. A refused save focuses the first error. */
@@ -13,16 +20,18 @@ export function FormScroll({
   children: ReactNode;
 }): ReactElement {
   const [order] = useState(createFieldOrder);
+  const scroll = useRef<ScrollView>(null);
   useEffect(() => {
     if (refusals > 0) void order.focusFirstError();
   }, [order, refusals]);
   return (
     <FieldOrderContext value={order}>
       <KeyboardClearScroll
+        ref={scroll}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyles.content, styles.spacing]}
       >
-        {children}
+        <ScrollContext value={scroll}>{children}</ScrollContext>
       </KeyboardClearScroll>
     </FieldOrderContext>
   );

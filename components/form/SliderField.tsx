@@ -8,7 +8,7 @@ import { SliderTrack } from "./SliderTrack";
 interface SliderFieldProps extends Omit<NumberFieldProps, "slider"> {
   step: number;
   /** Called with the text of each key, and of the step on which a drag or a tap on the track ends. */
-  onSettle?: (text: string) => void;
+  onSettle?: (text: string, isDrag: boolean) => void;
 }
 
 export function SliderField({
@@ -22,15 +22,15 @@ export function SliderField({
     1 + Math.round((value - min) / step);
   const textAt = (notch: number): string =>
     formatForField(min + (notch - 1) * step, decimalMark);
-  const settle = (text: string): void => {
+  const settle = (text: string, isDrag = false): void => {
     field.onChangeText(text);
-    onSettle?.(text);
+    onSettle?.(text, isDrag);
   };
   const move = useStableCallback((notch: number) =>
     field.onChangeText(textAt(notch)),
   );
   const release = useStableCallback((notch: number) =>
-    settle(textAt(notch)),
+    settle(textAt(notch), true),
   );
   const track = (
     <SliderTrack

@@ -1,21 +1,18 @@
 import { useRef, type ReactElement } from "react";
 import { isSecondClick } from "components/doubleTap";
 import { TOUCH_SIZE, usePalette } from "utils/theme";
-import type { SliderTrackProps } from "./SliderTrack";
+import { useSlide, type SliderTrackProps } from "./useSlide";
 
-/** The browser's own slider, which tells a scroll from a slide. The library's web version follows every touch. */
-export function SliderTrack({
-  label,
-  notch,
-  notches,
-  onMove,
-  onRelease,
-}: SliderTrackProps): ReactElement {
+/** The browser's own slider, whose thumb stays where `value` says. The library's web version follows a scrolling finger. */
+export function SliderTrack(props: SliderTrackProps): ReactElement {
+  const { label, notch, notches } = props;
   const { accent } = usePalette();
+  const slide = useSlide(props);
   const movedTo = useRef<number | null>(null);
 
   function release(): void {
-    if (movedTo.current !== null) onRelease(movedTo.current);
+    if (movedTo.current === null) slide.cancel();
+    else slide.release(movedTo.current);
     movedTo.current = null;
   }
 
@@ -30,12 +27,14 @@ export function SliderTrack({
       value={notch}
       onChange={({ target }) => {
         movedTo.current = target.valueAsNumber;
-        onMove(target.valueAsNumber);
+        slide.move(target.valueAsNumber);
       }}
       onMouseDown={(event) => {
         if (isSecondClick(event.nativeEvent)) event.preventDefault();
       }}
       onMouseUp={release}
+      onTouchStart={slide.onTouchStart}
+      onTouchMove={slide.onTouchMove}
       onTouchEnd={release}
       onTouchCancel={release}
       onKeyUp={release}

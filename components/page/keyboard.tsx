@@ -1,5 +1,15 @@
-import { useEffect, useRef, type ReactElement } from "react";
-import { useWindowDimensions, type ScrollViewProps } from "react-native";
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from "react";
+import {
+  useWindowDimensions,
+  type ScrollView,
+  type ScrollViewProps,
+} from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardController,
@@ -19,8 +29,15 @@ export function useKeyboardHeight(): number {
   return useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 }
 
-export function KeyboardClearScroll(props: ScrollViewProps): ReactElement {
+export function KeyboardClearScroll({
+  ref,
+  ...props
+}: ScrollViewProps & { ref: Ref<ScrollView | null> }): ReactElement {
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(
+    ref,
+    () => scroll.current,
+  );
   const room = useWindowDimensions().height - useKeyboardHeight();
 
   // The library measures the field as the keyboard starts to rise, and an answer above it may move or grow later.

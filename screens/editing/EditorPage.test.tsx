@@ -17,6 +17,7 @@ import {
   finishRising,
   hideKeyboard,
   place,
+  scrollTo,
   startRising,
   tellJavaScript,
 } from "testing/phoneKeyboard";
@@ -94,7 +95,7 @@ async function turnTo(phone, answer) {
 
 async function focusField(phone, answer, fieldInForm) {
   await act(async () => hideKeyboard());
-  place.offset = 0;
+  scrollTo(null, 0, 0);
   await turnTo(phone, answer);
   await placeForm(phone, answer, fieldInForm);
   await act(async () => startRising(phone.keyboard));
