@@ -1,0 +1,8 @@
+export {
+  deviceName,
+  fieldsOfDevice,
+  type Device,
+  type DeviceFields,
+} from "./device";
+export { isTypicalFor, searchDevices } from "./search";
+export { startUpOfferFor, type StartUpOffer } from "./startUp";
