@@ -1,11 +1,9 @@
 import { type Battery, type Plan, type System } from "sizing";
 import {
-  settingsOf,
   type Change,
   type Data,
   type Records,
   type RowCollection,
-  type Settings,
 } from "./data";
 import { planIn } from "./plans";
 import { Refusal } from "./refusal";
@@ -194,6 +192,10 @@ export function restoreDepths(before: readonly Battery[]): Change {
   return (data) => ({ ...data, batteries: data.batteries.map(restored) });
 }
 
-export function editSettings(edits: Partial<Settings>): Change {
-  return (data) => ({ ...data, settings: [{ ...settingsOf(data), ...edits }] });
-}
+/** The user has decided to go on without what could not be read. */
+export const acceptAsComplete: Change = (data) => ({
+  ...data,
+  systems: data.systems.map((system) =>
+    system.incomplete ? { ...system, incomplete: false } : system,
+  ),
+});

@@ -1,11 +1,10 @@
-import {
-  SYSTEM_DEFAULTS,
-  type Battery,
-  type Charger,
-  type LengthUnit,
-  type Load,
-  type System,
-  type WireStandard,
+import type {
+  Battery,
+  Charger,
+  LengthUnit,
+  Load,
+  System,
+  WireStandard,
 } from "sizing";
 import type { Language } from "utils/languages";
 
@@ -38,6 +37,9 @@ export const COLLECTIONS = ["systems", ...ROW_COLLECTIONS, "settings"] as const;
 
 export type RowCollection = (typeof ROW_COLLECTIONS)[number];
 
+export const isRowCollection = (name: Collection): name is RowCollection =>
+  ROW_COLLECTIONS.some((rows) => rows === name);
+
 export const NO_DATA: Data = {
   systems: [],
   loads: [],
@@ -46,13 +48,9 @@ export const NO_DATA: Data = {
   settings: [],
 };
 
-const DEFAULT_SETTINGS: Settings = {
-  language: "device",
-  defaultStandard: SYSTEM_DEFAULTS.wireStandard,
-  defaultDropPct: SYSTEM_DEFAULTS.defaultDropPct,
-  lengthUnit: SYSTEM_DEFAULTS.lengthUnit,
-};
-
-export function settingsOf(data: Data): Settings {
-  return data.settings[0] ?? DEFAULT_SETTINGS;
+export function mapCollections<Value>(
+  valueOf: (name: Collection) => Value,
+): Record<Collection, Value> {
+  const entries = COLLECTIONS.map((name) => [name, valueOf(name)]);
+  return Object.fromEntries(entries);
 }

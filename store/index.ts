@@ -5,9 +5,10 @@ import {
   UNOPENED,
   type ArchiveState,
 } from "./persistence/archive";
-import { settingsOf, type Settings } from "./data";
+import type { Settings } from "./data";
 import { deviceStorage } from "./persistence/deviceStorage";
 import { planIn } from "./plans";
+import { settingsOf } from "./settings";
 
 export * from "./changes";
 export type { Change, Collection, RowCollection, Settings } from "./data";
@@ -16,6 +17,7 @@ export { copyOfPlan, newRow, newSystem } from "./newRecords";
 export { evaluationOf, planAfter } from "./plans";
 export { Refusal } from "./refusal";
 export { MOST_IN_A_SYSTEM } from "./rules";
+export { editSettings } from "./settings";
 export { undoing } from "./undo";
 
 export const useStore = create<ArchiveState>(() => UNOPENED);

@@ -1,6 +1,7 @@
 export type RefusalReason =
   | "writeFailed"
   | "storeFull"
+  | "unreadableInTheWay"
   | "tooManyLoads"
   | "tooManyBlocks"
   | "tooManyChargers"

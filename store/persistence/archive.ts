@@ -1,28 +1,25 @@
-import {
-  COLLECTIONS,
-  NO_DATA,
-  type Change,
-  type Collection,
-  type Data,
-} from "store/data";
-import { encode, keyOf } from "./format";
+import { NO_DATA, type Change, type Collection, type Data } from "store/data";
+import { areEqual } from "store/equal";
 import { Refusal } from "store/refusal";
 import { upholdRules } from "store/rules";
-import { readTexts, setAside, snapshotOf, type Texts } from "./snapshot";
+import { ignore, Shelf } from "./shelf";
 import type { Storage } from "./storage";
 
 export interface ArchiveState {
   /** Nothing is written unless this is `ready`. */
   phase: "opening" | "ready" | "unreadable" | "newer";
   data: Data;
-  /** The collections in which something could not be read. */
+  /** The collections of which some text could not be read and is still kept. */
   damaged: readonly Collection[];
 }
 
+/** One task runs at a time. All but `open` reject with a `Refusal`. */
 export interface Archive {
   open(): Promise<void>;
-  /** Writes first and publishes afterwards, one change at a time. Rejects with a `Refusal`. */
+  /** Stores the change whole or not at all, and publishes it afterwards. */
   commit(change: Change): Promise<void>;
+  unreadableText(): Promise<string>;
+  discardUnreadable(): Promise<void>;
 }
 
 export const UNOPENED: ArchiveState = {
@@ -31,75 +28,55 @@ export const UNOPENED: ArchiveState = {
   damaged: [],
 };
 
-const ignore = (): void => {};
-
-/** Keeps `Data` in a storage so that every prefix of its writes leaves a valid store. */
 export function createArchive(
   storage: Storage,
   publish: (state: ArchiveState) => void,
 ): Archive {
   let state = UNOPENED;
-  let texts: Texts | null = null;
-  let atRisk: Collection[] = [];
-  let toSweep: Collection[] = [];
-  /** A write that failed on iOS stays in its cache, and may still reach the disk with a later one. */
-  let systemsInDoubt = false;
+  let shelf: Shelf | null = null;
   let queue: Promise<unknown> = Promise.resolve();
 
-  function inTurn(task: () => Promise<void>): Promise<void> {
+  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
     const done = queue.then(() => storage.shared?.exclusively(task) ?? task());
     queue = done.catch(ignore);
     return done;
   }
 
-  function update(changes: Partial<ArchiveState>): void {
-    state = { ...state, ...changes };
+  function show({ data, damaged }: Shelf): void {
+    const isSame = areEqual(damaged, state.damaged);
+    if (state.phase === "ready" && data === state.data && isSame) return;
+    state = { phase: "ready", data, damaged: isSame ? state.damaged : damaged };
     publish(state);
   }
 
-  async function write(collection: Collection, text: string): Promise<void> {
-    if (collection === "systems") systemsInDoubt = true;
-    await storage.write(keyOf(collection), text);
-    if (collection === "systems") systemsInDoubt = false;
-    if (texts) texts[collection] = text;
-  }
-
-  function rewrite(collection: Collection): Promise<void> {
-    return write(
-      collection,
-      encode(collection, state.data[collection], state.data[collection]),
-    );
-  }
-
-  async function protect(): Promise<void> {
-    for (const collection of atRisk)
-      await setAside(storage, collection, texts?.[collection] ?? "");
-    atRisk = [];
+  function lock(phase: ArchiveState["phase"]): void {
+    shelf = null;
+    state = { ...UNOPENED, phase };
+    publish(state);
   }
 
   async function read(): Promise<void> {
-    const found = await readTexts(storage);
-    if (
-      COLLECTIONS.every(
-        (collection) => found[collection] === texts?.[collection],
-      )
-    )
-      return;
-    const snapshot = snapshotOf(found);
-    texts = found;
-    ({ atRisk, toSweep } = snapshot);
-    update(
-      snapshot.isNewer
-        ? { ...UNOPENED, phase: "newer" }
-        : { phase: "ready", data: snapshot.data, damaged: atRisk },
-    );
+    shelf = await Shelf.read(storage, shelf ?? undefined);
+    if (shelf) show(shelf);
+    else lock("newer");
   }
 
-  async function tidy(): Promise<void> {
-    if (storage.shared) await read();
-    if (state.phase !== "ready") return;
-    await protect();
-    for (const collection of toSweep.splice(0)) await rewrite(collection);
+  function onShelf<Result>(
+    task: (shelf: Shelf) => Promise<Result>,
+  ): Promise<Result> {
+    return inTurn(async () => {
+      if (storage.shared) await read();
+      const current = shelf;
+      if (!current) throw new Refusal("locked");
+      try {
+        return await task(current);
+      } finally {
+        show(current);
+        await current.tidy().catch(ignore);
+      }
+    }).catch((error: unknown) => {
+      throw error instanceof Refusal ? error : new Refusal("writeFailed");
+    });
   }
 
   async function open(): Promise<void> {
@@ -107,39 +84,9 @@ export function createArchive(
       // Not in turn: the first screen would wait for the browser's lock, and only writes need it.
       await read();
     } catch {
-      texts = null;
-      update({ ...UNOPENED, phase: "unreadable" });
+      return lock("unreadable");
     }
-    // A commit tries `protect` again before it writes, and orphans do no harm meanwhile.
-    if (atRisk.length + toSweep.length > 0) await inTurn(tidy).catch(ignore);
-  }
-
-  async function commit(change: Change): Promise<void> {
-    if (storage.shared) await read();
-    if (state.phase !== "ready") throw new Refusal("locked");
-
-    const before = state.data;
-    const after = upholdRules(before, change(before));
-    const changed = COLLECTIONS.filter((name) => after[name] !== before[name]);
-    // One write decides: a new system goes last, after its rows; any other change to the systems goes first.
-    const addsSystem = after.systems.length > before.systems.length;
-    const writes = (addsSystem ? changed.reverse() : changed).map(
-      (name) => [name, encode(name, after[name], before[name])] as const,
-    );
-    const required = addsSystem ? writes.length : 1;
-
-    await protect();
-    // Rows that are written with no systems key would look like the remains of lost data.
-    const lacksSystemsKey = texts?.systems === null && writes.length > 1;
-    if (lacksSystemsKey || (systemsInDoubt && writes[0]?.[0] !== "systems"))
-      await rewrite("systems");
-
-    for (const [name, text] of writes.slice(0, required))
-      await write(name, text);
-    // What follows only drops orphans or refreshes derived currents, so the change stands without it.
-    for (const [name, text] of writes.slice(required))
-      await write(name, text).catch(ignore);
-    update({ data: after });
+    await onShelf((opened) => opened.rescue()).catch(ignore);
   }
 
   storage.shared?.onOutsideWrite(() => void inTurn(read).catch(ignore));
@@ -147,8 +94,10 @@ export function createArchive(
   return {
     open,
     commit: (change) =>
-      inTurn(() => commit(change)).catch((error: unknown) => {
-        throw error instanceof Refusal ? error : new Refusal("writeFailed");
-      }),
+      onShelf((opened) =>
+        opened.save(upholdRules(opened.data, change(opened.data))),
+      ),
+    unreadableText: () => onShelf((opened) => opened.unreadableText()),
+    discardUnreadable: () => onShelf((opened) => opened.discardUnreadable()),
   };
 }

@@ -6,6 +6,7 @@ import {
   nullable,
   number,
   object,
+  optional,
   picklist,
   string,
   tuple,
@@ -34,29 +35,40 @@ import type { Collection, Records } from "store/data";
 const within = (range: Range): GenericSchema<number> =>
   custom<number>((value) => typeof value === "number" && inRange(value, range));
 
+/*
+ * A field with a default here is left out of the stored text when it has that value. These
+ * defaults are part of format 2, whatever new records start with: changing one needs a migration.
+ */
+const orNull = <Value>(
+  schema: GenericSchema<unknown, Value>,
+): GenericSchema<unknown, Value | null> => optional(nullable(schema), null);
+const flag = optional(boolean(), false);
+
 const name = custom<string>(
   (value) => typeof value === "string" && isValidName(value),
 );
 const row = { id: string(), systemId: string() };
-const componentId = nullable(string());
+const componentId = orNull(string());
 const cable = {
-  lengthOneWayM: nullable(within(RANGES.lengthM)),
-  routing: picklist(ROUTINGS),
-  engineSpace: boolean(),
-  dropLimitPct: nullable(within(RANGES.dropPct)),
-  makerFuseA: nullable(within(RANGES.currentA)),
-  insulation: nullable(picklist(INSULATIONS)),
-  cables: within(RANGES.cables),
-  ownWire: nullable(picklist(WIRE_LABELS)),
+  lengthOneWayM: orNull(within(RANGES.lengthM)),
+  routing: optional(picklist(ROUTINGS), "normal"),
+  engineSpace: flag,
+  dropLimitPct: orNull(within(RANGES.dropPct)),
+  makerFuseA: orNull(within(RANGES.currentA)),
+  insulation: orNull(picklist(INSULATIONS)),
+  cables: optional(within(RANGES.cables), 1),
+  ownWire: orNull(picklist(WIRE_LABELS)),
   wireComponentId: componentId,
   fuseComponentId: componentId,
 };
 const hours = {
   hoursPerDay: within(RANGES.hours),
-  otherHoursPerDay: nullable(within(RANGES.hours)),
+  otherHoursPerDay: orNull(within(RANGES.hours)),
 };
 
-export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
+export const SCHEMAS: {
+  [Name in Collection]: GenericSchema<unknown, Records[Name]>;
+} = {
   systems: object({
     id: string(),
     name,
@@ -76,16 +88,16 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
         feed: picklist(["bus", "battery"]),
       }),
     ),
-    incomplete: boolean(),
-    dayNames: nullable(tuple([name, name])),
+    dayNames: orNull(tuple([name, name])),
     bankPlan: object({
       chemistry: picklist(CHEMISTRIES),
       dodPct: within(RANGES.dodPct),
       coldestC: within(RANGES.coldestC),
-      ageing: boolean(),
+      ageing: flag,
       marginPct: within(RANGES.marginPct),
-      heavyLoads: boolean(),
+      heavyLoads: flag,
     }),
+    incomplete: flag,
     createdAt: string(),
     updatedAt: string(),
   }),
@@ -94,14 +106,14 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
     ...cable,
     ...hours,
     name,
-    kind: picklist(LOAD_KINDS),
+    kind: optional(picklist(LOAD_KINDS), "dc"),
     powerW: within(RANGES.powerW),
     currentA: number(),
-    peakW: nullable(within(RANGES.powerW)),
-    dutyPct: within(RANGES.dutyPct),
-    idleW: within(RANGES.idleW),
-    circuitType: picklist(CIRCUIT_TYPES),
-    feed: string(),
+    peakW: orNull(within(RANGES.powerW)),
+    dutyPct: optional(within(RANGES.dutyPct), 100),
+    idleW: optional(within(RANGES.idleW), 0),
+    circuitType: optional(picklist(CIRCUIT_TYPES), "general"),
+    feed: optional(string(), "bus"),
   }),
   batteries: object({
     ...row,
@@ -111,8 +123,8 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
     seriesCount: within(RANGES.count),
     parallelCount: within(RANGES.count),
     dodPct: within(RANGES.dodPct),
-    shortCircuitA: nullable(within(RANGES.shortCircuitA)),
-    maxDischargeA: nullable(within(RANGES.currentA)),
+    shortCircuitA: orNull(within(RANGES.shortCircuitA)),
+    maxDischargeA: orNull(within(RANGES.currentA)),
     componentId,
   }),
   chargers: object({
@@ -122,10 +134,10 @@ export const SCHEMAS: { [Name in Collection]: GenericSchema<Records[Name]> } = {
     outputV: within(RANGES.volts),
     ...cable,
     ...hours,
-    panelW: nullable(within(RANGES.powerW)),
-    feed: string(),
-    supply: nullable(object({ ...cable, voltage: picklist(SUPPLY_VOLTAGES) })),
-    enabled: boolean(),
+    panelW: orNull(within(RANGES.powerW)),
+    feed: optional(string(), "bus"),
+    supply: orNull(object({ ...cable, voltage: picklist(SUPPLY_VOLTAGES) })),
+    enabled: optional(boolean(), true),
     componentId,
   }),
   settings: object({
