@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { CATALOG_VERSION } from "catalog";
+import { Pill } from "components/buttons";
 import { FormScroll } from "components/form/FormScroll";
 import { useForm } from "components/form/useForm";
-import { Card, Hint, Section } from "components/layout";
+import { Card, Hint, Section, Wrap } from "components/layout";
 import { Page } from "components/page/Page";
 import { Fact } from "components/Row";
 import { Choice } from "components/Segments";
@@ -12,6 +13,8 @@ import { editSettings, useSettings, type Settings } from "store";
 import type { ScreenProps } from "types";
 import { LANGUAGE_NAMES, LANGUAGES } from "utils/languages";
 import { version } from "../package.json";
+import { useOpenFile } from "./backup/openFile";
+import { saveBackup } from "./backup/saveFile";
 import { LengthUnitChoice, StandardChoice } from "./editing/choices";
 import { RULES } from "./editing/rules";
 import { save } from "./editing/save";
@@ -23,6 +26,7 @@ export function SettingsScreen({
   const words = useWords();
   const { t } = words;
   const settings = useSettings();
+  const openFile = useOpenFile();
   const form = useForm(settings, () => ({ defaultDropPct: RULES.dropPct }));
   const change = (edits: Partial<Settings>): Promise<boolean> =>
     save(words, editSettings(edits));
@@ -55,6 +59,25 @@ export function SettingsScreen({
             changeFor={(defaultDropPct) => editSettings({ defaultDropPct })}
             {...form.number("defaultDropPct")}
           />
+        </Section>
+        <Section title={t("backup.title")}>
+          <Hint>{t("backup.hint")}</Hint>
+          <Wrap gap={8}>
+            <Pill
+              compact
+              grow
+              look="outlined"
+              label={t("backup.save")}
+              onPress={() => saveBackup(words)}
+            />
+            <Pill
+              compact
+              grow
+              look="outlined"
+              label={t("backup.open")}
+              onPress={openFile}
+            />
+          </Wrap>
         </Section>
         <Section title={t("settings.about")}>
           <Type>{t("settings.privacy")}</Type>

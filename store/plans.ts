@@ -64,16 +64,18 @@ export function evaluationOf(plan: Plan): Evaluation {
   return evaluation;
 }
 
+export function dataOf({ system, ...rows }: Plan): Data {
+  return { ...rows, systems: [system], settings: [] };
+}
+
 /** The plan as it would be after a change, for results that follow a form before it is saved. */
 export function planAfter(
   plan: Plan,
   ...changes: ((data: Data) => Data)[]
 ): Plan {
-  const { system, ...rows } = plan;
-  const start: Data = { ...rows, systems: [system], settings: [] };
   const { systems, loads, batteries, chargers } = changes.reduce(
     (data, change) => change(data),
-    start,
+    dataOf(plan),
   );
-  return { system: systems[0] ?? system, loads, batteries, chargers };
+  return { system: systems[0] ?? plan.system, loads, batteries, chargers };
 }

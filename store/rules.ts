@@ -6,6 +6,7 @@ import {
   MAX_LOADS,
   type Load,
   type Plan,
+  type Voltage,
 } from "sizing";
 import { ROW_COLLECTIONS, type Data } from "./data";
 import { plansIn } from "./plans";
@@ -43,17 +44,24 @@ function checkLimits(before: Data, after: Data): void {
   }
 }
 
-function withFreshCurrents(data: Data): Data {
-  const voltages = new Map(data.systems.map((each) => [each.id, each.voltage]));
+const voltagesIn = ({ systems }: Data): Map<string, Voltage> =>
+  new Map(systems.map(({ id, voltage }) => [id, voltage]));
+
+/** Leaves alone the loads that the change did not touch, so that it stays as small as it was. */
+function withFreshCurrents(before: Data, after: Data): Data {
+  const [was, is] = [voltagesIn(before), voltagesIn(after)];
+  const untouched = new Set(before.loads);
   const fresh = (load: Load): Load => {
-    const voltage = voltages.get(load.systemId);
-    const currentA = voltage ? currentOf(load, voltage) : load.currentA;
+    const voltage = is.get(load.systemId);
+    if (!voltage || (untouched.has(load) && voltage === was.get(load.systemId)))
+      return load;
+    const currentA = currentOf(load, voltage);
     return currentA === load.currentA ? load : { ...load, currentA };
   };
-  const loads = data.loads.map(fresh);
-  return loads.some((load, index) => load !== data.loads[index])
-    ? { ...data, loads }
-    : data;
+  const loads = after.loads.map(fresh);
+  return loads.some((load, index) => load !== after.loads[index])
+    ? { ...after, loads }
+    : after;
 }
 
 /** What holds after every change, whoever wrote it. Throws a `Refusal`. */
@@ -63,5 +71,5 @@ export function upholdRules(before: Data, after: Data): Data {
     if (after[name].some((row) => !systemIds.has(row.systemId)))
       throw new Refusal("systemGone");
   checkLimits(before, after);
-  return withFreshCurrents(after);
+  return withFreshCurrents(before, after);
 }

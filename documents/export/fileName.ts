@@ -5,14 +5,19 @@ const MOST_NAME_CHARACTERS = 40;
 
 export type Format = "pdf" | "png";
 
-/** No path, no hidden file and nothing that a file system or a file URI reserves. */
+/** A system's name and what the file is. No path, no hidden file and nothing that a file system or a file URI reserves. */
+export function safeFileName(systemName: string, ending: string): string {
+  const safe = systemName
+    .replace(/[^\p{L}\p{M}\p{N}()_-]+/gu, " ")
+    .replace(/^[\s-]+/, "");
+  const name = [...safe].slice(0, MOST_NAME_CHARACTERS).join("").trim();
+  return [name, ending].filter(Boolean).join(" - ");
+}
+
 export function fileNameOf(
   { plan, words, kind }: DocumentRequest,
   format: Format,
 ): string {
-  const safe = plan.system.name
-    .replace(/[^\p{L}\p{M}\p{N}()_-]+/gu, " ")
-    .replace(/^[\s-]+/, "");
-  const name = [...safe].slice(0, MOST_NAME_CHARACTERS).join("").trim();
-  return `${[name, words.t(`documents.${kind}`)].filter(Boolean).join(" - ")}.${format}`;
+  const title = words.t(`documents.${kind}`);
+  return safeFileName(plan.system.name, `${title}.${format}`);
 }

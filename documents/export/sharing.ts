@@ -7,7 +7,13 @@ export interface Sharing {
 
 /** Names a message in `documents.outcome`. */
 export type Outcome =
-  "offered" | "printed" | "downloaded" | "cancelled" | "full" | "failed";
+  | "offered"
+  | "saved"
+  | "printed"
+  | "downloaded"
+  | "cancelled"
+  | "full"
+  | "failed";
 
 /** Stands in for the share sheet, and remembers what it was given. */
 export function createLocalSharing(

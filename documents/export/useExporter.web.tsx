@@ -2,12 +2,12 @@ import { getLocales } from "expo-localization";
 import type { DocumentRequest } from "documents/compose";
 import { htmlOf, svgOf } from "documents/markup";
 import { paperFor, poster } from "documents/pages";
+import { downloadBlob } from "./downloadBlob";
 import { fileNameOf } from "./fileName";
 import type { Outcome } from "./sharing";
 import type { Exporter } from "./useExporter";
 
 const FRAME_ID = "print-frame";
-const DOWNLOAD_MS = 10_000;
 
 /** Prints the phones' own HTML. The frame stays until the next print, since the dialog may outlive the call. */
 async function print(request: DocumentRequest): Promise<Outcome> {
@@ -38,14 +38,10 @@ async function download(request: DocumentRequest): Promise<Outcome> {
     Math.floor(picture.height * picture.scale),
   );
   canvas.getContext("2d")?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  const href = URL.createObjectURL(
+  downloadBlob(
+    fileNameOf(request, "png"),
     await canvas.convertToBlob({ type: "image/png" }),
   );
-  Object.assign(document.createElement("a"), {
-    href,
-    download: fileNameOf(request, "png"),
-  }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
   return "downloaded";
 }
 

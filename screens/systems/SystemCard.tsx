@@ -7,7 +7,8 @@ import { Row } from "components/Row";
 import { StatusBadge } from "components/StatusBadge";
 import { Tap } from "components/Tap";
 import { facts, systemText, useWords, type Words } from "i18n";
-import { confirmDelete, save } from "screens/editing/save";
+import { shareSystem } from "screens/backup/saveFile";
+import { confirmDelete, save, saveUndoably } from "screens/editing/save";
 import type { Plan } from "sizing";
 import {
   addPlan,
@@ -19,7 +20,7 @@ import {
 import { copyName } from "utils/names";
 import { Swipe, type SwipeAction } from "./Swipe";
 
-function actionsFor(words: Words, plan: Plan): SwipeAction[] {
+function actionsFor(words: Words, plan: Plan): [SwipeAction, SwipeAction] {
   const { t } = words;
   const { id, name } = plan.system;
   async function duplicate(): Promise<void> {
@@ -29,7 +30,7 @@ function actionsFor(words: Words, plan: Plan): SwipeAction[] {
   }
   async function remove(): Promise<void> {
     if (await confirmDelete(words, name, t("systems.deleteText")))
-      await save(words, deleteSystem(id));
+      await saveUndoably(words, deleteSystem(id), t("undo.deleted", { name }));
   }
   return [
     {
@@ -68,16 +69,18 @@ export const SystemCard = memo(function SystemCard({
 
   const { system, loads } = plan;
   const actions = actionsFor(words, plan);
+  const share = (): Promise<void> => shareSystem(words, plan);
   async function openMenu(): Promise<void> {
-    const answers = actions.map(
-      (action) =>
-        ({
-          label: action.label,
-          value: action,
-          look: action.tone === "error" ? "danger" : "filled",
-        }) as const,
-    );
-    await (await ask({ title: system.name, answers }))?.run();
+    const [duplicate, remove] = actions;
+    const chosen = await ask({
+      title: system.name,
+      answers: [
+        { label: duplicate.label, value: duplicate.run, look: "filled" },
+        { label: t("backup.shareSystem"), value: share, look: "filled" },
+        { label: remove.label, value: remove.run, look: "danger" },
+      ],
+    });
+    await chosen?.();
   }
 
   const card = (isOpen: boolean): ReactElement => (

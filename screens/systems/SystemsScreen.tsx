@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { IconButton, Pill, QuietLink } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
-import { Notice } from "components/Notice";
+import { Line, Stack } from "components/layout";
 import { Page } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
 import { useWords } from "i18n";
+import { DamageNotice } from "screens/backup/DamageNotice";
+import { useOpenFile } from "screens/backup/openFile";
 import { save } from "screens/editing/save";
 import { addPlan, exampleVan, useSettings, useStore } from "store";
 import type { ScreenProps } from "types";
@@ -18,7 +21,7 @@ export function SystemsScreen({
   const { t } = words;
   const settings = useSettings();
   const systems = useStore((state) => state.data.systems);
-  const damaged = useStore((state) => state.damaged);
+  const openFile = useOpenFile();
   const openSystem = useStableCallback((systemId: string) =>
     navigation.navigate("Overview", { systemId }),
   );
@@ -30,16 +33,6 @@ export function SystemsScreen({
       navigation.navigate("Overview", { systemId: plan.system.id });
   }
 
-  const damage =
-    damaged.length > 0 ? (
-      <Notice
-        severity="warning"
-        title={t("storage.damagedTitle")}
-        text={t("storage.damagedText", {
-          parts: damaged.map((part) => t(`storage.parts.${part}`)).join(", "),
-        })}
-      />
-    ) : null;
   const actions = (
     <>
       <IconButton
@@ -54,10 +47,24 @@ export function SystemsScreen({
       />
     </>
   );
+  const quickCheck = (
+    <Pill
+      compact
+      look="quiet"
+      label={t("systems.quickCheck")}
+      onPress={() => navigation.navigate("QuickCheck")}
+    />
+  );
   const start = (
     <>
-      <Pill label={t("systems.create")} onPress={create} />
-      <QuietLink label={t("systems.example")} onPress={openExample} />
+      <Stack gap={8}>
+        <Pill label={t("systems.create")} onPress={create} />
+        {quickCheck}
+      </Stack>
+      <Line gap={0} style={styles.links}>
+        <QuietLink label={t("systems.example")} onPress={openExample} />
+        <QuietLink label={t("backup.open")} onPress={openFile} />
+      </Line>
     </>
   );
 
@@ -65,10 +72,10 @@ export function SystemsScreen({
     <Page
       title={t("systems.title")}
       actions={actions}
-      footer={systems.length === 0 && start}
+      footer={systems.length > 0 ? quickCheck : start}
     >
       <Scroll>
-        {damage}
+        <DamageNotice />
         {systems.length > 0 ? (
           <SystemList systems={systems} onAdd={create} onOpen={openSystem} />
         ) : (
@@ -82,3 +89,7 @@ export function SystemsScreen({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexWrap: "wrap", justifyContent: "center" },
+});

@@ -18,13 +18,17 @@ export interface Decoded {
 const FIRST_ISSUE_ONLY = { abortEarly: true };
 
 /** Migrates and checks a store or a backup. Unknown fields are dropped, and those left out are filled in. */
-export function decode(stored: Envelopes): Decoded {
+export function decode(
+  stored: Envelopes,
+  { stopsAtFirst = false } = {},
+): Decoded {
   const migrated = migrate(stored);
   const rejects = mapCollections((): Reject[] => []);
   const data = mapCollections((name) => {
     const ids = new Set<unknown>();
     const records: unknown[] = [];
     migrated[name].records.forEach((record, index) => {
+      if (stopsAtFirst && rejects[name].length > 0) return;
       const { output, issues } = safeParse(
         SCHEMAS[name],
         record,

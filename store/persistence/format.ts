@@ -82,7 +82,8 @@ export function encode<Name extends Collection>(
     without.length > 0 ? `"without":${JSON.stringify(without)},` : "";
   const list = records.map((record) => compactText(collection, record));
   const text = `${OPENING}${excuse}"records":[${list.join()}]}`;
-  const adds = records.length > before.length;
+  // An empty store takes back whatever a full one held.
+  const adds = before.length > 0 && records.length > before.length;
   checkSize(text, adds ? MAX_VALUE_BYTES : MAX_READABLE_BYTES);
   return text;
 }

@@ -1,0 +1,16 @@
+import { getDocumentAsync } from "expo-document-picker";
+import type { PickedFile } from "store/persistence/readBackup";
+import { textOf } from "./pickedText";
+
+/** Null if the user cancels. Any type is offered, since older Android calls JSON an octet stream. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({
+    type: "*/*",
+    copyToCacheDirectory: false,
+    base64: false,
+  });
+  const asset = assets?.[0];
+  return asset
+    ? { name: asset.name, size: asset.size ?? null, text: () => textOf(asset) }
+    : null;
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { Pill } from "components/buttons";
+import { Stack } from "components/layout";
+import { Notice } from "components/Notice";
+import { confirm } from "components/page/messages";
+import { sentences, useWords } from "i18n";
+import { reportOn, save, showRefusal } from "screens/editing/save";
+import { acceptAsComplete, archive, useStore } from "store";
+import { useOpenFile } from "./openFile";
+import { datedName, handOver } from "./saveFile";
+
+function Damage(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const damaged = useStore((state) => state.damaged);
+  const systems = useStore((state) => state.data.systems);
+  const restore = useOpenFile(true);
+  const count = systems.filter(({ incomplete }) => incomplete).length;
+  const hasText = damaged.length > 0;
+  const discardLabel = t(hasText ? "common.discard" : "damage.accept");
+
+  async function discard(lead?: string): Promise<void> {
+    const question = {
+      title: t(hasText ? "damage.discardTitle" : "damage.acceptTitle"),
+      text: sentences(
+        lead,
+        hasText && t("damage.discardText"),
+        count > 0 && t("damage.acceptText"),
+      ),
+    };
+    if (!(await confirm(discardLabel, question))) return;
+    if (await reportOn(words, archive.discardUnreadable()))
+      await save(words, acceptAsComplete);
+  }
+
+  async function saveText(): Promise<void> {
+    const text = await archive.unreadableText().catch(() => null);
+    if (text === null) return showRefusal(words, "locked");
+    const name = datedName(t("damage.fileName"), "txt");
+    if (await handOver(words, { name, mimeType: "text/plain", text }))
+      await discard(t("damage.checkFile"));
+  }
+
+  const parts = damaged.map((part) => t(`storage.parts.${part}`)).join(", ");
+  return (
+    <Notice
+      severity="warning"
+      title={t("storage.damagedTitle")}
+      text={sentences(
+        count > 0 && t("damage.affected", { count }),
+        hasText && t("damage.kept", { parts }),
+      )}
+    >
+      <Stack gap={8}>
+        <Pill compact label={t("damage.restore")} onPress={restore} />
+        {hasText && (
+          <Pill
+            compact
+            look="quiet"
+            label={t("damage.saveText")}
+            onPress={saveText}
+          />
+        )}
+        <Pill
+          compact
+          look="quiet"
+          label={discardLabel}
+          onPress={() => discard()}
+        />
+      </Stack>
+    </Notice>
+  );
+}
+
+/** Stays until the user restores a backup or discards what could not be read. */
+export function DamageNotice(): ReactElement | null {
+  const isDamaged = useStore(
+    ({ damaged, data }) =>
+      damaged.length > 0 || data.systems.some(({ incomplete }) => incomplete),
+  );
+  return isDamaged ? <Damage /> : null;
+}
