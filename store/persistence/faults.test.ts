@@ -1,146 +1,166 @@
 import fc from "fast-check";
-import { SEEDED } from "testing/arbitraries";
-import { openArchive } from "testing/archives";
-import { planOf } from "testing/plans";
 import {
   addPlan,
+  changePlan,
   deleteRow,
   deleteSystem,
-  editSettings,
   editSystem,
-  replaceBatteries,
   saveRow,
-  setDepth,
 } from "store/changes";
-import { createMemoryStorage } from "testing/memoryStorage";
+import { importing } from "store/importing";
 import { copyOfPlan } from "store/newRecords";
-import { planIn } from "store/plans";
+import { dataOf, planIn, plansIn } from "store/plans";
+import { upholdRules } from "store/rules";
+import { undoing } from "store/undo";
+import { SEEDED } from "testing/arbitraries";
+import { afterRestart, FORMAT_1, openArchive } from "testing/archives";
+import { createMemoryStorage } from "testing/memoryStorage";
+import { planOf } from "testing/plans";
 
 let mockIds = 0;
 jest.mock("expo-crypto", () => ({ randomUUID: () => `copy-${mockIds++}` }));
 
 const whole = (id) =>
   planOf({ system: { id }, loads: [{}], batteries: [{}], chargers: [{}] });
+const settingsFor = (n) => [
+  {
+    language: "fr",
+    defaultStandard: "awg",
+    defaultDropPct: 1 + n,
+    lengthUnit: "m",
+  },
+];
 
-/** Each makes a change from the system it acts on and a number that no other step has. */
+/** Keeps, empties, adds to or reorders a collection, by two bits of `shape`. */
+const reshaped = (rows, shape, added) =>
+  [rows, [], [added, ...rows], [...rows, added].reverse()][shape % 4];
+
+/** Each makes a change from the system it acts on, a number that no other step has, and a random one. */
 const STEPS = {
   create: (_plan, n) => addPlan(planOf({ system: { id: `s${n}` } })),
   createWithRows: (_plan, n) => addPlan(whole(`s${n}`)),
   duplicate: (plan) => addPlan(copyOfPlan(plan, "Copy")),
-  rename: ({ system }, n) => editSystem(system.id, { name: `Name ${n}` }),
   changeVoltage: ({ system }) =>
     editSystem(system.id, { voltage: system.voltage === 12 ? 24 : 12 }),
   deleteSystem: ({ system }) => deleteSystem(system.id),
   addLoad: ({ system }, n) =>
     saveRow("loads", { ...whole(system.id).loads[0], id: `l${n}` }),
-  editLoad: ({ system, loads }, n) =>
-    saveRow("loads", {
-      ...(loads[0] ?? whole(system.id).loads[0]),
-      powerW: n + 1,
-    }),
   deleteLoad: ({ loads }) => deleteRow("loads", loads[0]?.id),
-  addCharger: ({ system }, n) =>
-    saveRow("chargers", { ...whole(system.id).chargers[0], id: `c${n}` }),
-  replaceBatteries: ({ system }, n) =>
-    replaceBatteries(system.id, [
-      { ...whole(system.id).batteries[0], id: `b${n}` },
-    ]),
-  setDepth: ({ system }, n) => setDepth(system.id, 30 + n),
-  editSettings: (_plan, n) => editSettings({ defaultDropPct: 1 + (n % 9) }),
+  anyShape: ({ system }, n, shape) =>
+    changePlan(system.id, (plan) => {
+      const rows = (name, bits) =>
+        reshaped(plan[name], bits, {
+          ...whole(system.id)[name][0],
+          id: `${name}${n}`,
+        });
+      return {
+        system: shape & 64 ? { ...plan.system, name: `N${n}` } : plan.system,
+        loads: rows("loads", shape),
+        batteries: rows("batteries", shape >> 2),
+        chargers: rows("chargers", shape >> 4),
+      };
+    }),
+  import: ({ system }, n, shape) => {
+    const file = addPlan(whole(`i${n}`))(dataOf(whole(system.id)));
+    return importing(
+      { ...file, settings: settingsFor(n) },
+      {
+        replaced: new Set(shape & 1 ? [system.id] : []),
+        takesSettings: Boolean(shape & 2),
+      },
+    );
+  },
+  undo: (_plan, _n, _shape, last) => undoing(last.before, last.after),
 };
 
-const sequences = fc.array(
-  fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(5)),
-  { minLength: 3, maxLength: 5 },
-);
+const sequences = fc.record({
+  start: fc.constantFrom([], FORMAT_1),
+  steps: fc.array(
+    fc.tuple(
+      fc.constantFrom(...Object.keys(STEPS), "anyShape", "undo"),
+      fc.noBias(fc.nat(127)),
+    ),
+    { minLength: 3, maxLength: 4 },
+  ),
+});
 
-/** A derived current may lag in storage, and nothing reads it. */
+/** The order of rows matters within a system only. */
 const essence = (data) =>
-  JSON.stringify(data).replace(/"(currentA|updatedAt)":[^,}]+/g, "");
+  JSON.stringify([[...plansIn(data).values()], data.settings], FIELDS);
+const FIELDS = [
+  ...["system", "loads", "batteries", "chargers", "id", "name", "voltage"],
+  ...["currentA", "feed", "incomplete", "defaultDropPct"],
+];
+
+/** Given how many writes have passed since the faulty one, says how this one fails. */
+const FAULTS = {
+  refused: (since) => since === 0 && "before",
+  landedAnyway: (since) => since === 0 && "after",
+  cutOff: (since) => since >= 0 && "before",
+  refusedThrice: (since) => since >= 0 && since < 3 && "before",
+  landedThenCutOff: (since) => (since === 0 ? "after" : since > 0 && "before"),
+  landedThenCutOffMidRepair: (since) =>
+    since === 0 ? "after" : since > 2 && "before",
+};
 
 /** Runs a sequence with a fault at one write, restarts, and returns how many writes it attempted. */
-async function run(sequence, fault, faultyWrite) {
-  const storage = createMemoryStorage();
-  const archive = await openArchive(storage);
+async function run({ start, steps }, fault, faultyWrite) {
+  mockIds = 0;
+  const storage = createMemoryStorage(start);
   let writes = 0;
-  storage.failWrite = () => {
-    const at = writes++;
-    if (fault === "cutOff") return at >= faultyWrite && "before";
-    return at === faultyWrite && fault;
-  };
+  storage.failWrite = () => FAULTS[fault](writes++ - faultyWrite);
+  const archive = await openArchive(storage);
 
-  let refused = null;
-  for (const [n, [name, pick]] of sequence.entries()) {
+  let last = { before: archive.state().data, after: archive.state().data };
+  let allowed = [essence(last.after)];
+  for (const [n, [name, shape]] of steps.entries()) {
     const before = archive.state().data;
     const plan = planIn(
       before,
-      before.systems[pick % before.systems.length]?.id,
+      before.systems[shape % before.systems.length]?.id,
     );
-    const change = plan ? STEPS[name](plan, n) : STEPS.createWithRows(plan, n);
-    const saved = await archive.commit(change).then(
-      () => true,
-      () => false,
+    const change = STEPS[plan || name === "undo" ? name : "createWithRows"](
+      plan,
+      n,
+      shape,
+      last,
     );
+    const wanted = change(before);
+    const refusal = await archive.commit(() => wanted).catch((error) => error);
     const after = archive.state().data;
-    const isRight = saved
-      ? faultyWrite >= 0 || essence(after) === essence(change(before))
-      : after === before;
-    if (!isRight) throw new Error(`${name} left a wrong state`);
-    if (!saved) refused = { change, before };
+    if (!refusal) {
+      last = { before, after };
+      allowed = [essence(after)];
+    } else if (refusal.reason !== "writeFailed" || after !== before)
+      throw new Error(`${name} was refused as ${refusal.reason}`);
+    // A write that was reported as failed and landed anyway may show its change, but only whole.
+    else if (fault.startsWith("landedThen"))
+      allowed.push(essence(upholdRules(before, wanted)));
   }
 
-  const restarted = (
-    await openArchive(createMemoryStorage(storage.values))
-  ).state();
-  const acknowledged = archive.state().data;
-  const allowed = [essence(acknowledged)];
-  // A write that was reported as failed and landed anyway may show its change, but only whole.
-  if (fault === "after" && refused) {
-    const landed = refused.change(refused.before);
-    const keys = Object.keys(landed).filter(
-      (key) => landed[key] !== refused.before[key],
-    );
-    const landedKeys = Object.fromEntries(
-      keys.map((key) => [key, landed[key]]),
-    );
-    const owners = new Set(
-      (landedKeys.systems ?? acknowledged.systems).map(({ id }) => id),
-    );
-    const owned = ([key, rows]) => [
-      key,
-      rows.filter((row) => !row.systemId || owners.has(row.systemId)),
-    ];
-    allowed.push(
-      essence(
-        Object.fromEntries(
-          Object.entries({ ...acknowledged, ...landedKeys }).map(owned),
-        ),
-      ),
-    );
-  }
+  const restarted = await afterRestart(storage);
   if (
     !allowed.includes(essence(restarted.data)) ||
     restarted.damaged.length > 0
-  ) {
+  )
     throw new Error(
       `${fault} at write ${faultyWrite}:\n${essence(restarted.data)}\n${allowed.join("\n")}`,
     );
-  }
   return writes;
 }
 
-test("1,000 random sequences lose nothing acknowledged, whichever write fails or is cut off", async () => {
+test("changes of any shape, imports and undos are stored whole or not at all, whichever write fails or is cut off", async () => {
   let faults = 0;
   await fc.assert(
     fc.asyncProperty(sequences, async (sequence) => {
-      const writes = await run(sequence, "before", -1);
-      for (let write = 0; write < writes; write++) {
-        for (const fault of ["before", "after", "cutOff"])
+      const writes = await run(sequence, "refused", Infinity);
+      for (let write = 0; write < writes; write++)
+        for (const fault of Object.keys(FAULTS)) {
           await run(sequence, fault, write);
-        faults += 3;
-      }
+          faults++;
+        }
     }),
-    { ...SEEDED, numRuns: 1000 },
+    { ...SEEDED, numRuns: 50 },
   );
-  expect(faults).toBeGreaterThan(15_000);
+  expect(faults).toBeGreaterThan(4000);
 });

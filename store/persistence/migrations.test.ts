@@ -1,0 +1,156 @@
+import { evaluate } from "sizing";
+import { deleteRow, deleteSystem, editSystem, saveRow } from "store/changes";
+import { COLLECTIONS } from "store/data";
+import { planIn } from "store/plans";
+import {
+  afterRestart,
+  entriesOf,
+  fillUp,
+  FORMAT_1,
+  openArchive,
+} from "testing/archives";
+import formatOne from "testing/fixtures/store-v1.json";
+import formatTwo from "testing/fixtures/store-v2.json";
+import formatTwoOpened from "testing/fixtures/store-v2-opened.json";
+import { createMemoryStorage } from "testing/memoryStorage";
+import { keyOf, MAX_VALUE_BYTES } from "./format";
+
+const recordsOf = (name) => formatOne[keyOf(name)].records;
+const withRecords = (lists) =>
+  createMemoryStorage([
+    ...FORMAT_1,
+    ...Object.entries(lists).map(([name, records]) => [
+      keyOf(name),
+      JSON.stringify({ version: 1, records }),
+    ]),
+  ]);
+const versionsIn = (storage) =>
+  COLLECTIONS.map(
+    (name) => JSON.parse(storage.values.get(keyOf(name))).version,
+  );
+
+test("a store of format 1 opens whole, with every value it had", async () => {
+  const storage = createMemoryStorage(FORMAT_1);
+  const { phase, damaged, data } = (await openArchive(storage)).state();
+  expect({ phase, damaged }).toEqual({ phase: "ready", damaged: [] });
+  for (const name of COLLECTIONS)
+    expect(data[name]).toMatchObject(
+      recordsOf(name).map(({ ownFeed: _ownFeed, ...kept }) => kept),
+    );
+  expect(data.loads.map(({ feed }) => feed)).toEqual([
+    "battery",
+    "bus",
+    "bus",
+    "bus",
+  ]);
+  expect(data.systems.map(({ incomplete }) => incomplete)).toEqual([
+    false,
+    false,
+  ]);
+  expect(
+    evaluate(planIn(data, "boat")).circuits["boat-l0"].chosenSize.label,
+  ).toBe("4 AWG");
+
+  expect(versionsIn(storage)).toEqual([2, 2, 2, 2, 2]);
+  expect((await afterRestart(storage)).data).toEqual(data);
+});
+
+test("chargers of format 1 stay on the battery with no length", async () => {
+  const [charger] = recordsOf("chargers");
+  const chargers = ["shore", "alternator", "dcdc"].map((type) => ({
+    ...charger,
+    id: type,
+    type,
+  }));
+  const { data } = await afterRestart(withRecords({ chargers }));
+  const lead = { feed: "battery", lengthOneWayM: null, cables: 1 };
+  expect(data.chargers).toMatchObject([
+    { ...lead, routing: "normal", engineSpace: false, supply: null },
+    { ...lead, routing: "open", engineSpace: true, supply: null },
+    { ...lead, supply: { voltage: 12, lengthOneWayM: null, cables: 1 } },
+  ]);
+});
+
+test("a store of format 2 opens as it did on the day of its release, and is written back unchanged", async () => {
+  const storage = createMemoryStorage(entriesOf(formatTwo));
+  const { state, commit } = await openArchive(storage);
+  expect(state()).toMatchObject({ damaged: [], data: formatTwoOpened });
+  await commit((data) => JSON.parse(JSON.stringify(data)));
+  for (const [key, value] of Object.entries(formatTwo))
+    expect(JSON.parse(storage.values.get(key)).records).toEqual(value.records);
+});
+
+test.each([
+  ["whole", FORMAT_1],
+  [
+    "that never had a charger",
+    FORMAT_1.filter(([key]) => key !== keyOf("chargers")),
+  ],
+])(
+  "migrating a store %s can be cut off at any write, and is finished later",
+  async (_which, entries) => {
+    const whole = await afterRestart(createMemoryStorage(entries));
+    for (let cut = 0; cut < 7; cut++) {
+      for (const fails of [(at) => at >= cut, (at) => at === cut]) {
+        const storage = createMemoryStorage(entries);
+        let writes = 0;
+        storage.failWrite = () => fails(writes++) && "before";
+        expect((await openArchive(storage)).state()).toEqual(whole);
+        storage.failWrite = () => false;
+        expect((await openArchive(storage)).state()).toEqual(whole);
+        expect(versionsIn(storage)).toEqual([2, 2, 2, 2, 2]);
+      }
+    }
+  },
+);
+
+test("a key whose migration does not fit stays in format 1, blocks nothing, and follows when there is room", async () => {
+  const [charger] = recordsOf("chargers");
+  const chargers = Array.from({ length: 60 }, (_, index) => ({
+    ...charger,
+    id: `c${index}`,
+    type: "alternator",
+  }));
+  const storage = withRecords({ chargers });
+  fillUp(storage);
+  const { commit, state } = await openArchive(storage);
+  await commit(deleteRow("batteries", "boat-b0"));
+  expect(versionsIn(storage)).toEqual([2, 2, 2, 1, 2]);
+  expect((await afterRestart(storage)).data).toEqual(state().data);
+
+  storage.capacity = Infinity;
+  await commit(deleteRow("loads", "boat-l0"));
+  expect(versionsIn(storage)).toEqual([2, 2, 2, 2, 2]);
+});
+
+test("a format 1 store at its limit of 4,100 loads opens whole on a full device, and can be edited and deleted from", async () => {
+  const idOf = (number) => String(number).padStart(36, "0");
+  const systems = Array.from({ length: 41 }, (_, index) => ({
+    ...recordsOf("systems")[0],
+    id: idOf(index),
+  }));
+  const loads = Array.from({ length: 4100 }, (_, index) => ({
+    ...recordsOf("loads")[0],
+    id: idOf(index + 100),
+    systemId: idOf(index % 41),
+    name: "x".repeat(60),
+    powerW: 100 / 3,
+    currentA: 100 / 36,
+    lengthOneWayM: 10 / 3,
+  }));
+  const storage = withRecords({ systems, loads, batteries: [], chargers: [] });
+  expect(storage.values.get(keyOf("loads")).length).toBeGreaterThan(
+    0.97 * MAX_VALUE_BYTES,
+  );
+  fillUp(storage);
+
+  const { commit, state } = await openArchive(storage);
+  expect(state().data.loads).toHaveLength(4100);
+  await commit(saveRow("loads", { ...state().data.loads[7], peakW: 900 }));
+  await commit(editSystem(idOf(3), { voltage: 24 }));
+  await commit(deleteRow("loads", idOf(100)));
+  await commit(deleteSystem(idOf(5)));
+  const { data } = await afterRestart(storage);
+  expect(data.loads).toHaveLength(3999);
+  expect(data).toEqual(state().data);
+});

@@ -1,0 +1,110 @@
+import { archiveAfter, reasonOf } from "testing/archives";
+import { planOf } from "testing/plans";
+import {
+  addPlan,
+  changePlan,
+  deleteRow,
+  deleteSystem,
+  editSystem,
+  saveRow,
+} from "./changes";
+import { planIn } from "./plans";
+import { undoing } from "./undo";
+
+const VAN = planOf({
+  system: { blocks: [{}, {}] },
+  loads: [{}, { feed: "s-k0" }, {}],
+  batteries: [{}],
+  chargers: [{}],
+});
+const BOAT = planOf({ system: { id: "boat" }, loads: [{}] });
+const idsOf = (records) => records.map(({ id }) => id);
+
+/** Makes a change and the later ones, and then undoes the first. */
+async function undoneAfter(change, ...later) {
+  const { commit, data } = await archiveAfter(addPlan(VAN), addPlan(BOAT));
+  const before = data();
+  await commit(change);
+  const undo = undoing(before, data());
+  for (const each of later) await commit(each);
+  const outcome = await reasonOf(commit(undo));
+  return { outcome, before, data: data(), van: planIn(data(), "s") };
+}
+
+const deleteBlock = changePlan("s", (plan) => ({
+  ...plan,
+  system: { ...plan.system, blocks: plan.system.blocks.slice(1) },
+  loads: plan.loads.map((load) => ({ ...load, feed: "bus" })),
+}));
+
+test.each([
+  ["deleting a load", deleteRow("loads", "s-l1")],
+  ["deleting a block", deleteBlock],
+  ["deleting a system", deleteSystem("s")],
+  ["a new voltage", editSystem("s", { voltage: 24 })],
+  ["a new system", addPlan(planOf({ system: { id: "new" }, loads: [{}] }))],
+])("undoing %s gives back exactly what was there", async (_what, change) => {
+  const { before, data } = await undoneAfter(change);
+  expect(data).toEqual(before);
+});
+
+test("a deleted load returns to its place among later edits, additions and deletions", async () => {
+  const { van } = await undoneAfter(
+    deleteRow("loads", "s-l1"),
+    saveRow("loads", { ...VAN.loads[2], name: "Later" }),
+    saveRow("loads", { ...VAN.loads[2], id: "added" }),
+    deleteRow("loads", "s-l0"),
+  );
+  expect(idsOf(van.loads)).toEqual(["s-l1", "s-l2", "added"]);
+  expect(van.loads[1].name).toBe("Later");
+});
+
+test("a slider's field goes back, while later changes to the same system and to the same field stay", async () => {
+  const { van } = await undoneAfter(
+    editSystem("s", { autonomyDays: 9, bankPlan: { marginPct: 20 } }),
+    editSystem("s", {
+      name: "Later",
+      autonomyDays: 5,
+      bankPlan: { coldestC: 0 },
+    }),
+  );
+  expect(van.system).toMatchObject({
+    name: "Later",
+    autonomyDays: 5,
+    bankPlan: { marginPct: 0, coldestC: 0 },
+  });
+});
+
+test("a deleted block returns with its load, which keeps its new name", async () => {
+  const { van } = await undoneAfter(
+    deleteBlock,
+    editSystem("s", { blocks: [{ ...VAN.system.blocks[1], name: "Aft" }] }),
+    saveRow("loads", { ...VAN.loads[1], feed: "bus", name: "Later" }),
+  );
+  expect(van.system.blocks.map(({ name }) => name)).toEqual(["Block 1", "Aft"]);
+  expect(van.loads[1]).toMatchObject({ feed: "s-k0", name: "Later" });
+});
+
+test("a load that returns after a change of voltage has the new current", async () => {
+  const { van } = await undoneAfter(
+    deleteRow("loads", "s-l0"),
+    editSystem("s", { voltage: 24 }),
+  );
+  expect(van.loads[0]).toMatchObject({ powerW: 120, currentA: 5 });
+});
+
+test("a load cannot return to a system that has since been deleted", async () => {
+  const { outcome, data } = await undoneAfter(
+    deleteRow("loads", "s-l0"),
+    deleteSystem("s"),
+  );
+  expect([outcome, idsOf(data.loads)]).toEqual(["systemGone", ["boat-l0"]]);
+});
+
+test("undoing a new system takes along a row that was added to it", async () => {
+  const { before, data } = await undoneAfter(
+    addPlan(planOf({ system: { id: "new" } })),
+    saveRow("loads", { ...VAN.loads[0], id: "added", systemId: "new" }),
+  );
+  expect(data).toEqual(before);
+});
