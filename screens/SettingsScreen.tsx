@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { CATALOG_VERSION } from "catalog";
 import { Pill } from "components/buttons";
 import { FormScroll } from "components/form/FormScroll";
-import { useForm } from "components/form/useForm";
 import { Card, Hint, Section, Wrap } from "components/layout";
 import { Page } from "components/page/Page";
 import { Fact } from "components/Row";
@@ -27,7 +26,6 @@ export function SettingsScreen({
   const { t } = words;
   const settings = useSettings();
   const openFile = useOpenFile();
-  const form = useForm(settings, () => ({ defaultDropPct: RULES.dropPct }));
   const change = (edits: Partial<Settings>): Promise<boolean> =>
     save(words, editSettings(edits));
 
@@ -57,7 +55,8 @@ export function SettingsScreen({
             hint={t("systemEditor.dropHint")}
             step={0.5}
             changeFor={(defaultDropPct) => editSettings({ defaultDropPct })}
-            {...form.number("defaultDropPct")}
+            rule={RULES.dropPct}
+            value={settings.defaultDropPct}
           />
         </Section>
         <Section title={t("backup.title")}>

@@ -1,4 +1,4 @@
-import { type Battery, type Plan, type System } from "sizing";
+import { type Plan, type System } from "sizing";
 import {
   type Change,
   type Data,
@@ -154,42 +154,6 @@ export function deleteRow(collection: RowCollection, rowId: string): Change {
       ({ id }) => id === rowId,
     ),
   });
-}
-
-export function replaceBatteries(
-  systemId: string,
-  batteries: readonly Battery[],
-): Change {
-  return (data) => {
-    systemIn(data, systemId);
-    const others = without(
-      data.batteries,
-      (battery) => battery.systemId === systemId,
-    );
-    return { ...data, batteries: adding(others, batteries) };
-  };
-}
-
-/** The planner's depth belongs to the batteries once there are any, and to the plan before. */
-export function setDepth(systemId: string, dodPct: number): Change {
-  const isIts = (battery: Battery): boolean => battery.systemId === systemId;
-  return (data) =>
-    data.batteries.some(isIts)
-      ? {
-          ...data,
-          batteries: data.batteries.map((battery) =>
-            isIts(battery) ? { ...battery, dodPct } : battery,
-          ),
-        }
-      : editSystem(systemId, { bankPlan: { dodPct } })(data);
-}
-
-export function restoreDepths(before: readonly Battery[]): Change {
-  const restored = (battery: Battery): Battery => {
-    const was = before.find(({ id }) => id === battery.id);
-    return was ? { ...battery, dodPct: was.dodPct } : battery;
-  };
-  return (data) => ({ ...data, batteries: data.batteries.map(restored) });
 }
 
 /** The user has decided to go on without what could not be read. */

@@ -1,0 +1,200 @@
+import { readFile } from "node:fs/promises";
+import formatOne from "../testing/fixtures/store-v1.json";
+import { planOf } from "../testing/plans";
+import { expect, test } from "./app";
+
+const COLLECTIONS = ["systems", "loads", "batteries", "chargers", "settings"];
+const VAN = planOf({
+  system: { blocks: [{}], main: { lengthOneWayM: 1 } },
+  loads: [{ name: "Fridge", amps: 1, feed: "s-k0" }, { amps: 1 }],
+  batteries: [{}],
+  chargers: [{ lengthOneWayM: 1 }],
+});
+const NOTICE = "Some saved data could not be read";
+
+const everything = (app) => Promise.all(COLLECTIONS.map(app.stored));
+
+async function download(app, button) {
+  const [file] = await Promise.all([
+    app.page.waitForEvent("download"),
+    app.tap(button),
+  ]);
+  return {
+    name: file.suggestedFilename(),
+    text: await readFile(await file.path(), "utf8"),
+  };
+}
+
+async function pick(app, button, { name = "backup.json", text }) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent("filechooser"),
+    app.tap(button),
+  ]);
+  await chooser.setFiles({
+    name,
+    mimeType: "application/octet-stream",
+    buffer: Buffer.from(text),
+  });
+}
+
+async function restartAfter(page, edit, argument) {
+  await page.evaluate(edit, argument);
+  await page.reload();
+}
+
+const wipe = (page) => restartAfter(page, () => localStorage.clear());
+const breakLoads = (page) =>
+  restartAfter(page, () =>
+    localStorage.setItem(
+      "wiring.loads",
+      localStorage.getItem("wiring.loads").slice(0, -1),
+    ),
+  );
+
+async function shareVan(app) {
+  await app.seed([VAN]);
+  await app.tap("Actions for Van");
+  return download(app, "Share as a file");
+}
+
+test("a format 1 store is backed up, wiped and restored with its settings", async ({
+  app,
+  page,
+}) => {
+  await restartAfter(
+    page,
+    (fixture) =>
+      Object.entries(fixture).forEach(([key, value]) =>
+        localStorage.setItem(key, JSON.stringify(value)),
+      ),
+    formatOne,
+  );
+  await app.tap("Instellingen");
+  const before = await everything(app);
+  const file = await download(app, "Back-up opslaan");
+  expect(file.name).toMatch(/^Back-up bedrading - \d{4}-\d\d-\d\d\.json$/);
+
+  await wipe(page);
+  await pick(app, "Open a file", {
+    name: "mail.txt",
+    text: `\ufeff${file.text.replaceAll("\n", "\r\n")}`,
+  });
+  await expect(app.text("Hütte am See")).toBeVisible();
+  expect((await everything(app)).flat()).toEqual([]);
+  await app.tap("Import");
+  await expect(app.button("Instellingen")).toBeVisible();
+  await page.reload();
+  await expect(app.button("Sea Otter")).toBeVisible();
+  expect(await everything(app)).toEqual(before);
+});
+
+test("a shared system is skipped when identical, kept beside one that differs, or replaces it, with Undo", async ({
+  app,
+}) => {
+  const file = await shareVan(app);
+  expect(file.name).toMatch(/^Van - .*\.json$/);
+  await app.tap("Settings");
+  await pick(app, "Open a file", file);
+  await expect(app.text("Already here")).toBeVisible();
+  await app.tap("Nothing new");
+
+  const changed = { text: file.text.replace("Fridge", "Freezer") };
+  const names = async () => (await app.stored("loads")).map(({ name }) => name);
+  await pick(app, "Open a file", changed);
+  await app.tap("Import");
+  await expect(app.button("Van (2)")).toBeVisible();
+  expect(await names()).toEqual(["Fridge", "Load 2", "Freezer", "Load 2"]);
+  await app.tap("Undo");
+  await expect(app.button("Van (2)")).toHaveCount(0);
+
+  await app.tap("Settings");
+  await pick(app, "Open a file", changed);
+  await app.choose("Replace it");
+  await app.tap("Import");
+  await expect.poll(names).toEqual(["Freezer", "Load 2"]);
+  await app.tap("Undo");
+  await expect.poll(() => app.stored("loads")).toEqual(VAN.loads);
+});
+
+test("each kind of bad file is refused with its cause, and nothing is stored", async ({
+  app,
+  page,
+}) => {
+  const { text } = await shareVan(app);
+  const file = JSON.parse(text);
+  const loads = Array.from({ length: 101 }, (_, index) => ({
+    ...file.loads[0],
+    id: `l${index}`,
+  }));
+  await wipe(page);
+  let button = "Open a file";
+  for (const [content, message] of [
+    ['{"name":"other"}', "was not made by this app"],
+    ["%PDF-1.7", "This is a PDF"],
+    [text.slice(0, 300), "cut off"],
+    [JSON.stringify({ ...file, version: 3 }), "newer version"],
+    [
+      text.replace('"powerW":12', '"powerW":-5'),
+      /Load 1 · Fridge · Van.*“powerW” is -5/,
+    ],
+    [JSON.stringify({ ...file, loads }), /System 1 · Van.*101 loads/],
+    [text.padEnd(8_000_001), "larger than 8 MB"],
+  ]) {
+    await pick(app, button, { text: content });
+    await expect(
+      page.getByRole("main").filter({ visible: true }).last(),
+    ).toContainText(message);
+    button = "Choose a file";
+  }
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
+test("broken loads keep a system from showing OK until a backup restores them", async ({
+  app,
+  page,
+}) => {
+  const file = await shareVan(app);
+  await expect(app.button("Van")).toContainText("OK");
+  await breakLoads(page);
+  await expect(app.button("Van")).toContainText("Warning");
+  await app.tap("Van");
+  await app.addLoad({ Current: 1, "One-way length": 1 });
+  await page.reload();
+  await expect(app.text(NOTICE)).toBeVisible();
+  await expect(app.button("Van")).toContainText("Warning");
+
+  await pick(app, "Restore from a backup", file);
+  await app.tap("Import");
+  await expect(app.button("Van")).toContainText(/2 loads.*OK/);
+  await expect(app.text(NOTICE)).toHaveCount(0);
+  expect(
+    await page.evaluate(() => Object.keys(localStorage).join()),
+  ).not.toContain("setAside");
+});
+
+test("unreadable text is saved as a file, and then discarded for good", async ({
+  app,
+  page,
+}) => {
+  await app.seed([VAN]);
+  await breakLoads(page);
+  const file = await download(app, "Save it as a file");
+  expect(file.text).toContain('"name":"Fridge"');
+  await app.confirm("Discard");
+  await expect(app.text(NOTICE)).toHaveCount(0);
+  await page.reload();
+  await expect(app.button("Van")).toContainText("0 loads");
+  await expect(app.text(NOTICE)).toHaveCount(0);
+});
+
+test("a missing batteries key is reported until the user goes on without it", async ({
+  app,
+  page,
+}) => {
+  await app.seed([VAN]);
+  await restartAfter(page, () => localStorage.removeItem("wiring.batteries"));
+  await expect(app.text("Entries may be missing from 1 system")).toBeVisible();
+  await app.tap("Go on without it");
+  await app.confirm("Go on without it");
+  await expect(app.text(NOTICE)).toHaveCount(0);
+});
