@@ -1,4 +1,4 @@
-import { facts, type Words } from "i18n";
+import { facts, type Words } from "i18n/words";
 import { MAX_NAME_LENGTH } from "sizing";
 import { hasFields } from "store/equal";
 import type { Fault, Place } from "store/persistence/backupFaults";
