@@ -41,3 +41,16 @@ jest.mock("expo-crypto", () => ({
   randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
 }));
 jest.mock("expo-network", () => ({ useNetworkState: jest.fn(() => ({})) }));
+// The library's own stand-in is a US phone, where new systems start with AWG and feet.
+jest.mock("expo-localization/build/ExpoLocalization", () => {
+  const native = jest.requireActual("expo-localization/build/ExpoLocalization");
+  const [locale] = native.default.getLocales();
+  const getLocales = jest.fn(() => [
+    { ...locale, measurementSystem: "metric" },
+  ]);
+  return {
+    ...native,
+    __esModule: true,
+    default: { ...native.default, getLocales },
+  };
+});
