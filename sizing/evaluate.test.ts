@@ -21,8 +21,8 @@ function expectToMatch(actual, expected) {
 test.each(examples)("$name", ({ plan, result }) => {
   const evaluation = evaluate(planOf(plan), components);
   expectToMatch(evaluation, result);
-  expect(Object.keys(evaluation.circuits)).toEqual(
-    Object.keys(result.circuits),
+  expect(Object.keys(evaluation.circuits).sort()).toEqual(
+    Object.keys(result.circuits).sort(),
   );
 });
 

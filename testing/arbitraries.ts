@@ -6,7 +6,9 @@ import {
   CIRCUIT_TYPES,
   INSULATIONS,
   ROUTINGS,
+  VESSEL_TYPES,
   VOLTAGES,
+  WIRE_LABELS,
   WIRE_STANDARDS,
 } from "sizing";
 import { planOf } from "./plans";
@@ -21,67 +23,93 @@ export const between = (min, max) =>
 const oneOf = (values) => fc.constantFrom(...values);
 const sometimes = (arbitrary) =>
   fc.oneof(fc.constant(null), fc.constant(null), arbitrary);
-const partOf = (...categories) =>
+const componentOf = (...categories) =>
   sometimes(
     oneOf(
       components
-        .filter((part) => categories.includes(part.category))
-        .map((part) => part.id),
+        .filter(({ category }) => categories.includes(category))
+        .map(({ id }) => id),
     ),
   );
 
-const route = { routing: oneOf(ROUTINGS), engineSpace: fc.boolean() };
-
-export const systems = fc.record({
-  voltage: oneOf(VOLTAGES),
-  wireStandard: oneOf(WIRE_STANDARDS),
-  insulation: oneOf(INSULATIONS),
-  defaultDropPct: between(1, 10),
-  autonomyDays: between(0.5, 12),
-  main: fc.record({ ...route, lengthOneWayM: sometimes(between(0.1, 8)) }),
-  bankPlan: fc.record({
-    chemistry: oneOf(CHEMISTRIES),
-    dodPct: between(20, 100),
-    coldestC: between(-20, 45),
-    ageing: fc.boolean(),
-    marginPct: between(0, 50),
-    heavyLoads: fc.boolean(),
-  }),
-});
-
-const loadFields = {
-  ...route,
-  powerW: fc.oneof(between(0.1, 60), between(1, 400), between(100, 5000)),
-  lengthOneWayM: between(0.1, 30),
-  hoursPerDay: fc.oneof(between(0, 2), between(0, 24), fc.constant(24)),
-  dutyPct: between(1, 100),
+const plainCable = {
+  lengthOneWayM: sometimes(between(0.1, 8)),
+  routing: oneOf(ROUTINGS),
+  engineSpace: fc.boolean(),
   dropLimitPct: sometimes(between(1, 10)),
-  circuitType: oneOf(CIRCUIT_TYPES),
-  makerFuseA: sometimes(between(0.5, 500)),
-  feed: oneOf(["bus", "battery"]),
+  makerFuseA: sometimes(
+    fc.oneof(between(0.5, 500), oneOf([5, 15, 40, 150, 400])),
+  ),
+  insulation: sometimes(oneOf(INSULATIONS)),
+  cables: oneOf([1, 1, 1, 2, 3, 4]),
 };
 
-export const dcLoads = fc.record(loadFields);
+const pickedCable = {
+  ...plainCable,
+  ownWire: sometimes(oneOf(WIRE_LABELS)),
+  wireComponentId: componentOf("wire"),
+  fuseComponentId: componentOf("fuse", "breaker"),
+};
 
-const loads = fc.oneof(
-  { weight: 4, arbitrary: dcLoads },
-  {
-    weight: 1,
-    arbitrary: fc.record({
-      ...loadFields,
-      kind: fc.constant("inverter"),
-      idleW: between(0, 40),
+const systemsWith = (cable) =>
+  fc.record({
+    voltage: oneOf(VOLTAGES),
+    vesselType: oneOf(VESSEL_TYPES),
+    wireStandard: oneOf(WIRE_STANDARDS),
+    insulation: oneOf(INSULATIONS),
+    defaultDropPct: between(1, 10),
+    autonomyDays: between(0.5, 12),
+    dayNames: sometimes(fc.constant(["Summer", "Winter"])),
+    main: fc.record(cable),
+    blocks: fc.array(
+      fc.record({ ...cable, feed: oneOf(["bus", "bus", "battery"]) }),
+      { maxLength: 2 },
+    ),
+    bankPlan: fc.record({
+      chemistry: oneOf(CHEMISTRIES),
+      dodPct: between(20, 100),
+      coldestC: between(-20, 45),
+      ageing: fc.boolean(),
+      marginPct: between(0, 50),
+      heavyLoads: fc.boolean(),
     }),
-  },
-  {
-    weight: 1,
+  });
+
+export const systems = systemsWith(plainCable);
+
+const hours = fc.oneof(between(0, 2), between(0, 24), fc.constant(24));
+
+// A feed may name a block or an inverter that the plan lacks.
+const loadFields = {
+  powerW: fc.oneof(between(0.1, 60), between(1, 400), between(100, 5000)),
+  peakW: sometimes(between(1, 600)),
+  lengthOneWayM: between(0.1, 30),
+  hoursPerDay: hours,
+  otherHoursPerDay: sometimes(hours),
+  dutyPct: between(1, 100),
+  circuitType: oneOf(CIRCUIT_TYPES),
+  feed: oneOf(["bus", "battery", "s-k0", "s-k1"]),
+};
+
+export const dcLoads = fc.record({ ...plainCable, ...loadFields });
+
+function loadsWith(cable) {
+  const kindOf = (kind, weight, fields = {}) => ({
+    weight,
     arbitrary: fc.record({
+      ...cable,
       ...loadFields,
-      kind: fc.constant("appliance"),
-      lengthOneWayM: fc.constant(null),
+      kind: fc.constant(kind),
+      ...fields,
     }),
-  },
-);
+  });
+  return fc.oneof(
+    kindOf("dc", 4),
+    kindOf("motor", 1),
+    kindOf("inverter", 1, { idleW: between(0, 40) }),
+    kindOf("appliance", 1, { lengthOneWayM: fc.constant(null) }),
+  );
+}
 
 const batteries = fc.record({
   chemistry: oneOf(CHEMISTRIES),
@@ -91,32 +119,34 @@ const batteries = fc.record({
   parallelCount: fc.integer({ min: 1, max: 6 }),
   dodPct: between(20, 100),
   maxDischargeA: sometimes(between(10, 300)),
+  shortCircuitA: sometimes(between(500, 8000)),
 });
 
-const chargers = fc.record({
-  type: oneOf(CHARGER_TYPES),
-  outputA: between(0.5, 150),
-  outputV: oneOf([12, 14.6, 24, 48, 58.4]),
-  hoursPerDay: between(0, 24),
-  enabled: fc.boolean(),
-});
+const chargersWith = (cable) =>
+  fc.record({
+    ...cable,
+    type: oneOf(CHARGER_TYPES),
+    outputA: between(0.5, 150),
+    outputV: oneOf([9.6, 12, 14.6, 24, 48, 58.4]),
+    panelW: sometimes(between(20, 3000)),
+    hoursPerDay: between(0, 24),
+    otherHoursPerDay: sometimes(between(0, 24)),
+    enabled: fc.boolean(),
+    feed: oneOf(["bus", "battery", "s-l0"]),
+    supply: fc.option(fc.record({ ...cable, voltage: oneOf([12, 24]) })),
+  });
 
-const plansWith = (loadArbitrary) =>
+const plansWith = (cable) =>
   fc
     .record({
-      system: systems,
-      loads: fc.array(loadArbitrary, { maxLength: 6 }),
+      system: systemsWith(cable),
+      loads: fc.array(loadsWith(cable), { maxLength: 6 }),
       batteries: fc.array(batteries, { maxLength: 2 }),
-      chargers: fc.array(chargers, { maxLength: 2 }),
+      chargers: fc.array(chargersWith(cable), { maxLength: 2 }),
     })
     .map(planOf);
 
-export const plans = plansWith(loads);
+export const plans = plansWith(plainCable);
 
-export const plansWithComponents = plansWith(
-  fc.record({
-    ...loadFields,
-    wireComponentId: partOf("wire"),
-    fuseComponentId: partOf("fuse", "breaker"),
-  }),
-);
+/** With the user's own wires, and wires and fuses from the library. */
+export const plansWithComponents = plansWith(pickedCable);
