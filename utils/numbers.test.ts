@@ -110,7 +110,8 @@ test.each([
   ["1:30:00", HOURS, "notANumber"],
   ["1h5", HOURS, "notANumber"],
   ["1m5", METRES, "notANumber"],
-  ["1'200", METRES, "notANumber"],
+  ["1'000", METRES, "notANumber"],
+  ["6mm2", METRES, "notANumber"],
   ["5'12\"", FEET, "notANumber"],
   ["5 ft 6 cm", FEET, "notANumber"],
   ["\u202e12", AMPS, "notANumber"],
@@ -161,6 +162,25 @@ test("any text gives a problem, or a number in range that has the typed digits",
     { ...SEEDED, numRuns: 20_000 },
   );
   expect(accepted).toBeGreaterThan(1000);
+});
+
+test("feet and inches, and hours and minutes, add up however they are written", () => {
+  fc.assert(
+    fc.property(fc.nat(23), fc.integer({ min: 1, max: 11 }), (large, small) => {
+      for (const text of [`${large}'${small}"`, `${large} ft ${small} in`])
+        expect(readNumber(text, METRES).value).toBeCloseTo(
+          (12 * large + small) * 0.0254,
+          9,
+        );
+      const minutes = String(5 * small).padStart(2, "0");
+      for (const text of [`${large}:${minutes}`, `${large}h${minutes}`])
+        expect(readNumber(text, HOURS).value).toBeCloseTo(
+          large + small / 12,
+          9,
+        );
+    }),
+    SEEDED,
+  );
 });
 
 test("whatever the app puts into a field reads back within 0.5%", () => {

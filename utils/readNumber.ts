@@ -34,7 +34,7 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 const ARABIC_INDIC = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 const PARTS = /^([+\-−–]?)([\d.,][\d., ]*?) ?([^\d., ]\D*)?$/;
-const TWO_UNITS = /^(\d+) ?([^\d., -]+)\.?[ -]?(\d+(?:[.,]\d\d?)?) ?(\D*)$/;
+const TWO_UNITS = /^(\d+) ?([^\d., -]+)\.?[ -]?(\d\d?(?:[.,]\d\d?)?) ?(\D*)$/;
 const CLOCK = /^(\d+):(\d\d) ?(\D*)$/;
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
