@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-/** Without `id` the editor makes a new row. `componentId` attaches a library part to it. */
+/** Without `id` the editor makes a new row. `componentId` attaches a library component to it. */
 interface RowParams {
   systemId: string;
   id?: string;
@@ -25,13 +25,6 @@ export type Routes = {
   Library: { systemId: string } | undefined;
   Settings: undefined;
 };
-
-/** Where the systems list leads. */
-export type Destination =
-  | [screen: "SystemEditor"]
-  | [screen: "Library"]
-  | [screen: "Settings"]
-  | [screen: "Overview", params: Routes["Overview"]];
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,

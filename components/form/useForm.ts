@@ -1,14 +1,17 @@
 import { useState } from "react";
 import { nameProblemText, problemText, useWords } from "i18n";
 import { formatForField } from "utils/formatNumber";
-import { readNumber, scaleOf, type NumberRule } from "utils/readNumber";
+import { scaleOf, type NumberRule } from "utils/readNumber";
+import {
+  casesOf,
+  omit,
+  readForm,
+  type Edits,
+  type NumberKey,
+  type Rules,
+} from "./readForm";
 
-export type NumberKey<Values> = {
-  [Key in keyof Values]-?: Values[Key] extends number | null ? Key : never;
-}[keyof Values] &
-  string;
-
-export type Rules<Values> = Partial<Record<NumberKey<Values>, NumberRule>>;
+export type { NumberKey, Rules };
 
 /** What a field needs to show itself. */
 export interface FieldState {
@@ -24,117 +27,114 @@ export interface NumberFieldState extends FieldState {
   rule: NumberRule;
 }
 
-export interface Form<Values> {
+/** What a group of fields needs of its form. */
+export interface Fields<Values> {
   /** The record with the edits. A field whose text is refused keeps the value it started from. */
   values: Values;
-  isDirty: boolean;
-  refusals: number;
   /** Whether these fields, or all, hold a good value. */
   isValid(...keys: (keyof Values)[]): boolean;
-  isTyped(key: keyof Values): boolean;
   set(changes: Partial<Values>): void;
+  number(key: NumberKey<Values>): NumberFieldState;
+}
+
+export interface Form<Values> extends Fields<Values> {
+  /** Only what differs from the record, to be laid over its latest state when it is stored. */
+  changes: Partial<Values>;
+  /**
+   * The values, or while a number is refused or missing, the values with it at either end of its range.
+   * An answer on which the cases agree does not depend on that number.
+   */
+  cases: [Values, ...Values[]];
+  isDirty: boolean;
+  refusals: number;
+  isTyped(key: keyof Values): boolean;
   /** Drops the edits of these fields, which then follow the record again. */
   forget(...keys: (keyof Values)[]): void;
-  number(key: NumberKey<Values>): NumberFieldState;
   name(): FieldState;
   /** Shows every error, and says whether there is none. */
   validate(): boolean;
 }
 
-interface Edits<Values> {
-  chosen: Partial<Values>;
-  typed: Partial<Record<keyof Values, string>>;
-}
-
-function omit<Shape extends object>(
-  shape: Shape,
-  keys: readonly PropertyKey[],
-): Shape {
-  return Object.fromEntries(
-    Object.entries(shape).filter(([key]) => !keys.includes(key)),
-  ) as Shape;
-}
-
 /**
  * Edits over a record. Only what was typed is read, so an untouched field keeps its exact value.
  * `rulesOf` names the number fields on show; a record with a `name` has that checked too.
+ * `startsOf` fills in fields that follow from others, for as long as the user has not set them.
  */
 export function useForm<Values extends object>(
   record: Values,
   rulesOf: (values: Values) => Rules<Values>,
   startWith: NoInfer<Partial<Values>> = {},
+  startsOf?: (values: Values) => NoInfer<Partial<Values>>,
 ): Form<Values> {
   const words = useWords();
-  const [{ chosen, typed }, setEdits] = useState<Edits<Values>>({
+  const [edits, setEdits] = useState<Edits<Values>>({
     chosen: startWith,
     typed: {},
   });
   const [refusals, setRefusals] = useState(0);
+  const { typed } = edits;
 
-  const untyped = { ...record, ...chosen };
-  const rules = rulesOf(untyped);
-  const read: Partial<Record<keyof Values, number | null>> = {};
-  const errors: Partial<Record<keyof Values | "name", string>> = {};
-  for (const [key, rule] of Object.entries(rules) as [
-    NumberKey<Values>,
-    NumberRule,
-  ][]) {
-    const text = typed[key] ?? (untyped[key] === null ? "" : undefined);
-    const reading = text === undefined ? null : readNumber(text, rule);
-    if (reading?.problem)
-      errors[key] = problemText(words, reading.problem, rule);
-    else if (reading) read[key] = reading.value;
-  }
-  const values: Values = { ...untyped, ...read };
+  const base = startsOf
+    ? { ...record, ...startsOf(readForm(record, edits, rulesOf).values) }
+    : record;
+  const reading = readForm(base, edits, rulesOf);
+  const { values, rules, problems } = reading;
   const name = "name" in values ? String(values.name) : null;
   const nameError = name === null ? null : nameProblemText(words, name);
-  if (nameError) errors.name = nameError;
 
   const keys = Object.keys(values) as (keyof Values)[];
   const isValid: Form<Values>["isValid"] = (...asked) =>
-    (asked.length > 0 ? asked : keys).every((key) => !errors[key]);
+    (asked.length > 0 ? asked : keys).every((key) =>
+      key === "name" ? !nameError : !problems[key],
+    );
   const set: Form<Values>["set"] = (changes) =>
-    setEdits((edits) => ({
-      chosen: { ...edits.chosen, ...changes },
-      typed: omit(edits.typed, Object.keys(changes)),
+    setEdits((before) => ({
+      chosen: { ...before.chosen, ...changes },
+      typed: omit(before.typed, Object.keys(changes)),
     }));
 
   return {
     values,
+    changes: omit(
+      values,
+      keys.filter((key) => values[key] === record[key]),
+    ),
+    cases: casesOf(reading),
     isDirty: keys.some(
-      (key) => values[key] !== record[key] || (errors[key] && typed[key]),
+      (key) => values[key] !== base[key] || (problems[key] && typed[key]?.text),
     ),
     refusals,
     isValid,
     isTyped: (key) => typed[key] !== undefined,
     set,
     forget: (...dropped) =>
-      setEdits((edits) => ({
-        chosen: omit(edits.chosen, dropped),
-        typed: omit(edits.typed, dropped),
+      setEdits((before) => ({
+        chosen: omit(before.chosen, dropped),
+        typed: omit(before.typed, dropped),
       })),
     number(key) {
       const rule = rules[key];
       if (!rule) throw new Error(`The field ${key} has no rule`);
       const value = values[key] as number | null;
+      const problem = problems[key];
       return {
         rule,
         value,
         refusals,
         text:
-          typed[key] ??
+          typed[key]?.text ??
           (value === null
             ? ""
             : formatForField(value / scaleOf(rule.unit), words.decimalMark)),
         // An empty field that was never touched is not yet a mistake.
         error:
-          refusals > 0 || typed[key] !== undefined
-            ? (errors[key] ?? null)
+          problem && (refusals > 0 || typed[key])
+            ? problemText(words, problem, rule)
             : null,
         onChangeText: (text) =>
-          setEdits((edits) => ({
-            ...edits,
-            typed: { ...edits.typed, [key]: text },
+          setEdits((before) => ({
+            ...before,
+            typed: { ...before.typed, [key]: { text, unit: rule.unit } },
           })),
       };
     },

@@ -4,7 +4,8 @@ import type { Form } from "components/form/useForm";
 import { confirm } from "components/page/messages";
 import { useWords } from "i18n";
 import type { Change } from "store";
-import { confirmDelete, save } from "./save";
+import { confirmDelete, save, saveUndoably } from "./save";
+import { useReloadGuard } from "./useReloadGuard";
 
 interface RemoveOptions {
   text?: string;
@@ -28,6 +29,7 @@ export function useEditor(
   const navigation = useNavigation();
   const isDone = useRef(false);
 
+  useReloadGuard(form.isDirty);
   usePreventRemove(form.isDirty, ({ data }) => {
     if (isDone.current) return navigation.dispatch(data.action);
     const question = {
@@ -41,21 +43,24 @@ export function useEditor(
   });
 
   async function finish(
-    change: Change,
+    store: () => Promise<boolean>,
     leave: () => void = navigation.goBack,
   ): Promise<void> {
-    if (isDone.current || !(await save(words, change))) return;
+    if (isDone.current || !(await store())) return;
     isDone.current = true;
     leave();
   }
 
   return {
     async submit(change, leave) {
-      if (form.validate() && change) await finish(change, leave);
+      if (form.validate() && change)
+        await finish(() => save(words, change), leave);
     },
     async remove(name, change, { text, first, leave } = {}) {
       if (!(await confirmDelete(words, name, text))) return;
-      if (!first || (await save(words, first))) await finish(change, leave);
+      const whole: Change = (data) => change(first ? first(data) : data);
+      const done = t("undo.deleted", { name });
+      await finish(() => saveUndoably(words, whole, done), leave);
     },
   };
 }

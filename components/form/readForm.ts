@@ -1,0 +1,76 @@
+import type { Range } from "sizing";
+import {
+  readNumber,
+  type NumberRule,
+  type Problem,
+  type Unit,
+} from "utils/readNumber";
+
+export type NumberKey<Values> = {
+  [Key in keyof Values]-?: Values[Key] extends number | null ? Key : never;
+}[keyof Values] &
+  string;
+
+export type Rules<Values> = Partial<Record<NumberKey<Values>, NumberRule>>;
+
+export interface Edits<Values> {
+  chosen: Partial<Values>;
+  /** A text stays in the unit that its field had when it was typed, whatever another tab does to the system. */
+  typed: Partial<Record<keyof Values, { text: string; unit: Unit }>>;
+}
+
+interface FormReading<Values> {
+  values: Values;
+  rules: Rules<Values>;
+  problems: Partial<Record<keyof Values, Problem>>;
+}
+
+export function omit<Shape extends object>(
+  shape: Shape,
+  keys: readonly PropertyKey[],
+): Shape {
+  return Object.fromEntries(
+    Object.entries(shape).filter(([key]) => !keys.includes(key)),
+  ) as Shape;
+}
+
+const entriesOf = <Values>(
+  rules: Rules<Values>,
+): [NumberKey<Values>, NumberRule][] =>
+  Object.entries(rules) as [NumberKey<Values>, NumberRule][];
+
+export function readForm<Values extends object>(
+  record: Values,
+  { chosen, typed }: Edits<Values>,
+  rulesOf: (values: Values) => Rules<Values>,
+): FormReading<Values> {
+  const untyped = { ...record, ...chosen };
+  const rules: Rules<Values> = {};
+  const read: Partial<Record<keyof Values, number | null>> = {};
+  const problems: FormReading<Values>["problems"] = {};
+  for (const [key, given] of entriesOf(rulesOf(untyped))) {
+    const rule = { ...given, unit: typed[key]?.unit ?? given.unit };
+    rules[key] = rule;
+    const text = typed[key]?.text ?? (untyped[key] === null ? "" : null);
+    const reading = text === null ? null : readNumber(text, rule);
+    if (reading?.problem) problems[key] = reading.problem;
+    else if (reading) read[key] = reading.value;
+  }
+  return { values: { ...untyped, ...read }, rules, problems };
+}
+
+const leastOf = ({ min, aboveMin }: Range): number =>
+  aboveMin ? min + 0.01 : min;
+
+export function casesOf<Values>({
+  values,
+  rules,
+  problems,
+}: FormReading<Values>): [Values, ...Values[]] {
+  const refused = entriesOf(rules).filter(([key]) => problems[key]);
+  const at = (end: (range: Range) => number): Values => ({
+    ...values,
+    ...Object.fromEntries(refused.map(([key, { range }]) => [key, end(range)])),
+  });
+  return refused.length > 0 ? [at(leastOf), at(({ max }) => max)] : [values];
+}

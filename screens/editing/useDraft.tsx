@@ -1,0 +1,144 @@
+import { useState, type ReactElement } from "react";
+import { findComponent } from "catalog";
+import { useForm, type Form } from "components/form/useForm";
+import { ComponentPicker } from "screens/library/ComponentPicker";
+import type { Category, Component, Evaluation, Plan, PlanEdit } from "sizing";
+import { evaluationOf } from "store";
+import { areEqual } from "store/equal";
+import type { RowKind } from "./rowKind";
+
+/** A fix that reaches beyond the form's own row. It waits for Save, like the rest. */
+export interface PendingFix {
+  label: string;
+  edit: PlanEdit;
+}
+
+/** The part of a draft that does not depend on its kind of row. */
+export interface DraftContext {
+  /** The plan as Save would leave it. It is for names and fixes: figures come from `answer`. */
+  plan: Plan;
+  pending: readonly PendingFix[];
+  fix(edit: PlanEdit, label?: string): void;
+  dropFix(fix: PendingFix): void;
+  /** What covers the editor, if anything. */
+  sheet: ReactElement | null;
+  cover(sheet: ReactElement | null): void;
+  /** Opens the library. The choice goes into the form's own fields, unless `onPick` takes it. */
+  pick(
+    categories: readonly Category[],
+    onPick?: (component: Component) => void,
+  ): void;
+}
+
+export interface Draft<Row, Values = Row> extends DraftContext {
+  form: Form<Values>;
+  isNew: boolean;
+  /** The component that "Use in system" came with. */
+  offered: Component | null;
+  /** A result of the form as it stands, or null if it depends on a field that is refused or missing. */
+  answer<Result>(
+    read: (evaluation: Evaluation, row: Row) => Result,
+  ): Result | null;
+  /** Lays only what the user changed over the plan's latest state. */
+  applyTo: PlanEdit;
+}
+
+export interface DraftStart<Values> {
+  /** Without it, or with one that names no row, the draft is a new row. */
+  id?: string;
+  componentId?: string;
+  /** Filled in as if the user had. */
+  values?: Partial<Values>;
+}
+
+function differences<Values extends object>(
+  before: Values,
+  after: Values,
+): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(after).filter(
+      ([key, value]) => value !== before[key as keyof Values],
+    ),
+  ) as Partial<Values>;
+}
+
+/** One row of a plan while it is edited: its form, its results, its fixes and its library picker. */
+export function useDraft<Row, Values extends { id: string }>(
+  kind: RowKind<Row, Values>,
+  plan: Plan,
+  start: DraftStart<Values>,
+  create: () => Values,
+): Draft<Row, Values> {
+  const storedIn = (source: Plan): Values | undefined => {
+    const row = kind.find(source, start.id);
+    return row && kind.valuesOf(row);
+  };
+  const stored = storedIn(plan);
+  // Should another tab delete the row, the form keeps it, and Save brings it back.
+  const [opened] = useState(() => ({
+    record: stored ?? create(),
+    isNew: !stored,
+  }));
+  const { isNew } = opened;
+  const record = stored ?? opened.record;
+  const offered = findComponent(start.componentId);
+  const form = useForm(
+    record,
+    (values) => kind.rulesOf(values, plan),
+    { ...start.values, ...(offered && kind.fieldsOf(offered, record, plan)) },
+    (values) => kind.startsOf?.(values, plan, isNew ? undefined : record) ?? {},
+  );
+  const [pending, setPending] = useState<readonly PendingFix[]>([]);
+  const [sheet, cover] = useState<ReactElement | null>(null);
+
+  function draftOf(source: Plan, values: Values): { row: Row; plan: Plan } {
+    const row = kind.rowOf(values, source);
+    // The row goes in again after each fix, since the form has the last word on it.
+    const withFix = (fixed: Plan, { edit }: PendingFix): Plan =>
+      kind.put(edit(fixed), row);
+    return { row, plan: pending.reduce(withFix, kind.put(source, row)) };
+  }
+
+  const [firstCase, ...otherCases] = form.cases;
+  const draft = draftOf(plan, firstCase);
+  const others = otherCases.map((values) => draftOf(plan, values));
+
+  return {
+    form,
+    isNew,
+    offered,
+    plan: draft.plan,
+    answer(read) {
+      const result = read(evaluationOf(draft.plan), draft.row);
+      const agrees = (other: typeof draft): boolean =>
+        areEqual(result, read(evaluationOf(other.plan), other.row));
+      return others.every(agrees) ? result : null;
+    },
+    applyTo: (latest) =>
+      draftOf(latest, { ...(storedIn(latest) ?? record), ...form.changes })
+        .plan,
+    pending,
+    fix(edit, label = "") {
+      const fixed = edit(draft.plan);
+      const row = kind.find(fixed, record.id) ?? draft.row;
+      form.set(differences(kind.valuesOf(draft.row), kind.valuesOf(row)));
+      if (!areEqual(kind.put(fixed, draft.row), draft.plan))
+        setPending([...pending, { label, edit }]);
+      cover(null);
+    },
+    dropFix: (dropped) => setPending(pending.filter((fix) => fix !== dropped)),
+    sheet,
+    cover,
+    pick(categories, onPick) {
+      const attach = (component: Component): void =>
+        form.set(kind.fieldsOf(component, form.values, plan));
+      cover(
+        <ComponentPicker
+          categories={categories}
+          onPick={onPick ?? attach}
+          onClose={() => cover(null)}
+        />,
+      );
+    },
+  };
+}

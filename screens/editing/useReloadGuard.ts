@@ -1,0 +1,2 @@
+/** Only a browser can be reloaded. */
+export function useReloadGuard(_isDirty: boolean): void {}
