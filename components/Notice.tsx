@@ -11,6 +11,7 @@ import { problemsIn, worstFirst, type Finding, type Severity } from "sizing";
 import { usePalette } from "utils/theme";
 import { Icon } from "./Icon";
 import { Card, Fill, Line } from "./layout";
+import { Tap } from "./Tap";
 import { Type } from "./Type";
 
 function toneOf(severity: Severity): "muted" | "warning" | "error" {
@@ -23,6 +24,7 @@ interface NoticeProps {
   about?: string;
   title?: string;
   text: string;
+  /** For its texts only, so that its children can be buttons of their own. */
   onPress?: () => unknown;
   children?: ReactNode;
 }
@@ -38,24 +40,26 @@ export function Notice({
   const { t } = useWords();
   const palette = usePalette();
   const tone = toneOf(severity);
+  const head = (
+    <Line gap={10} style={styles.top}>
+      <Icon name={severity} size={20} tone={tone} />
+      <Fill>
+        <Type look="caps" tone={tone}>
+          {facts(t(`status.${severity}`), about)}
+        </Type>
+        {title ? <Type look="strong">{title}</Type> : null}
+        <Type look="small">{text}</Type>
+      </Fill>
+      {onPress && <Icon name="next" size={20} tone="muted" />}
+    </Line>
+  );
   return (
     <Card
-      onPress={onPress}
       style={
         severity !== "note" && { backgroundColor: palette[`${severity}Wash`] }
       }
     >
-      <Line gap={10} style={styles.top}>
-        <Icon name={severity} size={20} tone={tone} />
-        <Fill>
-          <Type look="caps" tone={tone}>
-            {facts(t(`status.${severity}`), about)}
-          </Type>
-          {title ? <Type look="strong">{title}</Type> : null}
-          <Type look="small">{text}</Type>
-        </Fill>
-        {onPress && <Icon name="next" size={20} tone="muted" />}
-      </Line>
+      {onPress ? <Tap onPress={onPress}>{head}</Tap> : head}
       {children}
     </Card>
   );

@@ -85,7 +85,7 @@ export function useDraft<Row, Values extends { id: string }>(
   const form = useForm(
     record,
     (values) => kind.rulesOf(values, plan),
-    { ...start.values, ...(offered && kind.fieldsOf(offered, record, plan)) },
+    offered ? kind.fieldsOf(offered, record, plan) : start.values,
     (values) => kind.startsOf?.(values, plan, isNew ? undefined : record) ?? {},
   );
   const [pending, setPending] = useState<readonly PendingFix[]>([]);
