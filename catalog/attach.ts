@@ -1,5 +1,4 @@
 import {
-  CHEMISTRY,
   matchingSeries,
   same,
   unitOfComponent,
@@ -18,22 +17,16 @@ export function loadFieldsOf(
     : { fuseComponentId: component.id };
 }
 
-/** The depth stays the user's own unless the chemistry changes. */
+/** What names the battery and makes it match the system. */
 export function batteryFieldsOf(
   component: Component,
-  current: Pick<Battery, "chemistry" | "dodPct">,
   voltage: Voltage,
 ): Partial<Battery> {
   const unit = unitOfComponent(component);
   if (!unit) return {};
-  return {
-    ...unit,
-    seriesCount: matchingSeries(unit, voltage) ?? 1,
-    dodPct:
-      unit.chemistry === current.chemistry
-        ? current.dodPct
-        : CHEMISTRY[unit.chemistry].defaultDodPct,
-  };
+  const { chemistry, unitVoltage, unitAh, componentId } = unit;
+  const seriesCount = matchingSeries(unit, voltage) ?? 1;
+  return { chemistry, unitVoltage, unitAh, componentId, seriesCount };
 }
 
 /** A charger that cannot serve the system keeps its own voltage, so that the mismatch is flagged. */
@@ -53,7 +46,7 @@ export function chargerFieldsOf(
   };
 }
 
-/** False once the figures are edited into another battery, which the found list must not name as this product. */
+/** False once the figures are edited into another battery, which the parts list must not name as this component. */
 export function isStillBattery(
   component: Component,
   battery: Battery,

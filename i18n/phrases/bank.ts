@@ -9,7 +9,7 @@ import {
   type Battery,
   type LoadUse,
   type Component,
-  type Remedy,
+  type BankFix,
   type Suggestion,
 } from "sizing";
 import { componentName } from "./components";
@@ -107,32 +107,32 @@ export function suggestionText(
   return `${units} × ${source === "own" ? words.t("planner.ownUnit", { unit }) : unit}`;
 }
 
-export function remedyText(words: Words, remedy: Remedy): string {
+export function bankFixText(words: Words, fix: BankFix): string {
   const { t } = words;
-  switch (remedy.kind) {
+  switch (fix.kind) {
     case "arrange":
-      return t("planner.remedy.arrange", {
-        arrangement: arrangementText(words, remedy.arrangement),
+      return t("planner.fix.arrange", {
+        arrangement: arrangementText(words, fix.arrangement),
       });
     case "enlarge":
-      return t("planner.remedy.enlarge", {
-        units: remedy.units,
-        capacity: words.ampHours(remedy.capacityAh),
+      return t("planner.fix.enlarge", {
+        units: fix.units,
+        capacity: words.ampHours(fix.capacityAh),
       });
     case "depth":
-      return t("planner.remedy.depth", { depth: words.percent(remedy.dodPct) });
+      return t("planner.fix.depth", { depth: words.percent(fix.dodPct) });
     case "hours":
-      return t("planner.remedy.hours", {
-        charger: t(`chargerType.${remedy.type}`),
-        hours: words.amount(remedy.hours, "h"),
+      return t("planner.fix.hours", {
+        charger: t(`chargerType.${fix.type}`),
+        hours: words.amount(fix.hours, "h"),
       });
     case "switchOn":
-      return t("planner.remedy.switchOn", {
-        charger: t(`chargerType.${remedy.type}`),
+      return t("planner.fix.switchOn", {
+        charger: t(`chargerType.${fix.type}`),
       });
     case "nominalVoltage":
       return t("chargerEditor.useNominal", {
-        voltage: words.volts(remedy.volts),
+        voltage: words.volts(fix.volts),
       });
   }
 }

@@ -1,22 +1,24 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
-import { arrangementText, useWords } from "i18n";
-import type { Battery } from "sizing";
+import type { Arrangement } from "sizing";
 import { usePalette } from "utils/theme";
 
 const UNIT = { width: 26, height: 14, gapX: 10, gapY: 6 };
 const LEAD = 12;
-const HEIGHT = 64;
+const HEIGHT = 56;
 /** Beyond these a unit would be a speck, so dashes stand for the rest. */
 const MOST_DRAWN = { series: 8, parallel: 4 };
 
 /** Units in series run across and parallel strings run down. */
-export function BankSketch(
-  row: Pick<Battery, "seriesCount" | "parallelCount">,
-): ReactElement {
-  const words = useWords();
+export function BankSketch({
+  arrangement: row,
+}: {
+  /** Null keeps the room, so that the fields below stay where they are. */
+  arrangement: Arrangement | null;
+}): ReactElement {
   const palette = usePalette();
+  if (!row) return <View style={styles.frame} />;
   const across = Math.min(row.seriesCount, MOST_DRAWN.series);
   const down = Math.min(row.parallelCount, MOST_DRAWN.parallel);
   const left = LEAD;
@@ -50,12 +52,7 @@ export function BankSketch(
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={arrangementText(words, row)}
-      style={{ height: HEIGHT, justifyContent: "center" }}
-    >
+    <View aria-hidden style={styles.frame}>
       <Svg
         width="100%"
         height={Math.min(HEIGHT, height * 1.5)}
@@ -73,3 +70,7 @@ export function BankSketch(
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { height: HEIGHT, justifyContent: "center" },
+});

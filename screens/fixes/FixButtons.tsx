@@ -2,11 +2,17 @@ import { useDeferredValue, type ReactElement } from "react";
 import { components } from "catalog";
 import { Pill } from "components/buttons";
 import { Hint } from "components/layout";
-import { beyondFixText, fixText, remedyText, useWords, type Words } from "i18n";
+import {
+  beyondFixText,
+  fixText,
+  bankFixText,
+  useWords,
+  type Words,
+} from "i18n";
 import { saveUndoably } from "screens/editing/save";
 import {
   fixesFor,
-  remediesFor,
+  bankFixesFor,
   withEdits,
   type Finding,
   type Plan,
@@ -30,9 +36,9 @@ function offersFor(
       label: fixText(words, fix, finding),
       edit: (current: Plan) => withEdits(current, fix.edits),
     })),
-    ...remediesFor(plan, finding).map((remedy) => ({
-      label: remedyText(words, remedy),
-      edit: remedy.edit,
+    ...bankFixesFor(plan, finding).map((fix) => ({
+      label: bankFixText(words, fix),
+      edit: fix.edit,
     })),
   ];
 }

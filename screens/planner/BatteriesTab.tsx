@@ -7,6 +7,7 @@ import { FormScroll } from "components/form/FormScroll";
 import { Stack } from "components/layout";
 import { useWords } from "i18n";
 import { ChemistryChoice } from "screens/editing/choices";
+import { FixableFindings } from "screens/fixes/FixableFindings";
 import { findingsAbout, type Plan } from "sizing";
 import { evaluationOf } from "store";
 import { planFor } from "./bankActions";
@@ -16,7 +17,6 @@ import { ChemistryTable } from "./ChemistryTable";
 import { Conditions } from "./Conditions";
 import { DialSlider, useDialledPlan } from "./dials";
 import { Headline } from "./Headline";
-import { RemediedFindings } from "./Remedies";
 import { Runtimes } from "./Runtimes";
 import { SizingWorking } from "./SizingWorking";
 import { Suggestions } from "./Suggestions";
@@ -29,7 +29,7 @@ function Banks({ plan }: { plan: Plan }): ReactElement {
   );
   return (
     <>
-      <RemediedFindings plan={plan} findings={shown} />
+      <FixableFindings plan={plan} findings={shown} />
       <BatteryCards plan={plan} />
       {bank.recommendedAh > 0 && (
         <>

@@ -4,19 +4,21 @@ import { findComponent } from "catalog";
 import { AddCard } from "components/buttons";
 import { Icon } from "components/Icon";
 import { Card, Section } from "components/layout";
+import { Reveal, useNewRowId } from "components/page/Reveal";
 import { Row } from "components/Row";
 import { Tap } from "components/Tap";
 import { batteryLines, useWords } from "i18n";
 import { showRefusal } from "screens/editing/save";
+import { FixableFindings } from "screens/fixes/FixableFindings";
 import { findingsAbout, MAX_BATTERY_ROWS, problemsIn, type Plan } from "sizing";
 import { evaluationOf } from "store";
-import { RemediedFindings } from "./Remedies";
 
 export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
   const systemId = plan.system.id;
+  const newId = useNewRowId(plan.batteries);
   const problems = problemsIn(evaluationOf(plan).findings);
 
   function add(): void {
@@ -30,23 +32,25 @@ export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
       {plan.batteries.map((battery) => {
         const { id, componentId } = battery;
         return (
-          <Card key={id}>
-            <Tap
-              onPress={() =>
-                navigation.navigate("BatteryEditor", { systemId, id })
-              }
-            >
-              <Row
-                icon="battery"
-                {...batteryLines(words, battery, findComponent(componentId))}
-                end={<Icon name="next" tone="muted" />}
+          <Reveal key={id} isNew={id === newId}>
+            <Card>
+              <Tap
+                onPress={() =>
+                  navigation.navigate("BatteryEditor", { systemId, id })
+                }
+              >
+                <Row
+                  icon="battery"
+                  {...batteryLines(words, battery, findComponent(componentId))}
+                  end={<Icon name="next" tone="muted" />}
+                />
+              </Tap>
+              <FixableFindings
+                plan={plan}
+                findings={findingsAbout(problems, { kind: "battery", id })}
               />
-            </Tap>
-            <RemediedFindings
-              plan={plan}
-              findings={findingsAbout(problems, { kind: "battery", id })}
-            />
-          </Card>
+            </Card>
+          </Reveal>
         );
       })}
       <AddCard label={t("planner.add")} onPress={add} />

@@ -12,6 +12,7 @@ import {
 } from "components/layout";
 import { Type } from "components/Type";
 import { sentences, shortfallAdvice, useWords, type Words } from "i18n";
+import { FixButtons } from "screens/fixes/FixButtons";
 import {
   forecastCharge,
   type Bank,
@@ -21,7 +22,6 @@ import {
 import { evaluationOf } from "store";
 import { usePalette } from "utils/theme";
 import { ChargePlot, UNCHARGED_DASHES } from "./ChargePlot";
-import { Remedies } from "./Remedies";
 import { DaySwitch, useShownDay } from "./shownDay";
 
 function verdictText({ t, days }: Words, forecast: ChargeForecast): string {
@@ -135,7 +135,7 @@ export function ChargeChart({ plan }: { plan: Plan }): ReactElement {
           <>
             <Divider />
             <Type look="small">{shortfallAdvice(words, shortfall)}</Type>
-            <Remedies plan={plan} finding={shortfall} />
+            <FixButtons plan={plan} finding={shortfall} />
           </>
         )}
       </Card>

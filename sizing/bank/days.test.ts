@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { SEEDED } from "testing/arbitraries";
 import { bankPlans } from "testing/bankPlans";
 import { planOf } from "testing/plans";
-import { evaluate, hoursOn, remediesFor, withoutSecondDay } from "sizing";
+import { evaluate, hoursOn, bankFixesFor, withoutSecondDay } from "sizing";
 
 const VAN = {
   system: {
@@ -37,8 +37,8 @@ test("winter's 48 Ah decide the bank, not the 80 Ah of both days, and its defici
 test("more hours on a charger in winter leave its summer hours", () => {
   const plan = planOf(VAN);
   const deficit = evaluate(plan).findings.find(({ gap }) => gap);
-  const [remedy] = remediesFor(plan, deficit);
-  expect(remedy.edit(plan).chargers[1]).toMatchObject({
+  const [fix] = bankFixesFor(plan, deficit);
+  expect(fix.edit(plan).chargers[1]).toMatchObject({
     hoursPerDay: 0.5,
     otherHoursPerDay: 2,
   });

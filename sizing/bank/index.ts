@@ -53,7 +53,7 @@ export {
   type ChemistryOption,
   type Runtime,
 } from "./planner";
-export { remediesFor, type Remedy } from "./remedies";
+export { bankFixesFor, type BankFix } from "./bankFixes";
 export {
   energyKwh,
   isSameUnit,

@@ -7,7 +7,7 @@ import {
   evaluate,
   forecastCharge,
   refillOf,
-  remediesFor,
+  bankFixesFor,
   STEPS_PER_DAY,
 } from "sizing";
 
@@ -112,7 +112,7 @@ test("a switched-off charger that would do is offered first", () => {
   const plan = planOf({ loads: USE_49_AH, chargers: [{ enabled: false }] });
   const found = shortfallOf(plan);
   expect(found.unused).toBe("switchedOff");
-  expect(remediesFor(plan, found)).toMatchObject([{ kind: "switchOn" }]);
+  expect(bankFixesFor(plan, found)).toMatchObject([{ kind: "switchOn" }]);
 });
 
 test("the solar or the hours that a shortfall asks for make the bank hold", () => {
@@ -139,7 +139,7 @@ test("the solar or the hours that a shortfall asks for make the bank hold", () =
           applied.solar++;
         }
         if (hours) {
-          expectToHold(remediesFor(plan, found).at(-1).edit(plan));
+          expectToHold(bankFixesFor(plan, found).at(-1).edit(plan));
           applied.hours++;
         }
       }

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { plans, SEEDED } from "testing/arbitraries";
 import { bankPlans } from "testing/bankPlans";
 import { planOf } from "testing/plans";
-import { evaluate, remediesFor, withoutBattery } from "sizing";
+import { evaluate, bankFixesFor, withoutBattery } from "sizing";
 
 test.each([
   [4, [[2, 2]]],
@@ -18,14 +18,14 @@ test.each([
   "%d batteries of 6 V in parallel on 12 V can become %j",
   (parallelCount, banks) => {
     const plan = planOf({ batteries: [{ unitVoltage: 6, parallelCount }] });
-    const offered = remediesFor(plan, evaluate(plan).findings[0])
+    const offered = bankFixesFor(plan, evaluate(plan).findings[0])
       .map(({ edit }) => edit(plan).batteries[0])
       .map((row) => [row.seriesCount, row.parallelCount]);
     expect(offered).toEqual(banks);
   },
 );
 
-test("every remedy clears its finding", () => {
+test("every fix clears its finding", () => {
   const kinds = new Set();
   fc.assert(
     fc.property(fc.oneof(plans, bankPlans), (plan) => {
@@ -34,7 +34,7 @@ test("every remedy clears its finding", () => {
           code === found.code &&
           subject.id === found.subject.id &&
           day === found.day;
-        for (const { kind, edit } of remediesFor(plan, found)) {
+        for (const { kind, edit } of bankFixesFor(plan, found)) {
           expect(evaluate(edit(plan)).findings.filter(isLeft)).toEqual([]);
           kinds.add(kind);
         }

@@ -13,7 +13,7 @@ import { evaluateBank } from "./evaluateBank";
 import type { Gap } from "./figures";
 
 /** One tap that mends a finding about the bank or its charging. */
-export type Remedy = { edit: (plan: Plan) => Plan } & (
+export type BankFix = { edit: (plan: Plan) => Plan } & (
   | { kind: "arrange"; arrangement: Arrangement }
   | { kind: "enlarge"; units: number; capacityAh: number }
   | { kind: "depth"; dodPct: number }
@@ -30,7 +30,7 @@ const MENDED_BY_CAPACITY: Finding["code"][] = [
   "dischargeLimit",
 ];
 
-function rearranged(plan: Plan, id: string | undefined): Remedy[] {
+function rearranged(plan: Plan, id: string | undefined): BankFix[] {
   const row = plan.batteries.find((battery) => battery.id === id);
   if (!row) return [];
   return matchingArrangements(row, plan.system.voltage).map((arrangement) => ({
@@ -41,7 +41,7 @@ function rearranged(plan: Plan, id: string | undefined): Remedy[] {
 }
 
 /** More of the same battery, where the bank is of one model. */
-function enlarged(plan: Plan): Remedy[] {
+function enlarged(plan: Plan): BankFix[] {
   const [row, ...others] = plan.batteries;
   if (!row || others.length > 0) return [];
   const most = Math.min(
@@ -60,8 +60,8 @@ function enlarged(plan: Plan): Remedy[] {
   return [];
 }
 
-function switchedOn(plan: Plan, day: string | null): Remedy[] {
-  const mends = (edit: Remedy["edit"]): boolean =>
+function switchedOn(plan: Plan, day: string | null): BankFix[] {
+  const mends = (edit: BankFix["edit"]): boolean =>
     evaluateBank(edit(plan), []).days.some(
       ({ name, charging }) => name === day && charging.keepsUp,
     );
@@ -76,7 +76,7 @@ function switchedOn(plan: Plan, day: string | null): Remedy[] {
   return [{ kind: "switchOn", type: charger.type, edit }];
 }
 
-function runLonger({ hours }: Gap): Remedy[] {
+function runLonger({ hours }: Gap): BankFix[] {
   if (!hours) return [];
   const { chargerId, type, day, totalH } = hours;
   const edit = withChargerHours(chargerId, day, totalH);
@@ -84,7 +84,7 @@ function runLonger({ hours }: Gap): Remedy[] {
 }
 
 /** The best first. Each clears its finding. */
-export function remediesFor(plan: Plan, found: Finding): Remedy[] {
+export function bankFixesFor(plan: Plan, found: Finding): BankFix[] {
   switch (found.code) {
     case "bankVoltage":
       return rearranged(plan, found.subject.id);
