@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { serve } from "../scripts/serve";
+import { recordsIn } from "../testing/storedRecords";
 
 export { expect };
 
@@ -62,10 +63,13 @@ export function drive(page) {
       await app.seed([plan], settings);
       await app.tap(plan.system.name);
     },
-    stored: (name) =>
-      page.evaluate(
-        (key) => JSON.parse(localStorage.getItem(key))?.records ?? [],
-        `wiring.${name}`,
+    stored: async (name) =>
+      recordsIn(
+        name,
+        await page.evaluate(
+          (key) => localStorage.getItem(key),
+          `wiring.${name}`,
+        ),
       ),
   };
   return app;

@@ -4,7 +4,8 @@ import { evaluate } from "sizing";
 import { plans, plansWithComponents, SEEDED } from "testing/arbitraries";
 import { wordsIn } from "testing/words";
 import { LANGUAGES } from "utils/languages";
-import { findingText, findingTitle, workingSteps } from "./index";
+import { findingText, findingTitle } from "./phrases/findings";
+import { workingSteps } from "./phrases/working";
 
 function flatten(node, prefix = "") {
   return Object.entries(node).flatMap(([key, value]) =>
@@ -45,16 +46,16 @@ describe.each(LANGUAGES)("%s", (language) => {
     const words = wordsIn(language);
     fc.assert(
       fc.property(fc.oneof(plans, plansWithComponents), (plan) => {
-        const { findings, circuits } = evaluate(plan, components);
+        const { findings, runs } = evaluate(plan, components);
         const texts = [
           ...findings.flatMap((found) => [
             findingTitle(words, found),
             findingText(words, found),
           ]),
-          ...Object.values(circuits).flatMap((circuit) =>
-            workingSteps(words, circuit, "ft").flatMap(
-              (step) => step.how,
-            ),
+          ...runs.flatMap(({ circuit }) =>
+            circuit
+              ? workingSteps(words, circuit, "ft").flatMap((step) => step.how)
+              : [],
           ),
         ];
         expect(

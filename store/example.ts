@@ -1,56 +1,85 @@
 import {
   BATTERY_DEFAULTS,
+  BLOCK_DEFAULTS,
   CHARGER_DEFAULTS,
+  CHARGER_STARTS,
   currentOf,
   LOAD_DEFAULTS,
-  NEW_INVERTER_IDLE_W,
+  LOAD_STARTS,
+  type Charger,
   type Load,
   type Plan,
-  type System,
 } from "sizing";
 import type { Settings } from "./data";
 import { newRow, newSystem } from "./newRecords";
 
+// A compressor fridge and a diesel heater start at several times their running power, and their makers name the fuse.
 const LOADS = {
-  fridge: { powerW: 45, hoursPerDay: 24, dutyPct: 30, lengthOneWayM: 3 },
+  fridge: {
+    powerW: 45,
+    peakW: 125,
+    makerFuseA: 15,
+    hoursPerDay: 24,
+    dutyPct: 30,
+    lengthOneWayM: 3,
+  },
+  heater: {
+    powerW: 22,
+    peakW: 100,
+    makerFuseA: 15,
+    hoursPerDay: 6,
+    lengthOneWayM: 2.5,
+  },
   lights: { powerW: 24, hoursPerDay: 4, lengthOneWayM: 4 },
-  fan: { powerW: 36, hoursPerDay: 6, lengthOneWayM: 4.5 },
-  pump: { powerW: 60, hoursPerDay: 0.5, lengthOneWayM: 2.5 },
+  fan: { powerW: 12, peakW: 48, hoursPerDay: 6, lengthOneWayM: 3 },
+  pump: { powerW: 60, peakW: 90, hoursPerDay: 0.3, lengthOneWayM: 2.5 },
   usb: { powerW: 36, hoursPerDay: 3, lengthOneWayM: 4 },
   inverter: {
+    ...LOAD_STARTS.inverter,
     kind: "inverter",
     powerW: 1000,
-    idleW: NEW_INVERTER_IDLE_W,
     hoursPerDay: 3,
     lengthOneWayM: 1,
-    routing: "open",
-    feed: "battery",
   },
   coffee: { kind: "appliance", powerW: 800, hoursPerDay: 0.2 },
   laptop: { kind: "appliance", powerW: 65, hoursPerDay: 2 },
 } satisfies Record<string, Partial<Load>>;
 
-export type ExampleName = "system" | keyof typeof LOADS;
+const CHARGERS = [
+  { type: "solar", outputA: 30, panelW: 400, hoursPerDay: 4 },
+  { type: "dcdc", outputA: 30 },
+] satisfies Partial<Charger>[];
+
+export type ExampleName = "system" | "block" | keyof typeof LOADS;
 
 /** A campervan with nothing to warn about. It becomes an ordinary system. */
 export function exampleVan(
-  nameOf: (part: ExampleName) => string,
+  nameOf: (name: ExampleName) => string,
   settings: Settings,
 ): Plan {
   const blank = newSystem(nameOf("system"), settings);
-  const system: System = {
-    ...blank,
-    vesselType: "campervan",
-    defaultDropPct: 3,
-    main: { ...blank.main, lengthOneWayM: 1.5 },
-    bankPlan: { ...blank.bankPlan, chemistry: "lifepo4", dodPct: 80 },
+  const { id, voltage } = blank;
+  const block = {
+    ...BLOCK_DEFAULTS,
+    id: `${id}-block`,
+    name: nameOf("block"),
+    lengthOneWayM: 2,
   };
-  const { id, voltage } = system;
   return {
-    system,
-    loads: (Object.keys(LOADS) as (keyof typeof LOADS)[]).map((part) => {
-      const load = { ...LOAD_DEFAULTS, ...LOADS[part], name: nameOf(part) };
-      return newRow(id, { ...load, currentA: currentOf(load, voltage) });
+    system: {
+      ...blank,
+      vesselType: "campervan",
+      defaultDropPct: 3,
+      main: { ...blank.main, lengthOneWayM: 0.6 },
+      blocks: [block],
+    },
+    loads: (Object.keys(LOADS) as (keyof typeof LOADS)[]).map((name) => {
+      const load = { ...LOAD_DEFAULTS, ...LOADS[name], name: nameOf(name) };
+      return newRow(id, {
+        ...load,
+        feed: load.kind === "dc" ? block.id : "bus",
+        currentA: currentOf(load, voltage),
+      });
     }),
     batteries: [
       newRow(id, {
@@ -62,21 +91,13 @@ export function exampleVan(
         maxDischargeA: 100,
       }),
     ],
-    chargers: [
+    chargers: CHARGERS.map((charger) =>
       newRow(id, {
         ...CHARGER_DEFAULTS,
-        type: "solar",
-        outputA: 22,
+        ...CHARGER_STARTS[charger.type],
+        ...charger,
         outputV: voltage,
-        hoursPerDay: 4,
       }),
-      newRow(id, {
-        ...CHARGER_DEFAULTS,
-        type: "dcdc",
-        outputA: 30,
-        outputV: voltage,
-        hoursPerDay: 1,
-      }),
-    ],
+    ),
   };
 }

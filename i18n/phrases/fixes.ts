@@ -21,11 +21,13 @@ function stepText(
   return name ? `${text} (${name})` : text;
 }
 
+export function fixStepsText(words: Words, fix: Fix, found: Finding): string {
+  return facts(...fix.edits.map((step) => stepText(words, fix, found, step)));
+}
+
 /** With its result: "Split into 2 cables: 2 × 50 mm², 2 × 200 A". */
 export function fixText(words: Words, fix: Fix, found: Finding): string {
-  const steps = facts(
-    ...fix.edits.map((step) => stepText(words, fix, found, step)),
-  );
+  const steps = fixStepsText(words, fix, found);
   return fix.circuit?.chosenSize
     ? words.t("fixes.withResult", {
         fix: steps,

@@ -1,23 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { findComponent } from "catalog";
 import { EmptyState } from "components/EmptyState";
-import { Figure } from "components/Figure";
-import { Icon } from "components/Icon";
-import { AnswerCard, Card, Hint, Wrap } from "components/layout";
-import { FindingLine, FindingList } from "components/Notice";
+import { Reveal, useNewRowId } from "components/page/Reveal";
 import { Scroll } from "components/page/Scroll";
-import { Row } from "components/Row";
-import { componentName, facts, useWords } from "i18n";
-import { LeadFigures } from "screens/cable/LeadFigures";
-import { dailyAhOf, findingsAbout, type Plan } from "sizing";
+import { useWords } from "i18n";
+import { FixableFindings } from "screens/fixes/FixableFindings";
+import { findingsAbout, type Plan } from "sizing";
 import { evaluationOf } from "store";
+import { ChargeCard } from "./ChargeCard";
+import { ChargerCard } from "./ChargerCard";
 
 export function ChargersTab({ plan }: { plan: Plan }): ReactElement {
-  const { t, amps, volts, hours, ampHours } = useWords();
-  const navigation = useNavigation();
-  const { charging, energy, chargerLeads, findings } = evaluationOf(plan);
-
+  const { t } = useWords();
+  const newId = useNewRowId(plan.chargers);
   if (plan.chargers.length === 0) {
     return (
       <Scroll>
@@ -32,54 +26,18 @@ export function ChargersTab({ plan }: { plan: Plan }): ReactElement {
   }
   return (
     <Scroll>
-      <AnswerCard>
-        <Wrap>
-          <Figure
-            share="45%"
-            label={t("chargers.charged")}
-            value={ampHours(charging.dailyAh)}
-            tone="accent"
-          />
-          <Figure
-            share="45%"
-            label={t("chargers.used")}
-            value={ampHours(energy.dailyAh)}
-          />
-        </Wrap>
-      </AnswerCard>
-      <FindingList findings={findingsAbout(findings, { kind: "charging" })} />
-      {plan.chargers.map((charger) => {
-        const { id, systemId, type } = charger;
-        const part = findComponent(charger.componentId);
-        const detail = facts(
-          part && componentName(part),
-          amps(charger.outputA),
-          volts(charger.outputV),
-          charger.enabled
-            ? t("units.perDay", { amount: hours(charger.hoursPerDay) })
-            : t("chargers.off"),
-        );
-        return (
-          <Card
-            key={id}
-            onPress={() =>
-              navigation.navigate("ChargerEditor", { systemId, id })
-            }
-          >
-            <Row
-              icon={type}
-              title={t(`chargerType.${type}`)}
-              detail={detail}
-              end={<Icon name="next" tone="muted" />}
-            />
-            <LeadFigures dailyAh={dailyAhOf(charger)} lead={chargerLeads[id]} />
-            <FindingLine
-              findings={findingsAbout(findings, { kind: "charger", id })}
-            />
-          </Card>
-        );
-      })}
-      <Hint>{t("chargers.leadHint")}</Hint>
+      <ChargeCard plan={plan} />
+      <FixableFindings
+        plan={plan}
+        findings={findingsAbout(evaluationOf(plan).findings, {
+          kind: "charging",
+        })}
+      />
+      {plan.chargers.map((charger) => (
+        <Reveal key={charger.id} isNew={charger.id === newId}>
+          <ChargerCard plan={plan} charger={charger} />
+        </Reveal>
+      ))}
     </Scroll>
   );
 }

@@ -1,24 +1,24 @@
 import type { ReactElement } from "react";
-import { Figure } from "components/Figure";
-import { Icon } from "components/Icon";
-import { Card, Hint, Wrap } from "components/layout";
+import { Icon, type IconName } from "components/Icon";
+import { Card, Hint } from "components/layout";
 import { FindingLine } from "components/Notice";
 import { Row } from "components/Row";
-import { useWords } from "i18n";
 import type { CircuitResult, Finding } from "sizing";
+import { CircuitFigures } from "./CircuitFigures";
 
 interface CircuitCardProps {
+  icon?: IconName;
   title: string;
   detail: string;
-  /** Absent for a mains appliance. */
-  circuit: CircuitResult | undefined;
+  /** Null for what has no cable to size. */
+  circuit: CircuitResult | null;
   findings: readonly Finding[];
-  remark?: string;
+  remark?: string | null;
   onPress: () => void;
 }
 
-/** A run's wire, fuse and drop at a glance. */
 export function CircuitCard({
+  icon,
   title,
   detail,
   circuit,
@@ -26,36 +26,15 @@ export function CircuitCard({
   remark,
   onPress,
 }: CircuitCardProps): ReactElement {
-  const { t, wire, amps, percent } = useWords();
   return (
     <Card gap={8} onPress={onPress}>
       <Row
+        icon={icon}
         title={title}
         detail={detail}
         end={<Icon name="next" tone="muted" />}
       />
-      {circuit && (
-        <Wrap gap={8}>
-          <Figure
-            size="strong"
-            share="30%"
-            label={t("circuit.wire")}
-            value={wire(circuit.chosenSize)}
-          />
-          <Figure
-            size="strong"
-            share="30%"
-            label={t("circuit.fuse")}
-            value={amps(circuit.fuseA)}
-          />
-          <Figure
-            size="strong"
-            share="30%"
-            label={t("circuit.drop")}
-            value={percent(circuit.dropPct)}
-          />
-        </Wrap>
-      )}
+      {circuit && <CircuitFigures circuit={circuit} />}
       {remark ? <Hint>{remark}</Hint> : null}
       <FindingLine findings={findings} />
     </Card>

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { IconButton, Pill } from "components/buttons";
+import { Stack } from "components/layout";
+import { FindingLine } from "components/Notice";
 import { Page, pageStyles } from "components/page/Page";
 import { Segments } from "components/Segments";
 import { useWords } from "i18n";
 import { showRefusal } from "screens/editing/save";
 import { WithPlan } from "screens/editing/WithPlan";
-import { MAX_LOADS, type Plan } from "sizing";
+import { findingsAbout, MAX_CHARGERS, MAX_LOADS, type Plan } from "sizing";
+import { evaluationOf } from "store";
 import type { ScreenProps } from "types";
 import { BatteriesTab } from "screens/planner/BatteriesTab";
 import { ChargersTab } from "./ChargersTab";
@@ -30,6 +32,12 @@ function Overview({
     else navigation.navigate("LoadEditor", { systemId });
   }
 
+  function addCharger(): void {
+    if (plan.chargers.length >= MAX_CHARGERS)
+      showRefusal(words, "tooManyChargers");
+    else navigation.navigate("ChargerEditor", { systemId });
+  }
+
   const actions = (
     <>
       <IconButton
@@ -47,10 +55,7 @@ function Overview({
   const footer =
     (tab === "loads" && <Pill label={t("loads.add")} onPress={addLoad} />) ||
     (tab === "chargers" && (
-      <Pill
-        label={t("chargers.add")}
-        onPress={() => navigation.navigate("ChargerEditor", { systemId })}
-      />
+      <Pill label={t("chargers.add")} onPress={addCharger} />
     ));
 
   return (
@@ -60,7 +65,12 @@ function Overview({
       actions={actions}
       footer={footer}
     >
-      <View style={pageStyles.pinned}>
+      <Stack gap={8} style={pageStyles.pinned}>
+        <FindingLine
+          findings={findingsAbout(evaluationOf(plan).findings, {
+            kind: "system",
+          })}
+        />
         <Segments
           asTabs
           label={name}
@@ -69,7 +79,7 @@ function Overview({
           value={tab}
           onChange={setTab}
         />
-      </View>
+      </Stack>
       {tab === "loads" && <LoadsTab plan={plan} />}
       {tab === "batteries" && <BatteriesTab stored={plan} />}
       {tab === "chargers" && <ChargersTab plan={plan} />}

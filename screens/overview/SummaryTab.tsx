@@ -8,11 +8,14 @@ import { Scroll } from "components/page/Scroll";
 import { Row } from "components/Row";
 import { Tap } from "components/Tap";
 import { subjectName, useWords } from "i18n";
+import { FixButtons } from "screens/fixes/FixButtons";
 import { ExportButtons } from "screens/preview/ExportButtons";
 import { isCable, worstFirst, type Plan, type Subject } from "sizing";
 import { evaluationOf } from "store";
-import { MainCard } from "./MainCard";
+import { LinksCard } from "./LinksCard";
+import { MissingLengths } from "./MissingLengths";
 import { openEditor } from "./openEditor";
+import { SharedCableCard } from "./SharedCableCard";
 import { SummaryFigures } from "./SummaryFigures";
 import type { Tab } from "./tabs";
 
@@ -38,6 +41,7 @@ export function SummaryTab({
   const [showsAll, setShowsAll] = useState(false);
   const systemId = plan.system.id;
   const evaluation = evaluationOf(plan);
+  const { main, links, stringFuse } = evaluation;
   const findings = worstFirst(evaluation.findings);
   const shown = showsAll ? findings : findings.slice(0, FIRST_FINDINGS);
 
@@ -51,18 +55,17 @@ export function SummaryTab({
   return (
     <Scroll>
       <SummaryFigures evaluation={evaluation} voltage={plan.system.voltage} />
-      {evaluation.main && (
-        <MainCard system={plan.system} main={evaluation.main} />
-      )}
       {findings.length > 0 && (
         <Section title={t("summary.findings")}>
           {shown.map((finding, index) => (
             <FindingNotice
-              key={index}
+              key={`${index} ${finding.code}`}
               finding={finding}
               about={subjectName(words, plan, finding.subject)}
               onPress={() => openFix(finding.subject)}
-            />
+            >
+              <FixButtons plan={plan} finding={finding} />
+            </FindingNotice>
           ))}
           {shown.length < findings.length && (
             <QuietLink
@@ -72,6 +75,11 @@ export function SummaryTab({
           )}
         </Section>
       )}
+      <MissingLengths plan={plan} />
+      {main && main.run.lengthOneWayM !== null && (
+        <SharedCableCard system={plan.system} circuit={main} />
+      )}
+      {links && <LinksCard links={links} stringFuse={stringFuse} />}
       <Section title={t("summary.documents")}>
         {(["diagram", "parts"] as const).map((kind) => (
           <Card key={kind}>

@@ -25,7 +25,7 @@ function buttonsFor(plan, code) {
   );
 }
 
-const alone = (load, system) =>
+const alone = (load, system = {}) =>
   planOf({ system, loads: [{ feed: "battery", ...load }] });
 
 test.each([

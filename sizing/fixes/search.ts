@@ -42,23 +42,21 @@ export function searchFixes<Fix>(
     ...aids.filter((aid) => !cures.some((cure) => areAlike(cure, aid))),
   ];
   // Of steps that clash the last goes furthest: the most cables, and the app's own wire.
-  let fewest = all.filter(
-    (edit, index) => !all.slice(index + 1).some((later) => clash(edit, later)),
-  );
-  const everythingWorks = fewest.length > 0 && tryEdits(fewest) !== null;
-  // Where all steps only add room, no pair can do what all of them cannot.
-  if (!everythingWorks && all.length === cures.length) return [];
+  const furthest = all.filter((edit, index) => !all.slice(index + 1).some((later) => clash(edit, later)));
+  // Another feed is the one step that can make matters worse.
+  const everything = [furthest.filter(({ changes }) => !changes.feed), furthest].find((edits) => edits.length > 0 && tryEdits(edits));
+  if (!everything) return [];
 
   cures.forEach((cure, index) => {
-    for (const other of all.slice(index + 1))
-      if (!clash(cure, other)) offer([cure, other]);
+    for (const other of all.slice(index + 1)) if (!clash(cure, other)) offer([cure, other]);
   });
-  if (fixes.length > 0 || !everythingWorks) return fixes;
+  if (fixes.length > 0) return fixes;
 
-  for (const edit of [...fewest].reverse()) {
-    const without = fewest.filter((each) => each !== edit);
-    if (tryEdits(without)) fewest = without;
-  }
-  offer(fewest);
+  offer(
+    everything.reduceRight((needed, edit) => {
+      const without = needed.filter((each) => each !== edit);
+      return tryEdits(without) ? without : needed;
+    }, everything),
+  );
   return fixes;
 }

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { Figure } from "components/Figure";
+import { Card, Wrap } from "components/layout";
+import { Row } from "components/Row";
+import { cablesText, fuseSpecText, useWords } from "i18n";
+import type { Links, StringFuse } from "sizing";
+
+export function LinksCard({
+  links,
+  stringFuse,
+}: {
+  links: Links;
+  stringFuse: StringFuse | null;
+}): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  return (
+    <Card gap={8}>
+      <Row
+        title={t("summary.between")}
+        detail={t("summary.linksHint", { current: words.amps(links.currentA) })}
+      />
+      <Wrap gap={8}>
+        <Figure
+          size="strong"
+          share="32%"
+          label={t("summary.links")}
+          value={cablesText(words, links)}
+        />
+        {stringFuse && (
+          <Figure
+            size="strong"
+            share="63%"
+            label={t("summary.stringFuse")}
+            value={words.amps(stringFuse.fuseA)}
+            caption={fuseSpecText(words, stringFuse.fuse)}
+          />
+        )}
+      </Wrap>
+    </Card>
+  );
+}

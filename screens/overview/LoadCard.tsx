@@ -1,0 +1,75 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { energyText, facts, raisedHoursText, useWords } from "i18n";
+import type { CircuitResult, Finding, LengthUnit, Load, LoadUse } from "sizing";
+import { CircuitCard } from "./CircuitCard";
+
+interface LoadCardProps {
+  load: Load;
+  /** Null for a mains appliance. */
+  circuit: CircuitResult | null;
+  use: LoadUse | undefined;
+  findings: readonly Finding[];
+  lengthUnit: LengthUnit;
+}
+
+function Card({
+  load,
+  circuit,
+  use,
+  findings,
+  lengthUnit,
+}: LoadCardProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const { id, systemId } = load;
+  const current = circuit && words.amps(circuit.run.currentA);
+  return (
+    <CircuitCard
+      title={load.name}
+      detail={facts(
+        circuit?.run.basis.kind === "startUp"
+          ? t("loads.startUp", { current })
+          : (current ?? words.amount(load.powerW, "W")),
+        circuit && words.length(load.lengthOneWayM, lengthUnit),
+        t("units.perDay", { amount: energyText(words, use) }),
+        circuit?.run.isCritical && t("loadEditor.circuitOption.critical"),
+      )}
+      circuit={circuit}
+      findings={findings}
+      remark={use && raisedHoursText(words, use)}
+      onPress={() => navigation.navigate("LoadEditor", { systemId, id })}
+    />
+  );
+}
+
+/** Every evaluation makes new results, so a card compares what it shows of them. */
+function shownOf({
+  circuit,
+  use,
+  findings,
+  lengthUnit,
+}: LoadCardProps): string {
+  const { chosenSize, fuseA, fuseCount, fuse, dropPct, run } = circuit ?? {};
+  const problems = findings
+    .filter(({ severity }) => severity !== "note")
+    .map(({ code }) => code);
+  return JSON.stringify([
+    chosenSize?.id,
+    fuseA,
+    fuseCount,
+    fuse,
+    dropPct,
+    run?.currentA,
+    run?.voltage,
+    use,
+    problems,
+    lengthUnit,
+  ]);
+}
+
+export const LoadCard = memo(
+  Card,
+  (was, now) => was.load === now.load && shownOf(was) === shownOf(now),
+);
