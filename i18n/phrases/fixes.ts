@@ -1,5 +1,12 @@
 import { facts, sentences, type Words } from "i18n/words";
-import { isSameSubject, type Finding, type Fix, type FixStep } from "sizing";
+import {
+  isAboutWiring,
+  isCable,
+  isSameSubject,
+  type Finding,
+  type Fix,
+  type FixStep,
+} from "sizing";
 import { fuseRatingText, wireText } from "./cables";
 import { subjectName } from "./records";
 
@@ -38,10 +45,16 @@ export function fixText(words: Words, fix: Fix, found: Finding): string {
 
 /** What is left to say of a run that no fix can size. */
 export function beyondFixText({ t }: Words, found: Finding): string {
-  return found.code === "noSizeFits"
-    ? sentences(
-        t("findings.noSizeFits.beyond"),
-        found.mayRaiseVoltage && t("findings.noSizeFits.higherVoltage"),
-      )
-    : "";
+  if (
+    found.severity === "note" ||
+    !isAboutWiring(found) ||
+    !isCable(found.subject)
+  )
+    return "";
+  return sentences(
+    t("findings.noSizeFits.beyond"),
+    found.code === "noSizeFits" &&
+      found.mayRaiseVoltage &&
+      t("findings.noSizeFits.higherVoltage"),
+  );
 }

@@ -4,6 +4,7 @@ import { Pill } from "components/buttons";
 import { Hint } from "components/layout";
 import {
   beyondFixText,
+  fixStepsText,
   fixText,
   bankFixText,
   useWords,
@@ -23,21 +24,23 @@ import { changePlan } from "store";
 export interface FixProps {
   plan: Plan;
   /** An editor takes the edit into its form. Without this it is stored, with Undo. */
-  onFix?: (edit: PlanEdit) => void;
+  onFix?: (edit: PlanEdit, action: string) => void;
 }
 
 function offersFor(
   words: Words,
   plan: Plan,
   finding: Finding,
-): { label: string; edit: PlanEdit }[] {
+): { label: string; action: string; edit: PlanEdit }[] {
   return [
     ...fixesFor(plan, finding, components).map((fix) => ({
       label: fixText(words, fix, finding),
+      action: fixStepsText(words, fix, finding),
       edit: (current: Plan) => withEdits(current, fix.edits),
     })),
     ...bankFixesFor(plan, finding).map((fix) => ({
       label: bankFixText(words, fix),
+      action: bankFixText(words, fix),
       edit: fix.edit,
     })),
   ];
@@ -58,7 +61,7 @@ export function FixButtons({
     const advice = beyondFixText(words, shownFinding);
     return advice ? <Hint>{advice}</Hint> : null;
   }
-  return offers.map(({ label, edit }, rank) => (
+  return offers.map(({ label, action, edit }, rank) => (
     <Pill
       key={rank}
       compact
@@ -66,11 +69,11 @@ export function FixButtons({
       label={label}
       onPress={() =>
         onFix
-          ? onFix(edit)
+          ? onFix(edit, action)
           : saveUndoably(
               words,
               changePlan(plan.system.id, edit),
-              words.t("fixes.applied", { fix: label }),
+              words.t("fixes.applied", { fix: action }),
             )
       }
     />

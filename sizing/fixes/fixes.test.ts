@@ -142,9 +142,11 @@ const errorsOf = (findings) =>
     .filter(({ severity }) => severity === "error")
     .map(({ code }) => code);
 
-/** Whether four of the thickest cables, with nothing picked, would do. */
-function fourCablesCarry(plan, { subject }) {
+/** Whether four of the thickest cables, with nothing picked, would do. A load's total drop asks that of its default limit. */
+function fourCablesCarry(plan, { subject, code }) {
   const changes = { cables: 4, ownWire: null, wireComponentId: null };
+  if (code === "criticalDrop" || code === "totalDrop")
+    Object.assign(changes, { dropLimitPct: null, feed: "battery" });
   const { findings } = evaluate(
     withEdits(plan, [{ subject, changes }]),
     components,
@@ -182,7 +184,7 @@ test("on random plans every fix clears its finding and adds no error, and no pro
         expect(isDeadEnd && found).toBe(false);
       }
     }),
-    { ...SEEDED, numRuns: 300 },
+    { ...SEEDED, numRuns: 300, endOnFailure: true },
   );
   expect([...applied.keys()].sort()).toEqual([
     "blockCircuit",

@@ -129,6 +129,7 @@ export function fixesFor(
     (each) => before(each) ?? [],
   );
   return searchFixes(
+    target,
     candidatesFor(plan, found, circuit, upstream, sizer.tree),
     tryEdits,
   ).map(withLeastLimit);

@@ -1,4 +1,4 @@
-import { isSameSubject } from "sizing/findings";
+import { isSameSubject, type Subject } from "sizing/findings";
 import type { Candidates, FixStep } from "./candidates";
 
 const MOST_FIXES = 3;
@@ -16,6 +16,7 @@ const areAlike = (a: FixStep, b: FixStep): boolean =>
 
 /** Tries single steps, then pairs, then the fewest of all of them. `tryEdits` is null for what does not work. */
 export function searchFixes<Fix>(
+  target: Subject,
   { cures, aids }: Candidates,
   tryEdits: (edits: FixStep[]) => Fix | null,
 ): Fix[] {
@@ -42,13 +43,20 @@ export function searchFixes<Fix>(
     ...aids.filter((aid) => !cures.some((cure) => areAlike(cure, aid))),
   ];
   // Of steps that clash the last goes furthest: the most cables, and the app's own wire.
-  const furthest = all.filter((edit, index) => !all.slice(index + 1).some((later) => clash(edit, later)));
-  // Another feed is the one step that can make matters worse.
-  const everything = [furthest.filter(({ changes }) => !changes.feed), furthest].find((edits) => edits.length > 0 && tryEdits(edits));
+  const furthest = all.filter(
+    (edit, index) => !all.slice(index + 1).some((later) => clash(edit, later)),
+  );
+  // Another feed, or a change to another cable, can make matters worse.
+  const everything = [
+    furthest.filter(({ changes }) => !changes.feed),
+    furthest.filter(({ subject }) => isSameSubject(subject, target)),
+    furthest,
+  ].find((edits) => edits.length > 0 && tryEdits(edits));
   if (!everything) return [];
 
   cures.forEach((cure, index) => {
-    for (const other of all.slice(index + 1)) if (!clash(cure, other)) offer([cure, other]);
+    for (const other of all.slice(index + 1))
+      if (!clash(cure, other)) offer([cure, other]);
   });
   if (fixes.length > 0) return fixes;
 
