@@ -17,7 +17,7 @@ export { copyOfPlan, newRow, newSystem } from "./newRecords";
 export { evaluationOf, planAfter } from "./plans";
 export { Refusal } from "./refusal";
 export { MOST_IN_A_SYSTEM } from "./rules";
-export { editSettings } from "./settings";
+export { editSettings, settingsOf } from "./settings";
 export { undoing } from "./undo";
 
 export const useStore = create<ArchiveState>(() => UNOPENED);

@@ -8,6 +8,7 @@ import {
   editSystem,
   saveRow,
 } from "./changes";
+import { NO_DATA } from "./data";
 import { planIn } from "./plans";
 import { undoing } from "./undo";
 
@@ -107,4 +108,17 @@ test("undoing a new system takes along a row that was added to it", async () => 
     saveRow("loads", { ...VAN.loads[0], id: "added", systemId: "new" }),
   );
   expect(data).toEqual(before);
+});
+
+test("the first setting ever stored goes back to its default, and a later one stays", () => {
+  const unset = { language: "device", defaultDropPct: 3 };
+  const withSettings = (edits) => ({
+    ...NO_DATA,
+    settings: [{ ...unset, ...edits }],
+  });
+  const undo = undoing(NO_DATA, withSettings({ defaultDropPct: 5 }), unset);
+  expect(undo(withSettings({ defaultDropPct: 5 }))).toEqual(NO_DATA);
+  expect(undo(withSettings({ defaultDropPct: 5, language: "fr" }))).toEqual(
+    withSettings({ language: "fr" }),
+  );
 });

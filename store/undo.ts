@@ -1,4 +1,4 @@
-import { ROW_COLLECTIONS, type Change, type Data } from "./data";
+import { ROW_COLLECTIONS, type Change, type Data, type Settings } from "./data";
 import { areEqual, hasFields } from "./equal";
 import { Refusal } from "./refusal";
 
@@ -47,10 +47,18 @@ function reverted(before: unknown, after: unknown, now: unknown): unknown {
     : Object.fromEntries(fields);
 }
 
-/** Takes back the change from `before` to `after`, and keeps whatever was changed since. */
-export function undoing(before: Data, after: Data): Change {
+/**
+ * Takes back the change from `before` to `after`, and keeps whatever was changed since.
+ * `inForce` are the settings that applied before, for a change that was the first to store any.
+ */
+export function undoing(before: Data, after: Data, inForce?: Settings): Change {
   return (now) => {
-    const data = reverted(before, after, now) as Data;
+    const needsFields =
+      inForce &&
+      after.settings.length > 0 &&
+      !areEqual(after.settings, now.settings);
+    const start = needsFields ? { ...before, settings: [inForce] } : before;
+    const data = reverted(start, after, now) as Data;
     const systemIds = new Set(data.systems.map(({ id }) => id));
     const presentIds = new Set(now.systems.map(({ id }) => id));
     const isOrphan = (row: { systemId: string }): boolean =>

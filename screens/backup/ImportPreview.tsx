@@ -55,7 +55,10 @@ export function ImportPreview({
     ({ id, incomplete }) => !incomplete || replaced.has(id),
   );
   const offersDiscard = isRestoring && restoresAll && damaged.length > 0;
-  const [discards, setDiscards] = useState(true);
+  // Lost systems carry no mark, so nothing shows that a file restores them.
+  const [discards, setDiscards] = useState(
+    replaced.size > 0 && !damaged.includes("systems"),
+  );
 
   const count = arrivals.filter((each) => each.standing !== "identical").length;
 
@@ -70,18 +73,16 @@ export function ImportPreview({
   }
 
   const header = (
-    <Stack gap={2}>
-      <Type look="strong">{fileName}</Type>
-      <Hint>
-        {facts(
-          t("backup.systems", { count: arrivals.length }),
-          savedAt?.toLocaleDateString(words.language, { dateStyle: "long" }),
-        )}
-      </Hint>
-    </Stack>
-  );
-  const options = (
     <Stack>
+      <Stack gap={2}>
+        <Type look="strong">{fileName}</Type>
+        <Hint>
+          {facts(
+            t("backup.systems", { count: arrivals.length }),
+            savedAt?.toLocaleDateString(words.language, { dateStyle: "long" }),
+          )}
+        </Hint>
+      </Stack>
       {offersSettings && (
         <Toggle
           label={t("backup.takeSettings")}
@@ -120,7 +121,6 @@ export function ImportPreview({
         extraData={choices}
         keyExtractor={({ plan }) => plan.system.id}
         ListHeaderComponent={header}
-        ListFooterComponent={options}
         renderItem={({ item }) => (
           <ArrivalCard
             arrival={item}

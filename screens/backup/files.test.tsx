@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import picker from "expo-document-picker/build/ExpoDocumentPicker";
 import { Directory, File, Paths } from "expo-file-system";
-import fileSystem from "expo-file-system/src/ExpoFileSystem";
 import printer from "expo-print/build/ExponentPrint";
 import sheet from "expo-sharing/build/SharingNativeModule";
 import { Platform } from "react-native";
+import fileSystem from "../../node_modules/expo-file-system/src/ExpoFileSystem";
 import { backupText } from "store/persistence/backup";
 import { dataOf } from "store/plans";
 import {

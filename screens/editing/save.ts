@@ -12,6 +12,7 @@ import type { Words } from "i18n";
 import {
   archive,
   MOST_IN_A_SYSTEM,
+  settingsOf,
   undoing,
   type Change,
   type Refusal,
@@ -81,7 +82,7 @@ export async function saveUndoably(
   let step: Change = (data) => data;
   const isSaved = await save(words, (before) => {
     const after = change(before);
-    step = undoing(before, after);
+    step = undoing(before, after, settingsOf(before));
     return after;
   });
   if (!isSaved) return false;

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { IconButton, Pill, QuietLink } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
 import { Line, Stack } from "components/layout";
@@ -14,11 +14,14 @@ import type { ScreenProps } from "types";
 import { useStableCallback } from "utils/useStableCallback";
 import { SystemList } from "./SystemList";
 
+const ROOMY_FROM_HEIGHT = 700;
+
 export function SystemsScreen({
   navigation,
 }: ScreenProps<"Systems">): ReactElement {
   const words = useWords();
   const { t } = words;
+  const { height } = useWindowDimensions();
   const settings = useSettings();
   const systems = useStore((state) => state.data.systems);
   const openFile = useOpenFile();
@@ -81,6 +84,7 @@ export function SystemsScreen({
         ) : (
           <EmptyState
             icon="bolt"
+            small={height < ROOMY_FROM_HEIGHT}
             title={t("systems.emptyTitle")}
             text={t("systems.emptyText")}
           />
