@@ -111,6 +111,14 @@ test("a backup on a full phone says so, shares nothing and leaves no file", asyn
 
 onAndroid("saving in a folder", () => {
   const folder = new Directory(Paths.document, "picked");
+  beforeAll(() => {
+    // Android answers with an encoded URI, which the library's stand-in does not.
+    const { prototype } = fileSystem.FileSystemDirectory;
+    const { createFile } = prototype;
+    prototype.createFile = function (name, type) {
+      return createFile.call(this, encodeURI(name), type);
+    };
+  });
   beforeEach(async () => {
     if (folder.exists) folder.delete();
     folder.create();
@@ -121,6 +129,7 @@ onAndroid("saving in a folder", () => {
   test("makes a new file there", async () => {
     await saveBackup("Save in a folder");
     shows(/saved in the folder/);
+    expect(filesIn(folder)).toHaveLength(1);
     expect(await filesIn(folder)[0].text()).toContain('"name":"Hütte"');
   });
 
