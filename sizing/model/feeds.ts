@@ -24,27 +24,29 @@ export function feedOfCharger(
     : "bus";
 }
 
-/** The block feeds exactly these loads. Those that leave it go to where the block itself is fed from. */
-export function withLoadsOnBlock(
+/** Puts loads on a block (true) or takes them off it (false), to where the block itself is fed from. */
+export function withLoadsMoved(
   plan: Plan,
   blockId: string,
-  loadIds: readonly string[],
+  moves: Readonly<Record<string, boolean>>,
 ): Plan {
   const block = plan.system.blocks.find(({ id }) => id === blockId);
   if (!block) return plan;
   const loads = plan.loads.map((load) => {
-    const belongs = loadIds.includes(load.id);
-    return belongs === (load.feed === blockId)
+    const wasOn = load.feed === blockId;
+    const isOn = moves[load.id] ?? wasOn;
+    return isOn === wasOn
       ? load
-      : { ...load, feed: belongs ? blockId : block.feed };
+      : { ...load, feed: isOn ? blockId : block.feed };
   });
   return { ...plan, loads };
 }
 
 export function withoutBlock(plan: Plan, blockId: string): Plan {
+  const moves = Object.fromEntries(plan.loads.map(({ id }) => [id, false]));
   const blocks = plan.system.blocks.filter(({ id }) => id !== blockId);
   return {
-    ...withLoadsOnBlock(plan, blockId, []),
+    ...withLoadsMoved(plan, blockId, moves),
     system: { ...plan.system, blocks },
   };
 }

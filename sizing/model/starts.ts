@@ -1,6 +1,13 @@
 import { CABLE_DEFAULTS, CHARGER_DEFAULTS } from "./defaults";
 import { BLOCK_CIRCUIT_A } from "./limits";
-import type { Charger, ChargerType, Load, LoadKind, Plan } from "./records";
+import type {
+  Charger,
+  ChargerType,
+  Load,
+  LoadKind,
+  Plan,
+  Voltage,
+} from "./records";
 
 // What an editor fills in for a new record or a newly chosen kind, where the user has set nothing.
 
@@ -39,13 +46,21 @@ export const CHARGER_STARTS: Record<ChargerType, Partial<Charger>> = {
 /** With its 25% reserve, 24 A is the most that a blade block's fuse allows. */
 const MOST_ON_BLOCK_A = BLOCK_CIRCUIT_A / 1.25;
 
+type Draw = Pick<Load, "kind" | "peakW"> & { powerW: number | null };
+
+export function suitsBlock(
+  { kind, powerW, peakW }: Draw,
+  voltage: Voltage,
+): boolean {
+  return (
+    kind === "dc" &&
+    Math.max(powerW ?? 0, peakW ?? 0) / voltage <= MOST_ON_BLOCK_A
+  );
+}
+
 /** A small DC load starts on the block that was used last, or else on the newest. */
-export function startingFeed(
-  { system, loads }: Plan,
-  load: Pick<Load, "kind" | "peakW"> & { powerW: number | null },
-): string {
-  const highestA = Math.max(load.powerW ?? 0, load.peakW ?? 0) / system.voltage;
-  if (load.kind !== "dc" || highestA > MOST_ON_BLOCK_A)
+export function startingFeed({ system, loads }: Plan, load: Draw): string {
+  if (!suitsBlock(load, system.voltage))
     return LOAD_STARTS[load.kind].feed ?? "bus";
   const blockIds = system.blocks.map(({ id }) => id);
   const used = loads.filter(({ feed }) => blockIds.includes(feed));
