@@ -11,7 +11,7 @@ import { planIn } from "./plans";
 import { settingsOf } from "./settings";
 
 export * from "./changes";
-export type { Change, Collection, Data, RowCollection, Settings } from "./data";
+export type { Change, Data, RowCollection, Settings } from "./data";
 export { exampleVan } from "./example";
 export { copyOfPlan, newRow, newSystem } from "./newRecords";
 export { evaluationOf, planAfter } from "./plans";

@@ -1,10 +1,10 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { evaluate } from "sizing";
+import { createLocalSharing } from "testing/localSharing";
 import { planOf } from "testing/plans";
 import { wordsIn } from "testing/words";
 import { exportFile } from "./exportFile";
-import { createLocalSharing } from "./sharing";
 
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 

@@ -1,5 +1,6 @@
 import { safeParse, type BaseIssue } from "valibot";
 import { mapCollections, type Collection, type Data } from "store/data";
+import { expanderOf } from "./expand";
 import { idOf } from "./format";
 import { migrate, type Envelopes } from "./migrations";
 import { SCHEMAS } from "./schemas";
@@ -25,16 +26,14 @@ export function decode(
   const migrated = migrate(stored);
   const rejects = mapCollections((): Reject[] => []);
   const data = mapCollections((name) => {
+    const expand = expanderOf(SCHEMAS[name]);
     const ids = new Set<unknown>();
     const records: unknown[] = [];
     migrated[name].records.forEach((record, index) => {
       if (stopsAtFirst && rejects[name].length > 0) return;
-      const { output, issues } = safeParse(
-        SCHEMAS[name],
-        record,
-        FIRST_ISSUE_ONLY,
-      );
-      if (issues || ids.has(idOf(output))) {
+      const output = expand(record);
+      if (!output || ids.has(idOf(output))) {
+        const { issues } = safeParse(SCHEMAS[name], record, FIRST_ISSUE_ONLY);
         rejects[name].push({ index, issue: issues?.[0] });
         return;
       }

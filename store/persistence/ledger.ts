@@ -7,7 +7,7 @@ export type Slot = Collection | "journal";
 export type Texts = Record<Slot, string | null>;
 export type Write = readonly [slot: Slot, text: string | null];
 
-export const SLOTS: readonly Slot[] = [...COLLECTIONS, "journal"];
+const SLOTS: readonly Slot[] = [...COLLECTIONS, "journal"];
 
 export async function readTexts(storage: Storage): Promise<Texts> {
   const entries = SLOTS.map(async (slot) => [
