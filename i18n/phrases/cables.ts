@@ -89,14 +89,21 @@ export function fuseSpecText(words: Words, fuse: FuseChoice): string {
 }
 
 /** For a card: "Class T fuse". The requirement stays on 48 V, where the usual fuses are unsafe, and where no family is named. */
+export function fuseFamilyText(
+  words: Words,
+  fuse: FuseChoice,
+  voltage: Voltage,
+): string {
+  return fuse.family && voltage < 48
+    ? words.t(`circuit.family.${fuse.family}`)
+    : fuseSpecText(words, fuse);
+}
+
 export function fuseNameText(
   words: Words,
   { run, fuse, fuseComponent }: SizedCircuit,
 ): string {
-  if (fuseComponent) return fuseComponent.name;
-  return fuse.family && run.voltage < 48
-    ? words.t(`circuit.family.${fuse.family}`)
-    : fuseSpecText(words, fuse);
+  return fuseComponent?.name ?? fuseFamilyText(words, fuse, run.voltage);
 }
 
 /** In full. A picked component goes by its own name, so that no other family is claimed for it. */

@@ -3,6 +3,8 @@ import type { WiringFinding } from "sizing";
 
 export function wiringFindingText(words: Words, found: WiringFinding): string {
   const { t, amps, volts } = words;
+  const kiloamps = (currentA: number): string =>
+    words.amount(currentA / 1000, "kA");
   // Two decimals keep "3.04% against 3%" from reading as "3% against 3%".
   const drop = ({
     dropPct,
@@ -51,8 +53,8 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
         `findings.partBreaking.${found.part === null ? "slow" : found.breaksA === null ? "unknown" : "text"}`,
         {
           part: found.part,
-          breaks: amps(found.breaksA),
-          needed: amps(found.neededA),
+          breaks: kiloamps(found.breaksA ?? 0),
+          needed: kiloamps(found.neededA),
         },
       );
     case "fuseTooSmall":

@@ -11,7 +11,7 @@ import {
 import type { CircuitResult } from "sizing";
 
 /** A longer name would make a tower of its column. */
-const LONGEST_CAPTION = 22;
+const LONGEST_CAPTION = 20;
 
 /** A run's wire, fuse and drop at a glance. With no size there is nothing to show but its finding. */
 export function CircuitFigures({

@@ -2,15 +2,17 @@ import type { ReactElement } from "react";
 import { Figure } from "components/Figure";
 import { Card, Wrap } from "components/layout";
 import { Row } from "components/Row";
-import { cablesText, fuseSpecText, useWords } from "i18n";
-import type { Links, StringFuse } from "sizing";
+import { cablesText, fuseFamilyText, useWords } from "i18n";
+import type { Links, StringFuse, Voltage } from "sizing";
 
 export function LinksCard({
   links,
   stringFuse,
+  voltage,
 }: {
   links: Links;
   stringFuse: StringFuse | null;
+  voltage: Voltage;
 }): ReactElement {
   const words = useWords();
   const { t } = words;
@@ -33,7 +35,7 @@ export function LinksCard({
             share="63%"
             label={t("summary.stringFuse")}
             value={words.amps(stringFuse.fuseA)}
-            caption={fuseSpecText(words, stringFuse.fuse)}
+            caption={fuseFamilyText(words, stringFuse.fuse, voltage)}
           />
         )}
       </Wrap>

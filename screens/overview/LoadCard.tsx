@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { energyText, facts, raisedHoursText, useWords } from "i18n";
+import { facts, raisedHoursText, useWords } from "i18n";
 import type { CircuitResult, Finding, LengthUnit, Load, LoadUse } from "sizing";
 import { CircuitCard } from "./CircuitCard";
 
@@ -33,7 +33,9 @@ function Card({
           ? t("loads.startUp", { current })
           : (current ?? words.amount(load.powerW, "W")),
         circuit && words.length(load.lengthOneWayM, lengthUnit),
-        t("units.perDay", { amount: energyText(words, use) }),
+        t("units.perDay", {
+          amount: words.amount(use?.dailyWh ?? null, "Wh", 0),
+        }),
         circuit?.run.isCritical && t("loadEditor.circuitOption.critical"),
       )}
       circuit={circuit}

@@ -79,7 +79,13 @@ export function SummaryTab({
       {main && main.run.lengthOneWayM !== null && (
         <SharedCableCard system={plan.system} circuit={main} />
       )}
-      {links && <LinksCard links={links} stringFuse={stringFuse} />}
+      {links && (
+        <LinksCard
+          links={links}
+          stringFuse={stringFuse}
+          voltage={plan.system.voltage}
+        />
+      )}
       <Section title={t("summary.documents")}>
         {(["diagram", "parts"] as const).map((kind) => (
           <Card key={kind}>
