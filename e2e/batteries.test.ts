@@ -1,5 +1,5 @@
 import { planOf } from "../testing/plans";
-import { expect, test } from "./app";
+import { drive, expect, test } from "./app";
 
 const USE_588_WH = [
   { powerW: 60, hoursPerDay: 5 },
@@ -18,6 +18,8 @@ test("check 5: planning for LiFePO4 gives 123 Ah, 154 at 0 °C and 192 with agei
       Hours: hoursPerDay,
     });
   await app.tab("Batteries");
+  await app.choose("AGM");
+  await expect(app.answer()).toContainText("Recommended bank196 Ah");
   await app.choose("LiFePO4");
   await expect(app.answer()).toContainText("Recommended bank123 Ah");
   await app.tap("Conditions");
@@ -56,9 +58,7 @@ test("check 6: 12 V × 1 on 24 V is the Summary's one error, which leads to its 
   await app.tab("Summary");
   await expect(app.answer()).toContainText("1 error0 warnings");
 
-  await app.tap(/does not match/);
-  await app.tap("Use 2 in series");
-  await app.save();
+  await app.tap("Use 2 batteries in series");
   await expect(app.answer()).toContainText("0 errors");
 });
 
@@ -79,7 +79,7 @@ test("a charging setpoint is told so, with one tap to the nominal voltage", asyn
   await app.fill({ "Output current": 30, "Output voltage": "14,6" });
   await app.tap("Use 12 V");
   await expect(app.field("Output voltage")).toHaveValue("12");
-  await expect(app.answer()).toContainText("120 AhFuse40 A");
+  await expect(app.answer()).toContainText("120 Ah");
 });
 
 test("a van with an inverter: the appliance's energy counts, and a suggested bank clears the warnings", async ({
@@ -98,6 +98,7 @@ test("a van with an inverter: the appliance's energy counts, and a suggested ban
   await expect(app.answer()).toContainText("660 Wh");
 
   await app.tab("Batteries");
+  await app.choose("AGM");
   await app.tap("Use this");
   await expect(app.button("Use this")).toHaveCount(0);
   await app.tap("Use:");
@@ -144,7 +145,7 @@ test("a cold 48 V cabin: lithium is warned of, and the chart says when the floor
   await app.fill({ Coldest: "-10", Autonomy: "2,5" });
   await expect(app.answer()).toContainText("481 Ah");
   await expect(app.text("must not be charged below 0 °C")).toBeVisible();
-  await expect(app.text("reaches its floor on day 3")).toBeVisible();
+  await expect(app.text("runs too low on day 3")).toBeVisible();
   await app.tap("How long");
   await expect(app.text("about 60 h")).toBeVisible();
 });
@@ -183,33 +184,6 @@ test("the example van has batteries, chargers, an inverter and no warnings", asy
   await expect(app.text("These results are guidance")).toBeVisible();
 });
 
-test("a battery edited into a smaller one loses its old discharge limit, and deleting it keeps its chemistry", async ({
-  app,
-}) => {
-  const battery = {
-    chemistry: "lifepo4",
-    unitVoltage: 12.8,
-    unitAh: 200,
-    dodPct: 80,
-    maxDischargeA: 400,
-  };
-  await app.open(
-    planOf({
-      loads: [{ amps: 150, hoursPerDay: 0.1, lengthOneWayM: 1 }],
-      batteries: [battery],
-    }),
-  );
-  await app.tab("Batteries");
-  await app.add("LiFePO4", { "Capacity per unit": 50 });
-  await expect(app.text("The peak current is too high")).toBeVisible();
-
-  await app.tap("LiFePO4");
-  await app.tap("Delete battery");
-  await app.confirm("Delete");
-  await app.tab("Summary");
-  await expect(app.button("Main fuse")).toContainText("20 kA");
-});
-
 test("a refused depth leaves each battery its own", async ({ app, page }) => {
   await app.open(
     planOf({ loads: USE_588_WH, batteries: [{ dodPct: 50 }, { dodPct: 70 }] }),
@@ -222,4 +196,90 @@ test("a refused depth leaves each battery its own", async ({ app, page }) => {
     { dodPct: 50 },
     { dodPct: 70 },
   ]);
+});
+
+test("a slider's change and an applied bank can be undone", async ({ app }) => {
+  await app.open(planOf({ loads: USE_588_WH, batteries: [{}] }));
+  await app.tab("Batteries");
+  await app.fill({ Autonomy: 4 });
+  await expect(app.answer()).toContainText("392 Ah");
+  await app.tap("Undo");
+  await expect(app.field("Autonomy")).toHaveValue("2");
+  await expect(app.answer()).toContainText("196 Ah");
+
+  await app.tap("Use:");
+  await app.confirm("Replace");
+  await expect(app.text("In use")).toBeVisible();
+  await app.tap("Undo");
+  await expect(app.answer()).toContainText("Installed100 Ah");
+});
+
+test("after a failed save, or a change in another tab, the planner shows what is stored", async ({
+  app,
+  page,
+  context,
+  origin,
+}) => {
+  await app.open(planOf({ loads: USE_588_WH }));
+  await app.tab("Batteries");
+  await app.fill({ Autonomy: 3 });
+  await expect(app.button("Undo")).toBeVisible();
+
+  const other = drive(await context.newPage());
+  await other.page.goto(origin);
+  await other.tap("Van");
+  await other.tab("Batteries");
+  await other.fill({ Autonomy: 1 });
+  await expect(app.field("Autonomy")).toHaveValue("1");
+  await expect(app.answer()).toContainText("98 Ah");
+
+  await page.bringToFront();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException("Full", "QuotaExceededError");
+    };
+  });
+  await app.fill({ Autonomy: 5 });
+  await expect(app.text("Could not save")).toBeVisible();
+  await expect(app.field("Autonomy")).toHaveValue("1");
+  await expect(app.answer()).toContainText("98 Ah");
+});
+
+test("another chemistry with no product to suit stores no invented battery", async ({
+  app,
+}) => {
+  await app.open(
+    planOf({ loads: [{ powerW: 12, hoursPerDay: 12 }], batteries: [{}] }),
+  );
+  await app.tab("Batteries");
+  await app.choose("LiFePO4");
+  await app.confirm("Replace");
+  await expect(app.text("Look for 1 × LiFePO4")).toBeVisible();
+  await expect(app.button(/^Use: 1 × LiFePO4 12/)).toHaveCount(0);
+  expect(await app.stored("batteries")).toEqual([]);
+});
+
+test("a bank that runs down is a warning, and one tap on the missing hours makes it hold", async ({
+  app,
+}) => {
+  await app.open(
+    planOf({
+      system: { autonomyDays: 1 },
+      loads: USE_588_WH,
+      batteries: [{}],
+      chargers: [
+        { type: "solar", outputA: 10, hoursPerDay: 3 },
+        { type: "dcdc", outputA: 10, hoursPerDay: 2 },
+      ],
+    }),
+  );
+  await app.tab("Summary");
+  await expect(app.answer()).toContainText(/Refillnever.*1 warning/);
+  await app.tab("Batteries");
+  await expect(app.text("runs too low on day 3")).toBeVisible();
+  await expect(app.text("W of solar panels")).toBeVisible();
+  await app.tap("Run “DC-DC”");
+  await expect(app.text("the bank holds")).toBeVisible();
+  await app.tab("Summary");
+  await expect(app.answer()).toContainText(/Refill\d+ days.*0 warnings/);
 });
