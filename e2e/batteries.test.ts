@@ -46,7 +46,7 @@ test("check 5: adding a LiFePO4 battery gives 123 Ah, and says what is short", a
   await expect(app.text("The bank is too small")).toBeVisible();
 });
 
-test("check 6: 12 V × 1 on 24 V is the Summary's one error, which leads to its fix", async ({
+test("check 6: 12 V × 1 on 24 V is the Summary's one error, and one tap fixes it", async ({
   app,
 }) => {
   await app.createSystem({}, "24 V");
@@ -58,7 +58,9 @@ test("check 6: 12 V × 1 on 24 V is the Summary's one error, which leads to its 
   await app.tab("Summary");
   await expect(app.answer()).toContainText("1 error0 warnings");
 
+  await app.tab("Batteries");
   await app.tap("Use 2 batteries in series");
+  await app.tab("Summary");
   await expect(app.answer()).toContainText("0 errors");
 });
 
@@ -129,7 +131,7 @@ test("a boat on AGM: the depth edits its batteries, and another chemistry asks b
   await expect(app.field("Depth")).toHaveValue("80");
 });
 
-test("a cold 48 V cabin: lithium is warned of, and the chart says when the floor is reached", async ({
+test("a cold 48 V cabin: lithium is warned of, and the chart says how long the bank lasts", async ({
   app,
 }) => {
   await app.open(
@@ -145,7 +147,7 @@ test("a cold 48 V cabin: lithium is warned of, and the chart says when the floor
   await app.fill({ Coldest: "-10", Autonomy: "2,5" });
   await expect(app.answer()).toContainText("481 Ah");
   await expect(app.text("must not be charged below 0 °C")).toBeVisible();
-  await expect(app.text("runs too low on day 3")).toBeVisible();
+  await expect(app.text("the bank lasts 2.5 days")).toBeVisible();
   await app.tap("How long");
   await expect(app.text("about 60 h")).toBeVisible();
 });

@@ -14,7 +14,7 @@ import {
 } from "sizing";
 import { componentName } from "./components";
 
-export { shortfallAdvice } from "./bankFindings";
+export { gapText, shortfallAdvice } from "./bankFindings";
 export * from "./bankWorking";
 
 export function unitText(

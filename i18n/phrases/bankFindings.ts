@@ -1,7 +1,10 @@
 import { sentences, type Words } from "i18n/words";
 import { PARALLEL_SHARE, type BankFinding, type Gap } from "sizing";
 
-function gapText({ t, amount, amps }: Words, { solar, hours }: Gap): string {
+export function gapText(
+  { t, amount, amps }: Words,
+  { solar, hours }: Gap,
+): string {
   if (!solar && !hours) return t("findings.gap.none");
   return sentences(
     solar &&

@@ -11,10 +11,17 @@ import {
   Wrap,
 } from "components/layout";
 import { Type } from "components/Type";
-import { sentences, shortfallAdvice, useWords, type Words } from "i18n";
+import {
+  gapText,
+  sentences,
+  shortfallAdvice,
+  useWords,
+  type Words,
+} from "i18n";
 import { FixButtons } from "screens/fixes/FixButtons";
 import {
   forecastCharge,
+  gapOf,
   type Bank,
   type ChargeForecast,
   type Plan,
@@ -25,16 +32,15 @@ import { ChargePlot, UNCHARGED_DASHES } from "./ChargePlot";
 import { DaySwitch, useShownDay } from "./shownDay";
 
 function verdictText({ t, days }: Words, forecast: ChargeForecast): string {
-  const { verdict, charged } = forecast;
-  if (verdict.kind === "reachesFloor") {
-    return t(
-      charged ? "planner.chart.reachesFloor" : "planner.chart.unchargedFloor",
-      { day: verdict.day },
-    );
-  }
-  return t(`planner.chart.${charged ? verdict.kind : "unchargedSinking"}`, {
-    days: days(forecast.days),
-  });
+  const { verdict, charged, unchargedDays } = forecast;
+  if (!charged) return t("planner.chart.lasts", { days: days(unchargedDays) });
+  return verdict.kind === "reachesFloor"
+    ? t("planner.chart.reachesFloor", { day: verdict.day })
+    : t(`planner.chart.${verdict.kind}`);
+}
+
+function runsDown({ charged, verdict }: ChargeForecast): boolean {
+  return charged !== null && verdict.kind !== "holds";
 }
 
 function Key({
@@ -77,13 +83,11 @@ function Forecast({
       : "planner.chart.ifRecommended",
     { capacity: words.ampHours(bank.plannedAh) },
   );
-  const runsDown =
-    forecast.charged !== null && forecast.verdict.kind !== "holds";
   return (
     <>
       <Stack gap={2}>
         <Hint>{subject}</Hint>
-        <Type look="strong" tone={runsDown ? "warning" : "ink"}>
+        <Type look="strong" tone={runsDown(forecast) ? "warning" : "ink"}>
           {verdictText(words, forecast)}
         </Type>
       </Stack>
@@ -122,6 +126,10 @@ export function ChargeChart({ plan }: { plan: Plan }): ReactElement {
   const shortfall = evaluationOf(plan)
     .findings.filter((found) => "gap" in found)
     .find((found) => found.day === day.name);
+  // A bank that is only recommended can run down without being a warning yet.
+  const advice = shortfall
+    ? shortfallAdvice(words, shortfall)
+    : forecast && runsDown(forecast) && gapText(words, gapOf(plan, day));
   return (
     <Section title={t("planner.chart.title")}>
       <Card>
@@ -131,13 +139,13 @@ export function ChargeChart({ plan }: { plan: Plan }): ReactElement {
         ) : (
           <Hint>{t("days.noUse")}</Hint>
         )}
-        {shortfall && (
+        {advice ? (
           <>
             <Divider />
-            <Type look="small">{shortfallAdvice(words, shortfall)}</Type>
-            <FixButtons plan={plan} finding={shortfall} />
+            <Type look="small">{advice}</Type>
           </>
-        )}
+        ) : null}
+        {shortfall && <FixButtons plan={plan} finding={shortfall} />}
       </Card>
     </Section>
   );

@@ -6,7 +6,7 @@ import { FieldPair } from "components/form/NumberField";
 import { useForm } from "components/form/useForm";
 import { AnswerCard, Hint, Wrap } from "components/layout";
 import { Type } from "components/Type";
-import { facts, recommendedText, useWords, type Words } from "i18n";
+import { recommendedText, useWords, type Words } from "i18n";
 import { EditorPage } from "screens/editing/EditorPage";
 import { RULES } from "screens/editing/rules";
 import { useEditor } from "screens/editing/useEditor";
@@ -59,11 +59,11 @@ function DaysAnswer({ plan }: { plan: Plan }): ReactElement {
             label={name ?? ""}
             value={ampHours(energy.dailyAh)}
             tone={hasChargers && !charging.keepsUp ? "warning" : "accent"}
-            caption={facts(
-              t("chargers.used"),
-              hasChargers &&
-                t("days.charged", { charge: ampHours(charging.dailyAh) }),
-            )}
+            caption={
+              hasChargers
+                ? t("days.balance", { charge: ampHours(charging.dailyAh) })
+                : t("chargers.used")
+            }
           />
         ))}
       </Wrap>

@@ -10,7 +10,7 @@ import { setCondition } from "./bankActions";
 
 function InstalledFigures({ bank }: { bank: Bank }): ReactElement {
   const { t, ampHours, days } = useWords();
-  const { usableAh, daysReached, spareAh, shortfall, demand } = bank;
+  const { usableAh, daysReached, spareAh, shortfall } = bank;
   const isShort = shortfall === "capacity";
   const endsEarly = shortfall === "heavyLoads";
   return (
@@ -29,10 +29,6 @@ function InstalledFigures({ bank }: { bank: Bank }): ReactElement {
           label={t("planner.lasts")}
           value={days(daysReached)}
           tone={endsEarly ? "warning" : "ink"}
-          caption={
-            endsEarly &&
-            t("planner.ofAsked", { days: days(demand.autonomyDays) })
-          }
         />
         <Figure
           size="strong"

@@ -43,7 +43,7 @@ function remarksOn(words: Words, suggestion: Suggestion): string {
   const note = needsExternalBms ? "externalBms" : suggestion.component?.note;
   return sentences(
     suggestion.units > 1 && `${arrangementText(words, battery)}.`,
-    t(`planner.sizedBy.${sizedBy}`),
+    sizedBy === "current" && t("planner.sizedBy.current"),
     source === "lookFor" &&
       battery.maxDischargeA !== null &&
       t("planner.lookForLimit", { current: words.amps(battery.maxDischargeA) }),
@@ -68,6 +68,7 @@ export function Suggestions({ plan }: { plan: Plan }): ReactElement {
       {suggestions.length === 0 && <Hint>{t("planner.noSuggestion")}</Hint>}
       {suggestions.map((suggestion, rank) => {
         const bank = suggestionText(words, suggestion);
+        const remarks = remarksOn(words, suggestion);
         const action = isInstalled(suggestion, plan.batteries) ? (
           <StatusBadge status="ok" label={t("planner.applied")} />
         ) : (
@@ -99,7 +100,7 @@ export function Suggestions({ plan }: { plan: Plan }): ReactElement {
                 words.days(suggestion.daysReached),
               )}
             </Type>
-            <Hint>{remarksOn(words, suggestion)}</Hint>
+            {remarks ? <Hint>{remarks}</Hint> : null}
           </Card>
         );
       })}

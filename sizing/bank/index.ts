@@ -10,6 +10,7 @@ export {
   refillOf,
   type ChargeForecast,
 } from "sizing/charging/forecast";
+export { gapOf } from "sizing/charging/gap";
 export type { Bank } from "./bank";
 export type { SizingSteps } from "./bankSize";
 export {

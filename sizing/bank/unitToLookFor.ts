@@ -47,7 +47,7 @@ export function unitToLookFor(
       : leadV,
     unitAh,
     maxDischargeA: isLithium
-      ? Math.min(RANGES.currentA.max, roundUpToSold(unitA))
+      ? Math.min(RANGES.currentA.max, Math.max(1, roundUp(unitA)))
       : null,
     shortCircuitA: null,
     componentId: null,

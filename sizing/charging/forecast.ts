@@ -1,4 +1,5 @@
 import { atLeast } from "sizing/arithmetic";
+import { daysReached } from "sizing/bank/bankSize";
 import type { Day } from "sizing/bank/measureDays";
 import type { Source } from "./chargers";
 import { FULL_SHARE } from "./charging";
@@ -22,6 +23,8 @@ export interface ChargeForecast {
   floor: number;
   /** Shares of a full bank, one a step, from full at midnight. */
   uncharged: number[];
+  /** Until that curve meets the floor. */
+  unchargedDays: number | null;
   /** Null where nothing charges. */
   charged: number[] | null;
   /** Of the charged curve, where there is one. */
@@ -63,6 +66,7 @@ export function forecastCharge({ bank, charging }: Day): ChargeForecast | null {
     days: loaded.days,
     floor: loaded.floor,
     uncharged: curveOf(loaded, []),
+    unchargedDays: daysReached(bank.demand, bank.plannedAh),
     charged: charging.dailyAh > 0 ? curveOf(loaded, charging.sources) : null,
     verdict,
     lossesDecide:
