@@ -13,6 +13,7 @@ import { GestureRoot } from "screens/app/GestureRoot";
 import {
   useChosenLanguage,
   useMissingLanguageToast,
+  usePageLanguage,
 } from "screens/app/language";
 import { LockedScreen } from "screens/app/LockedScreen";
 import { Navigator } from "screens/app/Navigator";
@@ -39,6 +40,7 @@ function Started({
 }): ReactElement {
   useEffect(() => SplashScreen.hide(), []);
   useMissingLanguageToast(language);
+  usePageLanguage();
   useOffline();
   return <CrashGuard>{children}</CrashGuard>;
 }

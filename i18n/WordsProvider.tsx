@@ -1,14 +1,12 @@
 import {
   createContext,
   useContext,
-  useEffect,
   useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import type { Language } from "utils/languages";
 import { useOnDemand } from "utils/onDemand";
 import en from "./en.json";
@@ -37,13 +35,6 @@ function Translated({
   );
   const { t } = useTranslation("translation", options);
   const words = useMemo(() => createWords(t, language), [t, language]);
-
-  // A browser's screen reader takes its voice from the page.
-  useEffect(() => {
-    if (Platform.OS === "web")
-      document.documentElement.setAttribute("lang", language);
-  }, [language]);
-
   return <WordsContext value={words}>{children}</WordsContext>;
 }
 

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { LengthUnit, WireSize } from "sizing";
 import { formatNumber, type DecimalMark } from "utils/formatNumber";
 import type { Language } from "utils/languages";
-import { scaleOf } from "utils/readNumber";
+import { scaleOf } from "utils/units";
 
 export const DASH = "–";
 

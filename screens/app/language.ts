@@ -1,6 +1,7 @@
 import { useLocales } from "expo-localization";
 import { useEffect } from "react";
-import { showToast } from "components/page/messages";
+import { Platform } from "react-native";
+import { showToast } from "components/page/toast";
 import { useWords } from "i18n";
 import { TEXTS } from "i18n/texts";
 import { useSettings } from "store";
@@ -23,4 +24,13 @@ export function useMissingLanguageToast(chosen: Language): void {
     if (hasFailed)
       showToast(t("start.languageText", { language: LANGUAGE_NAMES[chosen] }));
   }, [chosen, hasFailed, t]);
+}
+
+/** A browser's screen reader takes its voice from the page. */
+export function usePageLanguage(): void {
+  const { language } = useWords();
+  useEffect(() => {
+    if (Platform.OS === "web")
+      document.documentElement.setAttribute("lang", language);
+  }, [language]);
 }
