@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { LoadValues } from "screens/loadEditor/loadKind";
 
 /** Without `id` the editor makes a new row. `componentId` attaches a library component to it. */
 interface RowParams {
@@ -11,7 +12,8 @@ export type Routes = {
   Systems: undefined;
   SystemEditor: { systemId: string } | undefined;
   Overview: { systemId: string };
-  LoadEditor: RowParams;
+  /** `values` are those of a quick check. */
+  LoadEditor: RowParams & { values?: Partial<LoadValues> };
   BatteryEditor: RowParams;
   ChargerEditor: RowParams;
   QuickCheck: undefined;

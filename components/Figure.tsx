@@ -1,33 +1,45 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Type, type Tone } from "./Type";
+
+const LEAST_CAPTION_WIDTH = 110;
 
 interface FigureProps {
   label: string;
   value: string;
+  /** The part of the value that is large, where words like "at least" stand beside it. */
+  stressed?: string;
   caption?: string | false | null;
   size?: "hero" | "figure" | "strong";
   tone?: Tone;
   /** Its least share of a row, which keeps columns in line from row to row. */
   share?: `${number}%`;
+  /** Takes the rest of its row, and with it enough room for a caption's longest word. */
+  grows?: boolean;
 }
 
 /** A small capital label over a large value. */
 export function Figure({
   label,
   value,
+  stressed,
   caption,
   size = "figure",
   tone,
   share,
+  grows,
 }: FigureProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [before, after] = stressed ? value.split(stressed) : [];
   return (
-    <View style={[styles.figure, share ? { minWidth: share } : styles.growing]}>
+    <View style={[styles.figure, share ? { minWidth: share } : styles.growing, grows && { minWidth: LEAST_CAPTION_WIDTH * fontScale }]}>
       <Type look="caps" tone="muted">
         {label}
       </Type>
       <Type look={size} tone={tone}>
-        {value}
+        {before ? <Type look="label">{before}</Type> : null}
+        {stressed ?? value}
+        {after ? <Type look="label">{after}</Type> : null}
       </Type>
       {caption ? (
         <View style={styles.captionRow}>

@@ -1,68 +1,57 @@
-import { useState, type ReactElement } from "react";
-import { NumberField } from "components/form/NumberField";
-import { useForm } from "components/form/useForm";
+import type { ReactElement } from "react";
 import { Hint } from "components/layout";
-import { FindingList } from "components/Notice";
 import { useWords } from "i18n";
-import { findingsAbout, RANGES, type Plan } from "sizing";
-import { editSystem, evaluationOf, planAfter } from "store";
+import type { Cable, Plan } from "sizing";
 import type { ScreenProps } from "types";
-import { CircuitAnswer } from "./cable/CircuitAnswer";
+import { answerOf } from "./cable/CableAnswer";
+import { CableFields } from "./cable/CableFields";
+import { cableFieldsOf, cableRules } from "./cable/cableForm";
+import { CableMore } from "./cable/CableMore";
+import { DraftFindings } from "./editing/DraftFindings";
 import { EditorPage } from "./editing/EditorPage";
-import { SurroundingsFields } from "./cable/SurroundingsFields";
-import { useEditor } from "./editing/useEditor";
+import type { RowKind } from "./editing/rowKind";
+import { useRowEditor } from "./editing/useRowEditor";
 import { WithPlan } from "./editing/WithPlan";
-import { WorkingSheet } from "./cable/WorkingSheet";
+
+/** It has no id of its own, and goes by its system's. */
+type MainValues = Cable & { id: string };
+
+const mainOf = ({ system: { id, main } }: Plan): MainValues => ({
+  ...main,
+  id,
+});
+
+const MAIN: RowKind<MainValues> = {
+  find: mainOf,
+  put: (plan, { id: _id, ...main }) => ({
+    ...plan,
+    system: { ...plan.system, main },
+  }),
+  valuesOf: (row) => row,
+  rowOf: (values) => values,
+  rulesOf: (_values, plan) => cableRules(plan),
+  fieldsOf: cableFieldsOf,
+};
 
 function MainCableEditor({ plan }: { plan: Plan }): ReactElement {
-  const { t } = useWords();
-  const { id, main, lengthUnit } = plan.system;
-  const form = useForm(main, () => ({
-    lengthOneWayM: { range: RANGES.lengthM, unit: lengthUnit, optional: true },
-  }));
-  const editor = useEditor(form);
-  const [showsWorking, setShowsWorking] = useState(false);
-
-  const change = editSystem(id, { main: form.values });
-  const circuit = form.isValid()
-    ? evaluationOf(planAfter(plan, change)).main
-    : null;
-  const sheet = showsWorking && circuit && (
-    <WorkingSheet
-      circuit={circuit}
-      lengthUnit={lengthUnit}
-      onClose={() => setShowsWorking(false)}
-    />
-  );
+  const words = useWords();
+  const { t } = words;
+  const editor = useRowEditor(MAIN, plan, {}, () => mainOf(plan));
+  const { form } = editor;
+  const circuit = editor.answer(({ main }) => main);
+  const cable = { draft: editor, fields: form, circuit };
+  const reason = t(form.isValid() ? "mainCable.none" : "input.checkFields");
 
   return (
     <EditorPage
+      {...editor.page}
+      {...answerOf(words, cable, reason)}
       title={t("mainCable.title")}
-      answer={
-        <CircuitAnswer
-          circuit={circuit}
-          reason={t(form.isValid() ? "mainCable.none" : "input.checkFields")}
-          onShowWorking={() => setShowsWorking(true)}
-        />
-      }
-      sheet={sheet || undefined}
-      refusals={form.refusals}
-      onSave={() => editor.submit(change)}
     >
-      <NumberField
-        label={t("cable.length")}
-        hint={t("mainCable.lengthHint")}
-        {...form.number("lengthOneWayM")}
-      />
-      <SurroundingsFields
-        routing={form.values.routing}
-        engineSpace={form.values.engineSpace}
-        onChange={form.set}
-      />
-      <FindingList
-        findings={findingsAbout(circuit?.findings ?? [], { kind: "main" })}
-      />
+      <CableFields cable={cable} hint={t("mainCable.lengthHint")} />
+      <DraftFindings draft={editor} findings={circuit?.findings ?? null} />
       <Hint>{t("working.atBattery")}</Hint>
+      <CableMore cable={cable} fuse="ownFuse" />
     </EditorPage>
   );
 }

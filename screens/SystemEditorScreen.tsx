@@ -8,12 +8,9 @@ import { useForm, type Rules } from "components/form/useForm";
 import { Notice } from "components/Notice";
 import { Fact } from "components/Row";
 import { Choice } from "components/Segments";
-import { insulationText, useWords } from "i18n";
+import { useWords } from "i18n";
 import {
-  INSULATIONS,
   VESSEL_TYPES,
-  VOLTAGES,
-  type Insulation,
   type System,
 } from "sizing";
 import {
@@ -26,7 +23,7 @@ import {
 } from "store";
 import type { ScreenProps } from "types";
 import { freeName } from "utils/names";
-import { LengthUnitChoice, StandardChoice } from "./editing/choices";
+import { InsulationChoice, insulationLabel, LengthUnitChoice, StandardChoice, VoltageChoice } from "./editing/choices";
 import { EditorPage } from "./editing/EditorPage";
 import { RULES } from "./editing/rules";
 import { useEditor } from "./editing/useEditor";
@@ -48,28 +45,25 @@ function SystemEditor({
   const settings = useSettings();
   const systems = useStore((state) => state.data.systems);
   const isNew = !stored;
-  const [system] = useState(
-    () =>
-      stored ??
-      newSystem(
-        freeName(systems, (number) =>
-          t("systemEditor.defaultName", { number }),
-        ),
-        settings,
-      ),
+  const [blank] = useState(() =>
+    newSystem(
+      freeName(systems, (number) => t("systemEditor.defaultName", { number })),
+      settings,
+    ),
   );
+  const system = stored ?? blank;
   const form = useForm(system, rules);
   const editor = useEditor(form);
   const { values } = form;
 
   function submit(): Promise<void> {
-    const edited = { ...values, name: values.name.trim() };
-    // The main cable and the bank plan have their own screens, and may have changed since this one opened.
-    const { id, main: _main, bankPlan: _bankPlan, ...edits } = edited;
-    if (!isNew) return editor.submit(editSystem(id, edits));
+    const { name, ...others } = form.changes;
+    const changes = name ? { ...others, name: name.trim() } : others;
+    if (!isNew) return editor.submit(editSystem(system.id, changes));
+    const created = { ...system, ...changes };
     return editor.submit(
-      addPlan({ system: edited, loads: [], batteries: [], chargers: [] }),
-      () => navigation.replace("Overview", { systemId: id }),
+      addPlan({ system: created, loads: [], batteries: [], chargers: [] }),
+      () => navigation.replace("Overview", { systemId: system.id }),
     );
   }
 
@@ -77,10 +71,6 @@ function SystemEditor({
     editor.remove(system.name, deleteSystem(system.id), {
       text: t("systems.deleteText"),
       leave: navigation.popToTop,
-    });
-  const insulationLabel = (insulation: Insulation): string =>
-    t(`systemEditor.insulationOption.${insulation}`, {
-      temperature: insulationText(words, values.wireStandard, insulation),
     });
 
   return (
@@ -90,10 +80,7 @@ function SystemEditor({
       onSave={submit}
     >
       <Field label={t("common.name")} {...form.name()} />
-      <Choice
-        label={t("systemEditor.voltage")}
-        options={VOLTAGES}
-        labelOf={words.volts}
+      <VoltageChoice
         value={values.voltage}
         onChange={(voltage) => form.set({ voltage })}
       />
@@ -139,15 +126,12 @@ function SystemEditor({
         title={t("common.more")}
         summary={
           values.insulation === "marine"
-            ? insulationLabel("marine")
+            ? insulationLabel(words, values.wireStandard, "marine")
             : t("systemEditor.insulation")
         }
       >
-        <Choice
-          label={t("systemEditor.insulation")}
-          hint={t("systemEditor.insulationHint")}
-          options={INSULATIONS}
-          labelOf={insulationLabel}
+        <InsulationChoice
+ standard={values.wireStandard}
           value={values.insulation}
           onChange={(insulation) => form.set({ insulation })}
         />

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { nameProblemText, problemText, useWords } from "i18n";
 import { formatForField } from "utils/formatNumber";
-import { scaleOf, type NumberRule } from "utils/readNumber";
+import { scaleOf, type NumberRule, type Unit } from "utils/readNumber";
 import {
   casesOf,
   omit,
@@ -11,7 +11,7 @@ import {
   type Rules,
 } from "./readForm";
 
-export type { NumberKey, Rules };
+export type { Rules };
 
 /** What a field needs to show itself. */
 export interface FieldState {
@@ -48,6 +48,8 @@ export interface Form<Values> extends Fields<Values> {
   isDirty: boolean;
   refusals: number;
   isTyped(key: keyof Values): boolean;
+  /** For a number with a field for each of its units. */
+  type(key: NumberKey<Values>, text: string, unit: Unit): void;
   /** Drops the edits of these fields, which then follow the record again. */
   forget(...keys: (keyof Values)[]): void;
   name(): FieldState;
@@ -92,6 +94,11 @@ export function useForm<Values extends object>(
       chosen: { ...before.chosen, ...changes },
       typed: omit(before.typed, Object.keys(changes)),
     }));
+  const type: Form<Values>["type"] = (key, text, unit) =>
+    setEdits((before) => ({
+      ...before,
+      typed: { ...before.typed, [key]: { text, unit } },
+    }));
 
   return {
     values,
@@ -107,6 +114,7 @@ export function useForm<Values extends object>(
     isValid,
     isTyped: (key) => typed[key] !== undefined,
     set,
+    type,
     forget: (...dropped) =>
       setEdits((before) => ({
         chosen: omit(before.chosen, dropped),
@@ -131,11 +139,7 @@ export function useForm<Values extends object>(
           problem && (refusals > 0 || typed[key])
             ? problemText(words, problem, rule)
             : null,
-        onChangeText: (text) =>
-          setEdits((before) => ({
-            ...before,
-            typed: { ...before.typed, [key]: { text, unit: rule.unit } },
-          })),
+        onChangeText: (text) => type(key, text, rule.unit),
       };
     },
     name: () => ({

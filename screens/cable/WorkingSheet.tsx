@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { Card, Hint, Section } from "components/layout";
-import { FindingList } from "components/Notice";
 import { Sheet } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
 import { Fact } from "components/Row";
@@ -11,18 +10,18 @@ import {
   useWords,
   workingSteps,
 } from "i18n";
-import type { CircuitResult, LengthUnit } from "sizing";
+import type { DraftContext } from "screens/editing/useDraft";
+import { FixableFindings } from "screens/fixes/FixableFindings";
+import type { CircuitResult } from "sizing";
 
 interface WorkingSheetProps {
+  draft: DraftContext;
   circuit: CircuitResult;
-  lengthUnit: LengthUnit;
-  onClose: () => void;
 }
 
 export function WorkingSheet({
+  draft: { plan, fix, cover },
   circuit,
-  lengthUnit,
-  onClose,
 }: WorkingSheetProps): ReactElement {
   const words = useWords();
   const { t } = words;
@@ -39,10 +38,10 @@ export function WorkingSheet({
     t("app.disclaimer"),
   ];
   return (
-    <Sheet title={t("working.title")} onClose={onClose}>
+    <Sheet title={t("working.title")} onClose={() => cover(null)}>
       <Scroll>
-        <FindingList findings={circuit.findings} />
-        {workingSteps(words, circuit, lengthUnit).map(
+        <FixableFindings plan={plan} findings={circuit.findings} onFix={fix} />
+        {workingSteps(words, circuit, plan.system.lengthUnit).map(
           ({ label, value, how }) => (
             <Card key={label} gap={2}>
               <Fact label={label} value={value} />

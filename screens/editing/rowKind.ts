@@ -1,3 +1,4 @@
+import { omit } from "components/form/readForm";
 import type { Rules } from "components/form/useForm";
 import type { Component, Plan } from "sizing";
 
@@ -6,7 +7,8 @@ export interface RowPlace<Row> {
   find(plan: Plan, id: string | undefined): Row | undefined;
   /** Replaces the row with the same id, or adds it. */
   put(plan: Plan, row: Row): Plan;
-  without(plan: Plan, id: string): Plan;
+  /** Left out for what cannot be deleted. */
+  without?(plan: Plan, id: string): Plan;
 }
 
 /** What sets one editor's rows apart. `Values` is the row as its form holds it. */
@@ -19,6 +21,19 @@ export interface RowKind<Row, Values = Row> extends RowPlace<Row> {
   startsOf?(values: Values, plan: Plan, stored?: Values): Partial<Values>;
   /** What attaching a library component fills in. */
   fieldsOf(component: Component, values: Values, plan: Plan): Partial<Values>;
+}
+
+/** A row that was stored takes only the starting values of fields that it never set. */
+export function startsFor<Values extends object>(
+  starts: Partial<Values>,
+  defaults: Partial<Values>,
+  stored: Values | undefined,
+): Partial<Values> {
+  const keys = Object.keys(starts) as (keyof Values)[];
+  return omit(
+    starts,
+    keys.filter((key) => stored && stored[key] !== defaults[key]),
+  );
 }
 
 export function withRow<Row extends { id: string }>(

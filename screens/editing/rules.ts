@@ -7,6 +7,7 @@ export const RULES = {
   dodPct: { range: RANGES.dodPct, unit: "%" },
   autonomyDays: { range: RANGES.autonomyDays, unit: "days" },
   hours: { range: RANGES.hours, unit: "h" },
+  watts: { range: RANGES.powerW, unit: "W" },
   amps: { range: RANGES.currentA, unit: "A" },
   volts: { range: RANGES.volts, unit: "V" },
 } satisfies Record<string, NumberRule>;

@@ -46,7 +46,7 @@ export function useRowEditor<Row, Values extends { id: string }>(
     remove: (name, text) =>
       editor.remove(
         name,
-        changePlan(systemId, (latest) => kind.without(latest, form.values.id)),
+        changePlan(systemId, (latest) => kind.without?.(latest, form.values.id) ?? latest),
         { text },
       ),
   };

@@ -1,43 +1,45 @@
 import type { ReactElement } from "react";
 import { FieldPair, NumberField } from "components/form/NumberField";
-import type { Form, NumberFieldState } from "components/form/useForm";
+import type { NumberFieldState } from "components/form/useForm";
 import { useWords } from "i18n";
-import { RULES } from "screens/editing/rules";
+import type { Draft } from "screens/editing/useDraft";
 import type { Load } from "sizing";
 import { formatForField } from "utils/formatNumber";
-import { POWER_RULE, type LoadValues } from "./loadValues";
+import { AMOUNT_RULES, drawsDirectly, type LoadValues } from "./loadKind";
 
 /** Current and power: typing one works out the other. Inverters and appliances have only their watts. */
 export function AmountFields({
-  form,
-  load,
+  draft: { form, answer },
 }: {
-  form: Form<LoadValues>;
-  load: Load | null;
+  draft: Draft<Load, LoadValues>;
 }): ReactElement {
   const { t, decimalMark } = useWords();
   const { kind, amountUnit } = form.values;
+  const hasCurrent = drawsDirectly(form.values);
   const typed = form.number("amount");
 
   function fieldIn(unit: LoadValues["amountUnit"]): NumberFieldState {
     if (unit === amountUnit) return typed;
-    const value = load && (unit === "A" ? load.currentA : load.powerW);
+    const value = answer((_, load) =>
+      unit === "A" ? load.currentA : load.powerW,
+    );
     return {
-      rule: unit === "A" ? RULES.amps : POWER_RULE,
+      rule: AMOUNT_RULES[unit],
       value,
       text: value === null ? "" : formatForField(value, decimalMark),
-      error: null,
+      // With no field for the current, its mistake has to show here.
+      error: typed.error && !hasCurrent ? t("input.missing") : null,
       refusals: typed.refusals,
       onChangeText(text) {
         form.set({ amountUnit: unit, amount: null });
-        typed.onChangeText(text);
+        form.type("amount", text, unit);
       },
     };
   }
 
   return (
     <FieldPair>
-      {kind === "dc" && (
+      {hasCurrent && (
         <NumberField label={t("loadEditor.current")} {...fieldIn("A")} />
       )}
       <NumberField

@@ -1,0 +1,159 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Figure } from "components/Figure";
+import { Icon } from "components/Icon";
+import { AnswerCard, Card, Hint, Line, Wrap } from "components/layout";
+import { FindingLine } from "components/Notice";
+import { Tap } from "components/Tap";
+import { Type } from "components/Type";
+import {
+  cablesText,
+  fuseLabel,
+  fuseRatingText,
+  isLeastSize,
+  useWords,
+  wireText,
+  type Words,
+} from "i18n";
+import type { CircuitResult } from "sizing";
+import { useStableCallback } from "utils/useStableCallback";
+import { briefText, fuseChoiceText } from "./answerTexts";
+import type { CableForm } from "./cableForm";
+import { DropGauge } from "./DropGauge";
+import { WireStepper } from "./WireStepper";
+import { WorkingSheet } from "./WorkingSheet";
+
+const LEAST_REASON_WIDTH = 125;
+
+function Figures({ circuit }: { circuit: CircuitResult | null }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const sized = circuit?.chosenSize ? circuit : null;
+  const isFinal = sized?.status === "ok" && !isLeastSize(sized);
+  return (
+    <Wrap gap={8} style={styles.figures}>
+      <Figure
+        label={t("circuit.wire")}
+        value={wireText(words, circuit)}
+        stressed={sized ? cablesText(words, sized) : undefined}
+        caption={
+          sized &&
+          sized.minAreaMm2 > 0 &&
+          t("circuit.minArea", {
+            area: words.amount(sized.minAreaMm2, "mm²", 2),
+          })
+        }
+        share="41%"
+        tone={isFinal ? "accent" : "ink"}
+      />
+      <Figure
+        label={fuseLabel(words, circuit)}
+        value={fuseRatingText(words, circuit)}
+        caption={sized && fuseChoiceText(words, sized)}
+        grows
+      />
+    </Wrap>
+  );
+}
+
+/** What decided the size or what is wrong with it, as the way to the working. */
+function Verdict({
+  circuit,
+  onPress,
+}: {
+  circuit: CircuitResult;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useWords();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Tap onPress={onPress} style={styles.verdict}>
+      <View style={{ flexGrow: 1, flexBasis: LEAST_REASON_WIDTH * fontScale }}>
+        {circuit.status !== "ok" || !circuit.chosenSize ? (
+          <FindingLine findings={circuit.findings} />
+        ) : (
+          <Hint>
+            {t(
+              isLeastSize(circuit)
+                ? "circuit.needsLength"
+                : `circuit.decidedBy.${circuit.decidedBy}`,
+            )}
+          </Hint>
+        )}
+      </View>
+      <Line gap={0}>
+        <Type look="label" tone="accent">
+          {t("working.open")}
+        </Type>
+        <Icon name="next" size={20} tone="accent" />
+      </Line>
+    </Tap>
+  );
+}
+
+interface CableAnswerProps {
+  cable: CableForm;
+  /** Why there is no circuit. */
+  reason: string;
+  /** For a form's second cable, which does not take the page's navy card. */
+  isSecond?: boolean;
+  /** Stands above the figures. */
+  children?: ReactNode;
+}
+
+export function CableAnswer({
+  cable,
+  reason,
+  isSecond,
+  children,
+}: CableAnswerProps): ReactElement {
+  const { draft, circuit } = cable;
+  const showWorking = useStableCallback(() =>
+    draft.cover(circuit && <WorkingSheet draft={draft} circuit={circuit} />),
+  );
+  const Ground = isSecond ? Card : AnswerCard;
+  return (
+    <Ground gap={6} style={styles.card}>
+      {children}
+      <Figures circuit={circuit} />
+      <View>
+        <DropGauge circuit={circuit} />
+        {circuit ? (
+          <Verdict circuit={circuit} onPress={showWorking} />
+        ) : (
+          <Line style={styles.verdict}>
+            <Hint>{reason}</Hint>
+          </Line>
+        )}
+        <WireStepper cable={cable} />
+      </View>
+    </Ground>
+  );
+}
+
+/** For `EditorPage`. */
+export function answerOf(
+  words: Words,
+  cable: CableForm,
+  reason: string,
+): { answer: ReactElement; briefAnswer: string } {
+  return {
+    answer: <CableAnswer cable={cable} reason={reason} />,
+    briefAnswer: briefText(words, cable.circuit, reason),
+  };
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 2 },
+  // Room for the captions, so that the fields below stay put as the answer arrives.
+  figures: { minHeight: 60 },
+  verdict: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    minHeight: 44,
+    paddingVertical: 4,
+    alignContent: "center",
+    flexWrap: "wrap",
+  },
+});

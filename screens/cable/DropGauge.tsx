@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Bar } from "components/Bar";
+import { Line, Stack, Wrap } from "components/layout";
+import { Type } from "components/Type";
+import { facts, useWords } from "i18n";
+import type { CircuitResult, Finding } from "sizing";
+import { usePalette } from "utils/theme";
+import { dropText } from "./answerTexts";
+
+const TOO_MUCH: Finding["code"][] = [
+  "dropExceeded",
+  "criticalDrop",
+  "totalDrop",
+];
+
+export function DropGauge({
+  circuit,
+}: {
+  circuit: CircuitResult | null;
+}): ReactElement {
+  const words = useWords();
+  const { t, percent } = words;
+  const palette = usePalette();
+  const share = circuit?.dropPct ? circuit.dropPct / circuit.run.limitPct : 0;
+  const isOver = circuit?.findings.some(({ code }) => TOO_MUCH.includes(code));
+  return (
+    <Stack gap={6}>
+      <Wrap style={styles.line}>
+        <Line>
+          <Type look="caps" tone="muted">
+            {t("circuit.drop")}
+          </Type>
+          <Type look="strong">{dropText(words, circuit)}</Type>
+        </Line>
+        <Type look="caption" tone="muted">
+          {circuit &&
+            facts(
+              t("circuit.limit", { limit: percent(circuit.run.limitPct) }),
+              circuit.totalDropPct !== null &&
+                t("circuit.total", { drop: percent(circuit.totalDropPct) }),
+            )}
+        </Type>
+      </Wrap>
+      <Bar
+        height={8}
+        parts={[{ share, color: isOver ? palette.warning : palette.accent }]}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: "center", rowGap: 0 },
+});

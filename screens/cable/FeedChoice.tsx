@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { Choice } from "components/Segments";
+import { feedName, useWords } from "i18n";
+import type { Plan } from "sizing";
+
+interface FeedChoiceProps {
+  plan: Plan;
+  /** The blocks or inverters to offer beside the bus and the battery. */
+  others?: readonly { id: string }[];
+  /** The hint while one of those is chosen. */
+  otherHint?: string;
+  value: string;
+  onChange: (feed: string) => void;
+}
+
+export function FeedChoice({
+  plan,
+  others = [],
+  otherHint,
+  value,
+  onChange,
+}: FeedChoiceProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  return (
+    <Choice
+      label={t("cable.feed")}
+      hint={
+        value === "bus" || value === "battery"
+          ? t(`cable.feedHint.${value}`)
+          : otherHint
+      }
+      options={["bus", ...others.map(({ id }) => id), "battery"]}
+      labelOf={(feed) => feedName(words, plan, feed)}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "components/buttons";
+import { Divider, Fill, Hint, Line, Wrap } from "components/layout";
+import { Tap } from "components/Tap";
+import { Type } from "components/Type";
+import { facts, reachText, useWords } from "i18n";
+import type { WireSize } from "sizing";
+import { useStableCallback } from "utils/useStableCallback";
+import type { CableForm } from "./cableForm";
+import { stepsFrom } from "./ownWire";
+
+/** A step that leads nowhere keeps its place, so that the other one stays under the thumb. */
+function Step({
+  to,
+  icon,
+  onStep,
+}: {
+  to: string | undefined;
+  icon: "less" | "add";
+  onStep: (label: string) => void;
+}): ReactElement {
+  const { t } = useWords();
+  return (
+    <View style={!to && styles.idle}>
+      <IconButton
+        round
+        repeats
+        icon={icon}
+        label={t(icon === "add" ? "ownWire.thicker" : "ownWire.thinner")}
+        onPress={() => to && onStep(to)}
+      />
+    </View>
+  );
+}
+
+function Link({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Tap onPress={onPress} style={styles.link}>
+      <Type look="label" tone="accent">
+        {label}
+      </Type>
+    </Tap>
+  );
+}
+
+/** The wire you have: steps through the sizes of either table, and back to the app's choice. */
+export function WireStepper({
+  cable: { draft, fields, circuit },
+}: {
+  cable: CableForm;
+}): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const steps = circuit && stepsFrom(circuit);
+  const { ownWire, wireComponentId } = fields.values;
+  const across: WireSize | undefined = steps?.across;
+  const given = circuit?.chosenSize && circuit.run.givenWire && circuit;
+  const use = useStableCallback((label: string | null) =>
+    fields.set({ ownWire: label, wireComponentId: null }),
+  );
+  return (
+    <View>
+      <Divider />
+      <Line gap={0}>
+        <Fill>
+          {given ? (
+            <Type look="label" aria-live="polite">
+              {facts(
+                t(given.cables > 1 ? "ownWire.eachCarries" : "ownWire.carries", {
+                  current: words.amps(given.ampacityA),
+                }),
+                t("ownWire.reach", {
+                  length: reachText(words, given, draft.plan.system.lengthUnit),
+                }),
+              )}
+            </Type>
+          ) : (
+            <Hint>{t("ownWire.prompt")}</Hint>
+          )}
+        </Fill>
+        <Step icon="less" to={steps?.thinner?.label} onStep={use} />
+        <Step icon="add" to={steps?.thicker?.label} onStep={use} />
+      </Line>
+      {(ownWire !== null || wireComponentId !== null) && (
+        <Wrap style={styles.links}>
+          <Link label={t("ownWire.back")} onPress={() => use(null)} />
+          {across && (
+            <Link
+              label={t(`ownWire.table.${across.standard}`)}
+              onPress={() => use(across.label)}
+            />
+          )}
+        </Wrap>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  idle: { opacity: 0.35 },
+  link: { justifyContent: "center" },
+  links: { rowGap: 0 },
+});

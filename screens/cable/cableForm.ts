@@ -1,0 +1,38 @@
+import type { Fields, Rules } from "components/form/useForm";
+import { RULES } from "screens/editing/rules";
+import type { DraftContext } from "screens/editing/useDraft";
+import {
+  RANGES,
+  type Cable,
+  type CircuitResult,
+  type Component,
+  type Plan,
+} from "sizing";
+
+/** One cable in an editor: a load's, the main cable, a feeder, a charger's lead or its supply. */
+export interface CableForm {
+  draft: DraftContext;
+  fields: Fields<Cable>;
+  /** Null until it can be sized. */
+  circuit: CircuitResult | null;
+}
+
+export function cableRules({ system }: Plan): Rules<Cable> & {
+  lengthOneWayM: NonNullable<Rules<Cable>["lengthOneWayM"]>;
+} {
+  return {
+    lengthOneWayM: {
+      range: RANGES.lengthM,
+      unit: system.lengthUnit,
+      optional: true,
+    },
+    dropLimitPct: { ...RULES.dropPct, optional: true },
+    makerFuseA: { ...RULES.amps, optional: true },
+  };
+}
+
+export function cableFieldsOf({ id, category }: Component): Partial<Cable> {
+  return category === "wire"
+    ? { wireComponentId: id, ownWire: null }
+    : { fuseComponentId: id };
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { AnswerCard, Hint, Line } from "components/layout";
+import { Type } from "components/Type";
+import { DASH, facts, useWords, type Words } from "i18n";
+import { CableAnswer } from "screens/cable/CableAnswer";
+import type { CableForm } from "screens/cable/cableForm";
+import type { Draft } from "screens/editing/useDraft";
+import { chargedAhOf, type Charger } from "sizing";
+import type { ChargerValues } from "./chargerKind";
+
+/** What a charger gives on each kind of day. */
+export function chargedText(
+  { t, ampHours }: Words,
+  { answer, plan }: Draft<Charger, ChargerValues>,
+): string {
+  const perDay = answer(({ days }, charger) =>
+    days.map(({ index, name }) => {
+      const text = ampHours(chargedAhOf(charger, plan.system.voltage, index));
+      return name === null ? text : t("days.named", { day: name, text });
+    }),
+  );
+  return perDay ? facts(...perDay) : DASH;
+}
+
+interface ChargerAnswerProps {
+  charged: string;
+  /** Null for a charger on an inverter's cable. */
+  lead: CableForm | null;
+  reason: string;
+}
+
+export function ChargerAnswer({
+  charged,
+  lead,
+  reason,
+}: ChargerAnswerProps): ReactElement {
+  const { t } = useWords();
+  const perDay = (
+    <Line style={styles.perDay}>
+      <Type look="caps" tone="muted">
+        {t("chargers.perDay")}
+      </Type>
+      <Type look="strong">{charged}</Type>
+    </Line>
+  );
+  return lead ? (
+    <CableAnswer cable={lead} reason={reason}>
+      {perDay}
+    </CableAnswer>
+  ) : (
+    <AnswerCard gap={6}>
+      {perDay}
+      <Hint>{charged === DASH ? reason : t("chargerEditor.noLead")}</Hint>
+    </AnswerCard>
+  );
+}
+
+const styles = StyleSheet.create({ perDay: { flexWrap: "wrap", rowGap: 0 } });

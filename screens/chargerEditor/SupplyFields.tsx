@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { nestedFields } from "components/form/nested";
+import { Section, Stack } from "components/layout";
+import { Choice } from "components/Segments";
+import { useWords } from "i18n";
+import { CableAnswer } from "screens/cable/CableAnswer";
+import { CableFields } from "screens/cable/CableFields";
+import { CableMore } from "screens/cable/CableMore";
+import type { Draft } from "screens/editing/useDraft";
+import { FixableFindings } from "screens/fixes/FixableFindings";
+import { SUPPLY_VOLTAGES, type Charger, type Supply } from "sizing";
+import type { ChargerValues } from "./chargerKind";
+
+/** A DC-DC charger's second cable, with an answer of its own. */
+export function SupplyFields({
+  draft,
+  reason,
+}: {
+  draft: Draft<Charger, ChargerValues>;
+  reason: string;
+}): ReactElement {
+  const { t, volts } = useWords();
+  const fields = nestedFields<"supply", Supply>("supply", draft.form);
+  const circuit = draft.answer(({ supplies }, { id }) => supplies[id] ?? null);
+  const cable = { draft, fields, circuit };
+  return (
+    <Section title={t("chargerEditor.supply.title")}>
+      <Stack gap={16}>
+        <CableAnswer isSecond cable={cable} reason={reason} />
+        <CableFields
+          cable={cable}
+          hint={t("chargerEditor.supply.lengthHint")}
+          labels={{
+            length: t("chargerEditor.supply.length"),
+            dropLimit: t("chargerEditor.supply.dropLimit"),
+          }}
+        />
+        <FixableFindings
+          plan={draft.plan}
+          findings={circuit?.findings ?? []}
+          onFix={draft.fix}
+        />
+        <Choice
+          label={t("chargerEditor.supply.voltage")}
+          options={SUPPLY_VOLTAGES}
+          labelOf={volts}
+          value={fields.values.voltage}
+          onChange={(voltage) => fields.set({ voltage })}
+        />
+        <CableMore
+          cable={cable}
+          title={t("chargerEditor.supply.more")}
+          fuse="makerFuse"
+        />
+      </Stack>
+    </Section>
+  );
+}

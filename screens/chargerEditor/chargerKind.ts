@@ -1,0 +1,88 @@
+import { chargerFieldsOf, findComponent, isStillCharger } from "catalog";
+import { nest, unnest, type Nested } from "components/form/nested";
+import { cableRules } from "screens/cable/cableForm";
+import { hoursRules } from "screens/editing/HoursFields";
+import { placeIn, startsFor, type RowKind } from "screens/editing/rowKind";
+import { RULES } from "screens/editing/rules";
+import {
+  CABLE_DEFAULTS,
+  CHARGER_DEFAULTS,
+  CHARGER_STARTS,
+  feedOfCharger,
+  type Charger,
+  type Plan,
+  type Supply,
+} from "sizing";
+import { newRow } from "store";
+
+type OwnValues = Omit<Charger, "supply" | "outputA"> & {
+  outputA: number | null;
+};
+
+/** Every type has a supply in the form, so that what was typed outlasts a change of type and back. */
+export type ChargerValues = OwnValues & Nested<"supply", Supply>;
+
+const NO_SUPPLY: Supply = { ...CABLE_DEFAULTS, voltage: 12 };
+
+function flattened<Given extends { supply?: Supply | null }>({
+  supply,
+  ...own
+}: Given): Omit<Given, "supply"> & Nested<"supply", Supply> {
+  return { ...own, ...nest("supply", supply ?? NO_SUPPLY) };
+}
+
+export function newCharger({ system }: Plan): ChargerValues {
+  return newRow(system.id, {
+    ...flattened(CHARGER_DEFAULTS),
+    outputA: null,
+    outputV: system.voltage,
+  });
+}
+
+/** An inverter/charger charges through its inverter's cable. */
+export function hasLead(plan: Plan, charger: Pick<Charger, "feed">): boolean {
+  return ["bus", "battery"].includes(feedOfCharger(plan, charger));
+}
+
+export const CHARGER: RowKind<Charger, ChargerValues> = {
+  ...placeIn("chargers"),
+  valuesOf: flattened,
+
+  rowOf(values) {
+    const [supply, own] = unnest<Supply, OwnValues>("supply", values);
+    const charger = {
+      ...own,
+      outputA: own.outputA ?? 0,
+      panelW: own.type === "solar" ? own.panelW : null,
+      supply: own.type === "dcdc" ? supply : null,
+    };
+    const component = findComponent(charger.componentId);
+    return component && !isStillCharger(component, charger)
+      ? { ...charger, componentId: null }
+      : charger;
+  },
+
+  rulesOf: (values, plan) => ({
+    outputA: RULES.amps,
+    outputV: RULES.volts,
+    ...hoursRules(plan),
+    ...(hasLead(plan, values) && cableRules(plan)),
+    ...(values.type === "solar" && {
+      panelW: { ...RULES.watts, optional: true },
+    }),
+    ...(values.type === "dcdc" && nest("supply", cableRules(plan))),
+  }),
+
+  startsOf({ type }, _plan, stored) {
+    if (stored?.type === type) return {};
+    const { supply, ...own } = CHARGER_STARTS[type];
+    return startsFor<ChargerValues>(
+      { ...own, ...(supply && nest("supply", supply)) },
+      flattened(CHARGER_DEFAULTS),
+      stored,
+    );
+  },
+
+  fieldsOf: (component, _values, { system }) =>
+chargerFieldsOf(component, system.voltage),
+};

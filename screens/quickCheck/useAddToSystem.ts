@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { ask } from "components/page/messages";
+import { facts, useWords } from "i18n";
+import { save } from "screens/editing/save";
+import type { LoadValues } from "screens/loadEditor/loadKind";
+import type { Plan } from "sizing";
+import { addPlan, useStore } from "store";
+
+/** Opens a quick check as a new load, in a system of the user's choice or in the one that it was worked out in. */
+export function useAddToSystem(
+  scratch: Plan,
+): (values: Partial<LoadValues>) => Promise<void> {
+  const words = useWords();
+  const { t, volts } = words;
+  const navigation = useNavigation();
+  const systems = useStore((state) => state.data.systems);
+  const fresh = { ...scratch.system, name: t("systemEditor.newTitle") };
+
+  return async (values) => {
+    const systemId =
+      systems.length === 0
+        ? fresh.id
+        : await ask({
+            title: t("quickCheck.chooseSystem"),
+            answers: [...systems, fresh].map(({ id, name, voltage }) => ({
+              label: facts(name, volts(voltage)),
+              value: id,
+            })),
+          });
+    if (systemId === null) return;
+    if (systemId === fresh.id && !(await save(words, addPlan(scratch)))) return;
+    navigation.reset({
+      index: 2,
+      routes: [
+        { name: "Systems" },
+        { name: "Overview", params: { systemId } },
+        { name: "LoadEditor", params: { systemId, values } },
+      ],
+    });
+  };
+}
