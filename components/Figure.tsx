@@ -32,7 +32,13 @@ export function Figure({
   const { fontScale } = useWindowDimensions();
   const [before, after] = stressed ? value.split(stressed) : [];
   return (
-    <View style={[styles.figure, share ? { minWidth: share } : styles.growing, grows && { minWidth: LEAST_CAPTION_WIDTH * fontScale }]}>
+    <View
+      style={[
+        styles.figure,
+        share ? { minWidth: share } : styles.growing,
+        grows && { minWidth: LEAST_CAPTION_WIDTH * fontScale },
+      ]}
+    >
       <Type look="caps" tone="muted">
         {label}
       </Type>

@@ -9,10 +9,7 @@ import { Notice } from "components/Notice";
 import { Fact } from "components/Row";
 import { Choice } from "components/Segments";
 import { useWords } from "i18n";
-import {
-  VESSEL_TYPES,
-  type System,
-} from "sizing";
+import { VESSEL_TYPES, type System } from "sizing";
 import {
   addPlan,
   deleteSystem,
@@ -23,7 +20,13 @@ import {
 } from "store";
 import type { ScreenProps } from "types";
 import { freeName } from "utils/names";
-import { InsulationChoice, insulationLabel, LengthUnitChoice, StandardChoice, VoltageChoice } from "./editing/choices";
+import {
+  InsulationChoice,
+  insulationLabel,
+  LengthUnitChoice,
+  StandardChoice,
+  VoltageChoice,
+} from "./editing/choices";
 import { EditorPage } from "./editing/EditorPage";
 import { RULES } from "./editing/rules";
 import { useEditor } from "./editing/useEditor";
@@ -131,7 +134,7 @@ function SystemEditor({
         }
       >
         <InsulationChoice
- standard={values.wireStandard}
+          standard={values.wireStandard}
           value={values.insulation}
           onChange={(insulation) => form.set({ insulation })}
         />

@@ -107,9 +107,9 @@ function BlockEditor({
           label={t("blockEditor.delete")}
           onPress={() =>
             editor.remove(
-stored.name,
- count > 0
- ? t(`blockEditor.loadsGoTo.${stored.feed}`, { count })
+              stored.name,
+              count > 0
+                ? t(`blockEditor.loadsGoTo.${stored.feed}`, { count })
                 : undefined,
             )
           }

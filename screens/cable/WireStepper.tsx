@@ -73,9 +73,12 @@ export function WireStepper({
           {given ? (
             <Type look="label" aria-live="polite">
               {facts(
-                t(given.cables > 1 ? "ownWire.eachCarries" : "ownWire.carries", {
-                  current: words.amps(given.ampacityA),
-                }),
+                t(
+                  given.cables > 1 ? "ownWire.eachCarries" : "ownWire.carries",
+                  {
+                    current: words.amps(given.ampacityA),
+                  },
+                ),
                 t("ownWire.reach", {
                   length: reachText(words, given, draft.plan.system.lengthUnit),
                 }),

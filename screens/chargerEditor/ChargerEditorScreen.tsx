@@ -16,12 +16,7 @@ import { HoursFields } from "screens/editing/HoursFields";
 import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
 import { ComponentField } from "screens/library/ComponentField";
-import {
-  CHARGER_TYPES,
-  feedOfCharger,
-  findingsAbout,
-  type Plan,
-} from "sizing";
+import { CHARGER_TYPES, feedOfCharger, findingsAbout, type Plan } from "sizing";
 import type { Routes, ScreenProps } from "types";
 import { chargedText, ChargerAnswer } from "./ChargerAnswer";
 import { CHARGER, hasLead, newCharger } from "./chargerKind";
@@ -110,7 +105,9 @@ function ChargerEditor({
         </HoursFields>
         {type === "solar" && <Hint>{t("chargerEditor.solarHint")}</Hint>}
       </Stack>
-      {lead && <CableFields cable={lead} hint={t("chargerEditor.lengthHint")} />}
+      {lead && (
+        <CableFields cable={lead} hint={t("chargerEditor.lengthHint")} />
+      )}
       <FeedChoice
         plan={plan}
         others={inverters}

@@ -84,5 +84,5 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
   },
 
   fieldsOf: (component, _values, { system }) =>
-chargerFieldsOf(component, system.voltage),
+    chargerFieldsOf(component, system.voltage),
 };

@@ -9,8 +9,6 @@ import { useReloadGuard } from "./useReloadGuard";
 
 interface RemoveOptions {
   text?: string;
-  /** Stored before the deletion, which happens only if this succeeds. */
-  first?: Change;
   leave?: () => void;
 }
 
@@ -56,11 +54,10 @@ export function useEditor(
       if (form.validate() && change)
         await finish(() => save(words, change), leave);
     },
-    async remove(name, change, { text, first, leave } = {}) {
+    async remove(name, change, { text, leave } = {}) {
       if (!(await confirmDelete(words, name, text))) return;
-      const whole: Change = (data) => change(first ? first(data) : data);
       const done = t("undo.deleted", { name });
-      await finish(() => saveUndoably(words, whole, done), leave);
+      await finish(() => saveUndoably(words, change, done), leave);
     },
   };
 }

@@ -46,7 +46,10 @@ export function useRowEditor<Row, Values extends { id: string }>(
     remove: (name, text) =>
       editor.remove(
         name,
-        changePlan(systemId, (latest) => kind.without?.(latest, form.values.id) ?? latest),
+        changePlan(
+          systemId,
+          (latest) => kind.without?.(latest, form.values.id) ?? latest,
+        ),
         { text },
       ),
   };

@@ -19,7 +19,9 @@ export function reasonText({ t }: Words, values: LoadValues): string {
     return t("input.checkFields");
   if (values.amount !== null) return t("loadEditor.needsLength");
   return t(
-    values.kind === "inverter" ? "loadEditor.needsRating" : "circuit.needsInput",
+    values.kind === "inverter"
+      ? "loadEditor.needsRating"
+      : "circuit.needsInput",
   );
 }
 

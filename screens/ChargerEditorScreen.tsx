@@ -1,0 +1,1 @@
+export { ChargerEditorScreen } from "./chargerEditor/ChargerEditorScreen";
