@@ -31,7 +31,7 @@ function Figures({ circuit }: { circuit: CircuitResult | null }): ReactElement {
   const sized = circuit?.chosenSize ? circuit : null;
   const isFinal = sized?.status === "ok" && !isLeastSize(sized);
   return (
-    <Wrap gap={8} style={styles.figures}>
+    <Wrap gap={14} style={styles.figures}>
       <Figure
         label={t("circuit.wire")}
         value={wireText(words, circuit)}
@@ -43,7 +43,7 @@ function Figures({ circuit }: { circuit: CircuitResult | null }): ReactElement {
             area: words.amount(sized.minAreaMm2, "mm²", 2),
           })
         }
-        share="41%"
+        share="39%"
         tone={isFinal ? "accent" : "ink"}
       />
       <Figure

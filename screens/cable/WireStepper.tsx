@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "components/buttons";
-import { Divider, Fill, Hint, Line, Wrap } from "components/layout";
+import { Divider, Fill, Hint, Wrap } from "components/layout";
 import { Tap } from "components/Tap";
 import { Type } from "components/Type";
 import { facts, reachText, useWords } from "i18n";
-import type { WireSize } from "sizing";
 import { useStableCallback } from "utils/useStableCallback";
 import type { CableForm } from "./cableForm";
 import { stepsFrom } from "./ownWire";
@@ -60,7 +59,7 @@ export function WireStepper({
   const { t } = words;
   const steps = circuit && stepsFrom(circuit);
   const { ownWire, wireComponentId } = fields.values;
-  const across: WireSize | undefined = steps?.across;
+  const across = steps?.across;
   const given = circuit?.chosenSize && circuit.run.givenWire && circuit;
   const use = useStableCallback((label: string | null) =>
     fields.set({ ownWire: label, wireComponentId: null }),
@@ -68,7 +67,7 @@ export function WireStepper({
   return (
     <View>
       <Divider />
-      <Line gap={0}>
+      <View style={styles.steps}>
         <Fill>
           {given ? (
             <Type look="label" aria-live="polite">
@@ -90,7 +89,7 @@ export function WireStepper({
         </Fill>
         <Step icon="less" to={steps?.thinner?.label} onStep={use} />
         <Step icon="add" to={steps?.thicker?.label} onStep={use} />
-      </Line>
+      </View>
       {(ownWire !== null || wireComponentId !== null) && (
         <Wrap style={styles.links}>
           <Link label={t("ownWire.back")} onPress={() => use(null)} />
@@ -107,6 +106,8 @@ export function WireStepper({
 }
 
 const styles = StyleSheet.create({
+  // Lines the round buttons up with the card's edge, rather than their larger targets.
+  steps: { flexDirection: "row", alignItems: "center", marginRight: -6 },
   idle: { opacity: 0.35 },
   link: { justifyContent: "center" },
   links: { rowGap: 0 },

@@ -16,7 +16,7 @@ export function dropText(
 ): string {
   if (!circuit?.chosenSize) return DASH;
   return circuit.dropV === null
-    ? t("circuit.dropNotChecked")
+    ? t("circuit.notChecked")
     : facts(volts(circuit.dropV), percent(circuit.dropPct));
 }
 

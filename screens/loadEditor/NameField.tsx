@@ -40,7 +40,8 @@ export function NameField({
   draft: { form, cover },
   plan,
 }: NameFieldProps): ReactElement {
-  const { t, language, amount } = useWords();
+  const words = useWords();
+  const { t, language, amount } = words;
   const { vesselType } = plan.system;
   const [query, setQuery] = useState("");
   const [filled, setFilled] = useState<Partial<LoadValues> | null>(null);
@@ -50,7 +51,7 @@ export function NameField({
     : [];
 
   const choose = useStableCallback((device: Device) => {
-    const values = valuesOfDevice(device, plan, language);
+    const values = valuesOfDevice(device, plan, words);
     const earlier = Object.keys(filled ?? {}) as (keyof LoadValues)[];
     form.forget(...earlier.filter((key) => form.values[key] === filled?.[key]));
     form.set(values);

@@ -1,7 +1,7 @@
 import { deviceName, fieldsOfDevice, type Device } from "catalog/devices";
 import { omit } from "components/form/readForm";
+import type { Words } from "i18n";
 import { LOAD_DEFAULTS, type Plan } from "sizing";
-import type { Language } from "utils/languages";
 import { copyName } from "utils/names";
 import type { LoadValues } from "./loadKind";
 
@@ -9,10 +9,14 @@ import type { LoadValues } from "./loadKind";
 export function valuesOfDevice(
   device: Device,
   { system, loads }: Plan,
-  language: Language,
+  { t, language }: Words,
 ): Partial<LoadValues> {
   const { powerW, ...fields } = fieldsOfDevice(device, system.voltage);
-  const name = deviceName(device, language);
+  // "Inverter 1000 W" would go on saying so after its rating is corrected.
+  const name =
+    fields.kind === "inverter"
+      ? t("loadEditor.kindOption.inverter")
+      : deviceName(device, language);
   const optional = ["peakW", "idleW", "makerFuseA", "dropLimitPct"] as const;
   return {
     ...omit(
