@@ -6,18 +6,13 @@ import { AnswerCard, Line, Wrap } from "components/layout";
 import { Type } from "components/Type";
 import { useWords } from "i18n";
 import { DaySwitch, useShownDay } from "screens/planner/shownDay";
-import { sum, type Evaluation, type Plan } from "sizing";
+import { sum, type Plan } from "sizing";
 import { PALETTES } from "utils/theme";
 
 const COLORS = PALETTES.dark.series;
 
 /** Where the day's energy goes, largest first. */
-export function EnergyCard({
-  plan,
-}: {
-  plan: Plan;
-  energy?: Evaluation["energy"];
-}): ReactElement {
+export function EnergyCard({ plan }: { plan: Plan }): ReactElement {
   const { energy } = useShownDay(plan);
   const { t, amount, ampHours, volts, percent } = useWords();
   const ranked = energy.uses

@@ -12,11 +12,9 @@ export {
 } from "sizing/charging/forecast";
 export { gapOf } from "sizing/charging/gap";
 export type { Bank } from "./bank";
-export type { SizingSteps } from "./bankSize";
 export {
   bankVoltageOf,
   capacityOf,
-  matchingArrangements,
   matchingSeries,
   needsExternalBms,
   PARALLEL_SHARE,
@@ -50,8 +48,6 @@ export {
   planBank,
   runtimesOf,
   suggestionsFor,
-  type BankAdvice,
-  type ChemistryOption,
   type Runtime,
 } from "./planner";
 export { bankFixesFor, type BankFix } from "./bankFixes";
