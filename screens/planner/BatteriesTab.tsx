@@ -9,7 +9,7 @@ import { useWords } from "i18n";
 import { ChemistryChoice } from "screens/editing/choices";
 import { FixableFindings } from "screens/fixes/FixableFindings";
 import { findingsAbout, type Plan } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 import { planFor } from "./bankActions";
 import { BatteryCards } from "./BatteryCards";
 import { ChargeChart } from "./ChargeChart";
@@ -22,7 +22,7 @@ import { SizingWorking } from "./SizingWorking";
 import { Suggestions } from "./Suggestions";
 
 function Banks({ plan }: { plan: Plan }): ReactElement {
-  const { bank, findings } = evaluationOf(plan);
+  const { bank, findings } = bankEvaluationOf(plan);
   // This page is itself the answer to "no battery yet".
   const shown = findingsAbout(findings, { kind: "bank" }).filter(
     ({ code }) => code !== "noBattery",
@@ -43,7 +43,7 @@ function Banks({ plan }: { plan: Plan }): ReactElement {
 
 function Details({ plan }: { plan: Plan }): ReactElement | null {
   const { t } = useWords();
-  if (evaluationOf(plan).bank.recommendedAh === 0) return null;
+  if (bankEvaluationOf(plan).bank.recommendedAh === 0) return null;
   return (
     <>
       <Fold title={t("planner.why")}>
@@ -82,7 +82,7 @@ export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
     <FormScroll>
       <Headline plan={plan} />
       <ChemistryChoice
-        value={evaluationOf(stored).bank.demand.chemistry}
+        value={bankEvaluationOf(stored).bank.demand.chemistry}
         onChange={(chemistry) => planFor(words, stored, chemistry)}
       />
       <Stack gap={0}>

@@ -11,7 +11,7 @@ import { batteryLines, useWords } from "i18n";
 import { showRefusal } from "screens/editing/save";
 import { FixableFindings } from "screens/fixes/FixableFindings";
 import { findingsAbout, MAX_BATTERY_ROWS, problemsIn, type Plan } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 
 export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
@@ -19,7 +19,7 @@ export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
   const navigation = useNavigation();
   const systemId = plan.system.id;
   const newId = useNewRowId(plan.batteries);
-  const problems = problemsIn(evaluationOf(plan).findings);
+  const problems = problemsIn(bankEvaluationOf(plan).findings);
 
   function add(): void {
     if (plan.batteries.length >= MAX_BATTERY_ROWS)

@@ -26,8 +26,8 @@ import {
   type ChargeForecast,
   type Plan,
 } from "sizing";
-import { evaluationOf } from "store";
 import { usePalette } from "utils/theme";
+import { bankEvaluationOf } from "./bankEvaluation";
 import { ChargePlot, UNCHARGED_DASHES } from "./ChargePlot";
 import { DaySwitch, useShownDay } from "./shownDay";
 
@@ -123,7 +123,7 @@ export function ChargeChart({ plan }: { plan: Plan }): ReactElement {
   const { t } = words;
   const day = useShownDay(plan);
   const forecast = forecastCharge(day);
-  const shortfall = evaluationOf(plan)
+  const shortfall = bankEvaluationOf(plan)
     .findings.filter((found) => "gap" in found)
     .find((found) => found.day === day.name);
   // A bank that is only recommended can run down without being a warning yet.

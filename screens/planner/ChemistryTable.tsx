@@ -5,13 +5,13 @@ import { Row } from "components/Row";
 import { StatusBadge } from "components/StatusBadge";
 import { sentences, useWords } from "i18n";
 import { compareChemistries, type Plan } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 import { planFor } from "./bankActions";
 
 export function ChemistryTable({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t, ampHours, amount, hours, number } = words;
-  const evaluation = evaluationOf(plan);
+  const evaluation = bankEvaluationOf(plan);
   const { bank, charging } = evaluation;
   return (
     <Stack gap={8}>

@@ -5,7 +5,7 @@ import { Fact } from "components/Row";
 import { Toggle } from "components/Toggle";
 import { facts, useWords } from "i18n";
 import type { Plan } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 import { setCondition } from "./bankActions";
 import { DialSlider, type Dials } from "./dials";
 
@@ -32,7 +32,7 @@ export function Conditions({
       <Card>
         <Fact
           label={t("planner.recommended")}
-          value={ampHours(evaluationOf(plan).bank.recommendedAh)}
+          value={ampHours(bankEvaluationOf(plan).bank.recommendedAh)}
         />
       </Card>
       <DialSlider

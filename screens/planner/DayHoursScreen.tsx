@@ -21,9 +21,10 @@ import {
   type Plan,
   type System,
 } from "sizing";
-import { changePlan, evaluationOf } from "store";
+import { changePlan } from "store";
 import type { ScreenProps } from "types";
 import { readNumber } from "utils/readNumber";
+import { bankEvaluationOf } from "./bankEvaluation";
 import { HoursTable, type TypedHours } from "./HoursTable";
 
 type DayNames = NonNullable<System["dayNames"]>;
@@ -47,7 +48,7 @@ function typedOver(row: DailyHours, texts: TypedHours): DailyHours {
 function DaysAnswer({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t, ampHours } = words;
-  const { days, bank } = evaluationOf(plan);
+  const { days, bank } = bankEvaluationOf(plan);
   const hasChargers = plan.chargers.length > 0;
   return (
     <AnswerCard gap={6}>
@@ -124,7 +125,7 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
     <EditorPage
       title={t("days.title")}
       answer={<DaysAnswer plan={preview} />}
-      briefAnswer={recommendedText(words, evaluationOf(preview).bank)}
+      briefAnswer={recommendedText(words, bankEvaluationOf(preview).bank)}
       refusals={refusals}
       onSave={() => editor.submit(changePlan(system.id, edit))}
     >

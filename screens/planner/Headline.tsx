@@ -5,7 +5,7 @@ import { AnswerCard, Divider, Fill, Hint, Line, Wrap } from "components/layout";
 import { Type } from "components/Type";
 import { facts, mustDeliverText, useWords } from "i18n";
 import { energyKwh, heavyLoadsAhOf, type Bank, type Plan } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 import { setCondition } from "./bankActions";
 
 function InstalledFigures({ bank }: { bank: Bank }): ReactElement {
@@ -73,7 +73,7 @@ function HeavyLoadsOffer({
 export function Headline({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t, amount, ampHours, volts } = words;
-  const evaluation = evaluationOf(plan);
+  const evaluation = bankEvaluationOf(plan);
   const { bank, days, decidingDay } = evaluation;
   const { recommendedAh, installedAh, installedV, demand } = bank;
   const { id, voltage } = plan.system;

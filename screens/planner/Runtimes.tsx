@@ -1,13 +1,13 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Hint, Stack } from "components/layout";
 import { Fact } from "components/Row";
 import { useWords, type Words } from "i18n";
 import { runtimesOf, type Plan, type Runtime } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 
 const DAYS_FROM_H = 72;
 
-function runtimeText(words: Words, { hours }: Runtime): string {
+function runtimeText(words: Words, hours: Runtime["hours"]): string {
   const { t } = words;
   if (hours === null) return t("planner.runtime.noDraw");
   if (hours < 1) return t("planner.runtime.underOneHour");
@@ -16,17 +16,29 @@ function runtimeText(words: Words, { hours }: Runtime): string {
   });
 }
 
+// Most steps of a slider leave a hundred of these as they are.
+const RuntimeRow = memo(function RuntimeRow({
+  name,
+  hours,
+}: {
+  name: string;
+  hours: Runtime["hours"];
+}): ReactElement {
+  const words = useWords();
+  return <Fact label={name} value={runtimeText(words, hours)} />;
+});
+
 export function Runtimes({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
-  const evaluation = evaluationOf(plan);
+  const evaluation = bankEvaluationOf(plan);
   const names = new Map(plan.loads.map(({ id, name }) => [id, name]));
   return (
     <Stack gap={8}>
       {runtimesOf(evaluation).map((runtime) => (
-        <Fact
+        <RuntimeRow
           key={runtime.loadId}
-          label={names.get(runtime.loadId) ?? ""}
-          value={runtimeText(words, runtime)}
+          name={names.get(runtime.loadId) ?? ""}
+          hours={runtime.hours}
         />
       ))}
       <Hint>

@@ -4,7 +4,7 @@ import { Fact } from "components/Row";
 import { Type } from "components/Type";
 import { lastingSteps, sizeSteps, useWords, type BankStep } from "i18n";
 import type { Plan } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 
 function Steps({ steps }: { steps: BankStep[] }): ReactElement[] {
   return steps.map(({ label, value, how }) => (
@@ -18,7 +18,7 @@ function Steps({ steps }: { steps: BankStep[] }): ReactElement[] {
 /** A row a step, with the running Ah. */
 export function SizingWorking({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
-  const { decidingDay } = evaluationOf(plan);
+  const { decidingDay } = bankEvaluationOf(plan);
   const lasting = lastingSteps(words, plan.system, decidingDay);
   return (
     <Stack gap={10}>

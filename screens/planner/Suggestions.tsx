@@ -20,7 +20,7 @@ import {
   type Plan,
   type Suggestion,
 } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 import { applySuggestion } from "./bankActions";
 
 function isInstalled(
@@ -60,7 +60,7 @@ function remarksOn(words: Words, suggestion: Suggestion): string {
 export function Suggestions({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t, amount } = words;
-  const evaluation = evaluationOf(plan);
+  const evaluation = bankEvaluationOf(plan);
   const { chemistry } = evaluation.bank.demand;
   const suggestions = suggestionsFor(plan, evaluation, chemistry, components);
   return (

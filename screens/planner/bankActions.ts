@@ -11,7 +11,8 @@ import {
   type Plan,
   type Suggestion,
 } from "sizing";
-import { changePlan, evaluationOf, newRow } from "store";
+import { changePlan, newRow } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 
 function mayReplace({ t }: Words, text: string): Promise<boolean> {
   return confirm(t("planner.replace"), {
@@ -52,7 +53,7 @@ export async function planFor(
   chemistry: Chemistry,
 ): Promise<void> {
   const { t } = words;
-  const evaluation = evaluationOf(plan);
+  const evaluation = bankEvaluationOf(plan);
   if (chemistry === evaluation.bank.demand.chemistry) return;
   const change = changePlan(plan.system.id, withChemistry(chemistry));
   if (plan.batteries.length === 0) return void (await save(words, change));

@@ -8,8 +8,9 @@ import {
   type Plan,
   type PlanEdit,
 } from "sizing";
-import { changePlan, evaluationOf } from "store";
+import { changePlan } from "store";
 import type { NumberRule } from "utils/readNumber";
+import { bankEvaluationOf } from "./bankEvaluation";
 
 /** A value of the plan that a slider sets. */
 interface Dial {
@@ -32,7 +33,7 @@ const DIALS = {
   depth: {
     rule: RULES.dodPct,
     step: 5,
-    valueIn: (plan) => evaluationOf(plan).bank.demand.dodPct,
+    valueIn: (plan) => bankEvaluationOf(plan).bank.demand.dodPct,
     edit: withDepth,
   },
   coldest: {

@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { Segments } from "components/Segments";
 import { useWords } from "i18n";
 import type { Day, DayIndex, Plan } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf } from "./bankEvaluation";
 
 /** By system id, so that every tab shows the same day. */
 const useChosenDays = create<Partial<Record<string, DayIndex>>>(() => ({}));
@@ -11,7 +11,7 @@ const useChosenDays = create<Partial<Record<string, DayIndex>>>(() => ({}));
 /** The kind of day that the user switched to, or else the one that decides the bank. */
 export function useShownDay(plan: Plan): Day {
   const chosen = useChosenDays((days) => days[plan.system.id]);
-  const { days, decidingDay } = evaluationOf(plan);
+  const { days, decidingDay } = bankEvaluationOf(plan);
   return days.find(({ index }) => index === chosen) ?? decidingDay;
 }
 

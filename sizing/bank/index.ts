@@ -40,6 +40,7 @@ export {
   powerOf,
   type LoadUse,
 } from "./energy";
+export { evaluateBank, type BankEvaluation } from "./evaluateBank";
 export type { Gap } from "./figures";
 export type { Day } from "./measureDays";
 export {
