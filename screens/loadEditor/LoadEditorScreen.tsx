@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { QuietLink } from "components/buttons";
 import { Field } from "components/form/Field";
 import { Stack } from "components/layout";
-import { showToast } from "components/page/toast";
 import { useWords } from "i18n";
 import { answerOf } from "screens/cable/CableAnswer";
 import { CableComponent } from "screens/cable/CableComponent";
@@ -14,9 +13,8 @@ import { EditorPage } from "screens/editing/EditorPage";
 import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
 import { feedOfLoad, findingsAbout, LOAD_KINDS, type Plan } from "sizing";
-import { newRow } from "store";
-import type { ScreenProps } from "types";
-import { copyName, freeName } from "utils/names";
+import type { Routes, ScreenProps } from "types";
+import { freeName } from "utils/names";
 import { AmountFields } from "./AmountFields";
 import { applianceAnswerOf } from "./applianceAnswer";
 import {
@@ -28,19 +26,20 @@ import {
 import { LOAD, newLoad } from "./loadKind";
 import { NameField } from "./NameField";
 import { StartUpOffer } from "./StartUpOffer";
+import { useDuplicate } from "./useDuplicate";
 import { UseFields } from "./UseFields";
-
-type Props = ScreenProps<"LoadEditor">;
 
 function LoadEditor({
   plan,
-  route,
-  navigation,
-}: Props & { plan: Plan }): ReactElement {
+  params,
+}: {
+  plan: Plan;
+  params: Routes["LoadEditor"];
+}): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { id: systemId, blocks } = plan.system;
-  const editor = useRowEditor(LOAD, plan, route.params, () =>
+  const { blocks } = plan.system;
+  const editor = useRowEditor(LOAD, plan, params, () =>
     newLoad(
       plan,
       freeName(plan.loads, (number) => t("loadEditor.defaultName", { number })),
@@ -55,21 +54,7 @@ function LoadEditor({
     findingsAbout(evaluation.findings, { kind: "load", id }),
   );
   const offeredSlot = offered?.category === "wire" ? "wire" : "fuse";
-
-  function duplicate(): Promise<void> {
-    const { loads } = editor.plan;
-    const identity = newRow(systemId, { name: copyName(name.trim(), loads) });
-    return editor.save({
-      also(saved) {
-        const load = LOAD.find(saved, id);
-        return load ? LOAD.put(saved, { ...load, ...identity }) : saved;
-      },
-      leave() {
-        navigation.replace("LoadEditor", { systemId, id: identity.id });
-        showToast(t("loadEditor.duplicated", { name: identity.name }), false);
-      },
-    });
-  }
+  const duplicate = useDuplicate(editor, plan);
 
   // With no block, a small load has little reason to leave the bus.
   const isFeedRare = kind === "dc" && blocks.length === 0;
@@ -123,14 +108,7 @@ function LoadEditor({
       )}
       {!isNew && (
         <Stack gap={0}>
-          <QuietLink
-            label={t(
-              editor.isDirty
-                ? "loadEditor.saveAndDuplicate"
-                : "loadEditor.duplicate",
-            )}
-            onPress={duplicate}
-          />
+          <QuietLink label={t("loadEditor.duplicate")} onPress={duplicate} />
           <QuietLink
             label={t("loadEditor.delete")}
             onPress={() => editor.remove(LOAD.find(plan, id)?.name ?? name)}
@@ -141,10 +119,12 @@ function LoadEditor({
   );
 }
 
-export function LoadEditorScreen(props: Props): ReactElement {
+export function LoadEditorScreen({
+  route: { params },
+}: ScreenProps<"LoadEditor">): ReactElement {
   return (
-    <WithPlan systemId={props.route.params.systemId}>
-      {(plan) => <LoadEditor {...props} plan={plan} />}
+    <WithPlan systemId={params.systemId}>
+      {(plan) => <LoadEditor params={params} plan={plan} />}
     </WithPlan>
   );
 }

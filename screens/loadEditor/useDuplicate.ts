@@ -1,0 +1,55 @@
+import { useNavigation, StackActions } from "@react-navigation/native";
+import { ask } from "components/page/messages";
+import { showToast } from "components/page/toast";
+import { useWords } from "i18n";
+import type { RowEditor } from "screens/editing/useRowEditor";
+import type { Load, Plan } from "sizing";
+import { newRow } from "store";
+import { copyName } from "utils/names";
+import { LOAD, type LoadValues } from "./loadKind";
+
+/** Stores a copy of the load and opens it. Where the form has changes, it asks which of the two they are for. */
+export function useDuplicate(
+  editor: RowEditor<Load, LoadValues>,
+  plan: Plan,
+): () => Promise<void> {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const { form, isDirty } = editor;
+  const { id, systemId } = form.values;
+
+  return async () => {
+    if (!form.validate()) return;
+    const changed = isDirty
+      ? await ask({
+          title: t("loadEditor.duplicateChanges.title"),
+          answers: (["both", "copy"] as const).map((value) => ({
+            label: t(`loadEditor.duplicateChanges.${value}`),
+            value,
+          })),
+        })
+      : "both";
+    if (changed === null) return;
+
+    const original = changed === "copy" && LOAD.find(plan, id);
+    const { loads } = original ? plan : editor.plan;
+    const name = form.values.name.trim();
+    const isTaken = loads.some((load) => load.name === name);
+    const copy = newRow(systemId, {
+      name: isTaken ? copyName(name, loads) : name,
+    });
+    await editor.save({
+      also(saved) {
+        const load = LOAD.find(saved, id);
+        const both = load ? LOAD.put(saved, { ...load, ...copy }) : saved;
+        return original ? LOAD.put(both, original) : both;
+      },
+      leave() {
+        navigation.dispatch(
+          StackActions.replace("LoadEditor", { systemId, id: copy.id }),
+        );
+        showToast(t("loadEditor.duplicated", { name: copy.name }), false);
+      },
+    });
+  };
+}
