@@ -5,17 +5,8 @@ import {
   type Battery,
   type Charger,
   type Component,
-  type Load,
   type Voltage,
 } from "sizing";
-
-export function loadFieldsOf(
-  component: Component,
-): Partial<Pick<Load, "wireComponentId" | "fuseComponentId">> {
-  return component.category === "wire"
-    ? { wireComponentId: component.id }
-    : { fuseComponentId: component.id };
-}
 
 /** What names the battery and makes it match the system. */
 export function batteryFieldsOf(

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { View } from "react-native";
 import { QuietLink } from "components/buttons";
 import { Fold } from "components/Fold";
@@ -15,7 +15,7 @@ import { BatteryCards } from "./BatteryCards";
 import { ChargeChart } from "./ChargeChart";
 import { ChemistryTable } from "./ChemistryTable";
 import { Conditions } from "./Conditions";
-import { DialSlider, useDialledPlan } from "./dials";
+import { DialSlider, useDials } from "./dials";
 import { Headline } from "./Headline";
 import { Runtimes } from "./Runtimes";
 import { SizingWorking } from "./SizingWorking";
@@ -75,9 +75,7 @@ function DaysLink({ plan }: { plan: Plan }): ReactElement | null {
 export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const [plan, dials] = useDialledPlan(stored);
-  // The headline answers a key or a slider at once, and the rest of the page follows.
-  const trailing = useDeferredValue(plan);
+  const { plan, trailing, dials } = useDials(stored);
   return (
     <FormScroll>
       <Headline plan={plan} />

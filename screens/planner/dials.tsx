@@ -1,4 +1,10 @@
-import { useState, type ReactElement } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from "react";
 import { RULES } from "screens/editing/rules";
 import { SavedSlider } from "screens/editing/SavedSlider";
 import {
@@ -57,18 +63,48 @@ export interface Dials {
   preview(name: DialName, value: number | null): void;
 }
 
-/** The stored plan with a slider where it stands, which during a drag is not stored yet. */
-export function useDialledPlan(stored: Plan): [Plan, Dials] {
-  const [moved, setMoved] = useState<{ name: DialName; value: number } | null>(
-    null,
+interface Move {
+  name: DialName;
+  value: number;
+}
+
+/** A drag that pauses this long is looking at the page. */
+const PAUSE_MS = 80;
+
+function planAt(stored: Plan, move: Move | null): Plan {
+  return move ? DIALS[move.name].edit(move.value)(stored) : stored;
+}
+
+export function useDials(stored: Plan): {
+  /** With a slider where it stands, which during a drag is not stored yet. */
+  plan: Plan;
+  /** With it where it last paused, for what is too slow to draw at each step. */
+  trailing: Plan;
+  dials: Dials;
+} {
+  const [move, setMove] = useState<Move | null>(null);
+  const [paused, setPaused] = useState<Move | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setPaused(move), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [move]);
+  const shown = move && paused;
+  const plan = useMemo(() => planAt(stored, move), [stored, move]);
+  const trailing = useDeferredValue(
+    useMemo(() => planAt(stored, shown), [stored, shown]),
   );
-  const preview: Dials["preview"] = (name, value) =>
-    setMoved((before) => {
-      if (value !== null) return { name, value };
-      return before?.name === name ? null : before;
-    });
-  const plan = moved ? DIALS[moved.name].edit(moved.value)(stored) : stored;
-  return [plan, { stored, preview }];
+  const dials = useMemo<Dials>(
+    () => ({
+      stored,
+      preview: (name, value) =>
+        setMove((before) => {
+          if (value !== null) return { name, value };
+          return before?.name === name ? null : before;
+        }),
+    }),
+    [stored],
+  );
+  return { plan, trailing, dials };
 }
 
 export function DialSlider({

@@ -1,7 +1,6 @@
 export {
   chargeCurrentOf,
   chargedAhOf,
-  dailyAhOf,
   PANEL_YIELD,
 } from "sizing/charging/chargers";
 export { STEPS_PER_DAY } from "sizing/charging/cycle";

@@ -48,14 +48,6 @@ export function chargedAhOf(
   return chargeCurrentOf(charger, voltage) * hoursOn(charger, day);
 }
 
-export function dailyAhOf({
-  enabled,
-  outputA,
-  hoursPerDay,
-}: Pick<Charger, "enabled" | "outputA" | "hoursPerDay">): number {
-  return enabled ? outputA * hoursPerDay : 0;
-}
-
 /** The chargers that count. */
 export function sourcesOf(
   chargers: readonly Charger[],
