@@ -53,8 +53,6 @@ export const LOAD_DEFAULTS = {
   feed: "bus",
 } satisfies Partial<Load>;
 
-export const NEW_INVERTER_IDLE_W = 15;
-
 export const BATTERY_DEFAULTS = {
   unitAh: 100,
   seriesCount: 1,

@@ -96,10 +96,18 @@ export function sizerFor(
     load?: Load,
   ): CircuitResult {
     const insulation = cable.insulation ?? system.insulation;
+    // Field by field: without a JIT, spreading these three would double the time of a key.
     return sizeRun({
-      ...source,
-      ...current,
-      ...limit,
+      voltage: source.voltage,
+      fuseRequirement: source.fuseRequirement,
+      upstream: source.upstream,
+      currentA: current.currentA,
+      basis: current.basis,
+      dropCurrentA: current.dropCurrentA,
+      chargeA: current.chargeA,
+      limitPct: limit.limitPct,
+      limitSource: limit.limitSource,
+      chargeLimitPct: limit.chargeLimitPct,
       subject,
       standard: system.wireStandard,
       insulation,
