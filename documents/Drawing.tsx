@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import Svg, { G, Path, Rect, Text } from "react-native-svg";
 import { attributesOf } from "./attributes";
 import { SYSTEM_FONTS } from "./markup";
-import type { Block } from "./shapes";
+import type { Strip } from "./shapes";
 
 const ELEMENTS = { path: Path, rect: Rect };
 const FONT = Platform.select({
@@ -13,26 +13,29 @@ const FONT = Platform.select({
 });
 
 interface DrawingProps {
-  block: Block;
+  strip: Strip;
   width: number;
   scale: number;
 }
 
-/** One SVG a block, because one tall SVG crashes Android and goes blank on iOS. */
+/** One SVG a strip, because one tall SVG crashes Android and goes blank on iOS. */
 export const Drawing = memo(function Drawing({
-  block,
+  strip,
   width,
   scale,
 }: DrawingProps): ReactElement {
+  // On phones react-native-svg cuts a size down to a whole number, which would leave gaps in the wires.
+  const drawnWidth = Math.ceil(width * scale);
+  const drawnHeight = Math.ceil(strip.height * scale);
   return (
     <Svg
-      width={width * scale}
-      height={block.height * scale}
-      viewBox={`0 0 ${width} ${block.height}`}
+      width={drawnWidth}
+      height={drawnHeight}
+      viewBox={`0 0 ${drawnWidth / scale} ${drawnHeight / scale}`}
       preserveAspectRatio="none"
     >
       <G fontFamily={FONT}>
-        {block.shapes.map((shape, index) => {
+        {strip.shapes.map((shape, index) => {
           if (shape.kind === "text") {
             return (
               <Text key={index} {...attributesOf(shape)}>

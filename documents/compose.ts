@@ -6,39 +6,19 @@ import {
   findingText,
   subjectName,
   systemText,
-  type Words,
 } from "i18n";
-import { problemsIn, type Evaluation, type Plan } from "sizing";
+import { problemsIn, type Finding } from "sizing";
+import { diagramOf } from "./diagram/diagram";
+import { drawDiagram } from "./diagram/drawDiagram";
+import { drawPartsList } from "./parts/drawPartsList";
+import { partsListOf } from "./parts/partsList";
+import type { Source } from "./source";
+import type { Strip } from "./shapes";
+import { textStrip, type Paragraph } from "./typeset";
 
-import { diagramOf } from "./diagram";
-import { drawDiagram } from "./drawDiagram";
-import { drawPartsList } from "./drawPartsList";
-import { partsListOf } from "./partsList";
-import { block, type Block } from "./shapes";
-import { typeset, type Paragraph } from "./typeset";
-
-export interface DocumentRequest {
+export interface DocumentRequest extends Source {
   kind: "diagram" | "parts";
-  plan: Plan;
-  evaluation: Evaluation;
-  words: Words;
   date: Date;
-}
-
-export interface Composition {
-  blocks: Block[];
-  /** A table's head, and the rows above which a new page repeats it. */
-  table: { head: Block; rows: readonly Block[] } | null;
-}
-
-function textBlock(
-  paragraphs: Paragraph[],
-  width: number,
-  above: number,
-  below = 0,
-): Block {
-  const { shapes, bottom } = typeset(paragraphs, 0, above, width);
-  return block(bottom + below, shapes);
 }
 
 export function titleOf({ kind, plan, words }: DocumentRequest): string {
@@ -48,13 +28,13 @@ export function titleOf({ kind, plan, words }: DocumentRequest): string {
 function heading(
   { kind, plan: { system }, words, date }: DocumentRequest,
   width: number,
-): Block {
+): Strip {
   const day = date.toLocaleDateString(words.language, {
     year: "numeric",
     month: "long",
     day: "numeric",
   });
-  return textBlock(
+  return textStrip(
     [
       ["title", system.name],
       [
@@ -71,65 +51,66 @@ function heading(
 function assumptions(
   { kind, plan: { system }, words }: DocumentRequest,
   width: number,
-): Block {
+): Strip {
   const { t } = words;
   const texts = [
     t(`documents.${kind}Key`),
+    t("documents.notIncluded"),
     ...assumptionTexts(words, system.wireStandard, system.insulation),
     t(`documents.${kind}Routing`),
     ...batteryFuseTexts(words, system, true),
   ];
-  return textBlock(
+  return textStrip(
     [
       ["strong", t("working.assumptions")],
       ...texts.map((text): Paragraph => ["detail", text]),
-      ["strong", t("app.disclaimer")],
     ],
     width,
     18,
   );
 }
 
-/** Nobody should buy from a list without knowing what is wrong with the plan. */
-function problems(
-  { plan, evaluation, words }: DocumentRequest,
-  width: number,
-): Block[] {
-  const missing =
-    plan.loads.length === 0
-      ? [textBlock([["plain", words.t("documents.noLoads")]], width, 10)]
-      : [];
-  const found = problemsIn(evaluation.findings).map((finding) =>
-    textBlock(
-      [
-        [
-          "alert",
-          facts(
-            findingHeadline(words, finding),
-            subjectName(words, plan, finding.subject),
-          ),
-        ],
-        ["detail", findingText(words, finding)],
-      ],
-      width,
-      10,
-    ),
-  );
-  return [...missing, ...found];
+function problemText({ plan, words }: Source, found: Finding): Paragraph[] {
+  const about = subjectName(words, plan, found.subject);
+  return [
+    ["alert", facts(findingHeadline(words, found), about)],
+    ["detail", findingText(words, found)],
+  ];
+}
+
+/** Without the disclaimer, which a printed page has in its foot. */
+export function composeBody(request: DocumentRequest, width: number): Strip[] {
+  const { kind, plan, evaluation, words } = request;
+  const problems = problemsIn(evaluation.findings);
+  const isAboutAll = ({ subject }: Finding): boolean =>
+    subject.kind === "system";
+  // The diagram marks each problem where it is. Nobody should buy from a list without knowing them either.
+  const body =
+    kind === "diagram"
+      ? drawDiagram(words, diagramOf(request), width)
+      : [
+          ...drawPartsList(words, partsListOf(request), width),
+          ...problems
+            .filter((found) => !isAboutAll(found))
+            .map((found) => textStrip(problemText(request, found), width, 10)),
+        ];
+  return [
+    heading(request, width),
+    ...problems
+      .filter(isAboutAll)
+      .map((found) => textStrip(problemText(request, found), width, 0, 12)),
+    ...body,
+    ...(plan.loads.length === 0
+      ? [textStrip([["plain", words.t("documents.noLoads")]], width, 10)]
+      : []),
+    { ...assumptions(request, width), keepWithNext: true },
+  ];
 }
 
 /** Lays a document out for one width. */
-export function compose(request: DocumentRequest, width: number): Composition {
-  const { kind, plan, evaluation, words } = request;
-  const table =
-    kind === "parts"
-      ? drawPartsList(words, partsListOf(words, plan, evaluation), width)
-      : null;
-  const body = table
-    ? [table.head, ...table.rows, ...problems(request, width)]
-    : drawDiagram(words, diagramOf(words, plan, evaluation), width);
-  return {
-    blocks: [heading(request, width), ...body, assumptions(request, width)],
-    table,
-  };
+export function compose(request: DocumentRequest, width: number): Strip[] {
+  return [
+    ...composeBody(request, width),
+    textStrip([["strong", request.words.t("app.disclaimer")]], width, 4),
+  ];
 }

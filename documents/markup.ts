@@ -27,8 +27,8 @@ function element(shape: Shape): string {
 
 export function svgOf({ width, height, placed }: DrawnPage): string {
   const groups = placed.map(
-    ({ x, y, block }) =>
-      `<g transform="translate(${x} ${y})">${block.shapes.map(element).join("")}</g>`,
+    ({ x, y, strip }) =>
+      `<g transform="translate(${x} ${y})">${strip.shapes.map(element).join("")}</g>`,
   );
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" font-family="${SYSTEM_FONTS}">` +

@@ -1,13 +1,8 @@
 import { facts } from "i18n";
-import { sum } from "sizing";
-import {
-  compose,
-  titleOf,
-  type Composition,
-  type DocumentRequest,
-} from "./compose";
-import { block, type Block } from "./shapes";
-import { typeset } from "./typeset";
+import { heightOf, splitIntoColumns } from "./columns";
+import { compose, composeBody, titleOf, type DocumentRequest } from "./compose";
+import type { Strip } from "./shapes";
+import { textStrip } from "./typeset";
 
 export interface Size {
   width: number;
@@ -17,7 +12,7 @@ export interface Size {
 export interface Placed {
   x: number;
   y: number;
-  block: Block;
+  strip: Strip;
 }
 
 export interface DrawnPage extends Size {
@@ -56,29 +51,15 @@ export function paperFor(regionCode: string | null): Size {
   return LETTER_REGIONS.includes(regionCode ?? "") ? LETTER : A4;
 }
 
-function splitIntoColumns(
-  { blocks, table }: Composition,
-  height: number,
-): Placed[][] {
-  const columns: Placed[][] = [];
-  let column: Placed[] = [];
-  let y = Infinity;
-  const place = (next: Block): void => {
-    column.push({ x: MARGIN, y: MARGIN + y, block: next });
-    y += next.height;
-  };
-  for (const next of blocks) {
-    if (y + next.height > height) {
-      column = [];
-      columns.push(column);
-      y = 0;
-      if (table?.rows.includes(next)) place(table.head);
-    }
-    place(next);
-  }
-  return columns;
+function stacked(column: readonly Strip[], x: number): Placed[] {
+  let y = MARGIN;
+  return column.map((strip) => {
+    y += strip.height;
+    return { x, y: y - strip.height, strip };
+  });
 }
 
+/** A page may be handed on alone, so each says what it belongs to and carries the disclaimer. */
 export function printPages(
   request: DocumentRequest,
   paperInPoints: Size,
@@ -88,26 +69,24 @@ export function printPages(
     height: Math.round(paperInPoints.height / POINTS_PER_UNIT),
   };
   const width = paper.width - 2 * MARGIN;
-  const footer = (page: number, pages: number): Block => {
-    const text = facts(
-      titleOf(request),
-      request.words.t("documents.page", { page, pages }),
+  const { t } = request.words;
+  const footer = (page: number, pages: number): Strip =>
+    textStrip(
+      [
+        ["label", t("app.disclaimer")],
+        ["detail", facts(titleOf(request), t("documents.page", { page, pages }))],
+      ],
+      width,
+      12,
     );
-    const { shapes, bottom } = typeset([["detail", text]], 0, 10, width);
-    return block(bottom, shapes);
-  };
   const bodyHeight = paper.height - 2 * MARGIN - footer(99, 99).height;
-  const columns = splitIntoColumns(compose(request, width), bodyHeight);
+  const columns = splitIntoColumns(composeBody(request, width), bodyHeight, "page");
   return columns.map((column, index) => ({
     width: paper.width,
     height: paper.height - SPILL_GUARD,
     placed: [
-      ...column,
-      {
-        x: MARGIN,
-        y: MARGIN + bodyHeight,
-        block: footer(index + 1, columns.length),
-      },
+      ...stacked(column, MARGIN),
+      { x: MARGIN, y: MARGIN + bodyHeight, strip: footer(index + 1, columns.length) },
     ],
   }));
 }
@@ -124,29 +103,27 @@ export interface Poster extends DrawnPage {
   scale: number;
 }
 
+/** As many as make the picture about square, and no higher than they need be. */
+function evenColumns(strips: Strip[], pitch: number): Strip[][] {
+  const total = heightOf(strips);
+  if (total <= ONE_COLUMN_HEIGHT) return [strips];
+  const count = Math.max(2, Math.round(Math.sqrt(total / pitch)));
+  for (let height = total / count; ; height *= 1.04) {
+    const columns = splitIntoColumns(strips, height, "column");
+    if (columns.length <= count) return columns;
+  }
+}
+
 /** The whole document as one picture. A long one continues in columns, so that it stays legible. */
 export function poster(request: DocumentRequest): Poster {
-  const composition = compose(request, POSTER_COLUMN_WIDTH);
-  const heights = composition.blocks.map((each) => each.height);
-  const total = sum(heights, (height) => height);
   const pitch = POSTER_COLUMN_WIDTH + MARGIN;
-  const count =
-    total <= ONE_COLUMN_HEIGHT
-      ? 1
-      : Math.max(2, Math.round(Math.sqrt(total / pitch)));
-  const columns = splitIntoColumns(
-    composition,
-    total / count +
-      Math.max(...heights) +
-      (composition.table?.head.height ?? 0),
-  );
-
+  const columns = evenColumns(compose(request, POSTER_COLUMN_WIDTH), pitch);
   const placed = columns.flatMap((column, index) =>
-    column.map((each) => ({ ...each, x: each.x + index * pitch })),
+    stacked(column, MARGIN + index * pitch),
   );
   const width = columns.length * pitch + MARGIN;
   const height =
-    Math.max(...placed.map((each) => each.y + each.block.height)) + MARGIN;
+Math.max(...columns.map(heightOf)) + 2 * MARGIN;
   const scale = Math.min(
     SHARPEST_SCALE,
     MAX_SIDE_PX / Math.max(width, height),

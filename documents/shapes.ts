@@ -32,12 +32,22 @@ export interface RectShape {
   weight: number;
 }
 
-/** A strip of a document that no page break splits. Its shapes start from its own top left. */
-export interface Block {
+/** Where a document goes on when it has filled its height. */
+export type Next = "page" | "column";
+
+/** What a break adds to the end of one column and to the start of the next. */
+export interface Seam {
+  closing: Strip | null;
+  opening: Strip;
+}
+
+/** A piece of a document that no page break splits. Its shapes start from its own top left. */
+export interface Strip {
   height: number;
   shapes: Shape[];
-  /** Its words in reading order, for screen readers. */
-  text: string;
+  keepWithNext?: boolean;
+  /** For a break just above this strip. */
+  seam?: (next: Next) => Seam;
 }
 
 export function path(d: string, color: string, weight = 1): PathShape {
@@ -54,9 +64,13 @@ export function rect(
   return { kind: "rect", x, y, width, height, ...look };
 }
 
-export function block(height: number, shapes: Shape[]): Block {
-  const text = shapes
+export function strip(height: number, shapes: Shape[]): Strip {
+  return { height: Math.ceil(height), shapes };
+}
+
+/** Its words in reading order, for screen readers. */
+export function textOf({ shapes }: Strip): string {
+  return shapes
     .flatMap((shape) => (shape.kind === "text" ? [shape.text] : []))
     .join(" ");
-  return { height: Math.ceil(height), shapes, text };
 }

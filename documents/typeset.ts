@@ -1,74 +1,67 @@
 import { keepTogether } from "utils/keepTogether";
-import { PAPER } from "utils/theme";
-import type { TextShape } from "./shapes";
+import { leftToRight } from "./direction";
+import { strip, type Strip, type TextShape } from "./shapes";
+import { STYLES, widthOf, type Style } from "./textStyles";
 
-const STYLES = {
-  title: { size: 20, bold: true, color: PAPER.ink },
-  strong: { size: 12, bold: true, color: PAPER.ink },
-  plain: { size: 12, bold: false, color: PAPER.ink },
-  detail: { size: 11, bold: false, color: PAPER.muted },
-  label: { size: 10, bold: true, color: PAPER.muted },
-  alert: { size: 11, bold: true, color: PAPER.alert },
-} as const;
-
-export type Style = keyof typeof STYLES;
 export type Paragraph = [style: Style, text: string];
 
 const LINE_HEIGHT = 1.42;
-const BOLD_WIDENING = 1.13;
+/** A word that is too wide is set smaller, down to this share, before it is broken. No column is narrower than this share of the page. */
+const LEAST_SHRINK = 0.68;
+const LETTER_WITH_MARKS = /.[\p{M}\p{Emoji_Modifier}]*(\u200d.\p{M}*)*/gu;
 
-// Documents use the device's own sans-serif, which cannot be measured here.
-// These widths, in ems, cover Helvetica, Roboto and the wider DejaVu Sans.
-const WIDTHS: [RegExp, number][] = [
-  [/[ \u00a0ijlIJ.,:;'|·]/, 0.34],
-  [/[frt()/!²-]/, 0.42],
-  [/[mwMW@%&æœÆŒ]/, 1],
-  [/[a-z0-9ß-ÿ]/, 0.64],
-  [/[A-ZÀ-Þ]/, 0.79],
-  [/[ -~×÷≥≤–°Ω]/, 0.85],
-  [/[\u00a1-\u052f]/, 1.1],
-];
-const WIDEST = 1.3;
-const known = new Map<string, number>();
-
-function emsOf(character: string): number {
-  const ems =
-    known.get(character) ??
-    WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ??
-    WIDEST;
-  known.set(character, ems);
-  return ems;
+/** A number and its unit count as one word. */
+function wordsOf(text: string): string[] {
+  return keepTogether(text)
+    .split(/[^\S\u00a0]+/)
+    .filter(Boolean)
+    .map((word) => word.replaceAll("\u00a0", " "));
 }
 
-export function widthOf(text: string, style: Style): number {
-  const { size, bold } = STYLES[style];
-  let ems = 0;
-  for (const character of text) ems += emsOf(character);
-  return ems * size * (bold ? BOLD_WIDENING : 1);
+/** The narrowest column that sets these paragraphs at their full size. */
+export function leastWidthOf(paragraphs: readonly Paragraph[]): number {
+  let least = 0;
+  for (const [style, text] of paragraphs)
+    for (const word of wordsOf(text))
+      least = Math.max(least, widthOf(word, style));
+  return Math.ceil(least);
 }
 
-/** Breaks at spaces, but not between a number and its unit, and inside a word only if it has to. */
-function wrap(text: string, style: Style, width: number): string[] {
-  const lines: string[] = [];
-  let line = "";
-  for (const glued of keepTogether(text).split(/[^\S\u00a0]+/)) {
-    const word = glued.replaceAll("\u00a0", " ");
-    const joined = line ? `${line} ${word}` : word;
-    if (widthOf(joined, style) <= width) {
-      line = joined;
-      continue;
-    }
-    if (line) lines.push(line);
-    line = "";
-    for (const character of word) {
-      if (line && widthOf(line + character, style) > width) {
-        lines.push(line);
-        line = "";
-      }
-      line += character;
-    }
+interface Line {
+  text: string;
+  width: number;
+}
+
+function fill(
+  pieces: readonly string[],
+  between: string,
+  style: Style,
+  room: number,
+): Line[] {
+  const gap = widthOf(between, style);
+  const lines: Line[] = [];
+  for (const text of pieces) {
+    const width = widthOf(text, style);
+    const last = lines.at(-1);
+    if (last && last.width + gap + width <= room) {
+      last.text += between + text;
+      last.width += gap + width;
+    } else lines.push({ text, width });
   }
-  return line ? [...lines, line] : lines;
+  return lines;
+}
+
+function wrap(text: string, style: Style, room: number): Line[] {
+  const isTooWide = ({ width }: Line): boolean => width * LEAST_SHRINK > room;
+  return fill(wordsOf(text), " ", style, room)
+    .flatMap((line) =>
+      isTooWide(line) ? fill(line.text.split(" "), " ", style, room) : line,
+    )
+    .flatMap((line) =>
+      isTooWide(line)
+        ? fill(line.text.match(LETTER_WITH_MARKS) ?? [], "", style, room)
+        : line,
+    );
 }
 
 export function textAt(
@@ -78,7 +71,7 @@ export function textAt(
   y: number,
   anchor: TextShape["anchor"] = "start",
 ): TextShape {
-  return { kind: "text", text, x, y, anchor, ...STYLES[style] };
+  return { kind: "text", text: leftToRight(text), x, y, anchor, ...STYLES[style] };
 }
 
 export interface Typeset {
@@ -97,11 +90,26 @@ export function typeset(
   const shapes: TextShape[] = [];
   let bottom = top;
   for (const [style, text] of paragraphs) {
+    if (!text) continue;
     const { size } = STYLES[style];
     for (const line of wrap(text, style, width)) {
-      shapes.push(textAt(line, style, x, bottom + size, anchor));
+      const shape = textAt(line.text, style, x, bottom + size, anchor);
+      if (line.width > width)
+        shape.size = Math.floor((10 * size * width) / line.width) / 10;
+      shapes.push(shape);
       bottom += Math.ceil(size * LINE_HEIGHT);
     }
   }
   return { shapes, bottom };
+}
+
+/** Paragraphs across the whole width, with room above and below. */
+export function textStrip(
+  paragraphs: readonly Paragraph[],
+  width: number,
+  above: number,
+  below = 0,
+): Strip {
+  const { shapes, bottom } = typeset(paragraphs, 0, above, width);
+  return strip(bottom + below, shapes);
 }

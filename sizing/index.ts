@@ -19,6 +19,7 @@ export {
 } from "./findings";
 export { fixesFor, type Fix } from "./fixes/fixes";
 export type { FixStep } from "./fixes/candidates";
+export * from "./materials";
 export * from "./model/cables";
 export * from "./model/feeds";
 export * from "./model/starts";

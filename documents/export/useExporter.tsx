@@ -66,12 +66,12 @@ export function useExporter(): Exporter {
         onLayout={staged.onLayout}
         style={[styles.paper, { width: width * scale, height: height * scale }]}
       >
-        {placed.map(({ x, y, block }, index) => (
+        {placed.map(({ x, y, strip }, index) => (
           <View
             key={index}
             style={{ position: "absolute", left: x * scale, top: y * scale }}
           >
-            <Drawing block={block} width={POSTER_COLUMN_WIDTH} scale={scale} />
+            <Drawing strip={strip} width={POSTER_COLUMN_WIDTH} scale={scale} />
           </View>
         ))}
       </View>

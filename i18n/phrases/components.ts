@@ -22,3 +22,13 @@ export function ratingText(words: Words, component: Component): string {
       `≤ ${words.volts(component.maxVoltageDc)} DC`,
   );
 }
+
+/** Null where the name already holds it. */
+export function partNumberText(
+  { t }: Words,
+  { name, partNumber }: Component,
+): string | null {
+  return partNumber && !name.includes(partNumber)
+    ? t("library.partNumber", { number: partNumber })
+    : null;
+}

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 import { Pill } from "components/buttons";
 import { Hint, Line, Wrap } from "components/layout";
-import { showToast } from "components/page/messages";
+import { showToast } from "components/page/toast";
 import type { DocumentRequest } from "documents/compose";
 import type { Format } from "documents/export/fileName";
 import { useExporter } from "documents/export/useExporter";

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Page } from "components/page/Page";
 import { compose, type DocumentRequest } from "documents/compose";
 import { Drawing } from "documents/Drawing";
+import { textOf } from "documents/shapes";
 import { useWords } from "i18n";
 import { evaluationOf } from "store";
 import type { ScreenProps } from "types";
@@ -34,7 +35,7 @@ function Paper({
     Math.min(windowWidth - left - right, MAX_CONTENT_WIDTH) -
     2 * (MARGIN + PADDING + 1);
   const width = Math.max(LEAST_WIDTH, Math.floor(room / fontScale));
-  const { blocks } = compose(
+  const strips = compose(
     { kind, plan, evaluation: evaluationOf(plan), words, date },
     width,
   );
@@ -42,14 +43,14 @@ function Paper({
   return (
     <ScrollView horizontal style={styles.paper}>
       <FlatList
-        data={blocks}
+        data={strips}
         tabIndex={0}
         initialNumToRender={12}
         windowSize={7}
         contentContainerStyle={styles.content}
         renderItem={({ item }) => (
-          <View accessible role="img" aria-label={item.text}>
-            <Drawing block={item} width={width} scale={fontScale} />
+          <View accessible role="img" aria-label={textOf(item)} style={{ height: item.height * fontScale }}>
+            <Drawing strip={item} width={width} scale={fontScale} />
           </View>
         )}
       />

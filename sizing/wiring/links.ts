@@ -43,11 +43,11 @@ export interface BankWiring {
   findings: Finding[];
 }
 
-const totalFuseA = ({ fuseA, fuseCount }: CircuitResult): number =>
+export const totalFuseA = ({ fuseA, fuseCount }: CircuitResult): number =>
   (fuseA ?? 0) * (fuseCount ?? 0);
 
 /** A motor counts at its fuse's rating, which is what can flow for long. */
-function bankCurrentA(
+export function bankCurrentA(
   { system, loads, chargers }: Plan,
   circuits: Record<string, CircuitResult>,
 ): number {
@@ -87,7 +87,7 @@ function needsStringFuses(rows: readonly Battery[]): boolean {
 }
 
 /** As few cables as carry `totalA` and reach `areaMm2` together. Each carries `aloneA` by itself where any wire can. */
-function chooseLink(
+export function chooseLink(
   { wireStandard: standard, insulation }: System,
   totalA: number,
   areaMm2: number,

@@ -1,0 +1,78 @@
+import { sum } from "sizing/arithmetic";
+import { BLOCK_CIRCUIT_A } from "sizing/model/limits";
+import type { FuseFamily } from "sizing/wiring/fuseChoice";
+import { isBreaker, strictestOf, type FusePlace } from "./fuses";
+import { groupsOf } from "./groups";
+
+export interface HolderTotal {
+  /** Null for a fuse of no named family, whose body is not known. */
+  family: FuseFamily | null;
+  /** A product's own family, where it has a body that no named one has. */
+  productFamily: string | null;
+  /** The ratings that share this body, where a family has several bodies. */
+  body: { fromA: number; toA: number } | null;
+  /** Of its largest fuse. */
+  ratingA: number;
+  minVoltageV: number;
+  count: number;
+}
+
+/** The library's families, and the app's families for higher voltages, by the family whose body they have. */
+const SAME_BODY: Partial<Record<string, FuseFamily>> = {
+  blade58: "blade",
+  midi58: "midi",
+  mega70: "mega",
+  ATO: "blade",
+  "MIDI-58V": "midi",
+  "MEGA-80V": "mega",
+  MRBF: "mrbf",
+  ANL: "anl",
+  "Class T": "classT",
+};
+
+/** Each is made so that it fits no other's holder. */
+const CLASS_T_BODIES = [
+  { fromA: 35, toA: 60 },
+  { fromA: 70, toA: 100 },
+  { fromA: 110, toA: 200 },
+  { fromA: 225, toA: 400 },
+  { fromA: 450, toA: 600 },
+];
+
+type Fit = Pick<HolderTotal, "family" | "productFamily" | "body">;
+
+function fitOf({ fuse, fuseA, fuseComponent }: FusePlace): Fit {
+  const picked = fuseComponent?.family;
+  const family =
+    SAME_BODY[picked ?? fuse.family ?? ""] ?? (picked ? null : fuse.family);
+  const body =
+    family === "classT" && CLASS_T_BODIES.find(({ toA }) => fuseA <= toA);
+  return {
+    family,
+    productFamily: family ? null : (picked ?? null),
+    body: body || null,
+  };
+}
+
+/** A block holds its own blade fuses. A larger or a bolted one needs a holder beside it. */
+function sitsInBlock(place: FusePlace): boolean {
+  const { family } = fitOf(place);
+  return (
+    place.isOnBlock &&
+    place.fuseA <= BLOCK_CIRCUIT_A &&
+    (family === null || family === "blade")
+  );
+}
+
+export function holderTotals(places: readonly FusePlace[]): HolderTotal[] {
+  const held = places.filter((each) => !isBreaker(each) && !sitsInBlock(each));
+  return groupsOf(held, (place) => {
+    const { family, productFamily, body } = fitOf(place);
+    return [family ?? productFamily ?? place.fuseA, body?.toA];
+  }).map((group) => ({
+    ...fitOf(group[0]),
+    ratingA: Math.max(...group.map(({ fuseA }) => fuseA)),
+    minVoltageV: strictestOf(group).minVoltageV,
+    count: sum(group, ({ fuseCount }) => fuseCount),
+  }));
+}

@@ -1,0 +1,4 @@
+export { distributionOf, type BusBar, type Distribution, type Rating } from "./distribution";
+export type { FuseTotal } from "./fuses";
+export type { HolderTotal } from "./holders";
+export { materialsOf, type Materials } from "./materials";
