@@ -5,12 +5,13 @@ import {
   CHEMISTRIES,
   sizeOfComponent,
 } from "sizing";
-import { components, searchComponents } from "./index";
+import { wordsIn } from "testing/words";
+import { components } from "./index";
+import { searchComponents } from "./search";
 
-const namesFor = (query) =>
-  searchComponents(components, query, (category) =>
-    category === "fuse" ? "Sicherung" : "",
-  ).map((component) => component.name);
+const found = (query, language = "de") =>
+  searchComponents(components, query, wordsIn(language));
+const namesFor = (query) => found(query).map(({ name }) => name);
 
 test("every product has its own id, a secure address and the figures that its category is checked by", () => {
   expect(new Set(components.map((component) => component.id)).size).toBe(90);
@@ -41,4 +42,37 @@ test.each([
   ["(.*", []],
 ])("%j finds %j", (query, names) => {
   expect(namesFor(query)).toEqual(names);
+});
+
+test.each([
+  ["fuses", "en", { category: "fuse" }],
+  ["batteries", "en", { category: "battery" }],
+  ["circuit breaker", "en", { category: "breaker" }],
+  ["shore", "en", { chargerType: "shore" }],
+  ["shore", "nl", { chargerType: "shore" }],
+  ["lifepo4", "en", { chemistry: "lifepo4" }],
+  ["lithium", "en", { chemistry: "lifepo4" }],
+  ["litio", "es", { chemistry: "lifepo4" }],
+  ["Kabel", "de", { category: "wire" }],
+  ["Landstrom", "de", { chargerType: "shore" }],
+  ["walstroom", "nl", { chargerType: "shore" }],
+  ["accuschakelaar", "nl", { category: "switch" }],
+  ["coupe-batterie", "fr", { category: "switch" }],
+  ["alternateur", "fr", { chargerType: "alternator" }],
+])("“%s” in %s finds every product with %j", (query, language, trait) => {
+  const [[field, value]] = Object.entries(trait);
+  const wanted = components.filter((each) => each[field] === value);
+  // A fuse block is also called after its fuses.
+  const others = (each) => query !== "fuses" || each.category !== "busbar";
+  expect(wanted.length).toBeGreaterThan(0);
+  expect(found(query, language).filter(others)).toEqual(wanted);
+});
+
+test("a fuse is found by its family, and a lithium battery by its nominal voltage", () => {
+  const families = found("Flachsicherungen").map(({ family }) => family);
+  expect(new Set(families)).toEqual(new Set(["ATO", "MINI-58V"]));
+  expect(namesFor("blade 10")).toContain("ATO/ATC fuse 10 A");
+  expect(namesFor("victron lithium 24v")).toEqual([
+    "Lithium Battery Smart 25.6 V 100 Ah",
+  ]);
 });

@@ -1,34 +1,76 @@
-import type { Category, Component } from "sizing";
+import type { TFunction } from "i18next";
+import type { Words } from "i18n";
+import en from "i18n/en.json";
+import { translatorFor } from "i18n/translator";
+import { familyOfBody, VOLTAGES, type Component } from "sizing";
+import { matchesWord, termsOf } from "./terms";
 
-/** Without case and accents, with "2,5" as "2.5", "mm²" as "mm2" and "15A" as "15 a". */
-function fold(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .replace(/(\d),(\d)/g, "$1.$2")
-    .replace(/(\d)([a-z])/g, "$1 $2");
+/** What the app itself calls a product's category, chemistry, family and charger type, and their other names. */
+function kindsOf(t: TFunction, component: Component): unknown[] {
+  const { category, chemistry, chargerType } = component;
+  // A MINI fuse fits no other blade's holder, and is still a blade fuse.
+  const family = component.family?.startsWith("MINI")
+    ? "blade"
+    : familyOfBody(component.family);
+  return [
+    t(`library.category.${category}`),
+    t(`library.alsoCalled.${category}`),
+    chemistry && t(`chemistry.${chemistry}`),
+    chemistry &&
+      t(`library.alsoCalled.${chemistry === "lifepo4" ? "lithium" : "lead"}`),
+    family && t(`circuit.family.${family}`),
+    chargerType && t(`chargerType.${chargerType}`),
+  ];
+}
+
+/** A 12.8 V battery is asked for as a 12 V one. */
+function nominalVoltage({ voltage }: Component): number | undefined {
+  return VOLTAGES.filter((nominal) => nominal <= (voltage ?? 0)).at(-1);
+}
+
+let english: TFunction | undefined;
+const known = new Map<string, string[]>();
+
+function termsFor({ t, language }: Words, component: Component): string[] {
+  english ??= translatorFor("en", en).getFixedT("en");
+  const key = `${language} ${component.id}`;
+  const terms =
+    known.get(key) ??
+    termsOf(
+      [
+        component.maker,
+        component.name,
+        component.partNumber,
+        nominalVoltage(component),
+        ...kindsOf(t, component),
+        ...kindsOf(english, component),
+      ]
+        .filter(Boolean)
+        .join(" "),
+    );
+  known.set(key, terms);
+  return terms;
 }
 
 /** A number matches whole, so that "5 A" finds neither 15 A nor 50 A. The last one may still be half typed. */
-function has(text: string, term: string, isLast: boolean): boolean {
-  if (!/^[\d.]+$/.test(term)) return text.includes(term);
-  return text
-    .split(/[^\d.]+/)
-    .some((number) => (isLast ? number.startsWith(term) : number === term));
+function matches(term: string, word: string, isLast: boolean): boolean {
+  if (!/^\d/.test(term)) return matchesWord(term, word);
+  return isLast ? word.startsWith(term) : word === term;
 }
 
-/** Every word of the query must occur. `labelOf` lets people search by category in their own language. */
+/** Every word of the query must occur, in English or in the app's language. */
 export function searchComponents(
   components: readonly Component[],
   query: string,
-  labelOf: (category: Category) => string,
+  words: Words,
 ): Component[] {
-  const terms = fold(query).split(/\s+/).filter(Boolean);
-  return components.filter(({ maker, name, partNumber = "", category }) => {
-    const text = fold(` ${maker} ${name} ${partNumber} ${labelOf(category)}`);
+  if (query.trim() === "") return [...components];
+  const terms = termsOf(query);
+  if (terms.length === 0) return [];
+  return components.filter((component) => {
+    const own = termsFor(words, component);
     return terms.every((term, index) =>
-      has(text, term, index === terms.length - 1),
+      own.some((word) => matches(term, word, index === terms.length - 1)),
     );
   });
 }

@@ -9,3 +9,17 @@ export function termsOf(text: string): string[] {
     .replace(/(\d),(\d)/g, "$1.$2");
   return folded.match(/\d+(\.\d+)?|\p{L}[\p{L}\d]*/gu) ?? [];
 }
+
+/** Fewer letters would match almost anywhere. */
+const LEAST_LETTERS = 4;
+const PLURAL_ENDING = /^(e?s|e?n|e|x)$/;
+
+/** By its start, as its plural, or inside it: German and Dutch join their words, so "pumpe" must find "Wasserpumpe". */
+export function matchesWord(term: string, word: string): boolean {
+  if (word.startsWith(term)) return true;
+  if (Math.min(term.length, word.length) < LEAST_LETTERS) return false;
+  return (
+    word.includes(term) ||
+    (term.startsWith(word) && PLURAL_ENDING.test(term.slice(word.length)))
+  );
+}

@@ -74,19 +74,30 @@ export function printPages(
     textStrip(
       [
         ["label", t("app.disclaimer")],
-        ["detail", facts(titleOf(request), t("documents.page", { page, pages }))],
+        [
+          "detail",
+          facts(titleOf(request), t("documents.page", { page, pages })),
+        ],
       ],
       width,
       12,
     );
   const bodyHeight = paper.height - 2 * MARGIN - footer(99, 99).height;
-  const columns = splitIntoColumns(composeBody(request, width), bodyHeight, "page");
+  const columns = splitIntoColumns(
+    composeBody(request, width),
+    bodyHeight,
+    "page",
+  );
   return columns.map((column, index) => ({
     width: paper.width,
     height: paper.height - SPILL_GUARD,
     placed: [
       ...stacked(column, MARGIN),
-      { x: MARGIN, y: MARGIN + bodyHeight, strip: footer(index + 1, columns.length) },
+      {
+        x: MARGIN,
+        y: MARGIN + bodyHeight,
+        strip: footer(index + 1, columns.length),
+      },
     ],
   }));
 }
@@ -122,8 +133,7 @@ export function poster(request: DocumentRequest): Poster {
     stacked(column, MARGIN + index * pitch),
   );
   const width = columns.length * pitch + MARGIN;
-  const height =
-Math.max(...columns.map(heightOf)) + 2 * MARGIN;
+  const height = Math.max(...columns.map(heightOf)) + 2 * MARGIN;
   const scale = Math.min(
     SHARPEST_SCALE,
     MAX_SIDE_PX / Math.max(width, height),

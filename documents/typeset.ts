@@ -71,7 +71,14 @@ export function textAt(
   y: number,
   anchor: TextShape["anchor"] = "start",
 ): TextShape {
-  return { kind: "text", text: leftToRight(text), x, y, anchor, ...STYLES[style] };
+  return {
+    kind: "text",
+    text: leftToRight(text),
+    x,
+    y,
+    anchor,
+    ...STYLES[style],
+  };
 }
 
 export interface Typeset {

@@ -1,6 +1,6 @@
 import type { VesselType } from "sizing";
 import type { Language } from "utils/languages";
-import { termsOf } from "../terms";
+import { matchesWord, termsOf } from "../terms";
 import { DEVICES, type Device } from "./device";
 import { NAMES } from "./names";
 
@@ -29,17 +29,12 @@ function indexIn(language: Language): readonly Entry[] {
   return index;
 }
 
-/** German and Dutch join their words, so "pumpe" must find "Wasserpumpe". Fewer letters would match anywhere. */
-const LEAST_INSIDE_A_WORD = 4;
-
 /** Lower is closer. Infinity is no match. */
 function distanceOf(term: string, { shown, others }: Entry): number {
-  const begins = (word: string): boolean => word.startsWith(term);
-  const holds = (word: string): boolean =>
-    term.length >= LEAST_INSIDE_A_WORD && word.includes(term);
-  if (shown.slice(0, 1).some(begins)) return 0;
-  if (shown.some(begins) || shown.some(holds)) return 1;
-  return others.some(begins) || others.some(holds) ? 2 : Infinity;
+  const matches = (word: string): boolean => matchesWord(term, word);
+  if (shown[0]?.startsWith(term)) return 0;
+  if (shown.some(matches)) return 1;
+  return others.some(matches) ? 2 : Infinity;
 }
 
 export function isTypicalFor(

@@ -17,7 +17,11 @@ const ROWS_A_BOX = 5;
 
 function rowText(source: Source, battery: Battery): Paragraph[] {
   const { id, componentId } = battery;
-  const { title, detail } = batteryLines(source.words, battery, findComponent(componentId));
+  const { title, detail } = batteryLines(
+    source.words,
+    battery,
+    findComponent(componentId),
+  );
   return [
     ["plain", title],
     ["detail", detail],
@@ -35,7 +39,10 @@ function wholeBankText(
     [
       "plain",
       links
-        ? t("documents.links", { count: links.count, size: linkText(words, links) })
+        ? t("documents.links", {
+            count: links.count,
+            size: linkText(words, links),
+          })
         : "",
     ],
     [
@@ -57,7 +64,10 @@ function wholeBankText(
 }
 
 /** One box, or several for a bank of many rows. */
-export function bankBoxes(source: Source, distribution: Distribution): Paragraph[][] {
+export function bankBoxes(
+  source: Source,
+  distribution: Distribution,
+): Paragraph[][] {
   const { words, plan } = source;
   const { t } = words;
   const name = facts(t("documents.bank"), words.volts(plan.system.voltage));
@@ -80,8 +90,17 @@ export function stringFuseText({
   const { t } = words;
   return (
     stringFuse && [
-      ["strong", facts(t("documents.stringFuses"), fuseRatingText(words, stringFuse))],
-      ["detail", facts(fuseSpecText(words, stringFuse.fuse), t("documents.onEachString"))],
+      [
+        "strong",
+        facts(t("documents.stringFuses"), fuseRatingText(words, stringFuse)),
+      ],
+      [
+        "detail",
+        facts(
+          fuseSpecText(words, stringFuse.fuse),
+          t("documents.onEachString"),
+        ),
+      ],
     ]
   );
 }

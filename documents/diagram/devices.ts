@@ -5,7 +5,11 @@ import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
 import { alertsAbout } from "./labels";
 
-export function loadText(source: Source, load: Load, number: number): Paragraph[] {
+export function loadText(
+  source: Source,
+  load: Load,
+  number: number,
+): Paragraph[] {
   const { words, evaluation } = source;
   const run = evaluation.circuits[load.id]?.run;
   const watts = words.amount(load.powerW, "W");
@@ -16,7 +20,9 @@ export function loadText(source: Source, load: Load, number: number): Paragraph[
       "detail",
       facts(
         watts,
-        run?.basis.kind === "startUp" ? words.t("documents.upTo", { current: amps }) : amps,
+        run?.basis.kind === "startUp"
+          ? words.t("documents.upTo", { current: amps })
+          : amps,
         run?.isCritical && words.t("loadEditor.circuitOption.critical"),
       ),
     ],
@@ -30,7 +36,10 @@ export function chargerText(source: Source, charger: Charger): Paragraph[] {
   const { id, outputA, enabled } = charger;
   const product = findComponent(charger.componentId);
   return [
-    ["strong", t("documents.chargerName", { type: chargerName(words, plan, id) })],
+    [
+      "strong",
+      t("documents.chargerName", { type: chargerName(words, plan, id) }),
+    ],
     [
       "detail",
       facts(
@@ -60,4 +69,3 @@ export function appliancesOf(source: Source): Paragraph[][] {
     ]),
   ];
 }
-

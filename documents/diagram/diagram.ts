@@ -1,5 +1,10 @@
 import { facts, subjectName } from "i18n";
-import { distributionOf, type Branch, type Distribution, type Rating } from "sizing";
+import {
+  distributionOf,
+  type Branch,
+  type Distribution,
+  type Rating,
+} from "sizing";
 import { leastCurrentText } from "../phrases";
 import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
@@ -61,7 +66,13 @@ function treeOf(source: Source, distribution: Distribution): DiagramNode[] {
     const isIt = ({ id }: { id: string }): boolean => id === subject.id;
     if (subject.kind === "supply")
       return [
-        ["strong", facts(t("documents.starterBattery"), words.volts(circuit?.run.voltage ?? null))],
+        [
+          "strong",
+          facts(
+            t("documents.starterBattery"),
+            words.volts(circuit?.run.voltage ?? null),
+          ),
+        ],
         ...alertsAbout(source, subject),
       ];
     const load = subject.kind === "load" && plan.loads.find(isIt);
@@ -77,7 +88,10 @@ function treeOf(source: Source, distribution: Distribution): DiagramNode[] {
   function attachmentsOf({ subject }: Branch): Attachment[] {
     if (subject.kind === "supply") return [];
     return under(subject.id).flatMap((branch) => [
-      { run: branch.circuit && labelsOf(source, branch.circuit), box: boxOf(branch) },
+      {
+        run: branch.circuit && labelsOf(source, branch.circuit),
+        box: boxOf(branch),
+      },
       ...attachmentsOf(branch),
     ]);
   }
@@ -93,7 +107,10 @@ function treeOf(source: Source, distribution: Distribution): DiagramNode[] {
         run,
         fuseTitle: t("documents.mainFuse"),
         cableTitle: t("documents.mainCable"),
-        switchTitle: rated(t("documents.batterySwitch"), distribution.batterySwitch),
+        switchTitle: rated(
+          t("documents.batterySwitch"),
+          distribution.batterySwitch,
+        ),
         alerts: alertsAbout(source, subject),
         branches: under("bus").map(nodeOf),
       };

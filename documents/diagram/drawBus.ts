@@ -21,7 +21,12 @@ const FUSE_TOP = BUS_WIRE_Y + 8;
 const SPACE = 8;
 
 /** The fuse, any switch and the cable run down at `x`, where they become the bus. `fromX` is the rail that feeds them. */
-export function drawBus(node: BusNode, fromX: number, x: number, width: number): Strip {
+export function drawBus(
+  node: BusNode,
+  fromX: number,
+  x: number,
+  width: number,
+): Strip {
   const { run, switchTitle } = node;
   const set = (paragraphs: Paragraph[], top: number): Drawn =>
     typeset(paragraphs, x + RAIL_GAP, top, width - x - RAIL_GAP);

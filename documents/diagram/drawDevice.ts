@@ -29,7 +29,10 @@ const GAP = 10;
 /** From the right edge to a wire that runs down between boxes. */
 const DROP_INSET = 16;
 
-function detailsOf(run: RunLabels | null, isolator: string | null = null): Paragraph[] {
+function detailsOf(
+  run: RunLabels | null,
+  isolator: string | null = null,
+): Paragraph[] {
   if (!run) return [];
   return [
     ["detail", facts(run.fuseName, isolator)],
@@ -38,7 +41,11 @@ function detailsOf(run: RunLabels | null, isolator: string | null = null): Parag
 }
 
 /** The fuse's rating and the gauge stand on the wire, as far as they fit. The rest goes under it. */
-function drawLabels({ run, isolator }: DeviceNode, x: number, right: number): Drawn {
+function drawLabels(
+  { run, isolator }: DeviceNode,
+  x: number,
+  right: number,
+): Drawn {
   if (!run) return { shapes: [], bottom: DEVICE_WIRE_Y };
   const symbols = FUSE_LENGTH + (isolator ? GAP + SWITCH_LENGTH : 0);
   const gaugeX = x + Math.max(symbols, widthOf(run.fuse, "strong")) + GAP;
@@ -67,7 +74,11 @@ function drawLabels({ run, isolator }: DeviceNode, x: number, right: number): Dr
 }
 
 /** Beside the labels, where the longest word of each leaves room. Null puts the box under them. */
-function boxXOf(node: DeviceNode, labelX: number, width: number): number | null {
+function boxXOf(
+  node: DeviceNode,
+  labelX: number,
+  width: number,
+): number | null {
   const { run, isolator, behind } = node;
   const labels: Paragraph[] = [
     ["strong", facts(run?.fuse, run?.gauge, run?.length)],
@@ -75,7 +86,8 @@ function boxXOf(node: DeviceNode, labelX: number, width: number): number | null 
   ];
   const boxWords = [node, ...behind].flatMap((each) => each.box);
   const leastX = labelX + Math.max(leastWidthOf(labels), 2 * FUSE_LENGTH) + GAP;
-  const mostX = width - Math.max(LEAST_BOX_WIDTH, leastWidthOf(boxWords) + 2 * BOX_PADDING);
+  const mostX =
+    width - Math.max(LEAST_BOX_WIDTH, leastWidthOf(boxWords) + 2 * BOX_PADDING);
   if (leastX > mostX) return null;
   return Math.min(mostX, Math.max(leastX, Math.round(width * BOX_FROM_SHARE)));
 }
@@ -101,7 +113,13 @@ function drawAttachment(
       4,
     );
     const fuseTop = cable.bottom + 4;
-    const fuse = set([["strong", run.fuse], ["detail", run.fuseName]], fuseTop - 2);
+    const fuse = set(
+      [
+        ["strong", run.fuse],
+        ["detail", run.fuseName],
+      ],
+      fuseTop - 2,
+    );
     top = Math.max(fuse.bottom + 2, fuseTop + FUSE_LENGTH + 6);
     shapes.push(fuseDown(x, fuseTop, stroke), ...cable.shapes, ...fuse.shapes);
   }
@@ -111,7 +129,11 @@ function drawAttachment(
 }
 
 /** The first strip holds the run from the rail at `railX`, and each further one an attachment. */
-export function drawDevice(node: DeviceNode, railX: number, width: number): Strip[] {
+export function drawDevice(
+  node: DeviceNode,
+  railX: number,
+  width: number,
+): Strip[] {
   const { run, isolator, behind } = node;
   const labelX = railX + RAIL_GAP;
   const dropX = width - DROP_INSET;
@@ -122,7 +144,9 @@ export function drawDevice(node: DeviceNode, railX: number, width: number): Stri
   const device = box(node.box, boxX, boxTop, width);
 
   const stroke = strokeOf(run?.hasProblem);
-  const throughSwitch = isolator ? `H${labelX + FUSE_LENGTH + GAP}${SWITCH_ACROSS}` : "";
+  const throughSwitch = isolator
+    ? `H${labelX + FUSE_LENGTH + GAP}${SWITCH_ACROSS}`
+    : "";
   const toBox = besideX === null ? `H${dropX}V${boxTop}` : `H${boxX}`;
   const first = {
     bottom: device.bottom,
@@ -139,7 +163,9 @@ export function drawDevice(node: DeviceNode, railX: number, width: number): Stri
     index < behind.length && (index === 0 || Boolean(behind[index]?.run));
   const pieces = [
     first,
-    ...behind.map((each, index) => drawAttachment(each, labelX, boxX, width, isJoined(index))),
+    ...behind.map((each, index) =>
+      drawAttachment(each, labelX, boxX, width, isJoined(index)),
+    ),
   ];
   return pieces.map(({ shapes, bottom }, index) => {
     const height = Math.max(bottom, index === 0 ? labels.bottom : 0) + 2;

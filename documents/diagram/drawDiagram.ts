@@ -50,7 +50,8 @@ function drawBranches(
     const entering = [...outer, rail];
     const passing = isLast ? outer : entering;
     // The main cable alone needs no junction: it is the bank's own line.
-    const isInline = node.kind === "bus" && nodes.length === 1 && rail.weight === WIRE_WEIGHT;
+    const isInline =
+      node.kind === "bus" && nodes.length === 1 && rail.weight === WIRE_WEIGHT;
     const busX = isInline ? rail.x : rail.x + RAIL_GAP;
     const y = node.kind === "bus" ? BUS_WIRE_Y : DEVICE_WIRE_Y;
 
@@ -69,7 +70,10 @@ function drawBranches(
     });
     if (node.kind === "device") return strips;
     const bus = { name: node.name, x: busX, weight: BUS_WEIGHT };
-    return [...strips, ...drawBranches(words, node.branches, bus, passing, width)];
+    return [
+      ...strips,
+      ...drawBranches(words, node.branches, bus, passing, width),
+    ];
   });
 }
 
@@ -78,7 +82,11 @@ export function drawDiagram(
   { bank, stringFuses, branches, unwired }: Diagram,
   width: number,
 ): Strip[] {
-  const trunk = { name: words.t("documents.bank"), x: TRUNK_X, weight: WIRE_WEIGHT };
+  const trunk = {
+    name: words.t("documents.bank"),
+    x: TRUNK_X,
+    weight: WIRE_WEIGHT,
+  };
   const atBank = [
     ...bank.map((text, index) =>
       drawBank(text, width, index < bank.length - 1 || branches.length > 0),

@@ -8,7 +8,14 @@ import {
   wireText,
   type Words,
 } from "i18n";
-import { findingsAbout, problemsIn, type Subject, type CircuitResult, type Finding, type SizedCircuit } from "sizing";
+import {
+  findingsAbout,
+  problemsIn,
+  type Subject,
+  type CircuitResult,
+  type Finding,
+  type SizedCircuit,
+} from "sizing";
 import { temperatureText } from "../phrases";
 import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
@@ -23,11 +30,20 @@ export interface RunLabels {
   hasProblem: boolean;
 }
 
-export function alertsOf(words: Words, findings: readonly Finding[]): Paragraph[] {
-  return problemsIn(findings).map((found) => ["alert", findingHeadline(words, found)]);
+export function alertsOf(
+  words: Words,
+  findings: readonly Finding[],
+): Paragraph[] {
+  return problemsIn(findings).map((found) => [
+    "alert",
+    findingHeadline(words, found),
+  ]);
 }
 
-export function alertsAbout({ words, evaluation }: Source, subject: Subject): Paragraph[] {
+export function alertsAbout(
+  { words, evaluation }: Source,
+  subject: Subject,
+): Paragraph[] {
   return alertsOf(words, findingsAbout(evaluation.findings, subject));
 }
 
@@ -36,7 +52,8 @@ function dropText({ t, percent }: Words, circuit: SizedCircuit): string {
   if (dropPct === null) return t("documents.noLength");
   return facts(
     `${t("circuit.drop")} ${percent(dropPct)}`,
-    totalDropPct !== null && t("circuit.total", { drop: percent(totalDropPct) }),
+    totalDropPct !== null &&
+      t("circuit.total", { drop: percent(totalDropPct) }),
   );
 }
 
@@ -45,7 +62,9 @@ function fusesText(words: Words, circuit: SizedCircuit): string {
   return facts(
     fuseNameText(words, circuit),
     circuit.cables > 1 &&
-      words.t(circuit.fuseCount > 1 ? "documents.fuseEach" : "documents.fuseShared"),
+      words.t(
+        circuit.fuseCount > 1 ? "documents.fuseEach" : "documents.fuseShared",
+      ),
   );
 }
 
@@ -64,7 +83,9 @@ export function labelsOf(
         ? ""
         : words.length(run.lengthOneWayM, system.lengthUnit),
     remarks: facts(
-      circuit.chosenSize ? dropText(words, circuit) : words.t("documents.notSized"),
+      circuit.chosenSize
+        ? dropText(words, circuit)
+        : words.t("documents.notSized"),
       chosenSize &&
         chosenSize.insulation !== system.insulation &&
         temperatureText(words, chosenSize),

@@ -1,6 +1,13 @@
 import { facts, type Words } from "i18n";
 import { PAPER } from "utils/theme";
-import { path, strip, type Next, type Seam, type Shape, type Strip } from "../shapes";
+import {
+  path,
+  strip,
+  type Next,
+  type Seam,
+  type Shape,
+  type Strip,
+} from "../shapes";
 import { typeset } from "../typeset";
 import { OVERLAP } from "./symbols";
 
@@ -20,12 +27,20 @@ export function railTo({ x, weight }: Rail, end: number): Shape {
 }
 
 /** Where a break cuts rails, both sides name them from left to right. */
-function seamOf({ t }: Words, rails: readonly Rail[], width: number, next: Next): Seam {
+function seamOf(
+  { t }: Words,
+  rails: readonly Rail[],
+  width: number,
+  next: Next,
+): Seam {
   const names = facts(...rails.map(({ name }) => name));
   const x = (rails.at(-1)?.x ?? 0) + RAIL_GAP;
   const note = (text: string, top: number): Strip => {
     const { shapes, bottom } = typeset([["label", text]], x, top, width - x);
-    return strip(bottom, [...rails.map((rail) => railTo(rail, bottom + OVERLAP)), ...shapes]);
+    return strip(bottom, [
+      ...rails.map((rail) => railTo(rail, bottom + OVERLAP)),
+      ...shapes,
+    ]);
   };
   return {
     closing: note(t(`documents.goesOn.${next}`, { names }), 8),
@@ -43,7 +58,13 @@ export function withRails(
 ): Strip {
   return {
     ...drawn,
-    shapes: [...passing.map((rail) => railTo(rail, drawn.height + OVERLAP)), ...drawn.shapes],
-    seam: entering.length > 0 ? (next) => seamOf(words, entering, width, next) : undefined,
+    shapes: [
+      ...passing.map((rail) => railTo(rail, drawn.height + OVERLAP)),
+      ...drawn.shapes,
+    ],
+    seam:
+      entering.length > 0
+        ? (next) => seamOf(words, entering, width, next)
+        : undefined,
   };
 }

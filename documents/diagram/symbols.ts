@@ -60,12 +60,24 @@ function fuseLook({ color }: Stroke): Parameters<typeof rect>[4] {
 
 /** From its left end on a wire. The wire is drawn over it. */
 export function fuseAcross(x: number, y: number, stroke: Stroke): Shape {
-  return rect(x, y - FUSE_THICKNESS / 2, FUSE_LENGTH, FUSE_THICKNESS, fuseLook(stroke));
+  return rect(
+    x,
+    y - FUSE_THICKNESS / 2,
+    FUSE_LENGTH,
+    FUSE_THICKNESS,
+    fuseLook(stroke),
+  );
 }
 
 /** From its top end on a wire. */
 export function fuseDown(x: number, y: number, stroke: Stroke): Shape {
-  return rect(x - FUSE_THICKNESS / 2, y, FUSE_THICKNESS, FUSE_LENGTH, fuseLook(stroke));
+  return rect(
+    x - FUSE_THICKNESS / 2,
+    y,
+    FUSE_THICKNESS,
+    FUSE_LENGTH,
+    fuseLook(stroke),
+  );
 }
 
 /** An open switch, as steps of a wire's path. */

@@ -45,7 +45,13 @@ export function distributionParts(
     ...barParts(t("documents.positiveBar"), positiveBar),
     ...barParts(t("documents.negativeBar"), negativeBar),
     ...(batterySwitch
-      ? [pieces(words, t("documents.batterySwitch"), ratingSpec(words, batterySwitch))]
+      ? [
+          pieces(
+            words,
+            t("documents.batterySwitch"),
+            ratingSpec(words, batterySwitch),
+          ),
+        ]
       : []),
     ...[...isolators].map(([id, rating]) =>
       pieces(words, t("documents.isolator"), ratingSpec(words, rating), {

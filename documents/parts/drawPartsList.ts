@@ -26,7 +26,10 @@ function namesOf({ t }: Words, { usedFor }: Part): Paragraph[] {
       const names = facts(
         ...usedFor.slice(index * NAMES_A_STRIP, (index + 1) * NAMES_A_STRIP),
       );
-      return ["detail", index === 0 ? t("documents.usedFor", { names }) : names];
+      return [
+        "detail",
+        index === 0 ? t("documents.usedFor", { names }) : names,
+      ];
     },
   );
 }
@@ -73,7 +76,9 @@ export function drawPartsList(
       ? headings
       : {
           ...headings,
-          item: [["label", facts(title("item"), title("spec"), title("component"))]],
+          item: [
+            ["label", facts(title("item"), title("spec"), title("component"))],
+          ],
           spec: [],
           component: [],
         },

@@ -48,6 +48,8 @@ export function pieces(
 export function ratingSpec(words: Words, rating: Rating): string {
   return facts(
     leastCurrentText(words, rating),
-    words.t("circuit.fuseVoltage", { voltage: words.volts(rating.minVoltageV) }),
+    words.t("circuit.fuseVoltage", {
+      voltage: words.volts(rating.minVoltageV),
+    }),
   );
 }

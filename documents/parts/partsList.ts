@@ -10,7 +10,10 @@ import { wireParts } from "./wireParts";
 /** In the order of a store's shelves. */
 export function partsListOf(source: Source): Part[] {
   const materials = materialsOf(source.plan, source.evaluation, components);
-  return [wireParts, protectionParts, distributionParts, equipmentParts].flatMap(
-    (partsOf) => partsOf(source, materials),
-  );
+  return [
+    wireParts,
+    protectionParts,
+    distributionParts,
+    equipmentParts,
+  ].flatMap((partsOf) => partsOf(source, materials));
 }

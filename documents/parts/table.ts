@@ -1,5 +1,10 @@
 import { widthOf } from "../textStyles";
-import { leastWidthOf, typeset, type Paragraph, type Typeset } from "../typeset";
+import {
+  leastWidthOf,
+  typeset,
+  type Paragraph,
+  type Typeset,
+} from "../typeset";
 
 const COLUMNS = ["item", "spec", "quantity", "unit", "component"] as const;
 const GAP = 10;

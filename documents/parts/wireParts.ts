@@ -44,7 +44,10 @@ export function wireParts(
   ];
   for (const [item, link] of [
     [t("documents.link"), links],
-    [t("documents.negativeLead"), negativeBar?.lead && { ...negativeBar.lead, count: 1 }],
+    [
+      t("documents.negativeLead"),
+      negativeBar?.lead && { ...negativeBar.lead, count: 1 },
+    ],
   ] as const) {
     if (!link) continue;
     const spec = facts(
@@ -52,7 +55,9 @@ export function wireParts(
       link.cables > 1 && t("documents.sideBySide", { cables: link.cables }),
       t("documents.cutToFit"),
     );
-    parts.push(pieces(words, item, spec, { quantity: link.count * link.cables }));
+    parts.push(
+      pieces(words, item, spec, { quantity: link.count * link.cables }),
+    );
   }
   return parts;
 }

@@ -2,7 +2,8 @@ import { useNetworkState } from "expo-network";
 import debounce from "lodash.debounce";
 import { useEffect, useState, type ReactElement } from "react";
 import { FlatList } from "react-native";
-import { components, searchComponents } from "catalog";
+import { components } from "catalog";
+import { searchComponents } from "catalog/search";
 import { EmptyState } from "components/EmptyState";
 import { Field } from "components/form/Field";
 import { Hint, Stack } from "components/layout";
@@ -26,7 +27,8 @@ export function ComponentList({
   useLabel,
   onUse,
 }: ComponentListProps): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   // The state starts empty, and that must not read as offline.
   const isOffline = useNetworkState().isConnected === false;
   const [category, setCategory] = useState<Category | "all">("all");
@@ -41,7 +43,7 @@ export function ComponentList({
   const found = searchComponents(
     components.filter((component) => shown.includes(component.category)),
     query,
-    labelOf,
+    words,
   );
 
   function type(typed: string): void {

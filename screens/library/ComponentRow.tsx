@@ -1,10 +1,16 @@
 import type { ReactElement } from "react";
-import { Linking } from "react-native";
+import { Keyboard, Linking } from "react-native";
 import { Pill } from "components/buttons";
 import { Card, Hint, Wrap } from "components/layout";
-import { showToast } from "components/page/messages";
+import { offerInToast, showToast } from "components/page/toast";
 import { Row } from "components/Row";
-import { componentName, facts, ratingText, useWords } from "i18n";
+import {
+  componentName,
+  facts,
+  partNumberText,
+  ratingText,
+  useWords,
+} from "i18n";
 import type { Component } from "sizing";
 
 interface ComponentRowProps {
@@ -26,19 +32,30 @@ export function ComponentRow({
   const isBuyOnly =
     component.category === "busbar" || component.category === "switch";
 
-  async function buy(): Promise<void> {
-    if (isOffline) showToast(t("library.offline"));
-    else
-      await Linking.openURL(component.affiliateUrl).catch(() =>
-        showToast(t("library.linkFailed")),
-      );
+  const openLink = (): Promise<unknown> =>
+    Linking.openURL(component.affiliateUrl).catch(() =>
+      showToast(t("library.linkFailed")),
+    );
+
+  // The app has no network permission, and newer Android may then report none although the browser has one.
+  function buy(): unknown {
+    if (!isOffline) return openLink();
+    Keyboard.dismiss();
+    return offerInToast(t("library.offline"), {
+      label: t("library.openAnyway"),
+      run: openLink,
+    });
   }
 
   return (
     <Card>
       <Row
         title={component.name}
-        detail={facts(component.maker, ratingText(words, component))}
+        detail={facts(
+          component.maker,
+          partNumberText(words, component),
+          ratingText(words, component),
+        )}
       >
         {component.note && <Hint>{t(`library.note.${component.note}`)}</Hint>}
       </Row>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { ask, showToast } from "components/page/messages";
+import { ask } from "components/page/messages";
 import { Page } from "components/page/Page";
+import { showToast } from "components/page/toast";
 import { useWords } from "i18n";
 import { CATEGORIES, type Component } from "sizing";
 import { useStore } from "store";

@@ -49,7 +49,12 @@ function Paper({
         windowSize={7}
         contentContainerStyle={styles.content}
         renderItem={({ item }) => (
-          <View accessible role="img" aria-label={textOf(item)} style={{ height: item.height * fontScale }}>
+          <View
+            accessible
+            role="img"
+            aria-label={textOf(item)}
+            style={{ height: item.height * fontScale }}
+          >
             <Drawing strip={item} width={width} scale={fontScale} />
           </View>
         )}

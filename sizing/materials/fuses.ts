@@ -9,9 +9,7 @@ import { groupsOf } from "./groups";
 
 /** The fuses of one run, or those of the bank's strings. */
 export interface FusePlace
-  extends
-    StringFuse,
-    Pick<SizedCircuit, "fuseComponent" | "breakerA"> {
+  extends StringFuse, Pick<SizedCircuit, "fuseComponent" | "breakerA"> {
   /** Null for the strings. */
   subject: CableSubject | null;
   isOnBlock: boolean;

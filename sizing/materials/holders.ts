@@ -39,12 +39,18 @@ const CLASS_T_BODIES = [
   { fromA: 450, toA: 600 },
 ];
 
+export function familyOfBody(
+  family: string | null | undefined,
+): FuseFamily | undefined {
+  return SAME_BODY[family ?? ""];
+}
+
 type Fit = Pick<HolderTotal, "family" | "productFamily" | "body">;
 
 function fitOf({ fuse, fuseA, fuseComponent }: FusePlace): Fit {
   const picked = fuseComponent?.family;
   const family =
-    SAME_BODY[picked ?? fuse.family ?? ""] ?? (picked ? null : fuse.family);
+    familyOfBody(picked ?? fuse.family) ?? (picked ? null : fuse.family);
   const body =
     family === "classT" && CLASS_T_BODIES.find(({ toA }) => fuseA <= toA);
   return {

@@ -1,4 +1,9 @@
-export { distributionOf, type BusBar, type Distribution, type Rating } from "./distribution";
+export {
+  distributionOf,
+  type BusBar,
+  type Distribution,
+  type Rating,
+} from "./distribution";
 export type { FuseTotal } from "./fuses";
-export type { HolderTotal } from "./holders";
+export { familyOfBody, type HolderTotal } from "./holders";
 export { materialsOf, type Materials } from "./materials";

@@ -2,10 +2,7 @@ import { needsExternalBms } from "sizing/bank/batteries";
 import type { Evaluation } from "sizing/evaluate";
 import type { Component } from "sizing/model/component";
 import type { Battery, Plan } from "sizing/model/records";
-import type {
-  CircuitResult,
-  SizedCircuit,
-} from "sizing/wiring/run";
+import type { CircuitResult, SizedCircuit } from "sizing/wiring/run";
 import { distributionOf, type Distribution } from "./distribution";
 import { fusePlaces, fuseTotals, type FuseTotal } from "./fuses";
 import { holderTotals, type HolderTotal } from "./holders";
