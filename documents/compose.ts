@@ -55,6 +55,7 @@ function assumptions(
   const { t } = words;
   const texts = [
     t(`documents.${kind}Key`),
+    kind === "parts" ? t("documents.breakerKey") : "",
     t("documents.notIncluded"),
     ...assumptionTexts(words, system.wireStandard, system.insulation),
     t(`documents.${kind}Routing`),
@@ -71,7 +72,8 @@ function assumptions(
 }
 
 function problemText({ plan, words }: Source, found: Finding): Paragraph[] {
-  const about = subjectName(words, plan, found.subject);
+  const about =
+    found.subject.kind !== "system" && subjectName(words, plan, found.subject);
   return [
     ["alert", facts(findingHeadline(words, found), about)],
     ["detail", findingText(words, found)],

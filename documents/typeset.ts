@@ -10,9 +10,10 @@ const LINE_HEIGHT = 1.42;
 const LEAST_SHRINK = 0.68;
 const LETTER_WITH_MARKS = /.[\p{M}\p{Emoji_Modifier}]*(\u200d.\p{M}*)*/gu;
 
-/** A number and its unit count as one word. */
+/** A quantity, such as "2 × 50 mm²", counts as one word. */
 function wordsOf(text: string): string[] {
   return keepTogether(text)
+    .replaceAll(" × ", "\u00a0×\u00a0")
     .split(/[^\S\u00a0]+/)
     .filter(Boolean)
     .map((word) => word.replaceAll("\u00a0", " "));

@@ -77,7 +77,7 @@ export function bankBoxes(
       : [[["plain", t("documents.noBattery")]]];
   const count = Math.ceil(rows.length / ROWS_A_BOX);
   return Array.from({ length: count }, (_, index) => [
-    ["strong", index === 0 ? name : t("documents.continued", { names: name })],
+    ["strong", facts(name, count > 1 && `${index + 1}/${count}`)],
     ...rows.slice(index * ROWS_A_BOX, (index + 1) * ROWS_A_BOX).flat(),
     ...(index === count - 1 ? wholeBankText(source, distribution) : []),
   ]);

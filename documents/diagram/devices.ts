@@ -69,3 +69,15 @@ export function appliancesOf(source: Source): Paragraph[][] {
     ]),
   ];
 }
+
+export function emptyBlocksOf({
+  words,
+  plan,
+  evaluation,
+}: Source): Paragraph[][] {
+  return plan.system.blocks
+    .filter(({ id }) => !evaluation.feeders[id])
+    .map(({ name }) => [
+      ["strong", facts(name, words.t("documents.emptyBlock"))],
+    ]);
+}

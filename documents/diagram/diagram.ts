@@ -1,4 +1,4 @@
-import { facts, subjectName } from "i18n";
+import { facts, sentences, subjectName } from "i18n";
 import {
   distributionOf,
   type Branch,
@@ -9,14 +9,13 @@ import { leastCurrentText } from "../phrases";
 import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
 import { bankBoxes, stringFuseText } from "./bank";
-import { appliancesOf, chargerText, loadText } from "./devices";
+import { appliancesOf, chargerText, emptyBlocksOf, loadText } from "./devices";
 import { alertsAbout, labelsOf, type RunLabels } from "./labels";
 
 /** A box at the end of a run: a load or a charger. */
 export interface DeviceNode {
   kind: "device";
-  /** Null for a block with nothing on it. */
-  run: RunLabels | null;
+  run: RunLabels;
   isolator: string | null;
   box: Paragraph[];
   /** What hangs from the box, in order: a starter battery, or chargers that share an inverter's cable. */
@@ -49,7 +48,7 @@ export interface Diagram {
   bank: Paragraph[][];
   stringFuses: Paragraph[] | null;
   branches: DiagramNode[];
-  /** Mains appliances, which have no wire here. */
+  /** Mains appliances and blocks with nothing on them, which have no wire here. */
   unwired: Paragraph[][];
 }
 
@@ -57,33 +56,28 @@ function treeOf(source: Source, distribution: Distribution): DiagramNode[] {
   const { words, plan, evaluation } = source;
   const { t } = words;
   const rated = (title: string, rating: Rating | null | undefined): string =>
-    facts(title, rating && leastCurrentText(words, rating));
+    sentences(title, rating && leastCurrentText(words, rating));
   const under = (id: string | undefined): Branch[] =>
     evaluation.runs.filter(({ parent }) => parent === id);
   let loadsSoFar = 0;
 
   function boxOf({ subject, circuit }: Branch): Paragraph[] {
     const isIt = ({ id }: { id: string }): boolean => id === subject.id;
-    if (subject.kind === "supply")
-      return [
-        [
-          "strong",
-          facts(
-            t("documents.starterBattery"),
-            words.volts(circuit?.run.voltage ?? null),
-          ),
-        ],
-        ...alertsAbout(source, subject),
-      ];
     const load = subject.kind === "load" && plan.loads.find(isIt);
     if (load) return loadText(source, load, ++loadsSoFar);
     const charger = subject.kind === "charger" && plan.chargers.find(isIt);
     if (charger) return chargerText(source, charger);
+    const voltage = words.volts(circuit?.run.voltage ?? null);
     return [
-      ["strong", subjectName(words, plan, subject) ?? ""],
-      ["detail", t("documents.emptyBlock")],
+      ["strong", facts(t("documents.starterBattery"), voltage)],
+      ...alertsAbout(source, subject),
     ];
   }
+
+  const nodesOn = (feed: string): DiagramNode[] =>
+    under(feed).flatMap((branch) =>
+      branch.circuit ? nodeOf(branch, labelsOf(source, branch.circuit)) : [],
+    );
 
   function attachmentsOf({ subject }: Branch): Attachment[] {
     if (subject.kind === "supply") return [];
@@ -96,10 +90,9 @@ function treeOf(source: Source, distribution: Distribution): DiagramNode[] {
     ]);
   }
 
-  function nodeOf(branch: Branch): DiagramNode {
-    const { subject, circuit } = branch;
-    const run = circuit && labelsOf(source, circuit);
-    if (run && subject.kind === "main")
+  function nodeOf(branch: Branch, run: RunLabels): DiagramNode {
+    const { subject } = branch;
+    if (subject.kind === "main")
       return {
         kind: "bus",
         name: t("documents.bus"),
@@ -112,20 +105,23 @@ function treeOf(source: Source, distribution: Distribution): DiagramNode[] {
           distribution.batterySwitch,
         ),
         alerts: alertsAbout(source, subject),
-        branches: under("bus").map(nodeOf),
+        branches: nodesOn("bus"),
       };
     const block = distribution.blocks.find(({ id }) => id === subject.id);
-    if (run && block)
+    if (block)
       return {
         kind: "bus",
         name: subjectName(words, plan, subject) ?? "",
-        rating: rated(t("documents.ways", { count: block.ways }), block.rating),
+        rating: facts(
+          t("documents.ways", { count: block.ways }),
+          rated("", block.rating),
+        ),
         run,
         fuseTitle: t("documents.feederFuse"),
         cableTitle: t("documents.feeder"),
         switchTitle: null,
         alerts: alertsAbout(source, subject),
-        branches: under(block.id).map(nodeOf),
+        branches: nodesOn(block.id),
       };
     const isolator = distribution.isolators.get(subject.id ?? "");
     return {
@@ -137,7 +133,7 @@ function treeOf(source: Source, distribution: Distribution): DiagramNode[] {
     };
   }
 
-  return under("battery").map(nodeOf);
+  return nodesOn("battery");
 }
 
 export function diagramOf(source: Source): Diagram {
@@ -146,6 +142,6 @@ export function diagramOf(source: Source): Diagram {
     bank: bankBoxes(source, distribution),
     stringFuses: stringFuseText(source),
     branches: treeOf(source, distribution),
-    unwired: appliancesOf(source),
+    unwired: [...appliancesOf(source), ...emptyBlocksOf(source)],
   };
 }

@@ -3,6 +3,7 @@ import { PAPER } from "utils/theme";
 import { path, strip, type Strip } from "../shapes";
 import { typeset, type Paragraph } from "../typeset";
 import type { BusNode } from "./diagram";
+import { remarksOf } from "./labels";
 import { RAIL_GAP } from "./rails";
 import {
   BUS_WEIGHT,
@@ -43,7 +44,7 @@ export function drawBus(
   const cable = set(
     [
       ["strong", facts(node.cableTitle, run.gauge, run.length)],
-      ["detail", run.remarks],
+      remarksOf(run),
       ...node.alerts,
     ],
     switchLabel.bottom + (switchTitle ? SPACE : 0),

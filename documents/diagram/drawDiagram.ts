@@ -95,12 +95,15 @@ export function drawDiagram(
   ];
   return [
     ...atBank.map((each, index) =>
-      withRails(words, each, [], index >= bank.length ? [trunk] : [], width),
+      withRails(words, each, [], index > 0 ? [trunk] : [], width),
     ),
     ...drawBranches(words, branches, trunk, [], width),
-    ...unwired.map((text, index) => ({
-      ...textStrip(text, width, index === 0 ? 14 : 2),
-      keepWithNext: index === 0,
-    })),
+    ...unwired.map((text) => {
+      const isHeading = text[0]?.[0] === "strong";
+      return {
+        ...textStrip(text, width, isHeading ? 12 : 2),
+        keepWithNext: isHeading,
+      };
+    }),
   ];
 }

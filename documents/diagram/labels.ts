@@ -95,3 +95,8 @@ export function labelsOf(
     hasProblem: circuit.status !== "ok",
   };
 }
+
+/** Red where they say that the run has no size. */
+export function remarksOf({ gauge, remarks }: RunLabels): Paragraph {
+  return [gauge ? "detail" : "alert", remarks];
+}

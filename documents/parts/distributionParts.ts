@@ -2,7 +2,7 @@ import { facts } from "i18n";
 import type { BusBar, Materials } from "sizing";
 import type { Source } from "../source";
 import { pieces, ratingSpec, type Part } from "./part";
-import { runName } from "./runName";
+import { runName } from "./runs";
 
 export function distributionParts(
   source: Source,

@@ -9,10 +9,14 @@ const PADDING = 5;
 /** A row for a hundred circuits would not fit on a page, so its names go on in further strips. */
 const NAMES_A_STRIP = 12;
 
-function cellsOf({ item, spec, quantity, unit, component }: Part): Cells {
+function cellsOf({ t }: Words, part: Part): Cells {
+  const { item, spec, quantity, unit, component, hasProblem } = part;
   return {
     item: [["strong", item]],
-    spec: [["plain", spec]],
+    spec: [
+      ["plain", spec],
+      ["alert", hasProblem ? t("documents.seeProblems") : ""],
+    ],
     quantity: [["strong", String(quantity ?? DASH)]],
     unit: [["plain", unit]],
     component: component.map((text) => ["detail", text]),
@@ -48,7 +52,10 @@ export function drawPartsList(
     unit: [["label", title("unit")]],
     component: [["label", title("component")]],
   };
-  const table = tableFor([headings, ...parts.map(cellsOf)], width);
+  const table = tableFor(
+    [headings, ...parts.map((part) => cellsOf(words, part))],
+    width,
+  );
 
   function ruled(shapes: Shape[], bottom: number, color: string): Strip {
     const y = bottom + PADDING;
@@ -56,7 +63,7 @@ export function drawPartsList(
   }
 
   function drawRow(part: Part): Strip[] {
-    const row = table.setRow(cellsOf(part), PADDING);
+    const row = table.setRow(cellsOf(words, part), PADDING);
     const names = namesOf(words, part);
     const x = leastWidthOf(names) <= width - table.indent ? table.indent : 0;
     const first = typeset(names.slice(0, 1), x, row.bottom, width - x);

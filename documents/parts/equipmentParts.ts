@@ -12,11 +12,11 @@ import {
 import { feedOfCharger, unitsOf, type Charger, type Materials } from "sizing";
 import type { Source } from "../source";
 import { pieces, productTexts, type Part } from "./part";
+import { hasProblem } from "./runs";
 
-function batteryParts(
-  { words, plan, evaluation: { bank } }: Source,
-  { bms }: Materials,
-): Part[] {
+function batteryParts(source: Source, { bms }: Materials): Part[] {
+  const { words, plan } = source;
+  const { bank } = source.evaluation;
   const { t } = words;
   const item = t("library.category.battery");
   if (plan.batteries.length === 0) {
@@ -39,6 +39,10 @@ function batteryParts(
       );
       return pieces(words, item, spec, {
         quantity: unitsOf(battery),
+        hasProblem: hasProblem(source, [
+          { kind: "battery", id: battery.id },
+          { kind: "bank" },
+        ]),
         component: productTexts(words, component),
       });
     }),

@@ -13,6 +13,8 @@ export interface Part {
   component: string[];
   /** The circuits or devices that it is for. */
   usedFor: string[];
+  /** One of those has a warning or an error, so this may not be the thing to buy. */
+  hasProblem: boolean;
 }
 
 export function productTexts(
@@ -40,6 +42,7 @@ export function pieces(
     unit: t("documents.pieces"),
     component: [],
     usedFor: [],
+    hasProblem: false,
     ...rest,
   };
 }

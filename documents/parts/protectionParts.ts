@@ -1,8 +1,13 @@
 import { facts, fuseSpecText, type Words } from "i18n";
-import type { FuseTotal, HolderTotal, Materials } from "sizing";
+import {
+  isSlow,
+  type FuseTotal,
+  type HolderTotal,
+  type Materials,
+} from "sizing";
 import type { Source } from "../source";
 import { pieces, productTexts, ratingSpec, type Part } from "./part";
-import { runName } from "./runName";
+import { purposeOf } from "./runs";
 
 /** A product is described by its own figures, so that no other family is claimed for it. */
 function fuseSpec(
@@ -15,7 +20,10 @@ function fuseSpec(
     component?.maxVoltageDc !== undefined &&
       `${words.volts(component.maxVoltageDc)} DC`,
     breakerA !== null &&
-      words.t("documents.orBreaker", { current: words.amps(breakerA) }),
+      words.t(
+        isSlow(fuse) ? "documents.orSlowBreaker" : "documents.orBreaker",
+        { current: words.amps(breakerA) },
+      ),
   );
 }
 
@@ -47,7 +55,7 @@ export function protectionParts(
         {
           quantity: total.count,
           component: productTexts(words, total.component),
-          usedFor: total.subjects.map((subject) => runName(source, subject)),
+          ...purposeOf(source, total.subjects),
         },
       ),
     ),

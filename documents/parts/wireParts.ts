@@ -1,9 +1,9 @@
-import { facts, findingTitle, wireText } from "i18n";
-import type { CircuitResult, Materials } from "sizing";
+import { facts, findingTitle, wireText, type Words } from "i18n";
+import type { CircuitResult, Links, Materials } from "sizing";
 import { linkText, temperatureText } from "../phrases";
 import type { Source } from "../source";
 import { pieces, productTexts, type Part } from "./part";
-import { runName } from "./runName";
+import { purposeOf } from "./runs";
 
 function uncountedSpec({ words }: Source, circuit: CircuitResult): string {
   return circuit.chosenSize
@@ -18,6 +18,19 @@ function uncountedSpec({ words }: Source, circuit: CircuitResult): string {
       );
 }
 
+function linkPart(
+  words: Words,
+  item: string,
+  link: Pick<Links, "chosenSize" | "cables" | "count">,
+): Part {
+  const spec = facts(
+    linkText(words, { ...link, cables: 1 }),
+    link.cables > 1 && words.t("documents.sideBySide", { cables: link.cables }),
+    words.t("documents.cutToFit"),
+  );
+  return pieces(words, item, spec, { quantity: link.count * link.cables });
+}
+
 export function wireParts(
   source: Source,
   { wires, uncounted, negativeBar }: Materials,
@@ -25,39 +38,27 @@ export function wireParts(
   const { words, plan, evaluation } = source;
   const { t } = words;
   const { links } = evaluation;
+  const lead = negativeBar?.lead;
   const wire = { item: t("circuit.wire"), unit: plan.system.lengthUnit };
-  const parts: Part[] = [
+  return [
     ...wires.map(({ size, length, component, subjects }) => ({
       ...wire,
       spec: facts(words.wire(size), temperatureText(words, size)),
       quantity: length,
       component: productTexts(words, component),
-      usedFor: subjects.map((subject) => runName(source, subject)),
+      ...purposeOf(source, subjects),
     })),
     ...uncounted.map((circuit) => ({
       ...wire,
+      item: facts(wire.item, !circuit.chosenSize && t("circuit.fuse")),
       spec: uncountedSpec(source, circuit),
       quantity: null,
       component: productTexts(words, circuit.run.givenWire?.component ?? null),
-      usedFor: [runName(source, circuit.run.subject)],
+      ...purposeOf(source, [circuit.run.subject]),
     })),
+    ...(links ? [linkPart(words, t("documents.link"), links)] : []),
+    ...(lead
+      ? [linkPart(words, t("documents.negativeLead"), { ...lead, count: 1 })]
+      : []),
   ];
-  for (const [item, link] of [
-    [t("documents.link"), links],
-    [
-      t("documents.negativeLead"),
-      negativeBar?.lead && { ...negativeBar.lead, count: 1 },
-    ],
-  ] as const) {
-    if (!link) continue;
-    const spec = facts(
-      linkText(words, { ...link, cables: 1 }),
-      link.cables > 1 && t("documents.sideBySide", { cables: link.cables }),
-      t("documents.cutToFit"),
-    );
-    parts.push(
-      pieces(words, item, spec, { quantity: link.count * link.cables }),
-    );
-  }
-  return parts;
 }
