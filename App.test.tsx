@@ -1,7 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { useNetworkState } from "expo-network";
 import { shareAsync } from "expo-sharing";
-import { Linking } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import {
   control,
@@ -86,23 +84,6 @@ test("the example's planner, editors and previews open, and its PNG reaches the 
     /Example campervan - Wiring diagram\.png$/,
   );
   expect(screen.getByText(/The file was prepared/)).toBeOnTheScreen();
-});
-
-test.each([
-  [{}, 1],
-  [{ isConnected: false }, 0],
-])("with the network state %j, Buy opens %d links", async (state, links) => {
-  const openUrl = jest
-    .spyOn(Linking, "openURL")
-    .mockClear()
-    .mockResolvedValue(true);
-  useNetworkState.mockReturnValue(state);
-  await tap("Component library");
-  await tap("Buy");
-  expect(openUrl).toHaveBeenCalledTimes(links);
-  expect(screen.queryAllByText("Links need a connection")).toHaveLength(
-    1 - links,
-  );
 });
 
 test("a chosen language applies at once, and a system is deleted through its menu", async () => {

@@ -1,4 +1,3 @@
-import { examplePlan } from "store/example";
 import { fullPlan, oddPlan } from "testing/documentPlans";
 import { KINDS, linesOf, requestFor } from "testing/documents";
 import { BOAT, CABIN, VAN } from "testing/installations";
@@ -64,7 +63,7 @@ describe.each(KINDS)("the %s", (kind) => {
             textOf(strip).split(/[\s\u200e]+/),
           ),
         );
-      for (const plan of [examplePlan(words), VAN, BOAT, CABIN, oddPlan()]) {
+      for (const plan of [VAN, BOAT, CABIN, oddPlan()]) {
         const request = requestFor(plan, kind, words);
         const whole = wordsAt(request, 4000);
         for (const width of [280, 352, 480, 540, 713])

@@ -1,4 +1,6 @@
 import de from "../i18n/de.json";
+import { oddPlan } from "../testing/documentPlans";
+import { BOAT } from "../testing/installations";
 import { crowdedPlan, planOf } from "../testing/plans";
 import { expect, test } from "./app";
 import { exportPdf, exportPng, findClashes } from "./documents";
@@ -52,6 +54,7 @@ test("check 9: offline, a system is created and exported, and Buy says it needs 
   await app.tap("Buy");
   await expect(app.text("Links need a connection")).toBeVisible();
   expect(context.pages()).toHaveLength(1);
+  await expect(app.button("Open anyway")).toBeVisible();
 });
 
 test("100 loads with long names, in German: nothing overlaps, is cut off or is lost", async ({
@@ -83,6 +86,55 @@ test("100 loads with long names, in German: nothing overlaps, is cut off or is l
     expect(png.inkShare).toBeGreaterThan(0.01);
     await app.tap(de.common.back);
   }
+});
+
+test("the boat's exports can be built and shopped from, and each page has the disclaimer", async ({
+  app,
+}) => {
+  await app.open(BOAT);
+  await app.tab("Summary");
+  for (const [kind, ...wanted] of [
+    [
+      "Wiring diagram",
+      "String fuses · 3 × 175 A",
+      "Feeder · 4 AWG · 10 ft",
+      "Isolator ≥ 250 A",
+    ],
+    [
+      "Parts list",
+      "16 AWG · 105 °C 264 ft For: Tricolour · Anchor light",
+      "Negative bus bar ≥ 350 A",
+    ],
+  ]) {
+    const { text, pages, clashes } = await exportPdf(
+      app,
+      `Export PDF: ${kind}`,
+    );
+    expect(clashes).toEqual([]);
+    for (const part of wanted) expect(text).toContain(part);
+    for (const page of pages)
+      expect(page).toContain("These results are guidance");
+  }
+});
+
+test("after an Arabic name, the power's figure stands next to its unit", async ({
+  app,
+  page,
+}) => {
+  await app.open(oddPlan());
+  await app.tab("Summary");
+  const { html, clashes } = await exportPdf(app, "Export PDF: Wiring diagram");
+  expect(clashes).toEqual([]);
+  const paper = await page.context().newPage();
+  await paper.setContent(html);
+  const gap = await paper
+    .locator("text", { hasText: "1200 W" })
+    .evaluate((line) => {
+      const unit = line.textContent.length - 1;
+      return line.getExtentOfChar(unit).x - line.getExtentOfChar(unit - 2).x;
+    });
+  expect(gap).toBeGreaterThan(0);
+  expect(gap).toBeLessThan(12);
 });
 
 test("markup in a name stays text in the preview, the PDF and the file name", async ({

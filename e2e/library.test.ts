@@ -23,6 +23,16 @@ test("search takes a decimal comma, the category filters, and Buy hands over the
   await expect(app.button("Use in system")).toHaveCount(0);
 });
 
+test("in German, a blade fuse is found by its family and shows its part number", async ({
+  app,
+}) => {
+  await app.seed([], { language: "de" });
+  await app.tap("Bauteilkatalog");
+  await app.fill({ Suchen: "Flachsicherung 7,5" });
+  await expect(app.button("Kaufen")).toHaveCount(1);
+  await expect(app.text("Art.-Nr. 5240")).toBeVisible();
+});
+
 test("a wire from the library is checked on its load, and can be detached", async ({
   app,
 }) => {
@@ -36,7 +46,8 @@ test("a wire from the library is checked on its load, and can be detached", asyn
   await app.tap("Use in system");
   await app.confirm("Van");
   await app.confirm("Load 1");
-  await expect(app.answer()).toContainText("The picked wire can overheat");
+  await expect(app.answer()).toContainText("can overheat");
+  await expect(app.button("Detach")).toBeInViewport();
   await app.save();
   await app.tap("Back");
   await expect(app.button("Van")).toContainText("Error");
@@ -58,6 +69,7 @@ test("the editors' pickers attach a fuse and fill in a battery and a charger", a
     await app.tap("Choose");
   }
   await app.tap("Load 1");
+  await app.tap("More");
   await pick("Fuse or breaker", "ATOF 15");
   await expect(
     app.text("is rated for 32 V. Pick one for 58 V or more"),

@@ -6,7 +6,6 @@ import {
   type Typeset,
 } from "../typeset";
 
-const COLUMNS = ["item", "spec", "quantity", "unit", "component"] as const;
 const GAP = 10;
 const FIVE_COLUMNS_FROM = 480;
 const LEAST_SPEC_SHARE = 0.3;
@@ -14,7 +13,7 @@ const LEAST_SPEC_SHARE = 0.3;
 const ITEM_SHARE = 0.17;
 const COMPONENT_SHARE = 0.24;
 
-type Column = (typeof COLUMNS)[number];
+type Column = "item" | "spec" | "quantity" | "unit" | "component";
 export type Cells = Record<Column, Paragraph[]>;
 
 export interface Table {
