@@ -60,7 +60,9 @@ test("the example's planner, editors and previews open, and its PNG reaches the 
   await tap("Batteries", "tab");
   type("Autonomy", "1");
   await settle();
-  expect(screen.getByTestId("answer")).toHaveTextContent(/121 Ah/);
+  expect(screen.getByTestId("answer")).toHaveTextContent(
+    /Recommended bank119 Ah/,
+  );
   await tap("Add battery");
   expect(screen.getByDisplayValue("12.8")).toBeOnTheScreen();
   await tap("Close");

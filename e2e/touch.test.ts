@@ -126,3 +126,21 @@ test("other units are converted, shown and stored", async ({ app }) => {
     { powerW: 6, lengthOneWayM: 3.81, hoursPerDay: 1.5 },
   ]);
 });
+
+test("a new load at the end of a long list scrolls into view", async ({
+  app,
+}) => {
+  await app.open(planOf({ loads: Array(30).fill({ amps: 1 }) }));
+  await app.addLoad({ Name: "Horn", Current: 5, "One-way length": 3 });
+  await expect(app.button("Horn")).toBeInViewport({ ratio: 1 });
+});
+
+test("a double click on Duplicate makes one copy and leaves its form alone", async ({
+  app,
+}) => {
+  await app.open(plan);
+  await app.tap("Load 1");
+  await app.button("Duplicate").dblclick();
+  await expect(app.field("Name")).toHaveValue("Load 1 (2)");
+  expect(await app.stored("loads")).toHaveLength(2);
+});

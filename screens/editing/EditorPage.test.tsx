@@ -23,11 +23,16 @@ import {
 } from "testing/phoneKeyboard";
 import { planOf } from "testing/plans";
 
-const plan = planOf({ loads: [{}], batteries: [{}], chargers: [{}] });
+const plan = planOf({
+  system: { blocks: [{}] },
+  loads: [{}],
+  batteries: [{}],
+  chargers: [{}],
+});
 const systemId = plan.system.id;
 const rowOf = ([{ id }]) => ({ systemId, id });
 
-// `answer` is the height of its answer card, as Chromium lays it out 320 points wide.
+// `answer` is about the height of its answer card. Changing the field `changes` makes it ask before it is left.
 const EDITORS = [
   { route: "SystemEditor", params: { systemId }, changes: "Name" },
   {
@@ -54,6 +59,19 @@ const EDITORS = [
     changes: "Output current",
     answer: 100,
   },
+  {
+    route: "BlockEditor",
+    params: rowOf(plan.system.blocks),
+    changes: "Name",
+    answer: 200,
+  },
+  {
+    route: "DayHours",
+    params: { systemId },
+    changes: "First day",
+    answer: 120,
+  },
+  { route: "QuickCheck", answer: 200 },
 ];
 
 // Keyboards with their row of suggestions.
@@ -101,7 +119,8 @@ async function focusField(phone, answer, fieldInForm) {
   await act(async () => startRising(phone.keyboard));
   await placeForm(phone, answer, fieldInForm);
   await act(async () => finishRising(phone.keyboard));
-  await settle();
+  // The Android preset is a phone before Android 11, for which the library animates the rise itself.
+  await settle(400);
 }
 
 function expectFieldInView(phone) {
@@ -142,15 +161,16 @@ describe.each(EDITORS)("$route", ({ route, params, changes, answer = 0 }) => {
     expect(routeInFront()).toBe("Overview");
   });
 
-  test("the phone's own way back asks before it drops a change", async () => {
-    type(changes, "7");
-    await leave();
-    await tap("Keep editing");
-    expect(screen.getByDisplayValue("7")).toBeOnTheScreen();
-    await leave();
-    await tap("Discard");
-    expect(routeInFront()).toBe("Overview");
-  });
+  if (changes)
+    test("the phone's own way back asks before it drops a change", async () => {
+      type(changes, "7");
+      await leave();
+      await tap("Keep editing");
+      expect(screen.getByDisplayValue("7")).toBeOnTheScreen();
+      await leave();
+      await tap("Discard");
+      expect(routeInFront()).toBe("Overview");
+    });
 });
 
 describe("the load editor's answer", () => {
@@ -178,4 +198,11 @@ describe("the load editor's answer", () => {
     expect(isPinned()).toBe(true);
     expectFieldInView(TALL);
   });
+});
+
+test("the phone's own way back leaves a changed quick check without asking", async () => {
+  await open("QuickCheck");
+  type("Current", "8");
+  await leave();
+  expect(routeInFront()).toBe("Overview");
 });
