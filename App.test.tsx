@@ -63,6 +63,8 @@ test("the example's planner, editors and previews open, and its PNG reaches the 
   expect(screen.getByTestId("answer")).toHaveTextContent(
     /Recommended bank119 Ah/,
   );
+  // The toast that offers Undo.
+  await tap("Close");
   await tap("Add battery");
   expect(screen.getByDisplayValue("12.8")).toBeOnTheScreen();
   await tap("Close");

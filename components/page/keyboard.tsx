@@ -22,8 +22,11 @@ export { KeyboardProvider } from "react-native-keyboard-controller";
 
 /** From the caret down to the keyboard: room for an error message, or just for the field's edge. */
 const CLEARANCE = { roomy: 48, tight: 16 };
-/** With less than this above the keyboard, as on a phone on its side, the message would push the field out of view. */
-const LEAST_ROOMY_HEIGHT = 200;
+/**
+ * In a lower window, as on a phone's side, room for the message would push the field out of view.
+ * The keyboard's own height comes too late to decide: before Android 11 the library keeps the clearance that a rise began with.
+ */
+const LEAST_ROOMY_HEIGHT = 500;
 
 export function useKeyboardHeight(): number {
   return useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
@@ -38,7 +41,7 @@ export function KeyboardClearScroll({
     ref,
     () => scroll.current,
   );
-  const room = useWindowDimensions().height - useKeyboardHeight();
+  const { height } = useWindowDimensions();
 
   // The library measures the field as the keyboard starts to rise, and an answer above it may move or grow later.
   useEffect(() => {
@@ -52,7 +55,7 @@ export function KeyboardClearScroll({
     <KeyboardAwareScrollView
       {...props}
       ref={scroll}
-      bottomOffset={CLEARANCE[room < LEAST_ROOMY_HEIGHT ? "tight" : "roomy"]}
+      bottomOffset={CLEARANCE[height < LEAST_ROOMY_HEIGHT ? "tight" : "roomy"]}
       onLayout={(event) => {
         props.onLayout?.(event);
         if (KeyboardController.isVisible())
