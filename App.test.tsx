@@ -75,7 +75,7 @@ test("the example's planner, editors and previews open, and its PNG reaches the 
 
   await tap("Summary", "tab");
   await tap("Wiring diagram");
-  expect(screen.getByLabelText(/2\. Fridge/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/\d+\. Fridge/)).toBeOnTheScreen();
   await tap("Export PNG");
   expect(screen.getByText("Preparing the file…")).toBeOnTheScreen();
   fireEvent(

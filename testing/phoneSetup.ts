@@ -15,7 +15,9 @@ jest.mock(
   () => ({
     __esModule: true,
     default: jest.requireActual("react-native").View,
-    Commands: mockKeyboard,
+    Commands: {
+      synchronizeFocusedInputLayout: mockKeyboard.synchronizeFocusedInputLayout,
+    },
   }),
 );
 jest.mock(

@@ -1,13 +1,8 @@
 import { MAX_NAME_LENGTH } from "sizing";
 import { formatForField } from "utils/formatNumber";
 import { isBlank, isValidName } from "utils/names";
-import {
-  readNumber,
-  scaleOf,
-  type NumberRule,
-  type Problem,
-  type Unit,
-} from "utils/readNumber";
+import { readNumber, type NumberRule, type Problem } from "utils/readNumber";
+import { scaleOf, type Unit } from "utils/units";
 import type { Words } from "i18n/words";
 
 export function unitLabel({ t }: Words, unit: Unit): string {
