@@ -1,5 +1,5 @@
 import { planOf } from "../testing/plans";
-import { expect, test } from "./app";
+import { drive, expect, test } from "./app";
 
 test("check 10: a deleted system and all its rows are gone after a restart", async ({
   app,
@@ -42,7 +42,7 @@ test("bad input names its cause, blanks the result and cannot be saved", async (
     ["Current", "0", "Enter more than 0, up to 2000 A."],
     ["Current", "1,200", "This could mean 1200 or 1.2."],
     ["Power", "abc", "This is not a number."],
-    ["One-way length", "5 ft", "This field is in m, not “ft”."],
+    ["One-way length", "5 kg", "This field is in m, not “kg”."],
     ["Drop limit", "11", "Enter 1 to 10%."],
   ]) {
     await app.fill({ Current: 10, "One-way length": 5, [name]: text });
@@ -108,6 +108,141 @@ test("a load is duplicated and deleted from its editor", async ({ app }) => {
   await app.confirm("Delete");
   await expect(app.button("Add load")).toBeVisible();
   expect(await app.stored("loads")).toMatchObject([{ name: "Pump" }]);
+});
+
+test("duplicating a changed load asks which of the two the changes are for", async ({
+  app,
+}) => {
+  await app.open(planOf({ loads: [{ name: "Pump", amps: 5 }] }));
+  await app.tap("Pump");
+  await app.fill({ Current: 6 });
+  await app.tap("Duplicate load");
+  await app.confirm("Only the copy");
+  await expect(app.field("Name")).toHaveValue("Pump (2)");
+  await app.fill({ Current: 7 });
+  await app.tap("Duplicate load");
+  await app.confirm("This load and its copy");
+  await expect(app.field("Name")).toHaveValue("Pump (3)");
+  await app.button("Duplicate load").dblclick();
+  await expect(app.field("Name")).toHaveValue("Pump (4)");
+  expect((await app.stored("loads")).map((load) => load.currentA)).toEqual([
+    5, 7, 7, 7,
+  ]);
+});
+
+test("a deleted load comes back with Undo", async ({ app }) => {
+  const plan = planOf({ loads: [{}, {}] });
+  await app.open(plan);
+  await app.tap("Load 1");
+  await app.tap("Delete load");
+  await app.confirm("Delete");
+  await app.tap("Undo");
+  await expect(app.button("Load 1")).toBeVisible();
+  expect(await app.stored("loads")).toEqual(plan.loads);
+});
+
+test("a refused field blanks only the results that depend on it", async ({
+  app,
+}) => {
+  await app.open(planOf({ loads: [{}] }));
+  await app.tap("Load 1");
+  await app.fill({ "Hours per day": 25 });
+  await expect(app.text("120 Wh · 10 Ah")).toHaveCount(0);
+  await expect(app.answer()).toContainText("Wire6 mm²");
+  await app.fill({ "Hours per day": 1, "Start-up power": "x" });
+  await expect(app.answer()).toContainText("Wire–");
+  await expect(app.text("120 Wh · 10 Ah")).toBeVisible();
+});
+
+test("a kind fills in its starting values, spares what was typed, and takes them back", async ({
+  app,
+}) => {
+  await app.open(planOf());
+  await app.tap("Add load");
+  const typed = { Current: "8,5", "One-way length": "4", "Hours per day": "2" };
+  await app.fill({ ...typed, "Start-up power": 200 });
+  await app.choose("Motor");
+  await expect(app.field("Drop limit")).toHaveValue("10");
+  await expect(app.field("Hours per day")).toHaveValue("2");
+  await app.choose("Inverter");
+  await expect(app.field("AC rating")).toHaveValue("102");
+  await expect(app.field("Idle draw")).toHaveValue("15");
+  await app.choose("Mains appliance");
+  await app.choose("DC load");
+  for (const [name, text] of Object.entries(typed))
+    await expect(app.field(name)).toHaveValue(text);
+  await app.save();
+  expect(await app.stored("loads")).toMatchObject([
+    {
+      peakW: 200,
+      dropLimitPct: null,
+      idleW: 0,
+      routing: "normal",
+      feed: "bus",
+    },
+  ]);
+});
+
+test("a stored load keeps its own values when it becomes a motor", async ({
+  app,
+}) => {
+  await app.open(planOf({ loads: [{ routing: "bundle", hoursPerDay: 3 }] }));
+  await app.tap("Load 1");
+  await app.choose("Motor");
+  await app.save();
+  expect(await app.stored("loads")).toMatchObject([
+    { routing: "bundle", hoursPerDay: 3, dropLimitPct: 10, feed: "battery" },
+  ]);
+});
+
+test("two tabs: only what was changed is stored, in the unit in which it was typed", async ({
+  app,
+  context,
+  origin,
+}) => {
+  await app.open(planOf({ loads: [{}] }));
+  const other = drive(await context.newPage());
+  await other.page.goto(origin);
+  await other.tap("Van");
+
+  await app.tap("Load 1");
+  await app.fill({ "One-way length": 10 });
+  await other.add("Edit system", {}, "Feet");
+  await other.add("Load 1", { "Hours per day": 7 });
+  await expect(app.field("Hours per day")).toHaveValue("7");
+  await expect(app.field("One-way length (m)")).toHaveValue("10");
+  await app.save();
+  expect(await app.stored("loads")).toMatchObject([
+    { lengthOneWayM: 10, hoursPerDay: 7 },
+  ]);
+
+  await app.tap("Edit system");
+  await app.fill({ Name: "Camper " });
+  await other.add("Edit system", {}, "24 V");
+  await app.save();
+  expect(await app.stored("systems")).toMatchObject([
+    { name: "Camper", voltage: 24, lengthUnit: "ft" },
+  ]);
+});
+
+test("reloading asks first only while a form is changed", async ({
+  app,
+  page,
+}) => {
+  await app.open(planOf({ loads: [{}] }));
+  await app.tap("Load 1");
+  await app.fill({ Current: 7 });
+  const asked = [];
+  page.on("dialog", (dialog) => {
+    asked.push(dialog.type());
+    return dialog.dismiss();
+  });
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await expect.poll(() => asked).toEqual(["beforeunload"]);
+  await expect(app.field("Current")).toHaveValue("7");
+  await app.save();
+  await page.reload();
+  expect(asked).toHaveLength(1);
 });
 
 test("the 100th load is saved and the 101st refused with the reason", async ({

@@ -1,0 +1,88 @@
+import { planOf } from "../testing/plans";
+import { expect, test } from "./app";
+
+async function check(app, fields) {
+  await app.tap("Quick check");
+  await app.fill(fields);
+}
+
+const EIGHT_AMPS = { Current: 8, "One-way length": 6 };
+
+test("three actions answer 8 A at 6 m, and leaving asks and stores nothing", async ({
+  app,
+}) => {
+  await check(app, EIGHT_AMPS);
+  await expect(app.answer()).toContainText(/Wire6 mm².*Fuse10 A/);
+  await app.choose("24 V");
+  await expect(app.answer()).toContainText("Wire2.5 mm²");
+  await app.tap("Close");
+  await expect(app.text("No systems yet")).toBeVisible();
+  expect(await app.stored("systems")).toEqual([]);
+});
+
+test("2.5 mm² at 8 A is good to 3.2 m, in either table, and one tap goes back", async ({
+  app,
+}) => {
+  await check(app, EIGHT_AMPS);
+  await app.button("Thinner wire").dblclick();
+  await expect(app.answer()).toContainText(
+    /Wire2\.5 mm².*5\.5%.*Warning.*Carries 17\.5\sA · good to 3\.2\sm/,
+  );
+  await app.tap("AWG sizes");
+  await expect(app.answer()).toContainText("Wire14 AWG");
+  await app.tap("Thicker wire");
+  await expect(app.answer()).toContainText("Wire12 AWG");
+  await app.tap("Back to the app’s choice");
+  await expect(app.answer()).toContainText(/Wire6 mm².*Voltage drop decided/);
+});
+
+test("a fuse above what the own wire carries is an error, which its fix clears", async ({
+  app,
+}) => {
+  await check(app, { Current: 15, "One-way length": 0.5 });
+  await app.tap("Thinner wire");
+  await expect(app.answer()).toContainText(/Wire2\.5 mm².*Error/);
+  await app.tap("Use a thicker wire");
+  await expect(app.answer()).toContainText(/Wire4 mm².*the wire you have/);
+});
+
+test("it says nothing of a main cable that it does not have", async ({
+  app,
+}) => {
+  await check(app, { Current: 2, "One-way length": 1 });
+  await app.tap("More");
+  await app.fill({ "Maker’s fuse": 30 });
+  await expect(app.answer()).toContainText("Fuse30 A");
+  await expect(app.text(/^Note/)).toHaveCount(0);
+  await app.tap(/Why\?/);
+  await expect(app.text("Why this size?")).toBeVisible();
+  await expect(app.text(/^Note/)).toHaveCount(0);
+});
+
+test("with no system yet, adding it makes one of its voltage", async ({
+  app,
+}) => {
+  await check(app, EIGHT_AMPS);
+  await app.choose("24 V");
+  await app.tap("Thicker wire");
+  await app.tap("Add to a system");
+  await app.save();
+  await expect(app.button("Load 1")).toContainText("Wire4 mm²");
+  expect(await app.stored("systems")).toMatchObject([{ voltage: 24 }]);
+  await app.tap("Back");
+  await expect(app.button("System 1")).toContainText("1 load");
+});
+
+test("it joins a chosen system, on that system's fuse block", async ({
+  app,
+}) => {
+  await app.seed([planOf({ system: { blocks: [{}] } })]);
+  await check(app, { Power: 60, "One-way length": "10 ft" });
+  await app.tap("Add to a system");
+  await app.confirm("Van · 12 V");
+  await app.save();
+  expect(await app.stored("systems")).toHaveLength(1);
+  expect(await app.stored("loads")).toMatchObject([
+    { name: "Load 1", powerW: 60, lengthOneWayM: 3.048, feed: "s-k0" },
+  ]);
+});
