@@ -1,7 +1,5 @@
 import { create } from "zustand";
 
-export { showToast } from "./toast";
-
 export interface Answer<Value> {
   label: string;
   value: Value;
