@@ -45,10 +45,15 @@ function typedOver(row: DailyHours, texts: TypedHours): DailyHours {
   return dailyHoursOf(on(0), on(1));
 }
 
-function DaysAnswer({ plan }: { plan: Plan }): ReactElement {
-  const words = useWords();
-  const { t, ampHours } = words;
-  const { days, bank } = bankEvaluationOf(plan);
+function DaysAnswer({
+  plan,
+  verdict,
+}: {
+  plan: Plan;
+  verdict: string;
+}): ReactElement {
+  const { t, ampHours } = useWords();
+  const { days } = bankEvaluationOf(plan);
   const hasChargers = plan.chargers.length > 0;
   return (
     <AnswerCard gap={6}>
@@ -68,7 +73,7 @@ function DaysAnswer({ plan }: { plan: Plan }): ReactElement {
           />
         ))}
       </Wrap>
-      <Type look="label">{recommendedText(words, bank)}</Type>
+      <Type look="label">{verdict}</Type>
     </AnswerCard>
   );
 }
@@ -93,16 +98,17 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
     return texts && typedOver(row, texts);
   });
   const preview = edit(plan);
+  const hoursAreGood = [...loads, ...chargers]
+    .flatMap(({ id }) => Object.values(typed[id] ?? {}))
+    .every((text) => hoursIn(text) !== null);
+  const verdict = hoursAreGood
+    ? recommendedText(words, bankEvaluationOf(preview).bank)
+    : t("input.checkFields");
   const editor = useEditor({
     isDirty: first.isDirty || second.isDirty || Object.keys(typed).length > 0,
     validate() {
       const isValid =
-        first.isValid() &&
-        second.isValid() &&
-        !areAlike &&
-        [...loads, ...chargers]
-          .flatMap(({ id }) => Object.values(typed[id] ?? {}))
-          .every((text) => hoursIn(text) !== null);
+        first.isValid() && second.isValid() && !areAlike && hoursAreGood;
       if (!isValid) setRefusals(refusals + 1);
       return isValid;
     },
@@ -124,8 +130,8 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
   return (
     <EditorPage
       title={t("days.title")}
-      answer={<DaysAnswer plan={preview} />}
-      briefAnswer={recommendedText(words, bankEvaluationOf(preview).bank)}
+      answer={<DaysAnswer plan={preview} verdict={verdict} />}
+      briefAnswer={verdict}
       refusals={refusals}
       onSave={() => editor.submit(changePlan(system.id, edit))}
     >

@@ -1,8 +1,4 @@
-export {
-  chargeCurrentOf,
-  chargedAhOf,
-  PANEL_YIELD,
-} from "sizing/charging/chargers";
+export { chargedAhOf } from "sizing/charging/chargers";
 export { STEPS_PER_DAY } from "sizing/charging/cycle";
 export {
   forecastCharge,

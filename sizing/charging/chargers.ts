@@ -4,7 +4,7 @@ import type { Charger, Voltage } from "sizing/model/records";
 
 export const VOLTAGE_TOLERANCE = 0.2;
 /** Of a panel's rating, what is left after heat, dirt and the higher charging voltage. */
-export const PANEL_YIELD = 0.75;
+const PANEL_YIELD = 0.75;
 
 /** So much current for so many hours of one day. */
 export interface Source {
@@ -32,7 +32,7 @@ export function panelCurrentA(panelW: number, voltage: Voltage): number {
 }
 
 /** What it puts into the bank: 0 for a charger that does not count, and for solar no more than its panels give. */
-export function chargeCurrentOf(charger: Charger, voltage: Voltage): number {
+function chargeCurrentOf(charger: Charger, voltage: Voltage): number {
   const { enabled, type, outputA, panelW } = charger;
   if (!enabled || !suitsVoltage(charger, voltage)) return 0;
   return type === "solar" && panelW !== null
