@@ -10,10 +10,21 @@ export async function tour(app, words, visit) {
   await visit("empty");
   await look("settings", words.settings.title, common.back);
   await look("library", words.library.title, common.back);
+  await look("quick-check", words.systems.quickCheck, common.close);
   await app.tap(words.systems.example);
   await app.button(words.example.fridge).waitFor();
   await visit("loads");
   await look("main-cable", words.mainCable.title, common.close);
+
+  await app.tap(words.example.block);
+  await visit("block-editor");
+  await look("block-loads", words.blockEditor.chooseLoads, common.close);
+  await app.tap(common.close);
+  await app.tap(words.loads.add);
+  await app.tap(words.devices.title);
+  await visit("devices");
+  await app.confirm(common.close);
+  await app.tap(common.close);
 
   await app.tap(words.systemEditor.editTitle);
   await app.tap(common.more);
@@ -22,13 +33,13 @@ export async function tour(app, words, visit) {
 
   await app.tap(words.example.fridge);
   await visit("load-editor");
-  await app.tap(new RegExp(words.working.open));
+  await app.tap(new RegExp(words.working.open.slice(0, -2)));
   await visit("working");
   await app.confirm(common.close);
+  await app.tap(common.more);
   await app.tap(words.loadEditor.fusePart);
   await visit("picker");
   await app.confirm(common.close);
-  await app.tap(common.more);
   await app.fill({
     [`${words.loadEditor.current} (A)`]: 400,
     [words.loadEditor.hours]: 25,
@@ -43,7 +54,7 @@ export async function tour(app, words, visit) {
   await visit("planner");
   for (const fold of [
     words.planner.conditions.title,
-    words.working.title,
+    words.planner.why,
     words.planner.compare.title,
     words.planner.runtime.title,
   ]) {
@@ -51,9 +62,10 @@ export async function tour(app, words, visit) {
   }
   await visit("planner-open");
   await look("battery-editor", words.planner.add, common.close);
+  await look("two-days", words.days.add, common.close);
   await app.tab(overview.tabs.chargers);
   await visit("chargers");
-  await look("charger-editor", words.chargerType.solar, common.close);
+  await look("charger-editor", words.chargerType.dcdc, common.close);
   await app.tab(overview.tabs.summary);
   await visit("summary");
   await look("diagram", documents.diagram, common.back);
