@@ -33,6 +33,7 @@ export interface Fields<Values> {
   values: Values;
   /** Whether these fields, or all, hold a good value. */
   isValid(...keys: (keyof Values)[]): boolean;
+  /** The same function on every render, so that a control which holds it need not be drawn again for each key. */
   set(changes: Partial<Values>): void;
   number(key: NumberKey<Values>): NumberFieldState;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Choice } from "components/Segments";
 import { feedName, useWords } from "i18n";
 import type { Plan } from "sizing";
+import { useStableCallback } from "utils/useStableCallback";
 
 interface FeedChoiceProps {
   plan: Plan;
@@ -22,6 +23,7 @@ export function FeedChoice({
 }: FeedChoiceProps): ReactElement {
   const words = useWords();
   const { t } = words;
+  const choose = useStableCallback(onChange);
   return (
     <Choice
       label={t("cable.feed")}
@@ -33,7 +35,7 @@ export function FeedChoice({
       options={["bus", ...others.map(({ id }) => id), "battery"]}
       labelOf={(feed) => feedName(words, plan, feed)}
       value={value}
-      onChange={onChange}
+      onChange={choose}
     />
   );
 }

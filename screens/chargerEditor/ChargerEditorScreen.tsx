@@ -34,6 +34,7 @@ function ChargerEditor({
   const editor = useRowEditor(CHARGER, plan, params, () => newCharger(plan));
   const { form, isNew, offered, answer } = editor;
   const { id, type, enabled, outputA } = form.values;
+  const { set } = form;
   const feed = feedOfCharger(plan, form.values);
   const circuit = answer(({ chargerLeads }) => chargerLeads[id] ?? null);
   const lead = hasLead(plan, form.values)
@@ -55,7 +56,7 @@ function ChargerEditor({
       label={t("chargerEditor.part")}
       component={findComponent(componentId)}
       onPick={() => editor.pick(["charger"])}
-      onDetach={() => form.set({ componentId: null })}
+      onDetach={() => set({ componentId: null })}
     />
   );
 
@@ -72,7 +73,7 @@ function ChargerEditor({
         options={CHARGER_TYPES}
         labelOf={(option) => t(`chargerType.${option}`)}
         value={type}
-        onChange={(option) => form.set({ type: option })}
+        onChange={(option) => set({ type: option })}
       />
       <Stack gap={6}>
         <FieldPair>
@@ -113,12 +114,12 @@ function ChargerEditor({
         others={inverters}
         otherHint={t("chargerEditor.noLead")}
         value={feed}
-        onChange={(chosen) => form.set({ feed: chosen })}
+        onChange={(chosen) => set({ feed: chosen })}
       />
       <Toggle
         label={t("chargerEditor.enabled")}
         value={enabled}
-        onChange={(isOn) => form.set({ enabled: isOn })}
+        onChange={(isOn) => set({ enabled: isOn })}
       />
       {!offered && componentField}
       {lead && <CableMore cable={lead} fuse="makerFuse" />}

@@ -42,11 +42,11 @@ export function useEditor(
 
   async function finish(
     store: () => Promise<boolean>,
-    leave: () => void = navigation.goBack,
+    leave?: () => void,
   ): Promise<void> {
     if (isDone.current || !(await store())) return;
     isDone.current = true;
-    leave();
+    (leave ?? navigation.goBack)();
   }
 
   return {

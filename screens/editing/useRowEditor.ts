@@ -32,9 +32,12 @@ export function useRowEditor<Row, Values extends { id: string }>(
   const editor = useEditor({ isDirty, validate: form.validate });
   const systemId = plan.system.id;
 
-  const save: RowEditor<Row>["save"] = ({ also = (same) => same, leave }) =>
+  const save: RowEditor<Row>["save"] = ({ also, leave }) =>
     editor.submit(
-      changePlan(systemId, (latest) => also(applyTo(latest))),
+      changePlan(systemId, (latest) => {
+        const saved = applyTo(latest);
+        return also?.(saved) ?? saved;
+      }),
       leave,
     );
 

@@ -26,11 +26,11 @@ export function reasonText({ t }: Words, values: LoadValues): string {
 }
 
 export function KindChoice({
-  form,
+  form: { values, set },
   kinds,
 }: FormProps & { kinds: readonly LoadKind[] }): ReactElement {
   const { t } = useWords();
-  const { kind } = form.values;
+  const { kind } = values;
   return (
     <Choice
       label={t("loadEditor.kind")}
@@ -38,7 +38,7 @@ export function KindChoice({
       options={kinds}
       labelOf={(option) => t(`loadEditor.kindOption.${option}`)}
       value={kind}
-      onChange={(option) => form.set({ kind: option })}
+      onChange={(option) => set({ kind: option })}
     />
   );
 }
@@ -75,7 +75,9 @@ export function StartUpFields({ form }: FormProps): ReactElement {
   );
 }
 
-export function CircuitTypeChoice({ form }: FormProps): ReactElement {
+export function CircuitTypeChoice({
+  form: { values, set },
+}: FormProps): ReactElement {
   const { t } = useWords();
   return (
     <Choice
@@ -83,8 +85,8 @@ export function CircuitTypeChoice({ form }: FormProps): ReactElement {
       hint={t("loadEditor.criticalHint")}
       options={CIRCUIT_TYPES}
       labelOf={(type) => t(`loadEditor.circuitOption.${type}`)}
-      value={form.values.circuitType}
-      onChange={(circuitType) => form.set({ circuitType })}
+      value={values.circuitType}
+      onChange={(circuitType) => set({ circuitType })}
     />
   );
 }
