@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Figure } from "components/Figure";
 import { Icon } from "components/Icon";
-import { AnswerCard, Card, Hint, Line, Wrap } from "components/layout";
+import { AnswerCard, Card, Divider, Hint, Line, Wrap } from "components/layout";
 import { FindingLine } from "components/Notice";
 import { Tap } from "components/Tap";
 import { Type } from "components/Type";
@@ -118,6 +118,9 @@ export function CableAnswer({
       <Figures circuit={circuit} />
       <View>
         <DropGauge circuit={circuit} />
+        {/* Above the verdict, whose length must not move the buttons between two steps. */}
+        <WireStepper cable={cable} />
+        <Divider />
         {circuit ? (
           <Verdict circuit={circuit} onPress={showWorking} />
         ) : (
@@ -125,7 +128,6 @@ export function CableAnswer({
             <Hint>{reason}</Hint>
           </Line>
         )}
-        <WireStepper cable={cable} />
       </View>
     </Ground>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "components/buttons";
-import { Divider, Fill, Hint, Wrap } from "components/layout";
+import { Fill, Hint, Wrap } from "components/layout";
 import { Tap } from "components/Tap";
 import { Type } from "components/Type";
 import { facts, reachText, useWords } from "i18n";
@@ -65,12 +65,11 @@ export function WireStepper({
     fields.set({ ownWire: label, wireComponentId: null }),
   );
   return (
-    <View>
-      <Divider />
+    <View style={styles.stepper}>
       <View style={styles.steps}>
         <Fill>
           {given ? (
-            <Type look="label" aria-live="polite">
+            <Type look="small" aria-live="polite">
               {facts(
                 t(
                   given.cables > 1 ? "ownWire.eachCarries" : "ownWire.carries",
@@ -108,6 +107,7 @@ export function WireStepper({
 const styles = StyleSheet.create({
   // Lines the round buttons up with the card's edge, rather than their larger targets.
   steps: { flexDirection: "row", alignItems: "center", marginRight: -6 },
+  stepper: { marginTop: 4 },
   idle: { opacity: 0.35 },
   link: { justifyContent: "center" },
   links: { rowGap: 0 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { AnswerCard, Hint, Line } from "components/layout";
+import { AnswerCard, Hint, Wrap } from "components/layout";
 import { Type } from "components/Type";
 import { DASH, facts, useWords, type Words } from "i18n";
 import { CableAnswer } from "screens/cable/CableAnswer";
@@ -37,12 +37,12 @@ export function ChargerAnswer({
 }: ChargerAnswerProps): ReactElement {
   const { t } = useWords();
   const perDay = (
-    <Line style={styles.perDay}>
+    <Wrap gap={8} style={styles.perDay}>
       <Type look="caps" tone="muted">
         {t("chargers.perDay")}
       </Type>
       <Type look="strong">{charged}</Type>
-    </Line>
+    </Wrap>
   );
   return lead ? (
     <CableAnswer cable={lead} reason={reason}>
@@ -56,4 +56,6 @@ export function ChargerAnswer({
   );
 }
 
-const styles = StyleSheet.create({ perDay: { flexWrap: "wrap", rowGap: 0 } });
+const styles = StyleSheet.create({
+  perDay: { justifyContent: "flex-start", alignItems: "center", rowGap: 0 },
+});

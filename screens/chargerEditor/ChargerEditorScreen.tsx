@@ -94,16 +94,20 @@ function ChargerEditor({
           findingsAbout(findings, { kind: "charger", id }),
         )}
       />
+      {type === "solar" && (
+        <NumberField
+          label={t("chargerEditor.panel")}
+          hint={t("chargerEditor.panelHint")}
+          placeholder={t("editing.optional")}
+          {...form.number("panelW")}
+        />
+      )}
       <Stack gap={6}>
-        <HoursFields plan={plan} fields={form} label={t("chargerEditor.hours")}>
-          {type === "solar" && (
-            <NumberField
-              label={t("chargerEditor.panel")}
-              placeholder={t("editing.optional")}
-              {...form.number("panelW")}
-            />
-          )}
-        </HoursFields>
+        <HoursFields
+          plan={plan}
+          fields={form}
+          label={t("chargerEditor.hours")}
+        />
         {type === "solar" && <Hint>{t("chargerEditor.solarHint")}</Hint>}
       </Stack>
       {lead && (

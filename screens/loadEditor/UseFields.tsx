@@ -24,7 +24,6 @@ export function UseFields({
     kind === "inverter"
       ? raisedHoursText(words, uses?.[0])
       : t("loadEditor.dutyHint");
-  const text = t("loads.dailyUse");
   return (
     <Stack gap={6}>
       <HoursFields plan={plan} fields={form} label={t("loadEditor.hours")}>
@@ -36,10 +35,10 @@ export function UseFields({
         )}
       </HoursFields>
       {hint ? <Hint>{hint}</Hint> : null}
-      {(plan.system.dayNames ?? [null]).map((day, index) => (
+      {(plan.system.dayNames ?? [t("loads.dailyUse")]).map((label, index) => (
         <Fact
           key={index}
-          label={day === null ? text : t("days.named", { day, text })}
+          label={label}
           value={energyText(words, uses?.[index])}
         />
       ))}
