@@ -52,7 +52,7 @@ function fill(
   return lines;
 }
 
-function wrap(text: string, style: Style, room: number): Line[] {
+function wrapWords(text: string, style: Style, room: number): Line[] {
   const isTooWide = ({ width }: Line): boolean => width * LEAST_SHRINK > room;
   return fill(wordsOf(text), " ", style, room)
     .flatMap((line) =>
@@ -63,6 +63,21 @@ function wrap(text: string, style: Style, room: number): Line[] {
         ? fill(line.text.match(LETTER_WITH_MARKS) ?? [], "", style, room)
         : line,
     );
+}
+
+/** Breaks between facts, where that takes no more lines. */
+function wrap(text: string, style: Style, room: number): Line[] {
+  const lines = wrapWords(text, style, room);
+  if (lines.length <= 1) return lines;
+  const wholeFacts = wordsOf(text)
+    .join(" ")
+    .replaceAll(" · ", " ·\n")
+    .split("\n");
+  const byFacts = fill(wholeFacts, " ", style, room);
+  return byFacts.length <= lines.length &&
+    byFacts.every(({ width }) => width <= room)
+    ? byFacts
+    : lines;
 }
 
 export function textAt(

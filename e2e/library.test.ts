@@ -54,6 +54,7 @@ test("a wire from the library is checked on its load, and can be detached", asyn
 
   await app.tap("Van");
   await app.tap("Load 1");
+  await app.tap("More");
   await app.tap("Detach");
   await expect(app.answer()).toContainText("Wire10 mm²");
 });

@@ -15,7 +15,7 @@ export function loadText(
   const watts = words.amount(load.powerW, "W");
   const amps = words.amps(run?.currentA ?? null);
   return [
-    ["strong", `${number}. ${load.name}`],
+    ["strong", `${number}.\u00a0${load.name}`],
     [
       "detail",
       facts(

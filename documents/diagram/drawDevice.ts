@@ -29,8 +29,6 @@ const LEAST_BOX_WIDTH = 128;
 const GAP = 10;
 const SPACE_BELOW = 5;
 const DROP_INSET = 16;
-/** Labels and box stay side by side until that takes this much more height than one under the other. */
-const STACK_FROM = 1.15;
 
 /** On one line where there is room. */
 function detailsOf({ run, isolator }: DeviceNode, room: number): Paragraph[] {
@@ -150,5 +148,5 @@ export function drawDevice(
   const stacked = drawAt(node, places);
   const boxX = boxXOf(node, labelX, width);
   const beside = boxX === null ? stacked : drawAt(node, { ...places, boxX });
-  return heightOf(beside) > STACK_FROM * heightOf(stacked) ? stacked : beside;
+  return heightOf(beside) > heightOf(stacked) ? stacked : beside;
 }
