@@ -65,10 +65,10 @@ function wrapWords(text: string, style: Style, room: number): Line[] {
     );
 }
 
-/** Breaks between facts, where that takes no more lines. */
+/** Breaks between facts, where that takes no more lines. An alert reads on as a sentence. */
 function wrap(text: string, style: Style, room: number): Line[] {
   const lines = wrapWords(text, style, room);
-  if (lines.length <= 1) return lines;
+  if (lines.length <= 1 || style === "alert") return lines;
   const wholeFacts = wordsOf(text)
     .join(" ")
     .replaceAll(" · ", " ·\n")

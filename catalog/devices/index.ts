@@ -1,8 +1,3 @@
-export {
-  deviceName,
-  fieldsOfDevice,
-  type Device,
-  type DeviceFields,
-} from "./device";
+export { deviceName, fieldsOfDevice, type Device } from "./device";
 export { isTypicalFor, searchDevices } from "./search";
-export { startUpOfferFor, type StartUpOffer } from "./startUp";
+export { startUpOfferFor } from "./startUp";
