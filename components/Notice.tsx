@@ -7,7 +7,7 @@ import {
   findingTitle,
   useWords,
 } from "i18n";
-import { problemsIn, worstFirst, type Finding, type Severity } from "sizing";
+import { problemsIn, type Finding, type Severity } from "sizing";
 import { usePalette } from "utils/theme";
 import { Icon } from "./Icon";
 import { Card, Fill, Line } from "./layout";
@@ -81,16 +81,6 @@ export function FindingNotice({
       text={findingText(words, finding)}
     />
   );
-}
-
-export function FindingList({
-  findings,
-}: {
-  findings: readonly Finding[];
-}): ReactElement[] {
-  return worstFirst(findings).map((finding, index) => (
-    <FindingNotice key={index} finding={finding} />
-  ));
 }
 
 /** The worst error or warning in one line, for a row that leads to the rest. */

@@ -119,12 +119,13 @@ export function deleteSystem(systemId: string): Change {
   });
 }
 
-/** Replaces the row with the same id, or adds it. It checks nothing, so it is for previews. */
-export function putRow<Name extends RowCollection>(
+/** Replaces the row with the same id, or adds it. */
+export function saveRow<Name extends RowCollection>(
   collection: Name,
   row: Records[Name],
 ): Change {
   return (data) => {
+    systemIn(data, row.systemId);
     const rows: readonly Records[Name][] = data[collection];
     const isStored = rows.some(({ id }) => id === row.id);
     return {
@@ -133,16 +134,6 @@ export function putRow<Name extends RowCollection>(
         ? rows.map((stored) => (stored.id === row.id ? row : stored))
         : [...rows, row],
     };
-  };
-}
-
-export function saveRow<Name extends RowCollection>(
-  collection: Name,
-  row: Records[Name],
-): Change {
-  return (data) => {
-    systemIn(data, row.systemId);
-    return putRow(collection, row)(data);
   };
 }
 

@@ -11,10 +11,10 @@ import { planIn } from "./plans";
 import { settingsOf } from "./settings";
 
 export * from "./changes";
-export type { Change, Data, RowCollection, Settings } from "./data";
+export type { Change, Data, Settings } from "./data";
 export { exampleVan } from "./example";
 export { copyOfPlan, newRow, newSystem } from "./newRecords";
-export { evaluationOf, planAfter } from "./plans";
+export { evaluationOf } from "./plans";
 export { Refusal } from "./refusal";
 export { MOST_IN_A_SYSTEM } from "./rules";
 export { editSettings, settingsOf } from "./settings";

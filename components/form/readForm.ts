@@ -1,10 +1,6 @@
 import type { Range } from "sizing";
-import {
-  readNumber,
-  type NumberRule,
-  type Problem,
-  type Unit,
-} from "utils/readNumber";
+import { readNumber, type NumberRule, type Problem } from "utils/readNumber";
+import type { Unit } from "utils/units";
 
 export type NumberKey<Values> = {
   [Key in keyof Values]-?: Values[Key] extends number | null ? Key : never;

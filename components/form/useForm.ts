@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { nameProblemText, problemText, useWords } from "i18n";
 import { formatForField } from "utils/formatNumber";
-import { scaleOf, type NumberRule, type Unit } from "utils/readNumber";
+import type { NumberRule } from "utils/readNumber";
+import { scaleOf, type Unit } from "utils/units";
 import {
   casesOf,
   omit,

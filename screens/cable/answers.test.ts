@@ -5,7 +5,7 @@ import { briefText, fuseChoiceText } from "./answerTexts";
 import { stepsFrom } from "./ownWire";
 
 const words = wordsIn("en");
-const circuitOf = (load, system) =>
+const circuitOf = (load, system = {}) =>
   evaluate(planOf({ system, loads: [load] })).circuits["s-l0"];
 
 test("the steps lead from the app's choice to every size of both tables", () => {

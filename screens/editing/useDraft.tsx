@@ -18,7 +18,7 @@ export interface DraftContext {
   /** The plan as Save would leave it. It is for names and fixes: figures come from `answer`. */
   plan: Plan;
   pending: readonly PendingFix[];
-  fix(edit: PlanEdit, label?: string): void;
+  fix(edit: PlanEdit, label: string): void;
   dropFix(fix: PendingFix): void;
   /** What covers the editor, if anything. */
   sheet: ReactElement | null;
@@ -118,7 +118,7 @@ export function useDraft<Row, Values extends { id: string }>(
       draftOf(latest, { ...(storedIn(latest) ?? record), ...form.changes })
         .plan,
     pending,
-    fix(edit, label = "") {
+    fix(edit, label) {
       const fixed = edit(draft.plan);
       const row = kind.find(fixed, record.id) ?? draft.row;
       form.set(differences(kind.valuesOf(draft.row), kind.valuesOf(row)));
