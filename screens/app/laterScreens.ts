@@ -3,7 +3,7 @@ import { ImportScreen } from "screens/backup/ImportScreen";
 import { BatteryEditorScreen } from "screens/batteryEditor/BatteryEditorScreen";
 import { BlockEditorScreen } from "screens/blocks/BlockEditorScreen";
 import { BlockLoadsScreen } from "screens/blocks/BlockLoadsScreen";
-import { ChargerEditorScreen } from "screens/ChargerEditorScreen";
+import { ChargerEditorScreen } from "screens/chargerEditor/ChargerEditorScreen";
 import { LibraryScreen } from "screens/library/LibraryScreen";
 import { LoadEditorScreen } from "screens/loadEditor/LoadEditorScreen";
 import { MainCableScreen } from "screens/MainCableScreen";

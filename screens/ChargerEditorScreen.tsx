@@ -1,1 +1,0 @@
-export { ChargerEditorScreen } from "./chargerEditor/ChargerEditorScreen";
