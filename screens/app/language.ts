@@ -1,7 +1,7 @@
 import { useLocales } from "expo-localization";
 import { useEffect } from "react";
 import { Platform } from "react-native";
-import { showToast } from "components/page/toast";
+import { hideToast, showToast } from "components/page/toast";
 import { useWords } from "i18n";
 import { TEXTS } from "i18n/texts";
 import { useSettings } from "store";
@@ -21,8 +21,9 @@ export function useMissingLanguageToast(chosen: Language): void {
   const { t } = useWords();
   const { hasFailed } = useOnDemand(TEXTS[chosen]);
   useEffect(() => {
-    if (hasFailed)
-      showToast(t("start.languageText", { language: LANGUAGE_NAMES[chosen] }));
+    if (!hasFailed) return undefined;
+    showToast(t("start.languageText", { language: LANGUAGE_NAMES[chosen] }));
+    return hideToast;
   }, [chosen, hasFailed, t]);
 }
 
