@@ -3,13 +3,17 @@ import { TEXTS } from "i18n/texts";
 import { useStore } from "store";
 import { laterScreens } from "./LaterScreen";
 
+/** Only a release build has a worker, and a browser allows it only on HTTPS or localhost. */
+async function installWorker(): Promise<void> {
+  if (!__DEV__) await navigator.serviceWorker?.register("/sw.js");
+}
+
 /** The open page gets the rest of the app, and the service worker keeps all of it for later visits. */
 function downloadTheRest(): void {
   const parts = [laterScreens, ...Object.values(TEXTS)];
   Promise.all(parts.map(({ load }) => load()))
-    // Only a release build has a worker, and a browser allows it only on HTTPS or localhost.
-    .then(() => __DEV__ || navigator.serviceWorker?.register("/sw.js"))
-    // A browser that refuses it still runs the app, and the next visit tries again.
+    .then(installWorker)
+    // A browser that refuses the worker still runs the app, and the next visit tries again.
     .catch(console.warn);
 }
 
