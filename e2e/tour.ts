@@ -7,6 +7,7 @@ export async function tour(app, words, visit) {
     await app.tap(leave);
   }
 
+  await app.button(words.systems.create).waitFor();
   await visit("empty");
   await look("settings", words.settings.title, common.back);
   await look("library", words.library.title, common.back);

@@ -17,6 +17,7 @@ export {
   type Subject,
   type WiringFinding,
 } from "./findings";
+export { groupBy } from "./groupBy";
 export { fixesFor, type Fix } from "./fixes/fixes";
 export type { FixStep } from "./fixes/candidates";
 export * from "./materials";

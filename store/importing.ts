@@ -1,6 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import type { Plan } from "sizing";
-import { groupBy } from "utils/groupBy";
+import { groupBy, type Plan } from "sizing";
 import { copyName } from "utils/names";
 import { ROW_COLLECTIONS, type Change, type Data } from "./data";
 import { areEqual } from "./equal";

@@ -1,6 +1,11 @@
 import { components } from "catalog";
-import { evaluate, type Evaluation, type Plan, type System } from "sizing";
-import { groupBy } from "utils/groupBy";
+import {
+  groupBy,
+  evaluate,
+  type Evaluation,
+  type Plan,
+  type System,
+} from "sizing";
 import type { Data } from "./data";
 
 type Row = { systemId: string };

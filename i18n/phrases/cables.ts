@@ -14,7 +14,7 @@ import {
   type WireSize,
   type WireStandard,
 } from "sizing";
-import { scaleOf } from "utils/readNumber";
+import { scaleOf } from "utils/units";
 
 const times = (count: number, what: string): string =>
   count > 1 ? `${count} × ${what}` : what;

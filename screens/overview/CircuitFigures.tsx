@@ -30,13 +30,13 @@ export function CircuitFigures({
       <Wrap gap={8}>
         <Figure
           size="strong"
-          share={hasDrop ? "32%" : "55%"}
+          share={hasDrop ? "29%" : "55%"}
           label={t("circuit.wire")}
           value={wireText(words, circuit)}
         />
         <Figure
           size="strong"
-          share="38%"
+          share="34%"
           label={fuseLabel(words, circuit)}
           value={fuseRatingText(words, circuit)}
           caption={isShort && fuseName}

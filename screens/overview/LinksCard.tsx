@@ -25,7 +25,7 @@ export function LinksCard({
       <Wrap gap={8}>
         <Figure
           size="strong"
-          share="32%"
+          share="29%"
           label={t("summary.links")}
           value={cablesText(words, links)}
         />

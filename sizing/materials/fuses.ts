@@ -5,7 +5,7 @@ import type { FuseChoice } from "sizing/wiring/fuseChoice";
 import type { FuseRequirement } from "sizing/wiring/fuseRequirements";
 import type { StringFuse } from "sizing/wiring/links";
 import type { SizedCircuit } from "sizing/wiring/run";
-import { groupsOf } from "./groups";
+import { groupsOf } from "sizing/groupBy";
 
 /** The fuses of one run, or those of the bank's strings. */
 export interface FusePlace

@@ -2,7 +2,7 @@ import { sum } from "sizing/arithmetic";
 import { BLOCK_CIRCUIT_A } from "sizing/model/limits";
 import type { FuseFamily } from "sizing/wiring/fuseChoice";
 import { isBreaker, strictestOf, type FusePlace } from "./fuses";
-import { groupsOf } from "./groups";
+import { groupsOf } from "sizing/groupBy";
 
 export interface HolderTotal {
   /** Null for a fuse of no named family, whose body is not known. */

@@ -5,7 +5,7 @@ import { METRES_PER_FOOT } from "sizing/model/limits";
 import type { LengthUnit } from "sizing/model/records";
 import type { SizedCircuit } from "sizing/wiring/run";
 import type { WireSize } from "sizing/wiring/wires";
-import { groupsOf } from "./groups";
+import { groupsOf } from "sizing/groupBy";
 
 /** There and back, and a tenth to spare. */
 const WIRE_PER_METRE = 2 * 1.1;

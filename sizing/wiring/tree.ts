@@ -1,3 +1,4 @@
+import { groupBy } from "sizing/groupBy";
 import { feedOfCharger, feedOfLoad } from "sizing/model/feeds";
 import type { Charger, Load, Plan } from "sizing/model/records";
 
@@ -13,11 +14,7 @@ function byFeed<Row>(
   rows: readonly Row[],
   feedOf: (row: Row) => string,
 ): (feed: string) => readonly Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const feed = feedOf(row);
-    if (!groups.get(feed)?.push(row)) groups.set(feed, [row]);
-  }
+  const groups = groupBy(rows, feedOf);
   return (feed) => groups.get(feed) ?? [];
 }
 

@@ -11,7 +11,7 @@ import {
 } from "valibot";
 import { COLLECTIONS, type Collection, type Data } from "store/data";
 import { hasFields } from "store/equal";
-import { groupBy } from "utils/groupBy";
+import { groupBy } from "sizing";
 import { compactText } from "./compact";
 import { envelopeIn, FORMAT_VERSION, isNewer, parseJson } from "./format";
 import type { Texts, Write } from "./ledger";

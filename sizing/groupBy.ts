@@ -12,3 +12,11 @@ export function groupBy<Item>(
   }
   return groups;
 }
+
+/** Items that agree in all their traits. */
+export function groupsOf<Item>(
+  items: readonly Item[],
+  traitsOf: (item: Item) => readonly unknown[],
+): Group<Item>[] {
+  return [...groupBy(items, (item) => traitsOf(item).join("|")).values()];
+}
