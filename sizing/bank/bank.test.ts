@@ -52,11 +52,13 @@ test("more use, cold or ageing never shrinks the bank", () => {
     fc.property(plans, between(1, 2), between(0, 30), (plan, more, colder) => {
       const size = sizeOf(plan);
       const coldestC = Math.max(-20, plan.system.bankPlan.coldestC - colder);
-      const stronger = plan.loads.map((load, index) =>
-        index === 0 ? { ...load, powerW: load.powerW * more } : load,
-      );
-      const longer = plan.loads.map((load) => ({
-        ...load,
+      // An inverter's rating and hours are no use in themselves: they decide which inverter idles.
+      const changing = (change) =>
+        plan.loads.map((load) =>
+          load.kind === "inverter" ? load : { ...load, ...change(load) },
+        );
+      const stronger = changing((load) => ({ powerW: load.powerW * more }));
+      const longer = changing((load) => ({
         hoursPerDay: Math.min(24, load.hoursPerDay * more),
       }));
       expect(sizeOf({ ...plan, loads: stronger })).toBeGreaterThanOrEqual(size);

@@ -7,7 +7,7 @@ const LOADS: Subject = { kind: "loads" };
 
 /** The inverters and what is plugged into them. */
 export interface Mains {
-  /** Largest first. */
+  /** Largest first, and of equals the one that idles at more. */
   inverters: Load[];
   /** Largest first. */
   appliances: Load[];
@@ -17,7 +17,7 @@ export function mainsOf(loads: readonly Load[]): Mains {
   const largestFirst = (kind: Load["kind"]): Load[] =>
     loads
       .filter((load) => load.kind === kind)
-      .sort((a, b) => b.powerW - a.powerW);
+      .sort((a, b) => b.powerW - a.powerW || b.idleW - a.idleW);
   return {
     inverters: largestFirst("inverter"),
     appliances: largestFirst("appliance"),
