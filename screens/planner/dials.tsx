@@ -68,8 +68,8 @@ interface Move {
   value: number;
 }
 
-/** A drag that pauses this long is looking at the page. */
-const PAUSE_MS = 80;
+/** Longer than the steps of a slow drag are apart. */
+const PAUSE_MS = 250;
 
 function planAt(stored: Plan, move: Move | null): Plan {
   return move ? DIALS[move.name].edit(move.value)(stored) : stored;
