@@ -25,7 +25,8 @@ export function onDemand<Value>(
     if (arrival.getState().value) return;
     try {
       arrival.setState({ value: await request(), hasFailed: false });
-    } catch {
+    } catch (error) {
+      console.warn(error);
       arrival.setState({ hasFailed: true });
     }
   }
