@@ -75,6 +75,7 @@ const config: ExpoConfig = {
     // Built with Xcode 27, an app without scenes stops at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "./plugins/withoutDeviceTransfer.ts",
+    "./plugins/withLicences.ts",
     [
       "expo-splash-screen",
       {

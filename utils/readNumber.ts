@@ -1,8 +1,6 @@
 import { inRange, type Range } from "sizing";
 import { scaleOf, spellingOf, type Unit } from "./units";
 
-export { scaleOf, type Unit };
-
 export interface NumberRule {
   /** In stored units: a field in feet has its range in metres. */
   range: Range;

@@ -46,6 +46,25 @@ function scrollInto(scroll: ScrollView, row: View): void {
   );
 }
 
+/** Only the new row has one, so that the others do not redraw when their page comes to the front. */
+function ScrollTo({ row }: { row: RefObject<View | null> }): null {
+  const scroll = useContext(ScrollContext);
+  const isInFront = useContext(InFrontContext);
+  const wasShown = useRef(false);
+
+  useEffect(() => {
+    if (!isInFront || wasShown.current) return undefined;
+    // A page that comes back to the front is laid out a frame later.
+    const frame = requestAnimationFrame(() => {
+      wasShown.current = true;
+      if (scroll?.current && row.current)
+        scrollInto(scroll.current, row.current);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [isInFront, scroll, row]);
+  return null;
+}
+
 /** Scrolls a new row of a `Scroll` or a `FormScroll` into view, once, as soon as its page is in front. */
 export function Reveal({
   isNew,
@@ -54,25 +73,11 @@ export function Reveal({
   isNew: boolean;
   children: ReactNode;
 }): ReactElement {
-  const scroll = useContext(ScrollContext);
-  const isInFront = useContext(InFrontContext);
   const row = useRef<View>(null);
-  const wasShown = useRef(false);
-
-  useEffect(() => {
-    if (!isNew || !isInFront || wasShown.current) return undefined;
-    // A page that comes back to the front is laid out a frame later.
-    const frame = requestAnimationFrame(() => {
-      wasShown.current = true;
-      if (scroll?.current && row.current)
-        scrollInto(scroll.current, row.current);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [isNew, isInFront, scroll]);
-
   return (
     <View ref={row} collapsable={false}>
       {children}
+      {isNew && <ScrollTo row={row} />}
     </View>
   );
 }

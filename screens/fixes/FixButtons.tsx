@@ -54,8 +54,9 @@ export function FixButtons({
 }: FixProps & { finding: Finding }): ReactElement | ReactElement[] | null {
   const words = useWords();
   // The answer to a key comes first, and the search for fixes a moment later.
-  const shownPlan = useDeferredValue(plan);
+  const shownPlan = useDeferredValue<Plan | null>(plan, null);
   const shownFinding = useDeferredValue(finding);
+  if (!shownPlan) return null;
   const offers = offersFor(words, shownPlan, shownFinding);
   if (offers.length === 0) {
     const advice = beyondFixText(words, shownFinding);

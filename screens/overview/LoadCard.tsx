@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { facts, raisedHoursText, useWords } from "i18n";
 import type { CircuitResult, Finding, LengthUnit, Load, LoadUse } from "sizing";
 import { CircuitCard } from "./CircuitCard";
@@ -13,7 +13,7 @@ interface LoadCardProps {
   lengthUnit: LengthUnit;
 }
 
-function Card({
+export function LoadCard({
   load,
   circuit,
   use,
@@ -45,33 +45,3 @@ function Card({
     />
   );
 }
-
-/** Every evaluation makes new results, so a card compares what it shows of them. */
-function shownOf({
-  circuit,
-  use,
-  findings,
-  lengthUnit,
-}: LoadCardProps): string {
-  const { chosenSize, fuseA, fuseCount, fuse, dropPct, run } = circuit ?? {};
-  const problems = findings
-    .filter(({ severity }) => severity !== "note")
-    .map(({ code }) => code);
-  return JSON.stringify([
-    chosenSize?.id,
-    fuseA,
-    fuseCount,
-    fuse,
-    dropPct,
-    run?.currentA,
-    run?.voltage,
-    use,
-    problems,
-    lengthUnit,
-  ]);
-}
-
-export const LoadCard = memo(
-  Card,
-  (was, now) => was.load === now.load && shownOf(was) === shownOf(now),
-);

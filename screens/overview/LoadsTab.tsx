@@ -1,23 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { QuietLink } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
-import { Stack } from "components/layout";
-import { Reveal, useNewRowId } from "components/page/Reveal";
+import { useNewRowId } from "components/page/Reveal";
 import { Scroll } from "components/page/Scroll";
-import { Type } from "components/Type";
 import { useWords } from "i18n";
 import { showRefusal } from "screens/editing/save";
 import { FixableFindings } from "screens/fixes/FixableFindings";
 import { useShownDay } from "screens/planner/shownDay";
 import { groupBy, findingsAbout, MAX_BLOCKS, type Plan } from "sizing";
 import { evaluationOf } from "store";
-import { usePalette } from "utils/theme";
 import { EnergyCard } from "./EnergyCard";
-import { LoadCard } from "./LoadCard";
-import { loadRowsOf, type LoadRow } from "./loadRows";
-import { SharedCableCard } from "./SharedCableCard";
+import { loadRowsOf } from "./loadRows";
+import { LoadsRow } from "./LoadsRow";
 
 /** Fills a screen. The rest follows at once, where a virtual list would wait for idle time. */
 const FIRST_ROWS = 6;
@@ -26,7 +21,6 @@ export function LoadsTab({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const { line: borderColor } = usePalette();
   const { system, loads } = plan;
   const systemId = system.id;
   const evaluation = evaluationOf(plan);
@@ -43,48 +37,6 @@ export function LoadsTab({ plan }: { plan: Plan }): ReactElement {
   function addBlock(): void {
     if (system.blocks.length >= MAX_BLOCKS) showRefusal(words, "tooManyBlocks");
     else navigation.navigate("BlockEditor", { systemId });
-  }
-
-  function draw(row: LoadRow): ReactElement {
-    if (row.kind === "heading")
-      return (
-        <Type
-          look="heading"
-          role="heading"
-          aria-level={2}
-          style={styles.heading}
-        >
-          {t(`loads.group.${row.group}`)}
-        </Type>
-      );
-    if (row.kind === "shared") {
-      const { block, circuit } = row;
-      return (
-        <Stack gap={0} style={block && styles.heading}>
-          <SharedCableCard system={system} block={block} circuit={circuit} />
-          {block && !circuit && loads.length > 0 && (
-            <QuietLink
-              label={t("blockLoads.choose")}
-              onPress={() =>
-                navigation.navigate("BlockLoads", { systemId, id: block.id })
-              }
-            />
-          )}
-        </Stack>
-      );
-    }
-    const { load, circuit, isOnBlock } = row;
-    return (
-      <View style={isOnBlock && [styles.onBlock, { borderColor }]}>
-        <LoadCard
-          load={load}
-          circuit={circuit}
-          use={uses.get(load.id)}
-          findings={findingsById.get(load.id) ?? []}
-          lengthUnit={system.lengthUnit}
-        />
-      </View>
-    );
   }
 
   const rows =
@@ -106,23 +58,17 @@ export function LoadsTab({ plan }: { plan: Plan }): ReactElement {
         findings={findingsAbout(evaluation.findings, { kind: "loads" })}
       />
       {rows.slice(0, drawn).map((row) => (
-        <Reveal key={row.key} isNew={row.key === newId}>
-          {draw(row)}
-        </Reveal>
+        <LoadsRow
+          key={row.key}
+          row={row}
+          system={system}
+          use={uses.get(row.key)}
+          findings={findingsById.get(row.key) ?? []}
+          hasLoads={loads.length > 0}
+          isNew={row.key === newId}
+        />
       ))}
       <QuietLink label={t("loads.addBlock")} onPress={addBlock} />
     </Scroll>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: 8 },
-  // The line reaches up through the gap, so that a block's loads hang on one wire.
-  onBlock: {
-    marginTop: -12,
-    paddingTop: 12,
-    marginLeft: 8,
-    paddingLeft: 8,
-    borderLeftWidth: 3,
-  },
-});

@@ -44,7 +44,7 @@ export function startUpA(
 }
 
 /** Switched off or not: the cable must be ready for them. */
-export function outputOf(chargers: readonly Charger[]): number {
+function outputOf(chargers: readonly Charger[]): number {
   return sum(chargers, ({ outputA }) => outputA);
 }
 

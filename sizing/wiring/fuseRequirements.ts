@@ -16,7 +16,7 @@ export interface FuseRequirements {
   atBank: FuseRequirement;
 }
 
-export const LOW_VOLTAGE_FUSE_V = 32;
+const LOW_VOLTAGE_FUSE_V = 32;
 const HIGH_VOLTAGE_FUSE_V = 58;
 export const SMALL_BANK_AH = 500;
 const LEAST_BREAKING_A = 5000;

@@ -1,5 +1,5 @@
 export { CUT_OFF_SHARE, SUPPLY_FACTOR } from "./currents";
-export { isSlow, type FuseChoice, type FuseFamily } from "./fuseChoice";
+export { isSlow, type FuseChoice } from "./fuseChoice";
 export type { Links, StringFuse } from "./links";
 export { SAFETY_FACTOR } from "./protection";
 export type { CircuitResult, Run, SizedCircuit } from "./run";
