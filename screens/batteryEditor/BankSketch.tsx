@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path, Rect } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import type { Arrangement } from "sizing";
 import { usePalette } from "utils/theme";
 
@@ -27,7 +27,7 @@ export function BankSketch({
     2 + string * (UNIT.height + UNIT.gapY) + UNIT.height / 2;
   const height = middleOf(down - 1) + UNIT.height / 2 + 2;
 
-  const units: ReactElement[] = [];
+  const outlines = { units: "", more: "" };
   let wires = `M0 ${height / 2}H${left}M${right} ${height / 2}h${LEAD}M${left} ${middleOf(0)}V${middleOf(down - 1)}M${right} ${middleOf(0)}V${middleOf(down - 1)}`;
   for (let string = 0; string < down; string++) {
     wires += `M${left} ${middleOf(string)}H${right}`;
@@ -35,19 +35,10 @@ export function BankSketch({
       const standsForMore =
         (place === across - 2 && row.seriesCount > across) ||
         (string === down - 2 && row.parallelCount > down);
-      units.push(
-        <Rect
-          key={`${string}.${place}`}
-          x={left + UNIT.gapX + place * (UNIT.width + UNIT.gapX)}
-          y={middleOf(string) - UNIT.height / 2}
-          width={UNIT.width}
-          height={UNIT.height}
-          rx={3}
-          fill={standsForMore ? palette.answerCard : palette.accent}
-          stroke={palette.accent}
-          strokeDasharray={standsForMore ? "2 3" : undefined}
-        />,
-      );
+      const x = left + UNIT.gapX + place * (UNIT.width + UNIT.gapX);
+      const y = middleOf(string) - UNIT.height / 2;
+      outlines[standsForMore ? "more" : "units"] +=
+        `M${x} ${y}h${UNIT.width}v${UNIT.height}h${-UNIT.width}z`;
     }
   }
 
@@ -65,7 +56,21 @@ export function BankSketch({
           strokeLinecap="round"
           fill="none"
         />
-        {units}
+        <Path
+          d={outlines.units}
+          fill={palette.accent}
+          stroke={palette.accent}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
+        {outlines.more !== "" && (
+          <Path
+            d={outlines.more}
+            fill={palette.answerCard}
+            stroke={palette.accent}
+            strokeDasharray="2 3"
+          />
+        )}
       </Svg>
     </View>
   );
