@@ -1,7 +1,10 @@
 import { evaluate } from "sizing";
 import { planOf } from "testing/plans";
-import { editSystem } from "./changes";
-import { planAfter } from "./plans";
+import { editSystem, planAfter } from "./index";
+
+jest.mock("./persistence/deviceStorage", () => ({ deviceStorage: {} }));
+jest.mock("expo-crypto", () => ({}));
+jest.mock("expo-localization", () => ({}));
 
 test("a change is previewed without touching the plan that it starts from", () => {
   const plan = planOf({ loads: [{ amps: 10 }] });
