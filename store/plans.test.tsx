@@ -2,10 +2,6 @@ import { evaluate } from "sizing";
 import { planOf } from "testing/plans";
 import { editSystem, planAfter } from "./index";
 
-jest.mock("./persistence/deviceStorage", () => ({ deviceStorage: {} }));
-jest.mock("expo-crypto", () => ({}));
-jest.mock("expo-localization", () => ({}));
-
 test("a change is previewed without touching the plan that it starts from", () => {
   const plan = planOf({ loads: [{ amps: 10 }] });
   const preview = planAfter(plan, editSystem("s", { voltage: 24 }));
