@@ -21,7 +21,7 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   },
   freezer: {
     en: ["Freezer"],
-    de: ["Gefrierschrank", "Gefrierbox", "Tiefkühltruhe"],
+    de: ["Gefrierschrank", "Gefrierbox", "Tiefkühltruhe", "Tiefkühler"],
     es: ["Congelador"],
     fr: ["Congélateur"],
     nl: ["Vriezer", "diepvries", "vrieskist"],
@@ -44,7 +44,7 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     en: ["Reading light", "lamp"],
     de: ["Leselampe", "Licht", "Leuchte"],
     es: ["Luz de lectura", "lámpara"],
-    fr: ["Liseuse", "lampe de lecture", "lumière"],
+    fr: ["Spot de lecture", "liseuse", "lampe", "lumière"],
     nl: ["Leeslamp", "licht"],
   },
   "roof-fan": {
@@ -57,14 +57,14 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   "cabin-fan": {
     en: ["Cabin fan"],
     de: ["Kabinenventilator", "Lüfter"],
-    es: ["Ventilador de cabina"],
+    es: ["Ventilador interior", "ventilador de cabina", "camarote"],
     fr: ["Ventilateur de cabine"],
     nl: ["Kajuitventilator"],
   },
   "water-pump": {
     en: ["Water pump", "fresh water", "pressure pump"],
     de: ["Wasserpumpe", "Druckwasserpumpe", "Frischwasser"],
-    es: ["Bomba de agua"],
+    es: ["Bomba de agua", "agua dulce", "grupo de presión"],
     fr: ["Pompe à eau", "groupe d’eau"],
     nl: ["Waterpomp", "drinkwaterpomp", "hydrofoor"],
   },
@@ -112,7 +112,7 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   "rv-furnace": {
     en: ["Propane furnace", "heater", "heating"],
     de: ["Propan-Gebläseheizung"],
-    es: ["Calefactor de propano", "calefacción"],
+    es: ["Calefacción de propano", "calefactor"],
     fr: ["Chauffage au propane"],
     nl: ["Propaankachel", "verwarming"],
   },
@@ -121,11 +121,11 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     de: ["USB-Steckdosen", "Handy", "Ladebuchse"],
     es: ["Tomas USB", "cargador de móvil"],
     fr: ["Prises USB", "chargeur de téléphone"],
-    nl: ["USB-aansluitingen", "telefoonlader"],
+    nl: ["USB-aansluitingen", "telefoonlader", "stopcontact"],
   },
   "usb-c-laptop": {
     en: ["USB-C laptop charger", "notebook", "computer"],
-    de: ["USB-C-Laptoplader", "Notebook", "Computer"],
+    de: ["USB-C-Laptop-Ladegerät", "Netzteil", "Notebook", "Computer"],
     es: ["Cargador USB-C de portátil", "ordenador"],
     fr: ["Chargeur USB-C d’ordinateur", "PC portable"],
     nl: ["USB-C-laptoplader", "computer"],
@@ -135,7 +135,12 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     de: ["Bordsteckdose", "Zigarettenanzünder"],
     es: ["Toma de mechero", "enchufe"],
     fr: ["Prise allume-cigare"],
-    nl: ["Accessoire-aansluiting", "sigarettenaansteker", "stopcontact"],
+    nl: [
+      "Aanstekeraansluiting",
+      "sigarettenaansteker",
+      "stopcontact",
+      "stekkerdoos",
+    ],
   },
   tv: {
     en: ["TV", "television"],
@@ -146,7 +151,7 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   },
   stereo: {
     en: ["Stereo", "radio", "music"],
-    de: ["Radio", "Musikanlage"],
+    de: ["Radio", "Autoradio", "Musikanlage"],
     es: ["Equipo de música", "radio"],
     fr: ["Autoradio", "musique"],
     nl: ["Radio", "muziek"],
@@ -154,8 +159,8 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   router: {
     en: ["Mobile router", "WiFi", "Wi-Fi", "internet", "4G", "5G"],
     de: ["Mobilfunk-Router", "WLAN", "LTE"],
-    es: ["Router móvil"],
-    fr: ["Routeur mobile"],
+    es: ["Router 4G/5G", "router móvil", "wifi"],
+    fr: ["Routeur mobile", "box"],
     nl: ["Mobiele router"],
   },
   "starlink-mini": {
@@ -174,23 +179,28 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   },
   cpap: {
     en: ["CPAP with humidifier"],
-    de: ["CPAP mit Befeuchter"],
+    de: ["CPAP-Gerät mit Befeuchter"],
     es: ["CPAP con humidificador"],
-    fr: ["PPC avec humidificateur"],
+    fr: ["PPC avec humidificateur", "apnée du sommeil"],
     nl: ["CPAP met bevochtiger"],
   },
   "compost-fan": {
     en: ["Toilet fan", "composting"],
     de: ["Toilettenlüfter", "Trenntoilette"],
     es: ["Ventilador del inodoro", "WC seco"],
-    fr: ["Ventilateur de toilettes", "WC"],
-    nl: ["Toiletventilator", "droogtoilet"],
+    fr: ["Ventilateur de toilettes", "WC", "toilettes sèches"],
+    nl: [
+      "Toiletventilator",
+      "droogtoilet",
+      "scheidingstoilet",
+      "composttoilet",
+    ],
   },
   "electric-toilet": {
     en: ["Electric toilet", "head", "WC", "macerator"],
-    de: ["Elektrische Toilette"],
-    es: ["Inodoro eléctrico", "váter"],
-    fr: ["WC électrique", "toilettes"],
+    de: ["Elektrische Toilette", "WC", "Bordtoilette", "Zerhacker"],
+    es: ["Inodoro eléctrico", "váter", "WC", "triturador"],
+    fr: ["WC électrique", "toilettes", "broyeur"],
     nl: ["Elektrisch toilet"],
   },
   "air-conditioner": {
@@ -198,7 +208,7 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     de: ["Klimaanlage"],
     es: ["Aire acondicionado"],
     fr: ["Climatiseur", "climatisation"],
-    nl: ["Airco"],
+    nl: ["Airco", "airconditioning", "dakairco"],
   },
   "gas-alarm": {
     en: ["Gas alarm", "detector"],
@@ -209,10 +219,21 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   },
   "nav-lights": {
     en: ["Navigation lights", "running lights"],
-    de: ["Positionslichter", "Navigationslichter", "Navigationsbeleuchtung"],
+    de: [
+      "Positionslichter",
+      "Positionslaternen",
+      "Navigationslichter",
+      "Navigationsbeleuchtung",
+    ],
     es: ["Luces de navegación"],
-    fr: ["Feux de navigation"],
-    nl: ["Navigatieverlichting", "boordlichten"],
+    fr: ["Feux de navigation", "feux de route"],
+    nl: [
+      "Navigatieverlichting",
+      "boordlichten",
+      "navigatielichten",
+      "toplicht",
+      "heklicht",
+    ],
   },
   "anchor-light": {
     en: ["Anchor light"],
@@ -245,15 +266,15 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   "chart-plotter": {
     en: ["Chart plotter", "chartplotter", "GPS"],
     de: ["Kartenplotter"],
-    es: ["Plóter"],
+    es: ["Plóter", "plotter", "GPS"],
     fr: ["Traceur de cartes"],
     nl: ["Kaartplotter"],
   },
   instruments: {
     en: ["Instruments", "depth sounder", "log", "wind"],
-    de: ["Instrumente", "Echolot"],
-    es: ["Instrumentos", "sonda"],
-    fr: ["Instruments", "sondeur"],
+    de: ["Bordinstrumente", "Instrumente", "Echolot", "Logge", "Windmesser"],
+    es: ["Instrumentos", "sonda", "corredera", "equipo de viento"],
+    fr: ["Instruments", "sondeur", "loch", "girouette", "anémomètre"],
     nl: ["Instrumenten", "dieptemeter"],
   },
   autopilot: {
@@ -261,7 +282,7 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     de: ["Autopilot"],
     es: ["Piloto automático"],
     fr: ["Pilote automatique"],
-    nl: ["Stuurautomaat"],
+    nl: ["Stuurautomaat", "automatische piloot"],
   },
   radar: {
     en: ["Radar"],
@@ -281,7 +302,7 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     en: ["Watermaker", "desalinator"],
     de: ["Wassermacher", "Entsalzer"],
     es: ["Potabilizadora", "desalinizadora"],
-    fr: ["Dessalinisateur"],
+    fr: ["Dessalinisateur", "osmoseur"],
     nl: ["Watermaker"],
   },
   windlass: {
@@ -300,21 +321,21 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   },
   "inverter-1000": {
     en: ["Inverter 1000 W"],
-    de: ["Wechselrichter 1000 W"],
+    de: ["Wechselrichter 1000 W", "Spannungswandler"],
     es: ["Inversor 1000 W"],
     fr: ["Convertisseur 1000 W", "onduleur"],
     nl: ["Omvormer 1000 W"],
   },
   "inverter-2000": {
     en: ["Inverter 2000 W"],
-    de: ["Wechselrichter 2000 W"],
+    de: ["Wechselrichter 2000 W", "Spannungswandler"],
     es: ["Inversor 2000 W"],
     fr: ["Convertisseur 2000 W", "onduleur"],
     nl: ["Omvormer 2000 W"],
   },
   "inverter-3000": {
     en: ["Inverter 3000 W"],
-    de: ["Wechselrichter 3000 W"],
+    de: ["Wechselrichter 3000 W", "Spannungswandler"],
     es: ["Inversor 3000 W"],
     fr: ["Convertisseur 3000 W", "onduleur"],
     nl: ["Omvormer 3000 W"],
@@ -338,7 +359,7 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     de: ["Induktionskochfeld", "Kochplatte", "Herd"],
     es: ["Placa de inducción", "cocina"],
     fr: ["Plaque à induction", "cuisson"],
-    nl: ["Inductiekookplaat"],
+    nl: ["Inductiekookplaat", "inductieplaat", "fornuis"],
   },
   microwave: {
     en: ["Microwave"],
@@ -356,9 +377,9 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
   },
   laptop: {
     en: ["Laptop on mains", "notebook", "computer"],
-    de: ["Laptop mit Netzteil"],
-    es: ["Portátil con enchufe de red", "ordenador"],
-    fr: ["Ordinateur sur secteur", "PC portable"],
+    de: ["Laptop am Wechselrichter", "Netzteil", "Notebook", "Computer"],
+    es: ["Portátil con cargador AC", "ordenador"],
+    fr: ["Ordinateur portable (AC)", "PC portable", "secteur"],
     nl: ["Laptop op netstroom"],
   },
   "ebike-charger": {

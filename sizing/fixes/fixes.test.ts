@@ -68,7 +68,7 @@ test.each([
     "a picked 400 A fuse on 10 A",
     alone({ fuseComponentId: "blue-class-t-fuse-400-a" }),
     "noSizeFits",
-    ["Drop the picked fuse: 6 mm², 15 A"],
+    ["Clear your choice of fuse: 6 mm², 15 A"],
   ],
   [
     "a maker's 2,000 A fuse on 10 A",
@@ -129,7 +129,9 @@ test("48 V is never told to raise the voltage, and a picked fuse takes its own b
     alone({ amps: 400 }, { voltage: 48 }),
     "noSizeFits",
   );
-  expect(findingTitle(words, tooMuch)).toBe("Split the run");
+  expect(findingTitle(words, tooMuch)).toBe(
+    "Split the run into parallel cables",
+  );
   const picked = findingIn(
     alone({ fuseComponentId: "blue-class-t-fuse-400-a" }),
     "noSizeFits",
