@@ -28,6 +28,16 @@ test("a fix that changes another load waits for Save, and can be taken back", as
   expect(await feeds()).toEqual(["bus", "battery"]);
 });
 
+test("a cable with no length is never a finished answer, also with the wire you have", async ({
+  app,
+}) => {
+  await app.open(planOf({ loads: [{}] }));
+  await app.tap("Main fuse");
+  await expect(app.answer()).toContainText(/Wireat least.*Enter the length/);
+  await app.tap("Thicker wire");
+  await expect(app.answer()).toContainText(/Not checked.*Enter the length/);
+});
+
 test("a small load starts on the fuse block and a large one on the bus, until the user chooses", async ({
   app,
 }) => {

@@ -10,7 +10,6 @@ import {
   cablesText,
   fuseLabel,
   fuseRatingText,
-  isLeastSize,
   useWords,
   wireText,
   type Words,
@@ -29,7 +28,7 @@ function Figures({ circuit }: { circuit: CircuitResult | null }): ReactElement {
   const words = useWords();
   const { t } = words;
   const sized = circuit?.chosenSize ? circuit : null;
-  const isFinal = sized?.status === "ok" && !isLeastSize(sized);
+  const isFinal = sized?.status === "ok" && sized.dropV !== null;
   return (
     <Wrap gap={14} style={styles.figures}>
       <Figure
@@ -74,7 +73,7 @@ function Verdict({
         ) : (
           <Hint>
             {t(
-              isLeastSize(circuit)
+              circuit.dropV === null
                 ? "circuit.needsLength"
                 : `circuit.decidedBy.${circuit.decidedBy}`,
             )}
