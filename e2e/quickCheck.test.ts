@@ -26,7 +26,7 @@ test("2.5 mm² at 8 A is good to 3.2 m, in either table, and one tap goes back",
   await check(app, EIGHT_AMPS);
   await app.button("Thinner wire").dblclick();
   await expect(app.answer()).toContainText(
-    /Wire2\.5 mm².*5\.5%.*Warning.*Carries 17\.5\sA · good to 3\.2\sm/,
+    /Wire2\.5 mm².*5\.5%.*Carries 17\.5\sA\s· good to 3\.2\sm.*Warning/,
   );
   await app.tap("AWG sizes");
   await expect(app.answer()).toContainText("Wire14 AWG");

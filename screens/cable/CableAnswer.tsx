@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
     minHeight: 44,
-    paddingVertical: 4,
+    paddingVertical: 6,
     alignContent: "center",
     flexWrap: "wrap",
   },

@@ -26,11 +26,17 @@ export function fuseChoiceText(words: Words, circuit: SizedCircuit): string {
   const { fuse, fuseComponent, breakerA } = circuit;
   const name = fuseNameText(words, circuit);
   if (fuseComponent || breakerA === null) return name;
-  const either = (named: string): string =>
-    t("circuit.orBreaker", { fuse: named, rating: words.amps(breakerA) });
-  return fuse.family
-    ? name.replace(t(`circuit.family.${fuse.family}`), either)
-    : facts(either(t("circuit.fuse")), name);
+  const amps = words.amps(breakerA);
+  const either = (named: string, rating = amps): string =>
+    t("circuit.orBreaker", { fuse: named, rating });
+  if (!fuse.family) return facts(either(t("circuit.fuse")), name);
+  const family = t(`circuit.family.${fuse.family}`);
+  // A fuse's family vouches for what it breaks at a battery. Most breakers break far less.
+  if (name === family && fuse.breakingA !== null) {
+    const breaks = words.amount(fuse.breakingA / 1000, "kA");
+    return either(family, `${amps} / ${breaks}`);
+  }
+  return name.replace(family, () => either(family));
 }
 
 /** The answer in one line, for when the keyboard leaves no room. */

@@ -26,6 +26,7 @@ test("a run that nothing fits steps down to the thickest wire", () => {
 test.each([
   [{ amps: 10 }, 12, "Blade fuse or 15 A breaker"],
   [{ amps: 10 }, 48, "Blade fuse or 15 A breaker · ≥ 58 V DC"],
+  [{ amps: 40, feed: "battery" }, 12, "MRBF fuse or 50 A / 8 kA breaker"],
   [{ amps: 100, cables: 2 }, 12, "MIDI fuse"],
   [
     { amps: 5, feed: "battery" },

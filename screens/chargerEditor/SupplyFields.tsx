@@ -6,8 +6,8 @@ import { useWords } from "i18n";
 import { CableAnswer } from "screens/cable/CableAnswer";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
+import { FindingsToFix } from "screens/editing/DraftFindings";
 import type { Draft } from "screens/editing/useDraft";
-import { FixableFindings } from "screens/fixes/FixableFindings";
 import { SUPPLY_VOLTAGES, type Charger, type Supply } from "sizing";
 import type { ChargerValues } from "./chargerKind";
 
@@ -35,11 +35,7 @@ export function SupplyFields({
             dropLimit: t("chargerEditor.supply.dropLimit"),
           }}
         />
-        <FixableFindings
-          plan={draft.plan}
-          findings={circuit?.findings ?? []}
-          onFix={draft.fix}
-        />
+        <FindingsToFix draft={draft} findings={circuit?.findings ?? null} />
         <Choice
           label={t("chargerEditor.supply.voltage")}
           options={SUPPLY_VOLTAGES}

@@ -1,19 +1,37 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { Pill } from "components/buttons";
 import { Notice } from "components/Notice";
 import { useWords } from "i18n";
 import { FixableFindings } from "screens/fixes/FixableFindings";
 import type { Finding } from "sizing";
+import { useStableCallback } from "utils/useStableCallback";
 import type { DraftContext } from "./useDraft";
+
+interface FindingsProps {
+  draft: DraftContext;
+  /** Null while they depend on a refused field. */
+  findings: readonly Finding[] | null;
+}
+
+/** Findings whose fixes change the form. They follow a key a moment after its answer. */
+export function FindingsToFix({
+  draft,
+  findings,
+}: FindingsProps): ReactElement | null {
+  const fix = useStableCallback(draft.fix);
+  const plan = useDeferredValue(draft.plan);
+  const shown = useDeferredValue(findings);
+  return shown?.length ? (
+    <FixableFindings plan={plan} findings={shown} onFix={fix} />
+  ) : null;
+}
 
 /** An editor's findings with their fixes, after the fixes that will change other rows on Save. */
 export function DraftFindings({
-  draft: { plan, pending, fix, dropFix },
+  draft,
   findings,
-}: {
-  draft: DraftContext;
-  findings: readonly Finding[] | null;
-}): ReactElement {
+}: FindingsProps): ReactElement {
+  const { pending, dropFix } = draft;
   const { t } = useWords();
   return (
     <>
@@ -32,9 +50,7 @@ export function DraftFindings({
           />
         </Notice>
       ))}
-      {findings && findings.length > 0 && (
-        <FixableFindings plan={plan} findings={findings} onFix={fix} />
-      )}
+      <FindingsToFix draft={draft} findings={findings} />
     </>
   );
 }

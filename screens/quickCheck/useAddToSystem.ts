@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { ask } from "components/page/messages";
 import { facts, useWords } from "i18n";
 import { save } from "screens/editing/save";
@@ -29,13 +29,8 @@ export function useAddToSystem(
           });
     if (systemId === null) return;
     if (systemId === fresh.id && !(await save(words, addPlan(scratch)))) return;
-    navigation.reset({
-      index: 2,
-      routes: [
-        { name: "Systems" },
-        { name: "Overview", params: { systemId } },
-        { name: "LoadEditor", params: { systemId, values } },
-      ],
-    });
+    // Not a reset, after which a browser's Back would leave the app one screen early.
+    navigation.dispatch(StackActions.replace("Overview", { systemId }));
+    navigation.navigate("LoadEditor", { systemId, values });
   };
 }
