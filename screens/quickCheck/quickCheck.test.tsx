@@ -7,7 +7,7 @@ test("on a phone a quick check becomes a load, and ends on its system", async ()
   type("Current", "8");
   type("One-way length", "6");
   await tap("Add to a system");
-  await tap(/^Van · 12/);
+  await tap("Van · 12");
   expect(routeInFront()).toBe("LoadEditor");
   await tap("Save");
   expect(routeInFront()).toBe("Overview");
