@@ -1,88 +1,60 @@
 import { createElement, type FC, type ReactElement } from "react";
 import { View } from "react-native";
 import type { SvgProps } from "react-native-svg";
-import AddGlyph from "@material-symbols/svg-400/rounded/add.svg";
-import BackGlyph from "@material-symbols/svg-400/rounded/arrow_back_ios_new.svg";
-import CloseGlyph from "@material-symbols/svg-400/rounded/close.svg";
-import EditGlyph from "@material-symbols/svg-400/rounded/edit.svg";
-import SettingsGlyph from "@material-symbols/svg-400/rounded/settings.svg";
-import MenuGlyph from "@material-symbols/svg-400/rounded/more_vert.svg";
-import NextGlyph from "@material-symbols/svg-400/rounded/chevron_right.svg";
-import UnfoldGlyph from "@material-symbols/svg-400/rounded/keyboard_arrow_down.svg";
-import FoldGlyph from "@material-symbols/svg-400/rounded/keyboard_arrow_up.svg";
-import OkGlyph from "@material-symbols/svg-400/rounded/check_circle-fill.svg";
-import WarningGlyph from "@material-symbols/svg-400/rounded/warning-fill.svg";
-import ErrorGlyph from "@material-symbols/svg-400/rounded/error-fill.svg";
-import NoteGlyph from "@material-symbols/svg-400/rounded/info.svg";
-import BoltGlyph from "@material-symbols/svg-400/rounded/bolt-fill.svg";
-import BoatGlyph from "@material-symbols/svg-400/rounded/directions_boat.svg";
-import RvGlyph from "@material-symbols/svg-400/rounded/rv_hookup.svg";
-import CampervanGlyph from "@material-symbols/svg-400/rounded/airport_shuttle.svg";
-import OffGridGlyph from "@material-symbols/svg-400/rounded/cabin.svg";
-import OtherGlyph from "@material-symbols/svg-400/rounded/electrical_services.svg";
-import BatteryGlyph from "@material-symbols/svg-400/rounded/battery_full.svg";
-import CopyGlyph from "@material-symbols/svg-400/rounded/content_copy.svg";
-import DeleteGlyph from "@material-symbols/svg-400/rounded/delete.svg";
-import LibraryGlyph from "@material-symbols/svg-400/rounded/storefront.svg";
-import ShoreGlyph from "@material-symbols/svg-400/rounded/power.svg";
-import SolarGlyph from "@material-symbols/svg-400/rounded/solar_power.svg";
-import DcdcGlyph from "@material-symbols/svg-400/rounded/swap_horiz.svg";
-import AlternatorGlyph from "@material-symbols/svg-400/rounded/directions_car.svg";
-import GeneratorGlyph from "@material-symbols/svg-400/rounded/local_gas_station.svg";
-import DiagramGlyph from "@material-symbols/svg-400/rounded/schema.svg";
-import PartsGlyph from "@material-symbols/svg-400/rounded/receipt_long.svg";
-import LessGlyph from "@material-symbols/svg-400/rounded/remove.svg";
-import BlockGlyph from "@material-symbols/svg-400/rounded/account_tree.svg";
-import FixGlyph from "@material-symbols/svg-400/rounded/build.svg";
-import CheckedGlyph from "@material-symbols/svg-400/rounded/check_box-fill.svg";
-import UncheckedGlyph from "@material-symbols/svg-400/rounded/check_box_outline_blank.svg";
-import ShareGlyph from "@material-symbols/svg-400/rounded/ios_share.svg";
-import OpenGlyph from "@material-symbols/svg-400/rounded/folder_open.svg";
-import ListGlyph from "@material-symbols/svg-400/rounded/list.svg";
 import { usePalette } from "utils/theme";
 import type { Tone } from "./Type";
 
-// Behind functions, so that a glyph is loaded when it is first drawn.
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro runs every default import at once, and these wait until they are drawn */
 const GLYPHS = {
-  add: () => AddGlyph,
-  back: () => BackGlyph,
-  close: () => CloseGlyph,
-  edit: () => EditGlyph,
-  settings: () => SettingsGlyph,
-  menu: () => MenuGlyph,
-  next: () => NextGlyph,
-  unfold: () => UnfoldGlyph,
-  fold: () => FoldGlyph,
-  ok: () => OkGlyph,
-  warning: () => WarningGlyph,
-  error: () => ErrorGlyph,
-  note: () => NoteGlyph,
-  bolt: () => BoltGlyph,
-  boat: () => BoatGlyph,
-  rv: () => RvGlyph,
-  campervan: () => CampervanGlyph,
-  offGrid: () => OffGridGlyph,
-  other: () => OtherGlyph,
-  battery: () => BatteryGlyph,
-  copy: () => CopyGlyph,
-  delete: () => DeleteGlyph,
-  library: () => LibraryGlyph,
-  shore: () => ShoreGlyph,
-  solar: () => SolarGlyph,
-  dcdc: () => DcdcGlyph,
-  alternator: () => AlternatorGlyph,
-  generator: () => GeneratorGlyph,
-  diagram: () => DiagramGlyph,
-  parts: () => PartsGlyph,
-  less: () => LessGlyph,
-  block: () => BlockGlyph,
-  fix: () => FixGlyph,
-  checked: () => CheckedGlyph,
-  unchecked: () => UncheckedGlyph,
-  share: () => ShareGlyph,
-  open: () => OpenGlyph,
-  list: () => ListGlyph,
-} satisfies Record<string, () => FC<SvgProps>>;
+  add: () => require("@material-symbols/svg-400/rounded/add.svg"),
+  back: () =>
+    require("@material-symbols/svg-400/rounded/arrow_back_ios_new.svg"),
+  close: () => require("@material-symbols/svg-400/rounded/close.svg"),
+  edit: () => require("@material-symbols/svg-400/rounded/edit.svg"),
+  settings: () => require("@material-symbols/svg-400/rounded/settings.svg"),
+  menu: () => require("@material-symbols/svg-400/rounded/more_vert.svg"),
+  next: () => require("@material-symbols/svg-400/rounded/chevron_right.svg"),
+  unfold: () =>
+    require("@material-symbols/svg-400/rounded/keyboard_arrow_down.svg"),
+  fold: () =>
+    require("@material-symbols/svg-400/rounded/keyboard_arrow_up.svg"),
+  ok: () => require("@material-symbols/svg-400/rounded/check_circle-fill.svg"),
+  warning: () => require("@material-symbols/svg-400/rounded/warning-fill.svg"),
+  error: () => require("@material-symbols/svg-400/rounded/error-fill.svg"),
+  note: () => require("@material-symbols/svg-400/rounded/info.svg"),
+  bolt: () => require("@material-symbols/svg-400/rounded/bolt-fill.svg"),
+  boat: () => require("@material-symbols/svg-400/rounded/directions_boat.svg"),
+  rv: () => require("@material-symbols/svg-400/rounded/rv_hookup.svg"),
+  campervan: () =>
+    require("@material-symbols/svg-400/rounded/airport_shuttle.svg"),
+  offGrid: () => require("@material-symbols/svg-400/rounded/cabin.svg"),
+  other: () =>
+    require("@material-symbols/svg-400/rounded/electrical_services.svg"),
+  battery: () => require("@material-symbols/svg-400/rounded/battery_full.svg"),
+  copy: () => require("@material-symbols/svg-400/rounded/content_copy.svg"),
+  delete: () => require("@material-symbols/svg-400/rounded/delete.svg"),
+  library: () => require("@material-symbols/svg-400/rounded/storefront.svg"),
+  shore: () => require("@material-symbols/svg-400/rounded/power.svg"),
+  solar: () => require("@material-symbols/svg-400/rounded/solar_power.svg"),
+  dcdc: () => require("@material-symbols/svg-400/rounded/swap_horiz.svg"),
+  alternator: () =>
+    require("@material-symbols/svg-400/rounded/directions_car.svg"),
+  generator: () =>
+    require("@material-symbols/svg-400/rounded/local_gas_station.svg"),
+  diagram: () => require("@material-symbols/svg-400/rounded/schema.svg"),
+  parts: () => require("@material-symbols/svg-400/rounded/receipt_long.svg"),
+  less: () => require("@material-symbols/svg-400/rounded/remove.svg"),
+  block: () => require("@material-symbols/svg-400/rounded/account_tree.svg"),
+  fix: () => require("@material-symbols/svg-400/rounded/build.svg"),
+  checked: () =>
+    require("@material-symbols/svg-400/rounded/check_box-fill.svg"),
+  unchecked: () =>
+    require("@material-symbols/svg-400/rounded/check_box_outline_blank.svg"),
+  share: () => require("@material-symbols/svg-400/rounded/ios_share.svg"),
+  open: () => require("@material-symbols/svg-400/rounded/folder_open.svg"),
+  list: () => require("@material-symbols/svg-400/rounded/list.svg"),
+} satisfies Record<string, () => { default: FC<SvgProps> }>;
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 export type IconName = keyof typeof GLYPHS;
 
@@ -101,7 +73,11 @@ export function Icon({
   const fill = usePalette()[tone];
   return (
     <View aria-hidden>
-      {createElement(GLYPHS[name](), { width: size, height: size, fill })}
+      {createElement(GLYPHS[name]().default, {
+        width: size,
+        height: size,
+        fill,
+      })}
     </View>
   );
 }

@@ -6,7 +6,14 @@ import { runName } from "./runs";
 
 export function distributionParts(
   source: Source,
-  { positiveBar, negativeBar, batterySwitch, isolators, blocks }: Materials,
+  {
+    positiveBar,
+    negativeBar,
+    returnBar,
+    batterySwitch,
+    isolators,
+    blocks,
+  }: Materials,
 ): Part[] {
   const { words, plan } = source;
   const { t } = words;
@@ -44,6 +51,7 @@ export function distributionParts(
     ),
     ...barParts(t("documents.positiveBar"), positiveBar),
     ...barParts(t("documents.negativeBar"), negativeBar),
+    ...barParts(t("documents.returnBar"), returnBar),
     ...(batterySwitch
       ? [
           pieces(

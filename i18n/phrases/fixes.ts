@@ -7,7 +7,7 @@ import {
   type Fix,
   type FixStep,
 } from "sizing";
-import { fuseRatingText, wireText } from "./cables";
+import { fuseRatingText, insulationText, wireText } from "./cables";
 import { subjectName } from "./records";
 
 function stepText(
@@ -20,12 +20,21 @@ function stepText(
   const name = isSameSubject(subject, found.subject)
     ? undefined
     : subjectName(words, fix.plan, subject);
-  if (kind === "batteryFeed" && name) return t("fixes.feedOther", { name });
-  const text = t(`fixes.${kind}`, {
+  const plain = t(`fixes.${kind}`, {
     cables: changes.cables,
     limit: words.percent(changes.dropLimitPct ?? null),
   });
-  return name ? `${text} (${name})` : text;
+  const text = !name
+    ? plain
+    : kind === "batteryFeed"
+      ? t("fixes.feedOther", { name })
+      : `${plain} (${name})`;
+  return changes.lengthOneWayM
+    ? t("fixes.overLength", {
+        fix: text,
+        length: words.length(changes.lengthOneWayM, fix.plan.system.lengthUnit),
+      })
+    : text;
 }
 
 export function fixStepsText(words: Words, fix: Fix, found: Finding): string {
@@ -35,18 +44,27 @@ export function fixStepsText(words: Words, fix: Fix, found: Finding): string {
 /** With its result: "Split into 2 cables: 2 × 50 mm², 2 × 200 A". */
 export function fixText(words: Words, fix: Fix, found: Finding): string {
   const steps = fixStepsText(words, fix, found);
-  return fix.circuit?.chosenSize
-    ? words.t("fixes.withResult", {
-        fix: steps,
-        result: `${wireText(words, fix.circuit)}, ${fuseRatingText(words, fix.circuit)}`,
-      })
-    : steps;
+  const { circuit } = fix;
+  if (!circuit?.chosenSize) return steps;
+  // The app's wire can be the same size as the user's, and better only by its insulation.
+  const { standard, insulation } = circuit.chosenSize;
+  const saysInsulation =
+    insulation === "marine" && fix.edits.some(({ kind }) => kind === "appWire");
+  const wire = sentences(
+    wireText(words, circuit),
+    saysInsulation && `(${insulationText(words, standard, insulation)})`,
+  );
+  return words.t("fixes.withResult", {
+    fix: steps,
+    result: `${wire}, ${fuseRatingText(words, circuit)}`,
+  });
 }
 
 /** What is left to say of a run that no fix can size. */
 export function beyondFixText({ t }: Words, found: Finding): string {
   if (
     found.severity === "note" ||
+    found.code === "fuseTooSmall" ||
     !isAboutWiring(found) ||
     !isCable(found.subject)
   )

@@ -89,6 +89,8 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
         current: amps(found.currentA),
         limit: amps(found.limitA),
       });
+    case "alternatorSwitched":
+      return t("findings.alternatorSwitched.text");
     case "noStringFuse":
       return t("findings.noStringFuse.text", { needed: amps(found.neededA) });
   }

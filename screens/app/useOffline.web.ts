@@ -20,8 +20,9 @@ function downloadTheRest(): void {
 /** Lets the web build work without a network, and asks the browser not to clear what it stores. */
 export function useOffline(): void {
   // While the first screen is drawn. An effect would be too late for a network that goes off just then.
-  useState(downloadTheRest);
+  useState(laterScreens.load);
   useEffect(() => {
+    downloadTheRest();
     window.addEventListener("online", downloadTheRest);
     return () => window.removeEventListener("online", downloadTheRest);
   }, []);

@@ -1,15 +1,11 @@
-import { exceeds } from "sizing/arithmetic";
+import { exceeds, sum } from "sizing/arithmetic";
 import type { WiringFinding } from "sizing/findings";
-import {
-  cableOf,
-  type CableEdit,
-  type CableSubject,
-} from "sizing/model/cables";
+import { type CableEdit, type CableSubject } from "sizing/model/cables";
 import { RANGES } from "sizing/model/limits";
-import type { Plan } from "sizing/model/records";
 import { runningA, startUpA } from "sizing/wiring/currents";
 import { GENERAL_DROP_PCT } from "sizing/wiring/dropLimits";
-import type { CircuitResult } from "sizing/wiring/run";
+import { FUSE_RATINGS_A, smallestRating } from "sizing/wiring/protection";
+import { isAlternator, type CircuitResult } from "sizing/wiring/run";
 import { sizeRun } from "sizing/wiring/sizeRun";
 import type { Tree } from "sizing/wiring/tree";
 import type { WireSize } from "sizing/wiring/wires";
@@ -38,6 +34,12 @@ export interface Candidates {
   aids: FixStep[];
 }
 
+interface Installation {
+  tree: Tree;
+  /** The feeder and the main cable that a run hangs on, nearest first. */
+  upstreamOf(subject: CableSubject): CircuitResult[];
+}
+
 /** A fuse this many times the need is a slip, and more copper is no answer to it. */
 const OVERSIZE_RATIO = 3;
 
@@ -61,19 +63,60 @@ const defaultLimit = ({ run }: CircuitResult): FixStep[] =>
   when(run.limitSource === "override", run.subject, "defaultLimit", {
     dropLimitPct: null,
   });
-const batteryFeed = ({ run }: CircuitResult): FixStep[] =>
-  when(run.upstream, run.subject, "batteryFeed", { feed: "battery" });
-const busFeed = ({ run: { subject } }: CircuitResult): FixStep[] =>
-  when(
-    subject.kind !== "main" && subject.kind !== "supply",
-    subject,
-    "busFeed",
-    { feed: "bus" },
-  );
-const ownWire = ({ run }: CircuitResult, size: WireSize | null): FixStep[] =>
-  when(size, run.subject, "wire", {
+
+/** The run must now also cover the cables that it leaves, so it is as long as all of them. */
+function refeed(
+  subject: CableSubject,
+  lengthM: number | null,
+  skipped: readonly CircuitResult[],
+  feed: "bus" | "battery",
+): FixStep {
+  const extraM = sum(skipped, ({ run }) => run.lengthOneWayM ?? 0);
+  const longer = lengthM !== null &&
+    extraM > 0 && {
+      lengthOneWayM: Math.min(RANGES.lengthM.max, lengthM + extraM),
+    };
+  return { kind: `${feed}Feed`, subject, changes: { feed, ...longer } };
+}
+
+const batteryFeed = (
+  { run }: CircuitResult,
+  upstream: readonly CircuitResult[],
+): FixStep[] =>
+  run.upstream
+    ? [refeed(run.subject, run.lengthOneWayM, upstream, "battery")]
+    : [];
+
+/** Never for what was put on the battery so that its switch cannot cut it off. */
+function busFeed(
+  { run }: CircuitResult,
+  upstream: readonly CircuitResult[],
+): FixStep[] {
+  const { kind } = run.subject;
+  if (
+    kind === "main" ||
+    kind === "supply" ||
+    isAlternator(run) ||
+    (!run.upstream && (run.isCritical || run.limitSource === "sharedCritical"))
+  )
+    return [];
+  const feeders = upstream.filter((each) => each.run.subject.kind === "block");
+  return [refeed(run.subject, run.lengthOneWayM, feeders, "bus")];
+}
+
+/** A 70 °C wire from the library is not swapped for the system's 105 °C cable unsaid. */
+function insulationKept({ run }: CircuitResult): { insulation?: "standard" } {
+  return run.insulation === "marine" &&
+    run.givenWire?.size.insulation === "standard"
+    ? { insulation: "standard" }
+    : {};
+}
+
+const ownWire = (circuit: CircuitResult, size: WireSize | null): FixStep[] =>
+  when(size, circuit.run.subject, "wire", {
     ownWire: size?.label ?? null,
     wireComponentId: null,
+    ...insulationKept(circuit),
   });
 
 /** The size that would do, in the given wire's own standard. */
@@ -83,7 +126,12 @@ function thickerWire(circuit: CircuitResult): FixStep[] {
   return standard
     ? ownWire(
         circuit,
-        sizeRun({ ...run, standard, givenWire: null }).chosenSize,
+        sizeRun({
+          ...run,
+          ...insulationKept(circuit),
+          standard,
+          givenWire: null,
+        }).chosenSize,
       )
     : [];
 }
@@ -125,32 +173,42 @@ function higherLimit({ run }: CircuitResult): FixStep[] {
 /** Takes the heaviest of what shares a main cable or feeder off it. */
 function ownFeed(
   { run: { subject, voltage, basis } }: CircuitResult,
-  tree: Tree,
+  { tree, upstreamOf }: Installation,
 ): FixStep[] {
   if (subject.kind !== "main" && subject.kind !== "block") return [];
   const feed = subject.id ?? "bus";
   const { loads, chargers } = tree.behind(feed);
   const [heaviest] = (
     basis.kind === "chargers"
-      ? tree.chargersOn(feed).map(({ id, outputA }) => ({
+      ? tree.chargersOn(feed).map((row) => ({
           kind: "charger" as const,
-          id,
-          currentA: outputA,
+          row,
+          currentA: row.outputA,
         }))
-      : loads.map((load) => ({
+      : loads.map((row) => ({
           kind: "load" as const,
-          id: load.id,
-          currentA: runningA(load, voltage) + startUpA(load, voltage),
+          row,
+          currentA: runningA(row, voltage) + startUpA(row, voltage),
         }))
   ).sort((a, b) => b.currentA - a.currentA);
   // Moving the only one would just move the problem.
-  return heaviest
-    ? when(
-        loads.length + chargers.length > 1,
-        { kind: heaviest.kind, id: heaviest.id },
-        "batteryFeed",
-        { feed: "battery" },
-      )
+  if (!heaviest || loads.length + chargers.length === 1) return [];
+  const moved = { kind: heaviest.kind, id: heaviest.row.id };
+  return [
+    refeed(moved, heaviest.row.lengthOneWayM, upstreamOf(moved), "battery"),
+  ];
+}
+
+/** The next standard rating, for the main cable or feeder that a larger fuse hangs on. */
+function largerFuse(
+  feeder: CircuitResult | undefined,
+  neededA: number,
+): FixStep[] {
+  const makerFuseA = smallestRating(FUSE_RATINGS_A, neededA);
+  return feeder
+    ? when(makerFuseA && !feeder.run.pickedFuse, feeder.run.subject, "fuse", {
+        makerFuseA,
+      })
     : [];
 }
 
@@ -166,18 +224,17 @@ function oversizeFuse(circuit: CircuitResult): FixStep[] {
   return pickedFuse ? appFuse(circuit) : noMakerFuse(circuit);
 }
 
-/** The best first: those that assume nothing about the installation lead. `upstream` is nearest first. */
+/** The best first: those that assume nothing about the installation lead. */
 export function candidatesFor(
-  plan: Plan,
   found: WiringFinding,
   circuit: CircuitResult,
-  upstream: readonly CircuitResult[],
-  tree: Tree,
+  installation: Installation,
 ): Candidates {
+  const upstream = installation.upstreamOf(circuit.run.subject);
   const { subject, engineSpace } = circuit.run;
   const room = [
     ...moreCables(circuit),
-    ...ownFeed(circuit, tree),
+    ...ownFeed(circuit, installation),
     ...coolerCable(circuit),
     ...higherLimit(circuit),
     ...appFuse(circuit),
@@ -212,12 +269,18 @@ export function candidatesFor(
     case "partVoltage":
       return curedBy(appFuse(circuit));
     case "fuseTooSmall":
-      return curedBy(appFuse(circuit), noMakerFuse(circuit));
+      // A device's own maker may not be overruled with a larger fuse.
+      return curedBy(
+        appFuse(circuit),
+        subject.kind === "main" || subject.kind === "block"
+          ? noMakerFuse(circuit)
+          : [],
+      );
     case "partBreaking":
       return curedBy(
         appFuse(circuit),
         circuit.run.isMotor ? noMakerFuse(circuit) : [],
-        busFeed(circuit),
+        busFeed(circuit, upstream),
       );
     case "criticalDrop":
     case "totalDrop":
@@ -226,25 +289,22 @@ export function candidatesFor(
           defaultLimit(each),
           appWire(each),
         ]),
-        batteryFeed(circuit),
+        batteryFeed(circuit, upstream),
       );
     case "nearDropLimit":
       return { cures: ownWire(circuit, found.nextSize), aids: [] };
-    case "mainBelowBranch": {
-      const feeder = upstream[0]?.run.subject;
-      const isFree = feeder && cableOf(plan, feeder)?.fuseComponentId === null;
+    case "mainBelowBranch":
       return {
         cures: [
-          ...(feeder
-            ? when(isFree, feeder, "fuse", { makerFuseA: found.fuseA })
-            : []),
-          ...batteryFeed(circuit),
+          ...largerFuse(upstream[0], found.fuseA),
+          ...batteryFeed(circuit, upstream),
         ],
         aids: [],
       };
-    }
+    case "alternatorSwitched":
+      return curedBy(batteryFeed(circuit, upstream));
     case "blockCircuit":
-      return { cures: busFeed(circuit), aids: [] };
+      return { cures: busFeed(circuit, upstream), aids: [] };
     case "blockTotal":
     case "noStringFuse":
       return { cures: [], aids: [] };

@@ -3,10 +3,14 @@ import { components } from "catalog";
 import { findingText, findingTitle } from "i18n/phrases/findings";
 import { fixText } from "i18n/phrases/fixes";
 import {
+  cableOf,
+  CHARGER_STARTS,
   evaluate,
+  LOAD_STARTS,
   findingsAbout,
   fixesFor,
   isAboutWiring,
+  sum,
   withEdits,
 } from "sizing";
 import { plans, plansWithComponents, SEEDED } from "testing/arbitraries";
@@ -103,8 +107,108 @@ test.each([
     "mainBelowBranch",
     [
       "Use a larger fuse (Main cable): 2.5 mm², 15 A",
-      "Feed it straight from the battery: 4 mm², 15 A",
+      "Feed it straight from the battery, over 6 m: 6 mm², 15 A",
     ],
+  ],
+  [
+    "a 70 °C library wire in a 105 °C system",
+    alone(
+      {
+        amps: 32,
+        lengthOneWayM: 1,
+        wireComponentId: "lapp-h07v-k-single-core-6-mm2-black",
+      },
+      { insulation: "marine" },
+    ),
+    "wireOverloaded",
+    [
+      "Use a thicker wire: 10 mm², 40 A",
+      "Let the app choose the wire: 6 mm² (105 °C), 40 A",
+    ],
+  ],
+  [
+    "a thruster that the main cable could not take",
+    planOf({
+      system: { main: { lengthOneWayM: 1, routing: "open" } },
+      loads: [
+        { amps: 50 },
+        {
+          kind: "motor",
+          amps: 245,
+          makerFuseA: 150,
+          lengthOneWayM: 3.5,
+          ...LOAD_STARTS.motor,
+        },
+      ],
+      batteries: [{ unitAh: 220, parallelCount: 2 }],
+    }),
+    "partBreaking",
+    ["Let the app choose the fuse: 70 mm², 250 A"],
+  ],
+  [
+    "a bilge pump's blade fuse at the battery, which must not go behind the switch,",
+    alone({
+      amps: 4,
+      circuitType: "critical",
+      fuseComponentId: "blue-ato-atc-fuse-5-a",
+    }),
+    "partBreaking",
+    ["Clear your choice of fuse: 2.5 mm², 5 A"],
+  ],
+  [
+    "an alternator's ANL fuse at a large bank",
+    planOf({
+      chargers: [
+        {
+          type: "alternator",
+          outputA: 110,
+          ...CHARGER_STARTS.alternator,
+          fuseComponentId: "blue-anl-fuse-150-a",
+        },
+      ],
+      batteries: [{ unitAh: 300 }],
+    }),
+    "partBreaking",
+    ["Clear your choice of fuse: 50 mm², 150 A"],
+  ],
+  [
+    "an alternator on the bus",
+    planOf({
+      chargers: [{ type: "alternator", outputA: 40, lengthOneWayM: 2 }],
+    }),
+    "alternatorSwitched",
+    ["Feed it straight from the battery: 16 mm², 50 A"],
+  ],
+  [
+    "a picked blade fuse above the main fuse, which may not move to the battery,",
+    planOf({
+      loads: [{ amps: 4, fuseComponentId: "littelfuse-atof-blade-fuse-15-a" }],
+    }),
+    "mainBelowBranch",
+    ["Use a larger fuse (Main cable): at least 2.5 mm², 15 A"],
+  ],
+  [
+    "two 80 A fuses behind a 125 A main fuse",
+    planOf({
+      system: { main: { lengthOneWayM: 1, routing: "open" } },
+      loads: [
+        {
+          kind: "inverter",
+          powerW: 800,
+          cables: 2,
+          makerFuseA: 175,
+          lengthOneWayM: 1,
+        },
+      ],
+    }),
+    "mainBelowBranch",
+    [expect.stringMatching(/^Use a larger fuse.* 175 A$/), expect.any(String)],
+  ],
+  [
+    "a maker's fuse below the start-up current, which only the manual can settle,",
+    alone({ powerW: 60, peakW: 200, makerFuseA: 15 }),
+    "fuseTooSmall",
+    [],
   ],
 ])(
   "%s is offered its fixes, each with its result",
@@ -120,7 +224,7 @@ test("a main cable that a windlass overloads offers to feed it from the battery"
   });
   expect(buttonsFor(plan, "noSizeFits").slice(0, 2)).toEqual([
     "Split into 2 cables: 2 × 70 mm², 2 × 150 A",
-    "Feed “Windlass” straight from the battery: 70 mm², 175 A",
+    "Feed “Windlass” straight from the battery, over 6 m: 70 mm², 175 A",
   ]);
 });
 
@@ -144,11 +248,27 @@ const errorsOf = (findings) =>
     .filter(({ severity }) => severity === "error")
     .map(({ code }) => code);
 
-/** Whether four of the thickest cables, with nothing picked, would do. A load's total drop asks that of its default limit. */
+/** The device's own figures disagree, which its text says. */
+const isForTheManual = (plan, { code, subject }) =>
+  code === "fuseTooSmall" &&
+  !["main", "block"].includes(subject.kind) &&
+  cableOf(plan, subject).makerFuseA !== null;
+
+/** Whether four of the thickest cables, with nothing picked, would do. A load's total drop asks that of its whole way, at its default limit. */
 function fourCablesCarry(plan, { subject, code }) {
   const changes = { cables: 4, ownWire: null, wireComponentId: null };
-  if (code === "criticalDrop" || code === "totalDrop")
-    Object.assign(changes, { dropLimitPct: null, feed: "battery" });
+  if (code === "criticalDrop" || code === "totalDrop") {
+    const { main, blocks } = plan.system;
+    const lengthOneWayM = sum(
+      [cableOf(plan, subject), main, ...blocks],
+      (cable) => cable.lengthOneWayM ?? 0,
+    );
+    Object.assign(changes, {
+      dropLimitPct: null,
+      feed: "battery",
+      lengthOneWayM,
+    });
+  }
   const { findings } = evaluate(
     withEdits(plan, [{ subject, changes }]),
     components,
@@ -182,6 +302,7 @@ test("on random plans every fix clears its finding and adds no error, and no pro
           fixes.length === 0 &&
           found.severity !== "note" &&
           found.code !== "noStringFuse" &&
+          !isForTheManual(plan, found) &&
           fourCablesCarry(plan, found);
         expect(isDeadEnd && found).toBe(false);
       }
@@ -189,6 +310,7 @@ test("on random plans every fix clears its finding and adds no error, and no pro
     { ...SEEDED, numRuns: 300, endOnFailure: true },
   );
   expect([...applied.keys()].sort()).toEqual([
+    "alternatorSwitched",
     "blockCircuit",
     "criticalDrop",
     "dropExceeded",

@@ -45,14 +45,20 @@ function upstreamOf(plan: Plan, { kind, id }: CableSubject): CableSubject[] {
   return [feeder, ...upstreamOf(plan, feeder)];
 }
 
-function addsError(
+/** A new error is never worth it, nor a fuse that no longer breaks enough. A mere note is not worth a warning either. */
+function isWorse(
   before: CircuitResult | null,
   after: CircuitResult | null,
+  mended: Finding,
 ): boolean {
   return (after?.findings ?? []).some(
     ({ code, severity }) =>
-      severity === "error" &&
-      !before?.findings.some((was) => was.code === code),
+      !before?.findings.some((was) => was.code === code) &&
+      (severity === "error" ||
+        (severity === "warning" && mended.severity === "note") ||
+        (code === "partBreaking" &&
+          Boolean(before?.chosenSize) &&
+          before?.run.upstream !== null)),
   );
 }
 
@@ -90,18 +96,20 @@ export function fixesFor(
     const after = (each: CableSubject): CircuitResult | null =>
       circuitOf(changedSizer, changed, each);
     const result = after(target);
+    if (result?.findings.some(({ code }) => code === found.code)) return null;
+    // A run that moves to the bus also loads the main cable.
+    const touched = edits.flatMap(({ subject, changes }) => [
+      subject,
+      ...(changes.feed ? upstreamOf(changed, subject) : []),
+    ]);
     if (
-      result?.findings.some(({ code }) => code === found.code) ||
-      addsError(circuit, result)
-    )
-      return null;
-    const others = edits.filter((edit) => !isSameSubject(edit.subject, target));
-    if (
-      others.some((edit) =>
-        addsError(before(edit.subject), after(edit.subject)),
+      [target, ...touched].some((each) =>
+        isWorse(before(each), after(each), found),
       )
     )
       return null;
+
+    const others = edits.filter((edit) => !isSameSubject(edit.subject, target));
     const [other] = others;
     const showsOther =
       other && other.kind !== "batteryFeed" && others.length === edits.length;
@@ -125,12 +133,10 @@ export function fixesFor(
     );
   }
 
-  const upstream = upstreamOf(plan, target).flatMap(
-    (each) => before(each) ?? [],
-  );
-  return searchFixes(
-    target,
-    candidatesFor(plan, found, circuit, upstream, sizer.tree),
-    tryEdits,
-  ).map(withLeastLimit);
+  const candidates = candidatesFor(found, circuit, {
+    tree: sizer.tree,
+    upstreamOf: (subject) =>
+      upstreamOf(plan, subject).flatMap((each) => before(each) ?? []),
+  });
+  return searchFixes(target, candidates, tryEdits).map(withLeastLimit);
 }

@@ -40,6 +40,8 @@ export interface BlockNeed {
 export interface Distribution {
   positiveBar: BusBar | null;
   negativeBar: NegativeBar | null;
+  /** The bus's own negative bar, where `negativeBar` stands at the bank. The main cable's negative joins the two. */
+  returnBar: BusBar | null;
   batterySwitch: Rating | null;
   /** By load id, for each motor that the battery switch does not cut off. */
   isolators: Map<string, Rating>;
@@ -68,18 +70,11 @@ function negativeBarOf(
   plan: Plan,
   { main, circuits }: Evaluation,
   atBattery: readonly CircuitResult[],
-  onBus: readonly CircuitResult[],
+  positiveBar: BusBar | null,
 ): NegativeBar | null {
   const ownFeeds = atBattery.filter((circuit) => circuit !== main);
   const [firstOwn] = ownFeeds;
-  if (!firstOwn)
-    return (
-      main && {
-        ...ratingOf(main),
-        terminals: cablesOf([main, ...onBus]),
-        lead: null,
-      }
-    );
+  if (!firstOwn) return positiveBar && { ...positiveBar, lead: null };
   if (atBattery.length === 1) return null;
 
   const ratingA = Math.max(
@@ -94,7 +89,7 @@ function negativeBarOf(
   return {
     ...ratingOf(firstOwn),
     ratingA,
-    terminals: lead.cables + cablesOf([...ownFeeds, ...onBus]),
+    terminals: lead.cables + cablesOf(atBattery),
     lead,
   };
 }
@@ -110,12 +105,15 @@ export function distributionOf(
     );
   const atBattery = fedFrom("battery");
   const onBus = fedFrom("bus");
+  const positiveBar = main && {
+    ...ratingOf(main),
+    terminals: cablesOf([main, ...onBus]),
+  };
+  const negativeBar = negativeBarOf(plan, evaluation, atBattery, positiveBar);
   return {
-    positiveBar: main && {
-      ...ratingOf(main),
-      terminals: cablesOf([main, ...onBus]),
-    },
-    negativeBar: negativeBarOf(plan, evaluation, atBattery, onBus),
+    positiveBar,
+    negativeBar,
+    returnBar: negativeBar?.lead ? positiveBar : null,
     batterySwitch: main && ratingOf(main),
     isolators: new Map(
       atBattery

@@ -1,6 +1,6 @@
 import { sum } from "sizing/arithmetic";
 import { currentOf } from "sizing/bank/energy";
-import type { Charger, Load, Voltage } from "sizing/model/records";
+import type { Charger, ChargerType, Load, Voltage } from "sizing/model/records";
 
 /** An inverter draws most at its cut-off: 10.5 V on 12 V. */
 export const CUT_OFF_SHARE = 0.875;
@@ -12,7 +12,8 @@ export type CurrentBasis =
   | { kind: "power" | "startUp" | "inverter"; powerW: number }
   | { kind: "loads"; runningA: number; startUpA: number }
   | { kind: "supply"; outputA: number; systemV: Voltage }
-  | { kind: "charger" | "chargers" };
+  | { kind: "charger"; type: ChargerType }
+  | { kind: "chargers" };
 
 export interface Current {
   currentA: number;
@@ -67,8 +68,8 @@ export function loadCurrent(
     : plain(drawA, { kind, powerW });
 }
 
-export function leadCurrent({ outputA }: Charger): Current {
-  return plain(outputA, { kind: "charger" });
+export function leadCurrent({ outputA, type }: Charger): Current {
+  return plain(outputA, { kind: "charger", type });
 }
 
 export function supplyCurrent(

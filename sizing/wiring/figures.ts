@@ -31,6 +31,7 @@ export interface WiringFigures {
   mainBelowBranch: { mainFuseA: number; fuseA: number; isFeeder: boolean };
   blockCircuit: { fuseA: number; limitA: number };
   blockTotal: { currentA: number; limitA: number };
+  alternatorSwitched: object;
   noStringFuse: { neededA: number };
 }
 
@@ -50,4 +51,5 @@ export const WIRING_SEVERITY = {
   mainBelowBranch: "note",
   blockCircuit: "note",
   blockTotal: "note",
+  alternatorSwitched: "note",
 } as const;

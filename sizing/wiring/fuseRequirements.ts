@@ -45,13 +45,18 @@ function assumedBreakingA(
 
 /** What these parallel rows deliver into a short circuit. */
 export function breakingOf(rows: readonly Battery[], voltage: Voltage): number {
+  const statedA = sum(
+    rows,
+    (row) => (row.shortCircuitA ?? 0) * row.parallelCount,
+  );
   if (rows.every(({ shortCircuitA }) => shortCircuitA !== null))
-    return Math.max(
-      LEAST_BREAKING_A,
-      sum(rows, (row) => (row.shortCircuitA ?? 0) * row.parallelCount),
-    );
+    return Math.max(LEAST_BREAKING_A, statedA);
+  // A row with no figure adds to what the others are known to deliver, and never takes from it.
   const isFlooded = rows.every(({ chemistry }) => chemistry === "flooded");
-  return assumedBreakingA(sum(rows, capacityOf), isFlooded, voltage);
+  return Math.max(
+    statedA,
+    assumedBreakingA(sum(rows, capacityOf), isFlooded, voltage),
+  );
 }
 
 export function fuseRequirementsOf(

@@ -16,6 +16,9 @@ import { firstReaching, thickestFor, WIRE_SIZES, type WireSize } from "./wires";
 /** Parallel strings never share a current evenly. */
 const STRING_SHARE = 0.75;
 
+/** Nothing fuses what flows between parallel strings without string fuses, however small the loads are. */
+const LEAST_UNFUSED_MM2 = 16;
+
 /** The short cables between batteries, in open air. They have no length and no fuse of their own. */
 export interface Links {
   /** Of everything on the bank. */
@@ -151,7 +154,10 @@ export function sizeBankWiring(
       smallestRating(FUSE_RATINGS_A, designA) ?? designA,
       ...atBattery.map(totalFuseA),
     ),
-    main?.chosenSize ? main.chosenSize.areaMm2 * main.cables : 0,
+    Math.max(
+      main?.chosenSize ? main.chosenSize.areaMm2 * main.cables : 0,
+      strings > 1 && !fuseA ? LEAST_UNFUSED_MM2 : 0,
+    ),
     fuseA ?? 0,
   );
   return {

@@ -57,6 +57,10 @@ export interface Run extends Surroundings, Current, Limit {
   pickedFuse: PickedFuse | null;
 }
 
+export function isAlternator({ basis }: Run): boolean {
+  return basis.kind === "charger" && basis.type === "alternator";
+}
+
 export type DecidedBy =
   "minimum" | "drop" | "heat" | "protection" | "picked" | "own";
 

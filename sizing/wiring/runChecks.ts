@@ -4,7 +4,7 @@ import { BLOCK_CIRCUIT_A, BLOCK_TOTAL_A } from "sizing/model/limits";
 import { CRITICAL_DROP_PCT, GENERAL_DROP_PCT } from "./dropLimits";
 import { isSlow, SLOW_FUSE_BREAKS_A } from "./fuseChoice";
 import { SLOW_FUSE_SHARE } from "./protection";
-import type { SizedCircuit } from "./run";
+import { isAlternator, type SizedCircuit } from "./run";
 import { nextSizeUp } from "./wires";
 
 /** Flexible cable reaches 0.0198 Ω·mm²/m, so above this share of the limit the real drop may pass it. */
@@ -139,6 +139,8 @@ function checkPlace(circuit: SizedCircuit, findings: Finding[]): void {
     findings.push(
       finding("blockCircuit", subject, { fuseA, limitA: BLOCK_CIRCUIT_A }),
     );
+  if (upstream && isAlternator(circuit.run))
+    findings.push(finding("alternatorSwitched", subject, {}));
   if (subject.kind === "block" && exceeds(currentA, BLOCK_TOTAL_A))
     findings.push(
       finding("blockTotal", subject, { currentA, limitA: BLOCK_TOTAL_A }),

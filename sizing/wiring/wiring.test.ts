@@ -327,6 +327,24 @@ test.each([
     8400,
   ],
   [at(60), bankOf({ parallelCount: 4, shortCircuitA: 6000 }), null, 32, 24_000],
+  [
+    at(60),
+    {
+      system: { voltage: 24 },
+      batteries: [
+        {
+          chemistry: "flooded",
+          seriesCount: 2,
+          parallelCount: 2,
+          shortCircuitA: 4000,
+        },
+        { chemistry: "flooded", seriesCount: 2 },
+      ],
+    },
+    "classT",
+    32,
+    8000,
+  ],
   [at(60), bankOf({ seriesCount: 4 }, 48), "classT", 58, 20_000],
   [{ ...at(150), hoursPerDay: 24 }, {}, "classT", 32, 20_000],
 ])(
@@ -345,7 +363,10 @@ test("one unit has no links, and two small lead strings have links but no string
   expect(between({})).toMatchObject({ links: null, stringFuse: null });
   expect(
     between({ unitVoltage: 6, seriesCount: 2, parallelCount: 2 }),
-  ).toMatchObject({ links: { count: 4 }, stringFuse: null });
+  ).toMatchObject({
+    links: { count: 4, chosenSize: { label: "16 mm²" } },
+    stringFuse: null,
+  });
 });
 
 test("a library charger that charges at 58.4 V rules out 58 V fuses", () => {

@@ -26,6 +26,8 @@ export function decode(
   const migrated = migrate(stored);
   const rejects = mapCollections((): Reject[] => []);
   const data = mapCollections((name) => {
+    // An empty store starts without the schemas.
+    if (migrated[name].records.length === 0) return [];
     const expand = expanderOf(SCHEMAS[name]);
     const ids = new Set<unknown>();
     const records: unknown[] = [];

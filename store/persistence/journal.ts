@@ -1,32 +1,11 @@
-import {
-  array,
-  literal,
-  number,
-  object,
-  picklist,
-  safeParse,
-  string,
-  tuple,
-  unknown,
-} from "valibot";
+import { safeParse } from "valibot";
 import { COLLECTIONS, type Collection, type Data } from "store/data";
 import { hasFields } from "store/equal";
 import { groupBy } from "sizing";
 import { compactText } from "./compact";
 import { envelopeIn, FORMAT_VERSION, isNewer, parseJson } from "./format";
+import { JOURNAL } from "./journalSchema";
 import type { Texts, Write } from "./ledger";
-
-/** For each key that a change writes: the systems it touches there, and their old records with their places. */
-const JOURNAL = object({
-  version: literal(FORMAT_VERSION),
-  entries: array(
-    object({
-      collection: picklist(COLLECTIONS),
-      owners: array(string()),
-      old: array(tuple([number(), unknown()])),
-    }),
-  ),
-});
 
 /** The system that a record is or belongs to. The settings have none. */
 const ownerOf = (record: unknown): string =>
