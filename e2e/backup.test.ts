@@ -172,6 +172,23 @@ test("broken loads keep a system from showing OK until a backup restores them", 
   ).not.toContain("setAside");
 });
 
+test("restoring an older file keeps unreadable text that holds a newer load", async ({
+  app,
+  page,
+}) => {
+  const file = await shareVan(app);
+  await app.tap("Van");
+  await app.addLoad({ Name: "Later pump", Current: 1, "One-way length": 1 });
+  await breakLoads(page);
+  await pick(app, "Restore from a backup", file);
+  await app.tap("Import");
+  await expect(app.button("Van")).toContainText("2 loads");
+  await expect(app.text(NOTICE)).toBeVisible();
+  expect(
+    await page.evaluate(() => Object.values(localStorage).join()),
+  ).toContain("Later pump");
+});
+
 test("unreadable text is saved as a file, and then discarded for good", async ({
   app,
   page,

@@ -1,10 +1,5 @@
 import { type Plan, type System } from "sizing";
-import {
-  type Change,
-  type Data,
-  type Records,
-  type RowCollection,
-} from "./data";
+import { type Change, type Data } from "./data";
 import { planIn } from "./plans";
 import { Refusal } from "./refusal";
 
@@ -116,34 +111,6 @@ export function deleteSystem(systemId: string): Change {
     loads: without(data.loads, isIts),
     batteries: without(data.batteries, isIts),
     chargers: without(data.chargers, isIts),
-  });
-}
-
-/** Replaces the row with the same id, or adds it. */
-export function saveRow<Name extends RowCollection>(
-  collection: Name,
-  row: Records[Name],
-): Change {
-  return (data) => {
-    systemIn(data, row.systemId);
-    const rows: readonly Records[Name][] = data[collection];
-    const isStored = rows.some(({ id }) => id === row.id);
-    return {
-      ...data,
-      [collection]: isStored
-        ? rows.map((stored) => (stored.id === row.id ? row : stored))
-        : [...rows, row],
-    };
-  };
-}
-
-export function deleteRow(collection: RowCollection, rowId: string): Change {
-  return (data) => ({
-    ...data,
-    [collection]: without<{ id: string }>(
-      data[collection],
-      ({ id }) => id === rowId,
-    ),
   });
 }
 

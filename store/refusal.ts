@@ -7,6 +7,7 @@ export type RefusalReason =
   | "tooManyChargers"
   | "tooManyBatteries"
   | "systemGone"
+  | "changedSince"
   | "invalid"
   | "locked";
 

@@ -1,6 +1,7 @@
 import { archiveAfter, reasonOf } from "testing/archives";
 import { planOf } from "testing/plans";
-import { addPlan, changePlan, editSystem, saveRow } from "./changes";
+import { saveRow } from "testing/changes";
+import { addPlan, changePlan, editSystem } from "./changes";
 import { copyOfPlan } from "./newRecords";
 
 let mockIds = 0;

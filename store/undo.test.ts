@@ -1,13 +1,7 @@
 import { archiveAfter, reasonOf } from "testing/archives";
 import { planOf } from "testing/plans";
-import {
-  addPlan,
-  changePlan,
-  deleteRow,
-  deleteSystem,
-  editSystem,
-  saveRow,
-} from "./changes";
+import { deleteRow, saveRow } from "testing/changes";
+import { addPlan, changePlan, deleteSystem, editSystem } from "./changes";
 import { NO_DATA } from "./data";
 import { planIn } from "./plans";
 import { undoing } from "./undo";

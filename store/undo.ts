@@ -19,7 +19,9 @@ function revertedList(
   const list = now.flatMap((record) => {
     const [old, changed] = [was.get(record.id), became.get(record.id)];
     if (!changed) return [record];
-    return old ? [reverted(old, changed, record) as Listed] : [];
+    if (old) return [reverted(old, changed, record) as Listed];
+    if (!areEqual(changed, record)) throw new Refusal("changedSince");
+    return [];
   });
   // A deleted record returns behind the nearest one that stood before it.
   let previous: string | undefined;
@@ -63,16 +65,14 @@ export function undoing(before: Data, after: Data, inForce?: Settings): Change {
     const presentIds = new Set(now.systems.map(({ id }) => id));
     const isOrphan = (row: { systemId: string }): boolean =>
       !systemIds.has(row.systemId);
-    const result = { ...data };
-    for (const name of ROW_COLLECTIONS) {
-      const rows: readonly { systemId: string }[] = data[name];
-      const orphans = rows.filter(isOrphan);
-      if (orphans.some((row) => !presentIds.has(row.systemId)))
-        throw new Refusal("systemGone");
-      // Rows that were since added to an imported system leave with it.
-      if (orphans.length > 0)
-        Object.assign(result, { [name]: rows.filter((row) => !isOrphan(row)) });
-    }
-    return result;
+    // A row cannot return to a system that is gone, nor leave with an imported one that it was added to later.
+    const orphan = ROW_COLLECTIONS.flatMap(
+      (name): readonly { systemId: string }[] => data[name],
+    ).find(isOrphan);
+    if (orphan)
+      throw new Refusal(
+        presentIds.has(orphan.systemId) ? "changedSince" : "systemGone",
+      );
+    return data;
   };
 }

@@ -11,8 +11,7 @@ import {
 import { View, type ScrollView } from "react-native";
 import { InFrontContext } from "./Page";
 
-/** Clears a toast at the foot of the page. */
-const MARGIN = 80;
+const MARGIN = 24;
 
 /** The scroll view that a row stands in. */
 export const ScrollContext = createContext<RefObject<ScrollView | null> | null>(

@@ -83,10 +83,9 @@ export function ToastView(): ReactElement | null {
 
 const styles = StyleSheet.create({
   toast: {
-    position: "absolute",
-    left: GUTTER,
-    right: GUTTER,
-    bottom: 8,
+    // It takes room from the content, so that it never lies over a control.
+    marginHorizontal: GUTTER,
+    marginVertical: 4,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -28,7 +28,7 @@ export function cablesText(
 }
 
 /** A size that the app chose with no length is only the least that the run needs. */
-export function isLeastSize({ chosenSize, run }: CircuitResult): boolean {
+function isLeastSize({ chosenSize, run }: CircuitResult): boolean {
   return chosenSize !== null && run.lengthOneWayM === null && !run.givenWire;
 }
 

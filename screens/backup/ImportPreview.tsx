@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { FlatList } from "react-native";
 import { Pill } from "components/buttons";
 import { Hint, Stack } from "components/layout";
@@ -10,6 +10,7 @@ import { reportOn, saveUndoably } from "screens/editing/save";
 import { archive, useStore, type Data } from "store";
 import { areEqual } from "store/equal";
 import { arrivalsIn, importing, type Arrival } from "store/importing";
+import { isCoveredBy } from "store/persistence/covered";
 import { ArrivalCard } from "./ArrivalCard";
 
 interface ImportPreviewProps {
@@ -55,10 +56,17 @@ export function ImportPreview({
     ({ id, incomplete }) => !incomplete || replaced.has(id),
   );
   const offersDiscard = isRestoring && restoresAll && damaged.length > 0;
-  // Lost systems carry no mark, so nothing shows that a file restores them.
-  const [discards, setDiscards] = useState(
-    replaced.size > 0 && !damaged.includes("systems"),
-  );
+  // By itself the app discards only text that holds nothing beyond this file. Lost systems carry no mark to tell by.
+  const [isCovered, setCovered] = useState(false);
+  useEffect(() => {
+    if (isRestoring && !damaged.includes("systems"))
+      archive.unreadableText().then(
+        (text) => setCovered(isCoveredBy(text, file)),
+        () => setCovered(false),
+      );
+  }, [isRestoring, damaged, file]);
+  const [chosenDiscard, setDiscards] = useState<boolean | null>(null);
+  const discards = chosenDiscard ?? (replaced.size > 0 && isCovered);
 
   const count = arrivals.filter((each) => each.standing !== "identical").length;
 

@@ -16,7 +16,13 @@ import { HoursFields } from "screens/editing/HoursFields";
 import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
 import { ComponentField } from "screens/library/ComponentField";
-import { CHARGER_TYPES, feedOfCharger, findingsAbout, type Plan } from "sizing";
+import {
+  CHARGER_TYPES,
+  feedOfCharger,
+  findingsAbout,
+  mayShareInverter,
+  type Plan,
+} from "sizing";
 import type { Routes, ScreenProps } from "types";
 import { chargedText, ChargerAnswer } from "./ChargerAnswer";
 import { CHARGER, hasLead, newCharger } from "./chargerKind";
@@ -44,10 +50,8 @@ function ChargerEditor({
   const reason = t(
     outputA === null ? "chargerEditor.needsInput" : "input.checkFields",
   );
-  // Only mains power charges through an inverter.
-  const takesMains = type === "shore" || type === "generator";
   const inverters = plan.loads.filter(
-    (load) => load.kind === "inverter" && (takesMains || load.id === feed),
+    ({ kind }) => kind === "inverter" && mayShareInverter(type),
   );
 
   const { componentId } = answer((_, charger) => charger) ?? form.values;

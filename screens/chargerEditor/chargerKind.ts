@@ -40,18 +40,29 @@ export function newCharger({ system }: Plan): ChargerValues {
 }
 
 /** An inverter/charger charges through its inverter's cable. */
-export function hasLead(plan: Plan, charger: Pick<Charger, "feed">): boolean {
+export function hasLead(
+  plan: Plan,
+  charger: Pick<Charger, "feed" | "type">,
+): boolean {
   return ["bus", "battery"].includes(feedOfCharger(plan, charger));
+}
+
+function startsOfType(type: Charger["type"]): Partial<ChargerValues> {
+  const { supply, ...own } = CHARGER_STARTS[type];
+  return { ...own, ...(supply && nest("supply", supply)) };
 }
 
 export const CHARGER: RowKind<Charger, ChargerValues> = {
   ...placeIn("chargers"),
   valuesOf: flattened,
 
-  rowOf(values) {
+  rowOf(values, plan) {
     const [supply, own] = unnest<Supply, OwnValues>("supply", values);
     const charger = {
       ...own,
+      // A length that the form does not show must not size a cable once the inverter is gone.
+      lengthOneWayM: hasLead(plan, own) ? own.lengthOneWayM : null,
+      feed: feedOfCharger(plan, own),
       outputA: own.outputA ?? 0,
       panelW: own.type === "solar" ? own.panelW : null,
       supply: own.type === "dcdc" ? supply : null,
@@ -75,11 +86,10 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
 
   startsOf({ type }, _plan, stored) {
     if (stored?.type === type) return {};
-    const { supply, ...own } = CHARGER_STARTS[type];
-    return startsFor<ChargerValues>(
-      { ...own, ...(supply && nest("supply", supply)) },
+    return startsFor(
+      startsOfType(type),
       flattened(CHARGER_DEFAULTS),
-      stored,
+      stored && { values: stored, starts: startsOfType(stored.type) },
     );
   },
 

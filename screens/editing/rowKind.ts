@@ -1,4 +1,3 @@
-import { omit } from "components/form/readForm";
 import type { Rules } from "components/form/useForm";
 import type { Component, Plan } from "sizing";
 
@@ -23,17 +22,20 @@ export interface RowKind<Row, Values = Row> extends RowPlace<Row> {
   fieldsOf(component: Component, values: Values, plan: Plan): Partial<Values>;
 }
 
-/** A row that was stored takes only the starting values of fields that it never set. */
+/** A stored row changes only in fields that still hold their default, or what its stored kind filled in. */
 export function startsFor<Values extends object>(
   starts: Partial<Values>,
-  defaults: Partial<Values>,
-  stored: Values | undefined,
+  defaults: NoInfer<Partial<Values>>,
+  stored: NoInfer<{ values: Values; starts: Partial<Values> } | undefined>,
 ): Partial<Values> {
-  const keys = Object.keys(starts) as (keyof Values)[];
-  return omit(
-    starts,
-    keys.filter((key) => stored && stored[key] !== defaults[key]),
+  if (!stored) return starts;
+  const keys = Object.keys({ ...stored.starts, ...starts }) as (keyof Values)[];
+  const unset = keys.filter((key) =>
+    [defaults[key], stored.starts[key]].includes(stored.values[key]),
   );
+  return Object.fromEntries(
+    unset.map((key) => [key, starts[key] ?? defaults[key]]),
+  ) as Partial<Values>;
 }
 
 export function withRow<Row extends { id: string }>(

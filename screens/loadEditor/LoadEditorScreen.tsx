@@ -12,7 +12,13 @@ import { DraftFindings } from "screens/editing/DraftFindings";
 import { EditorPage } from "screens/editing/EditorPage";
 import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
-import { feedOfLoad, findingsAbout, LOAD_KINDS, type Plan } from "sizing";
+import {
+  feedOfCharger,
+  feedOfLoad,
+  findingsAbout,
+  LOAD_KINDS,
+  type Plan,
+} from "sizing";
 import type { Routes, ScreenProps } from "types";
 import { freeName } from "utils/names";
 import { AmountFields } from "./AmountFields";
@@ -54,6 +60,9 @@ function LoadEditor({
     findingsAbout(evaluation.findings, { kind: "load", id }),
   );
   const offeredSlot = offered?.category === "wire" ? "wire" : "fuse";
+  const hasCharger = plan.chargers.some(
+    (each) => feedOfCharger(plan, each) === id,
+  );
   const duplicate = useDuplicate(editor, plan);
 
   // With no block, a small load has little reason to leave the bus.
@@ -111,7 +120,12 @@ function LoadEditor({
           <QuietLink label={t("loadEditor.duplicate")} onPress={duplicate} />
           <QuietLink
             label={t("loadEditor.delete")}
-            onPress={() => editor.remove(LOAD.find(plan, id)?.name ?? name)}
+            onPress={() =>
+              editor.remove(
+                LOAD.find(plan, id)?.name ?? name,
+                hasCharger ? t("loadEditor.chargerLeaves") : undefined,
+              )
+            }
           />
         </Stack>
       )}

@@ -99,7 +99,7 @@ export const LOAD: RowKind<Load, LoadValues> = {
     const starts = startsFor<LoadValues>(
       LOAD_STARTS[values.kind],
       LOAD_DEFAULTS,
-      stored,
+      stored && { values: stored, starts: LOAD_STARTS[stored.kind] },
     );
     const powerW = powerIn(values, plan);
     return stored

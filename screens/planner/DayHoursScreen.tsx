@@ -168,7 +168,7 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
           onPress={() =>
             editor.remove(
               startNames[1],
-              changePlan(system.id, withoutSecondDay),
+              changePlan(system.id, (latest) => withoutSecondDay(edit(latest))),
               {
                 text: t("days.removeText", { day: startNames[0] }),
               },

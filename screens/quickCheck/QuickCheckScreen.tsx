@@ -16,7 +16,12 @@ import {
   reasonText,
   StartUpFields,
 } from "screens/loadEditor/loadFields";
-import { LOAD, newLoad, type LoadValues } from "screens/loadEditor/loadKind";
+import {
+  LOAD,
+  newLoad,
+  powerIn,
+  type LoadValues,
+} from "screens/loadEditor/loadKind";
 import type { CircuitResult, Load, Plan } from "sizing";
 import { newSystem, useSettings, useStore } from "store";
 import { freeName } from "utils/names";
@@ -71,7 +76,8 @@ export function QuickCheckScreen(): ReactElement {
       saveLabel={t("quickCheck.add")}
       saveLook="outlined"
       onSave={() =>
-        form.validate() && addToSystem({ ...form.changes, amountUnit })
+        form.validate() &&
+        addToSystem({ ...form.changes, amountUnit }, powerIn(form.values, plan))
       }
     >
       <VoltageChoice

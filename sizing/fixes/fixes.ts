@@ -138,5 +138,17 @@ export function fixesFor(
     upstreamOf: (subject) =>
       upstreamOf(plan, subject).flatMap((each) => before(each) ?? []),
   });
-  return searchFixes(target, candidates, tryEdits).map(withLeastLimit);
+  const fixes = searchFixes(target, candidates, tryEdits).map(withLeastLimit);
+  const [thicker] = fixes.filter(({ edits }) =>
+    edits.every(({ kind }) => kind === "wire"),
+  );
+  // The app's own choice is no second answer where it is that same wire.
+  return fixes.filter(
+    (fix) =>
+      !(
+        fix.edits.every(({ kind }) => kind === "appWire") &&
+        thicker &&
+        fix.circuit?.chosenSize === thicker.circuit?.chosenSize
+      ),
+  );
 }

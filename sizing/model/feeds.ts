@@ -1,4 +1,4 @@
-import type { Charger, Load, Plan } from "./records";
+import type { Charger, ChargerType, Load, Plan } from "./records";
 
 /** "bus", "battery" or a block's id. A feed that names nothing suitable counts as the bus. */
 export function feedOfLoad(
@@ -12,16 +12,21 @@ export function feedOfLoad(
     : "bus";
 }
 
+/** An inverter/charger takes mains or solar power. What an engine drives always has a cable of its own. */
+export function mayShareInverter(type: ChargerType): boolean {
+  return type !== "alternator" && type !== "dcdc";
+}
+
 /** "bus", "battery" or the id of the inverter whose cable it shares. */
 export function feedOfCharger(
   { loads }: Plan,
-  { feed }: Pick<Charger, "feed">,
+  { feed, type }: Pick<Charger, "feed" | "type">,
 ): string {
-  return feed === "bus" ||
-    feed === "battery" ||
-    loads.some(({ id, kind }) => id === feed && kind === "inverter")
-    ? feed
-    : "bus";
+  if (feed === "bus" || feed === "battery") return feed;
+  const isShared =
+    mayShareInverter(type) &&
+    loads.some(({ id, kind }) => id === feed && kind === "inverter");
+  return isShared ? feed : "bus";
 }
 
 /** Puts loads on a block (true) or takes them off it (false), to where the block itself is fed from. */

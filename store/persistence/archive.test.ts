@@ -1,11 +1,5 @@
-import {
-  addPlan,
-  changePlan,
-  deleteRow,
-  deleteSystem,
-  editSystem,
-  saveRow,
-} from "store/changes";
+import { deleteRow, saveRow } from "testing/changes";
+import { addPlan, changePlan, deleteSystem, editSystem } from "store/changes";
 import { COLLECTIONS } from "store/data";
 import { planIn } from "store/plans";
 import {

@@ -1,11 +1,10 @@
 import { evaluate } from "sizing";
+import { deleteRow, saveRow } from "testing/changes";
 import {
   acceptAsComplete,
   addPlan,
-  deleteRow,
   deleteSystem,
   editSystem,
-  saveRow,
 } from "store/changes";
 import { COLLECTIONS, ROW_COLLECTIONS } from "store/data";
 import { importing } from "store/importing";

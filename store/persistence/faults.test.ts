@@ -1,12 +1,6 @@
 import fc from "fast-check";
-import {
-  addPlan,
-  changePlan,
-  deleteRow,
-  deleteSystem,
-  editSystem,
-  saveRow,
-} from "store/changes";
+import { deleteRow, saveRow } from "testing/changes";
+import { addPlan, changePlan, deleteSystem, editSystem } from "store/changes";
 import { importing } from "store/importing";
 import { copyOfPlan } from "store/newRecords";
 import { dataOf, planIn, plansIn } from "store/plans";

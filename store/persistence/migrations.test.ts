@@ -1,5 +1,6 @@
 import { evaluate } from "sizing";
-import { deleteRow, deleteSystem, editSystem, saveRow } from "store/changes";
+import { deleteRow, saveRow } from "testing/changes";
+import { deleteSystem, editSystem } from "store/changes";
 import { COLLECTIONS } from "store/data";
 import { planIn } from "store/plans";
 import {
