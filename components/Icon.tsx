@@ -4,7 +4,7 @@ import type { SvgProps } from "react-native-svg";
 import { usePalette } from "utils/theme";
 import type { Tone } from "./Type";
 
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro runs every default import at once, and these wait until they are drawn */
+// Metro runs every default import at once. These wait until they are drawn.
 const GLYPHS = {
   add: () => require("@material-symbols/svg-400/rounded/add.svg"),
   back: () =>
@@ -54,7 +54,6 @@ const GLYPHS = {
   open: () => require("@material-symbols/svg-400/rounded/folder_open.svg"),
   list: () => require("@material-symbols/svg-400/rounded/list.svg"),
 } satisfies Record<string, () => { default: FC<SvgProps> }>;
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 export type IconName = keyof typeof GLYPHS;
 

@@ -96,11 +96,21 @@ test("a load cannot return to a system that has since been deleted", async () =>
   expect([outcome, idsOf(data.loads)]).toEqual(["systemGone", ["boat-l0"]]);
 });
 
-test("undoing a new system takes along a row that was added to it", async () => {
-  const { before, data } = await undoneAfter(
+test("undoing a new system is refused once a row has been added to it", async () => {
+  const { outcome, data } = await undoneAfter(
     addPlan(planOf({ system: { id: "new" } })),
     saveRow("loads", { ...VAN.loads[0], id: "added", systemId: "new" }),
   );
+  expect([outcome, idsOf(data.loads).at(-1)]).toEqual([
+    "changedSince",
+    "added",
+  ]);
+});
+
+test("a current that the store refreshed is no later edit", async () => {
+  const plan = planOf({ system: { id: "new" }, loads: [{}] });
+  plan.loads[0].currentA = 1;
+  const { before, data } = await undoneAfter(addPlan(plan));
   expect(data).toEqual(before);
 });
 

@@ -20,7 +20,7 @@ function downloadTheRest(): void {
 /** Lets the web build work without a network, and asks the browser not to clear what it stores. */
 export function useOffline(): void {
   // While the first screen is drawn. An effect would be too late for a network that goes off just then.
-  useState(laterScreens.load);
+  useState(() => void laterScreens.load());
   useEffect(() => {
     downloadTheRest();
     window.addEventListener("online", downloadTheRest);
