@@ -6,7 +6,9 @@ export { expect };
 
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\/]/g, "\\$&");
 const startsWith = (text) =>
-  text instanceof RegExp ? text : new RegExp(`^${escaped(text)}`);
+  text instanceof RegExp
+    ? text
+    : new RegExp(`^${escaped(text).replace(/\s/g, "\\s")}`);
 
 /** The app as a user meets it: controls by their role and by how their name starts. */
 export function drive(page) {
