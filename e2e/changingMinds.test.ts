@@ -87,6 +87,19 @@ test("a quick check at 24 V keeps its power in a 12 V system", async ({
   await expect(app.field("Current")).toHaveValue("16");
 });
 
+test("Undo brings back a charger of a system that has more than a new one may", async ({
+  app,
+}) => {
+  await app.open(planOf({ chargers: Array(21).fill({ outputA: 1 }) }));
+  await app.tab("Chargers");
+  await app.tap("Shore");
+  await app.tap("Delete charger");
+  await app.confirm("Delete");
+  await app.tap("Undo");
+  await expect(app.text("Undone")).toBeVisible();
+  expect(await app.stored("chargers")).toHaveLength(21);
+});
+
 test("Undo of a bank is refused once that bank has been edited", async ({
   app,
 }) => {

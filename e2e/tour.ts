@@ -38,7 +38,7 @@ export async function tour(app, words, visit) {
   await visit("working");
   await app.confirm(common.close);
   await app.tap(common.more);
-  await app.tap(words.loadEditor.fusePart);
+  await app.tap(words.loadEditor.fuseComponent);
   await visit("picker");
   await app.confirm(common.close);
   await app.fill({

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { QuietLink } from "components/buttons";
 import { Fold } from "components/Fold";
 import { Field } from "components/form/Field";
@@ -10,16 +10,8 @@ import { Fact } from "components/Row";
 import { Choice } from "components/Segments";
 import { useWords } from "i18n";
 import { VESSEL_TYPES, type System } from "sizing";
-import {
-  addPlan,
-  deleteSystem,
-  editSystem,
-  newSystem,
-  useSettings,
-  useStore,
-} from "store";
+import { addPlan, deleteSystem, editSystem } from "store";
 import type { ScreenProps } from "types";
-import { freeName } from "utils/names";
 import {
   InsulationChoice,
   insulationLabel,
@@ -31,6 +23,7 @@ import { EditorPage } from "./editing/EditorPage";
 import { RULES } from "./editing/rules";
 import { useEditor } from "./editing/useEditor";
 import { WithPlan } from "./editing/WithPlan";
+import { useNewSystem } from "./editing/useNewSystem";
 
 const rules = (): Rules<System> => ({
   defaultDropPct: RULES.dropPct,
@@ -45,15 +38,8 @@ function SystemEditor({
 }: Pick<Props, "navigation"> & { stored?: System }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const settings = useSettings();
-  const systems = useStore((state) => state.data.systems);
   const isNew = !stored;
-  const [blank] = useState(() =>
-    newSystem(
-      freeName(systems, (number) => t("systemEditor.defaultName", { number })),
-      settings,
-    ),
-  );
+  const [blank] = useNewSystem();
   const system = stored ?? blank;
   const form = useForm(system, rules);
   const editor = useEditor(form);

@@ -1,17 +1,7 @@
 import { type Plan, type System } from "sizing";
-import { type Change, type Data } from "./data";
+import { type Change } from "./data";
 import { planIn } from "./plans";
 import { Refusal } from "./refusal";
-
-export type SystemEdits = Partial<Omit<System, "id" | "bankPlan">> & {
-  bankPlan?: Partial<System["bankPlan"]>;
-};
-
-function systemIn(data: Data, systemId: string): System {
-  const system = data.systems.find(({ id }) => id === systemId);
-  if (!system) throw new Refusal("systemGone");
-  return system;
-}
 
 // A collection keeps its identity unless it changes, which is how the archive knows what to write.
 function adding<Row>(
@@ -84,22 +74,14 @@ export function changePlan(
   };
 }
 
-export function editSystem(systemId: string, edits: SystemEdits): Change {
-  return (data) => {
-    const before = systemIn(data, systemId);
-    const after: System = {
-      ...before,
-      ...edits,
-      bankPlan: { ...before.bankPlan, ...edits.bankPlan },
-      updatedAt: new Date().toISOString(),
-    };
-    return {
-      ...data,
-      systems: data.systems.map((system) =>
-        system === before ? after : system,
-      ),
-    };
-  };
+export function editSystem(
+  systemId: string,
+  edits: Partial<Omit<System, "id">>,
+): Change {
+  return changePlan(systemId, (plan) => ({
+    ...plan,
+    system: { ...plan.system, ...edits },
+  }));
 }
 
 export function deleteSystem(systemId: string): Change {

@@ -29,7 +29,11 @@ export type Collection = keyof Records;
 /** Everything the user has stored. `settings` holds one record at most. */
 export type Data = { [Name in Collection]: readonly Records[Name][] };
 
-export type Change = (data: Data) => Data;
+export interface Change {
+  (data: Data): Data;
+  /** It puts back what was stored once, as Undo and an import do, so the limits on adding give way. */
+  restores?: boolean;
+}
 
 /** The collections whose rows belong to a system. */
 export const ROW_COLLECTIONS = ["loads", "batteries", "chargers"] as const;

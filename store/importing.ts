@@ -70,7 +70,7 @@ function withNewRowIds(plan: Plan): Plan {
 
 /** Adds a file's systems, and overwrites only those that were chosen. */
 export function importing(file: Data, choices: ImportChoices): Change {
-  return (data) => {
+  const change: Change = (data) => {
     const owners = new Map(rowsOf(data).map((row) => [row.id, row.systemId]));
     const named: { name: string }[] = [...data.systems, ...file.systems];
 
@@ -107,4 +107,6 @@ export function importing(file: Data, choices: ImportChoices): Change {
           : data.settings,
     };
   };
+  change.restores = true;
+  return change;
 }

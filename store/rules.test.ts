@@ -3,6 +3,8 @@ import { planOf } from "testing/plans";
 import { saveRow } from "testing/changes";
 import { addPlan, changePlan, editSystem } from "./changes";
 import { copyOfPlan } from "./newRecords";
+import { dataOf } from "./plans";
+import { upholdRules } from "./rules";
 
 let mockIds = 0;
 jest.mock("expo-crypto", () => ({ randomUUID: () => `copy-${mockIds++}` }));
@@ -74,4 +76,15 @@ test("a duplicate keeps its blocks and feeds, under ids of its own", () => {
   ]);
   expect(chargers.map(({ feed }) => feed)).toEqual([loads[1].id, "bus"]);
   expect(JSON.stringify([system, loads, chargers])).not.toMatch(/"s(-\w+)?"/);
+});
+
+test("a system that format 1 stored with 21 chargers gets a deleted one back, and no new one", () => {
+  const withChargers = (count) =>
+    dataOf(planOf({ chargers: Array(count).fill({}) }));
+  expect(
+    upholdRules(withChargers(20), withChargers(21), true).chargers,
+  ).toHaveLength(21);
+  expect(() => upholdRules(withChargers(20), withChargers(21))).toThrow(
+    "tooManyChargers",
+  );
 });

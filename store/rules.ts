@@ -32,13 +32,24 @@ export function countsIn(plan: Plan): Record<Limit, number> {
   };
 }
 
-/** Only growth is refused, so a system stored with more can still be edited, duplicated and restored. */
-function checkLimits(before: Data, after: Data): void {
+/** Format 1 did not limit chargers and batteries, and what it stored must be able to come back. */
+export const MOST_RESTORED: Record<Limit, number> = {
+  ...MOST_IN_A_SYSTEM,
+  tooManyChargers: MAX_LOADS,
+  tooManyBatteries: MAX_LOADS,
+};
+
+/** Only growth is refused, so a system stored with more can still be edited and duplicated. */
+function checkLimits(
+  before: Data,
+  after: Data,
+  most: Record<Limit, number>,
+): void {
   const earlier = plansIn(before);
   for (const [id, plan] of plansIn(after)) {
     const [had, has] = [countsIn(earlier.get(id) ?? plan), countsIn(plan)];
     const passed = LIMITS.find(
-      (limit) => has[limit] > Math.max(had[limit], MOST_IN_A_SYSTEM[limit]),
+      (limit) => has[limit] > Math.max(had[limit], most[limit]),
     );
     if (passed) throw new Refusal(passed);
   }
@@ -65,11 +76,11 @@ function withFreshCurrents(before: Data, after: Data): Data {
 }
 
 /** What holds after every change, whoever wrote it. Throws a `Refusal`. */
-export function upholdRules(before: Data, after: Data): Data {
+export function upholdRules(before: Data, after: Data, restores = false): Data {
   const systemIds = new Set(after.systems.map(({ id }) => id));
   for (const name of ROW_COLLECTIONS)
     if (after[name].some((row) => !systemIds.has(row.systemId)))
       throw new Refusal("systemGone");
-  checkLimits(before, after);
+  checkLimits(before, after, restores ? MOST_RESTORED : MOST_IN_A_SYSTEM);
   return withFreshCurrents(before, after);
 }

@@ -56,11 +56,14 @@ test("a deleted load returns to its place among later edits, additions and delet
 
 test("a slider's field goes back, while later changes to the same system and to the same field stay", async () => {
   const { van } = await undoneAfter(
-    editSystem("s", { autonomyDays: 9, bankPlan: { marginPct: 20 } }),
+    editSystem("s", {
+      autonomyDays: 9,
+      bankPlan: { ...VAN.system.bankPlan, marginPct: 20 },
+    }),
     editSystem("s", {
       name: "Later",
       autonomyDays: 5,
-      bankPlan: { coldestC: 0 },
+      bankPlan: { ...VAN.system.bankPlan, marginPct: 20, coldestC: 0 },
     }),
   );
   expect(van.system).toMatchObject({

@@ -61,7 +61,7 @@ export function undoing(before: Data, after: Data, inForce?: Settings): Change {
       after.settings.length > 0 &&
       !areEqual(after.settings, now.settings);
     const start = needsFields ? { ...before, settings: [inForce] } : before;
-    const data = reverted(start, upholdRules(before, after), now) as Data;
+    const data = reverted(start, upholdRules(before, after, true), now) as Data;
     const systemIds = new Set(data.systems.map(({ id }) => id));
     const presentIds = new Set(now.systems.map(({ id }) => id));
     const isOrphan = (row: { systemId: string }): boolean =>

@@ -36,7 +36,7 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
         needed: amps(found.neededA),
       });
     case "dryWire":
-      return t("findings.dryWire.text", { part: found.part });
+      return t("findings.dryWire.text", { componentName: found.componentName });
     case "fuseAboveMaker":
       return t("findings.fuseAboveMaker.text", {
         fuse: amps(found.fuseA),
@@ -44,15 +44,15 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
       });
     case "partVoltage":
       return t("findings.partVoltage.text", {
-        part: found.part,
+        componentName: found.componentName,
         rated: volts(found.ratedV),
         needed: volts(found.neededV),
       });
     case "partBreaking":
       return t(
-        `findings.partBreaking.${found.part === null ? "slow" : found.breaksA === null ? "unknown" : "text"}`,
+        `findings.partBreaking.${found.componentName === null ? "slow" : found.breaksA === null ? "unknown" : "text"}`,
         {
-          part: found.part,
+          componentName: found.componentName,
           breaks: kiloamps(found.breaksA ?? 0),
           needed: kiloamps(found.neededA),
         },

@@ -81,7 +81,7 @@ function BatteryEditor({
 
   const componentField = (
     <ComponentField
-      label={t("batteryEditor.part")}
+      label={t("batteryEditor.component")}
       component={componentOf(values)}
       onPick={() => editor.pick(["battery"], attach)}
       onDetach={() =>

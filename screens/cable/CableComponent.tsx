@@ -23,7 +23,7 @@ export function CableComponent({
   const { key, categories } = SLOTS[slot];
   return (
     <ComponentField
-      label={t(`loadEditor.${slot}Part`)}
+      label={t(`loadEditor.${slot}Component`)}
       component={findComponent(fields.values[key])}
       onPick={() =>
         draft.pick(categories, (picked) => fields.set(cableFieldsOf(picked)))

@@ -57,7 +57,7 @@ function ChargerEditor({
   const { componentId } = answer((_, charger) => charger) ?? form.values;
   const componentField = (
     <ComponentField
-      label={t("chargerEditor.part")}
+      label={t("chargerEditor.component")}
       component={findComponent(componentId)}
       onPick={() => editor.pick(["charger"])}
       onDetach={() => set({ componentId: null })}

@@ -58,6 +58,7 @@ function offerUndo(
     hideToast();
     const change: Change = (data) =>
       steps.reduce((result, step) => step(result), data);
+    change.restores = true;
     try {
       await archive.commit(change);
       showToast(t("undo.done"), false);
@@ -80,12 +81,13 @@ export async function saveUndoably(
   run?: string,
 ): Promise<boolean> {
   let step: Change = (data) => data;
-  const isSaved = await save(words, (before) => {
+  const recorded: Change = (before) => {
     const after = change(before);
     step = undoing(before, after, settingsOf(before));
     return after;
-  });
-  if (!isSaved) return false;
+  };
+  recorded.restores = change.restores;
+  if (!(await save(words, recorded))) return false;
   const earlier =
     run && offer?.run === run && offer.toast === useToast.getState()
       ? offer.steps

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Hint } from "components/layout";
 import { facts, useWords } from "i18n";
 import { answerOf } from "screens/cable/CableAnswer";
@@ -23,9 +23,8 @@ import {
   type LoadValues,
 } from "screens/loadEditor/loadKind";
 import type { CircuitResult, Load, Plan } from "sizing";
-import { newSystem, useSettings, useStore } from "store";
-import { freeName } from "utils/names";
 import { useAddToSystem } from "./useAddToSystem";
+import { useNewSystem } from "screens/editing/useNewSystem";
 
 const KINDS = ["dc", "motor", "inverter"] as const;
 
@@ -47,14 +46,7 @@ function withoutMainCable(circuit: CircuitResult): CircuitResult {
 export function QuickCheckScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
-  const settings = useSettings();
-  const systems = useStore((state) => state.data.systems);
-  const [system, setSystem] = useState(() =>
-    newSystem(
-      freeName(systems, (number) => t("systemEditor.defaultName", { number })),
-      settings,
-    ),
-  );
+  const [system, setSystem] = useNewSystem();
   const plan: Plan = { system, loads: [], batteries: [], chargers: [] };
   const draft = useDraft(LONE_LOAD, plan, {}, () =>
     newLoad(plan, t("systems.quickCheck")),

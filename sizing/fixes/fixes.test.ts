@@ -3,9 +3,9 @@ import { components } from "catalog";
 import { findingText, findingTitle } from "i18n/phrases/findings";
 import { fixText } from "i18n/phrases/fixes";
 import {
-  cableOf,
   CHARGER_STARTS,
   evaluate,
+  isSameSubject,
   LOAD_STARTS,
   findingsAbout,
   fixesFor,
@@ -248,11 +248,15 @@ const errorsOf = (findings) =>
     .filter(({ severity }) => severity === "error")
     .map(({ code }) => code);
 
+const runOf = (plan, subject) =>
+  evaluate(plan).runs.find((each) => isSameSubject(each.subject, subject))
+    .circuit.run;
+
 /** The device's own figures disagree, which its text says. */
 const isForTheManual = (plan, { code, subject }) =>
   code === "fuseTooSmall" &&
   !["main", "block"].includes(subject.kind) &&
-  cableOf(plan, subject).makerFuseA !== null;
+  runOf(plan, subject).makerFuseA !== null;
 
 /** Whether four of the thickest cables, with nothing picked, would do. A load's total drop asks that of its whole way, at its default limit. */
 function fourCablesCarry(plan, { subject, code }) {
@@ -260,7 +264,7 @@ function fourCablesCarry(plan, { subject, code }) {
   if (code === "criticalDrop" || code === "totalDrop") {
     const { main, blocks } = plan.system;
     const lengthOneWayM = sum(
-      [cableOf(plan, subject), main, ...blocks],
+      [runOf(plan, subject), main, ...blocks],
       (cable) => cable.lengthOneWayM ?? 0,
     );
     Object.assign(changes, {

@@ -11,22 +11,6 @@ export interface CableEdit {
   changes: Partial<Cable & { feed: string }>;
 }
 
-export function cableOf(plan: Plan, { kind, id }: CableSubject): Cable | null {
-  const isIt = (record: { id: string }): boolean => record.id === id;
-  switch (kind) {
-    case "main":
-      return plan.system.main;
-    case "block":
-      return plan.system.blocks.find(isIt) ?? null;
-    case "load":
-      return plan.loads.find(isIt) ?? null;
-    case "charger":
-      return plan.chargers.find(isIt) ?? null;
-    case "supply":
-      return plan.chargers.find(isIt)?.supply ?? null;
-  }
-}
-
 function withEdit(plan: Plan, { subject, changes }: CableEdit): Plan {
   const { system, loads, chargers } = plan;
   const edited = <Row extends { id: string }>(rows: readonly Row[]): Row[] =>

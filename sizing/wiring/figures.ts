@@ -14,12 +14,12 @@ export interface WiringFigures {
     mayRaiseVoltage: boolean;
   };
   wireOverloaded: { ampacityA: number; neededA: number };
-  dryWire: { part: string };
+  dryWire: { componentName: string };
   fuseAboveMaker: { fuseA: number; makerFuseA: number };
-  partVoltage: { part: string; ratedV: number; neededV: number };
-  /** `part` is null for a motor's slow fuse. */
+  partVoltage: { componentName: string; ratedV: number; neededV: number };
+  /** `componentName` is null for a motor's slow fuse. */
   partBreaking: {
-    part: string | null;
+    componentName: string | null;
     breaksA: number | null;
     neededA: number;
   };

@@ -26,7 +26,7 @@ function checkGivenWire(
     findings.push(finding("wireOverloaded", subject, { ampacityA, neededA }));
   if (isExposed && givenWire.component?.dryRunsOnly)
     findings.push(
-      finding("dryWire", subject, { part: givenWire.component.name }),
+      finding("dryWire", subject, { componentName: givenWire.component.name }),
     );
 }
 
@@ -42,7 +42,7 @@ function checkFuseType(
   if (picked?.ratedV && picked.ratedV < neededV)
     findings.push(
       finding("partVoltage", subject, {
-        part: picked.component.name,
+        componentName: picked.component.name,
         ratedV: picked.ratedV,
         neededV,
       }),
@@ -52,7 +52,7 @@ function checkFuseType(
   if (fuse.breakingA !== null && exceeds(fuse.breakingA, breaksA ?? 0))
     findings.push(
       finding("partBreaking", subject, {
-        part: picked?.component.name ?? null,
+        componentName: picked?.component.name ?? null,
         breaksA,
         neededA: fuse.breakingA,
       }),

@@ -95,7 +95,10 @@ export function createArchive(
     open,
     commit: (change) =>
       onShelf((opened) =>
-        opened.save(upholdRules(opened.data, change(opened.data))),
+        opened.save(
+          upholdRules(opened.data, change(opened.data), change.restores),
+          change.restores,
+        ),
       ),
     unreadableText: () => onShelf((opened) => opened.unreadableText()),
     discardUnreadable: () => onShelf((opened) => opened.discardUnreadable()),

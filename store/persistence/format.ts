@@ -69,6 +69,7 @@ export function encode<Name extends Collection>(
   records: readonly Records[Name][],
   before: readonly Records[Name][],
   without: readonly RowCollection[] = [],
+  restores = false,
 ): string {
   const known = new Set(before);
   const ids = new Set(records.map(idOf));
@@ -83,7 +84,7 @@ export function encode<Name extends Collection>(
   const list = records.map((record) => compactText(collection, record));
   const text = `${OPENING}${excuse}"records":[${list.join()}]}`;
   // An empty store takes back whatever a full one held.
-  const adds = before.length > 0 && records.length > before.length;
+  const adds = !restores && before.length > 0 && records.length > before.length;
   checkSize(text, adds ? MAX_VALUE_BYTES : MAX_READABLE_BYTES);
   return text;
 }

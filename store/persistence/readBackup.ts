@@ -1,4 +1,3 @@
-import { MAX_LOADS } from "sizing";
 import {
   COLLECTIONS,
   mapCollections,
@@ -7,7 +6,7 @@ import {
 } from "store/data";
 import { hasFields, type Fields } from "store/equal";
 import { plansIn } from "store/plans";
-import { countsIn, LIMITS, MOST_IN_A_SYSTEM, type Limit } from "store/rules";
+import { countsIn, LIMITS, MOST_RESTORED } from "store/rules";
 import { BACKUP_MARK } from "./backup";
 import {
   faultIn,
@@ -22,13 +21,6 @@ import { encode, isKnownVersion, isNewer, parseJson } from "./format";
 import type { Envelopes } from "./migrations";
 
 export const MAX_BACKUP_BYTES = 8_000_000;
-
-/** Format 1 did not limit chargers and batteries, and a backup of its systems must still open. */
-const MOST_IN_A_FILE: Record<Limit, number> = {
-  ...MOST_IN_A_SYSTEM,
-  tooManyChargers: MAX_LOADS,
-  tooManyBatteries: MAX_LOADS,
-};
 
 export type Reading =
   { data: Data; savedAt: Date | null; fault?: undefined } | { fault: Fault };
@@ -63,10 +55,10 @@ function faultAcross(data: Data, stored: Envelopes): Fault | undefined {
   }
   for (const [index, plan] of [...plans.values()].entries()) {
     const counts = countsIn(plan);
-    const code = LIMITS.find((limit) => counts[limit] > MOST_IN_A_FILE[limit]);
+    const code = LIMITS.find((limit) => counts[limit] > MOST_RESTORED[limit]);
     if (!code) continue;
     const place = placeOf(stored, "systems", index);
-    return { code, count: counts[code], max: MOST_IN_A_SYSTEM[code], place };
+    return { code, count: counts[code], max: MOST_RESTORED[code], place };
   }
   return undefined;
 }

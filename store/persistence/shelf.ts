@@ -65,7 +65,7 @@ export class Shelf {
     );
   }
 
-  async save(after: Data): Promise<void> {
+  async save(after: Data, restores = false): Promise<void> {
     const { ledger, data: before } = this;
     const { atRisk, toSweep } = this.snapshot;
     const kept = new Set(after.systems.map(({ id }) => id));
@@ -92,7 +92,7 @@ export class Shelf {
       });
     for (const name of sweeps) await this.rewrite(name);
 
-    const writes = names.map((name) => this.writeOf(name, after));
+    const writes = names.map((name) => this.writeOf(name, after, restores));
     if (writes.length > 1)
       await writeWhole(ledger, writes, journalText(before, after));
     else for (const write of writes) await ledger.put(...write);
@@ -166,11 +166,11 @@ export class Shelf {
     );
   }
 
-  private writeOf(name: Collection, data: Data): Write {
+  private writeOf(name: Collection, data: Data, restores = false): Write {
     const absent = ROW_COLLECTIONS.filter(
       (rows) => name === "systems" && this.ledger.texts[rows] === null,
     );
-    return [name, encode(name, data[name], this.data[name], absent)];
+    return [name, encode(name, data[name], this.data[name], absent, restores)];
   }
 
   private async rewrite(name: Collection): Promise<void> {

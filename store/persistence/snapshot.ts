@@ -31,7 +31,7 @@ export interface Doubts {
 
 const EMPTY: Envelope = { version: FORMAT_VERSION, records: [] };
 
-const ownerOf = (row: unknown): unknown =>
+const systemIdOf = (row: unknown): unknown =>
   hasFields(row) ? row.systemId : undefined;
 
 /** Format 1 wrote a row key only with its first row, so there an absent one says nothing. */
@@ -54,7 +54,7 @@ export function snapshotOf(texts: Texts, doubts: Doubts): Snapshot | null {
     rejects[name].map(({ index }) => stored[name].records[index]),
   );
   const systemIds = new Set<unknown>(data.systems.map(({ id }) => id));
-  const isOwned = (row: unknown): boolean => systemIds.has(ownerOf(row));
+  const isOwned = (row: unknown): boolean => systemIds.has(systemIdOf(row));
   const knowsAllSystems =
     stored.systems !== EMPTY && rejects.systems.length === 0;
   const atRisk = new Set<Collection>();
@@ -75,7 +75,7 @@ export function snapshotOf(texts: Texts, doubts: Doubts): Snapshot | null {
     // A bad row that names no known system could be anyone's.
     if (isLost || found[name] === "broken" || !leftOut[name].every(isOwned))
       affectsAll = true;
-    for (const row of leftOut[name]) affected.add(ownerOf(row));
+    for (const row of leftOut[name]) affected.add(systemIdOf(row));
 
     const rows: readonly unknown[] = data[name];
     if (rows.every(isOwned)) continue;
