@@ -9,11 +9,12 @@ export interface Evaluation extends Wiring, BankEvaluation {
   status: Status;
 }
 
+/** `storage` is for a caller that has evaluated this plan's bank already. */
 export function evaluate(
   plan: Plan,
   components: readonly Component[] = [],
+  storage: BankEvaluation = evaluateBank(plan, components),
 ): Evaluation {
-  const storage = evaluateBank(plan, components);
   const wiring = sizeWiring(plan, storage.bank, components);
   const findings = [...wiring.findings, ...storage.findings];
   if (plan.system.incomplete)

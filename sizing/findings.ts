@@ -19,6 +19,11 @@ export function isCable(subject: Subject): subject is CableSubject {
   return ["load", "block", "charger", "supply", "main"].includes(subject.kind);
 }
 
+/** The main cable or a feeder, whose given fuse is the user's own choice and no maker's. */
+export function isSharedCable({ kind }: Subject): boolean {
+  return kind === "main" || kind === "block";
+}
+
 type Figures = WiringFigures & BankFigures & { dataMissing: object };
 
 export type FindingCode = keyof Figures;

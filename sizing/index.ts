@@ -7,6 +7,7 @@ export {
   isAboutWiring,
   isCable,
   isSameSubject,
+  isSharedCable,
   problemsIn,
   statusOf,
   worstFirst,

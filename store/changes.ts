@@ -1,5 +1,6 @@
-import { type Plan, type System } from "sizing";
+import type { Plan, PlanEdit, System } from "sizing";
 import { type Change } from "./data";
+import { holdSame } from "./equal";
 import { planIn } from "./plans";
 import { Refusal } from "./refusal";
 
@@ -38,11 +39,7 @@ function swapping<Row extends { systemId: string }>(
   before: readonly Row[],
   after: readonly Row[],
 ): readonly Row[] {
-  if (
-    after.length === before.length &&
-    after.every((row, index) => row === before[index])
-  )
-    return rows;
+  if (holdSame(before, after)) return rows;
   const old = new Set(before);
   let next = 0;
   const kept = rows.flatMap((row) =>
@@ -52,10 +49,7 @@ function swapping<Row extends { systemId: string }>(
 }
 
 /** Any edit of one system and its rows, as one change. */
-export function changePlan(
-  systemId: string,
-  edit: (plan: Plan) => Plan,
-): Change {
+export function changePlan(systemId: string, edit: PlanEdit): Change {
   return (data) => {
     const before = planIn(data, systemId);
     if (!before) throw new Refusal("systemGone");

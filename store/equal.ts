@@ -13,3 +13,11 @@ export function areEqual(a: unknown, b: unknown): boolean {
     keys.every((key) => areEqual(a[key], b[key]))
   );
 }
+
+/** Whether two lists hold the very same records, in the same order. */
+export function holdSame(a: readonly object[], b: readonly object[]): boolean {
+  return (
+    a === b ||
+    (a.length === b.length && a.every((row, index) => row === b[index]))
+  );
+}

@@ -14,7 +14,7 @@ export * from "./changes";
 export type { Change, Data, Settings } from "./data";
 export { exampleVan } from "./example";
 export { copyOfPlan, newRow, newSystem } from "./newRecords";
-export { evaluationOf, planAfter } from "./plans";
+export { bankEvaluationOf, evaluationOf } from "./plans";
 export { Refusal } from "./refusal";
 export { MOST_IN_A_SYSTEM } from "./rules";
 export { editSettings, settingsOf } from "./settings";

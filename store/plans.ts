@@ -1,18 +1,22 @@
 import { components } from "catalog";
 import {
-  groupBy,
   evaluate,
+  evaluateBank,
+  groupBy,
+  type BankEvaluation,
   type Evaluation,
   type Plan,
   type System,
 } from "sizing";
 import type { Data } from "./data";
+import { holdSame } from "./equal";
 
 type Row = { systemId: string };
 
 const NO_ROWS: readonly never[] = [];
 const groups = new WeakMap<readonly Row[], Map<string, readonly Row[]>>();
 const lastPlans = new WeakMap<System, Plan>();
+const bankEvaluations = new WeakMap<Plan, BankEvaluation>();
 const evaluations = new WeakMap<Plan, Evaluation>();
 
 /** One pass over a collection serves all of its systems. */
@@ -26,13 +30,6 @@ function rowsOf<Kind extends Row>(
   return (bySystem.get(systemId) as readonly Kind[] | undefined) ?? NO_ROWS;
 }
 
-function areSame(a: readonly Row[], b: readonly Row[]): boolean {
-  return (
-    a === b ||
-    (a.length === b.length && a.every((row, index) => row === b[index]))
-  );
-}
-
 /** A system with its rows. It is the same object for as long as none of them changes. */
 function planOf(data: Data, system: System): Plan {
   const loads = rowsOf(data.loads, system.id);
@@ -41,9 +38,9 @@ function planOf(data: Data, system: System): Plan {
   const last = lastPlans.get(system);
   if (
     last &&
-    areSame(last.loads, loads) &&
-    areSame(last.batteries, batteries) &&
-    areSame(last.chargers, chargers)
+    holdSame(last.loads, loads) &&
+    holdSame(last.batteries, batteries) &&
+    holdSame(last.chargers, chargers)
   )
     return last;
 
@@ -62,25 +59,22 @@ export function plansIn(data: Data): Map<string, Plan> {
   return new Map(data.systems.map((each) => [each.id, planOf(data, each)]));
 }
 
+/** The part of a plan's evaluation that the planner shows. Sizing the wires too would slow each step of a slider. */
+export function bankEvaluationOf(plan: Plan): BankEvaluation {
+  const evaluation =
+    bankEvaluations.get(plan) ?? evaluateBank(plan, components);
+  bankEvaluations.set(plan, evaluation);
+  return evaluation;
+}
+
 /** The one evaluation of a plan that every screen and document shows. */
 export function evaluationOf(plan: Plan): Evaluation {
-  const evaluation = evaluations.get(plan) ?? evaluate(plan, components);
+  const evaluation =
+    evaluations.get(plan) ?? evaluate(plan, components, bankEvaluationOf(plan));
   evaluations.set(plan, evaluation);
   return evaluation;
 }
 
 export function dataOf({ system, ...rows }: Plan): Data {
   return { ...rows, systems: [system], settings: [] };
-}
-
-/** The plan as it would be after a change, for results that follow a form before it is saved. */
-export function planAfter(
-  plan: Plan,
-  ...changes: ((data: Data) => Data)[]
-): Plan {
-  const { systems, loads, batteries, chargers } = changes.reduce(
-    (data, change) => change(data),
-    dataOf(plan),
-  );
-  return { system: systems[0] ?? plan.system, loads, batteries, chargers };
 }

@@ -9,6 +9,7 @@ import {
   type Voltage,
 } from "sizing";
 import { ROW_COLLECTIONS, type Data } from "./data";
+import { holdSame } from "./equal";
 import { plansIn } from "./plans";
 import { Refusal, type RefusalReason } from "./refusal";
 
@@ -70,9 +71,7 @@ function withFreshCurrents(before: Data, after: Data): Data {
     return currentA === load.currentA ? load : { ...load, currentA };
   };
   const loads = after.loads.map(fresh);
-  return loads.some((load, index) => load !== after.loads[index])
-    ? { ...after, loads }
-    : after;
+  return holdSame(loads, after.loads) ? after : { ...after, loads };
 }
 
 /** What holds after every change, whoever wrote it. Throws a `Refusal`. */

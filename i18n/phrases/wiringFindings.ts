@@ -1,5 +1,5 @@
 import { sentences, type Words } from "i18n/words";
-import type { WiringFinding } from "sizing";
+import { isSharedCable, type WiringFinding } from "sizing";
 
 export function wiringFindingText(words: Words, found: WiringFinding): string {
   const { t, amps, volts } = words;
@@ -59,7 +59,7 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
       );
     case "fuseTooSmall":
       return t(
-        `findings.fuseTooSmall.${found.isMakers && found.subject.kind !== "main" && found.subject.kind !== "block" ? "maker" : "text"}`,
+        `findings.fuseTooSmall.${found.isMakers && !isSharedCable(found.subject) ? "maker" : "text"}`,
         {
           fuse: amps(found.fuseA),
           needed: amps(found.neededA),

@@ -3,6 +3,7 @@ import {
   COPPER_RESISTIVITY,
   CUT_OFF_SHARE,
   INVERTER_EFFICIENCY,
+  isSharedCable,
   isSlow,
   SAFETY_FACTOR,
   SUPPLY_FACTOR,
@@ -114,12 +115,11 @@ function areaSteps(
 function protectionSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
   const { t, amps } = words;
   const { run, cables, fuseCount, breakerA } = circuit;
-  const isShared = run.subject.kind === "main" || run.subject.kind === "block";
   const source = run.pickedFuse
     ? "picked"
     : run.makerFuseA === null
       ? "table"
-      : isShared
+      : isSharedCable(run.subject)
         ? "chosen"
         : "maker";
   const figures = { current: amps(circuit.designA / fuseCount) };

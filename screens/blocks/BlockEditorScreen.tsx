@@ -18,9 +18,9 @@ import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
 import {
   BLOCK_DEFAULTS,
+  hasCircuit,
   withoutBlock,
   type Block,
-  type Load,
   type Plan,
 } from "sizing";
 import type { ScreenProps } from "types";
@@ -38,8 +38,6 @@ const BLOCK: RowKind<Block> = {
   rulesOf: (_values, plan) => cableRules(plan),
   fieldsOf: cableFieldsOf,
 };
-
-const isWired = ({ kind }: Load): boolean => kind !== "appliance";
 
 type Props = ScreenProps<"BlockEditor">;
 
@@ -61,7 +59,7 @@ function BlockEditor({
   const { form, isNew } = editor;
   const { id, feed } = form.values;
   const stored = BLOCK.find(plan, id);
-  const wired = plan.loads.filter(isWired);
+  const wired = plan.loads.filter(hasCircuit);
   const count = wired.filter((load) => load.feed === id).length;
   const circuit = editor.answer(({ feeders }) => feeders[id] ?? null);
   const cable = { draft: editor, fields: form, circuit };

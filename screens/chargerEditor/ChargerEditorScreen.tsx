@@ -20,12 +20,13 @@ import {
   CHARGER_TYPES,
   feedOfCharger,
   findingsAbout,
+  hasLead,
   mayShareInverter,
   type Plan,
 } from "sizing";
 import type { Routes, ScreenProps } from "types";
 import { chargedText, ChargerAnswer } from "./ChargerAnswer";
-import { CHARGER, hasLead, newCharger } from "./chargerKind";
+import { CHARGER, newCharger } from "./chargerKind";
 import { SupplyFields } from "./SupplyFields";
 
 function ChargerEditor({

@@ -9,6 +9,7 @@ import {
   CHARGER_DEFAULTS,
   CHARGER_STARTS,
   feedOfCharger,
+  hasLead,
   type Charger,
   type Plan,
   type Supply,
@@ -37,14 +38,6 @@ export function newCharger({ system }: Plan): ChargerValues {
     outputA: null,
     outputV: system.voltage,
   });
-}
-
-/** An inverter/charger charges through its inverter's cable. */
-export function hasLead(
-  plan: Plan,
-  charger: Pick<Charger, "feed" | "type">,
-): boolean {
-  return ["bus", "battery"].includes(feedOfCharger(plan, charger));
 }
 
 function startsOfType(type: Charger["type"]): Partial<ChargerValues> {

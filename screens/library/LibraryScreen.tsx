@@ -3,7 +3,7 @@ import { ask } from "components/page/messages";
 import { Page } from "components/page/Page";
 import { showToast } from "components/page/toast";
 import { useWords } from "i18n";
-import { CATEGORIES, type Component } from "sizing";
+import { CATEGORIES, hasCircuit, type Component } from "sizing";
 import { useStore } from "store";
 import type { ScreenProps } from "types";
 import { ComponentList } from "./ComponentList";
@@ -48,7 +48,7 @@ export function LibraryScreen({
       return navigation.navigate("ChargerEditor", { systemId, componentId });
 
     const wired = loads.filter(
-      (load) => load.systemId === systemId && load.kind !== "appliance",
+      (load) => load.systemId === systemId && hasCircuit(load),
     );
     const id = await chooseAmong(
       wired,

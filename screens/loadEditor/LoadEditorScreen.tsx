@@ -16,6 +16,7 @@ import {
   feedOfCharger,
   feedOfLoad,
   findingsAbout,
+  hasCircuit,
   LOAD_KINDS,
   type Plan,
 } from "sizing";
@@ -53,7 +54,7 @@ function LoadEditor({
   );
   const { form, isNew, offered } = editor;
   const { id, kind, name } = form.values;
-  const hasCircuit = kind !== "appliance";
+  const isWired = hasCircuit(form.values);
   const circuit = editor.answer(({ circuits }) => circuits[id] ?? null);
   const cable = { draft: editor, fields: form, circuit };
   const findings = editor.answer((evaluation) =>
@@ -80,12 +81,12 @@ function LoadEditor({
   return (
     <EditorPage
       {...editor.page}
-      {...(hasCircuit
+      {...(isWired
         ? answerOf(words, cable, reasonText(words, form.values))
         : applianceAnswerOf(words, editor))}
       title={t(isNew ? "loadEditor.newTitle" : "loadEditor.editTitle")}
     >
-      {hasCircuit && offered && (
+      {isWired && offered && (
         <CableComponent cable={cable} slot={offeredSlot} />
       )}
       {isNew ? (
@@ -94,15 +95,15 @@ function LoadEditor({
         <Field label={t("common.name")} {...form.name()} />
       )}
       <AmountFields draft={editor} />
-      {hasCircuit && (
+      {isWired && (
         <CableFields cable={cable} hint={t("loadEditor.lengthHint")} />
       )}
       <DraftFindings draft={editor} findings={findings} />
       <StartUpOffer draft={editor} />
       <KindChoice form={form} kinds={LOAD_KINDS} />
-      {hasCircuit && !isFeedRare && feedChoice}
+      {isWired && !isFeedRare && feedChoice}
       <UseFields draft={editor} />
-      {hasCircuit && (
+      {isWired && (
         <>
           <StartUpFields form={form} />
           <CircuitTypeChoice form={form} />

@@ -5,6 +5,7 @@ import { RULES } from "screens/editing/rules";
 import {
   CABLE_DEFAULTS,
   currentOf,
+  hasCircuit,
   LOAD_DEFAULTS,
   LOAD_STARTS,
   powerOf,
@@ -87,7 +88,7 @@ export const LOAD: RowKind<Load, LoadValues> = {
       ...(drawsDirectly(values) && {
         peakW: { ...RULES.watts, optional: true },
       }),
-      ...(values.kind !== "appliance" && {
+      ...(hasCircuit(values) && {
         ...cable,
         lengthOneWayM: { ...cable.lengthOneWayM, optional: false },
       }),

@@ -1,4 +1,11 @@
-import type { Block, CircuitResult, Evaluation, Load, Plan } from "sizing";
+import {
+  isSharedCable,
+  type Block,
+  type CircuitResult,
+  type Evaluation,
+  type Load,
+  type Plan,
+} from "sizing";
 
 export type Group = "bus" | "battery" | "mains";
 
@@ -41,7 +48,7 @@ export function loadRowsOf(
         circuit,
         parent === "bus" || parent === "battery" ? parent : null,
       );
-    else if (subject.kind === "main" || subject.kind === "block") {
+    else if (isSharedCable(subject)) {
       const block = system.blocks.find(({ id }) => id === subject.id);
       rows.push({ key: subject.id ?? "main", kind: "shared", block, circuit });
     }

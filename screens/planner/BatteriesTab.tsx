@@ -9,7 +9,7 @@ import { useWords } from "i18n";
 import { ChemistryChoice } from "screens/editing/choices";
 import { FixableFindings } from "screens/fixes/FixableFindings";
 import { findingsAbout, type Plan } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 import { planFor } from "./bankActions";
 import { BatteryCards } from "./BatteryCards";
 import { ChargeChart } from "./ChargeChart";

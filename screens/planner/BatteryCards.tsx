@@ -11,7 +11,7 @@ import { batteryLines, useWords } from "i18n";
 import { showRefusal } from "screens/editing/save";
 import { FixableFindings } from "screens/fixes/FixableFindings";
 import { findingsAbout, MAX_BATTERY_ROWS, problemsIn, type Plan } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 
 export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();

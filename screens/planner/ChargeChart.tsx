@@ -26,8 +26,8 @@ import {
   type ChargeForecast,
   type Plan,
 } from "sizing";
+import { bankEvaluationOf } from "store";
 import { usePalette } from "utils/theme";
-import { bankEvaluationOf } from "./bankEvaluation";
 import { ChargePlot, UNCHARGED_DASHES } from "./ChargePlot";
 import { DaySwitch, useShownDay } from "./shownDay";
 

@@ -5,7 +5,7 @@ import { Row } from "components/Row";
 import { StatusBadge } from "components/StatusBadge";
 import { sentences, useWords } from "i18n";
 import { compareChemistries, type Plan } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 import { planFor } from "./bankActions";
 
 export function ChemistryTable({ plan }: { plan: Plan }): ReactElement {

@@ -5,7 +5,7 @@ import { Fact } from "components/Row";
 import { Toggle } from "components/Toggle";
 import { facts, useWords } from "i18n";
 import type { Plan } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 import { setCondition } from "./bankActions";
 import { DialSlider, type Dials } from "./dials";
 

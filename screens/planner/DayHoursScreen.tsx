@@ -21,10 +21,9 @@ import {
   type Plan,
   type System,
 } from "sizing";
-import { changePlan } from "store";
+import { bankEvaluationOf, changePlan } from "store";
 import type { ScreenProps } from "types";
 import { readNumber } from "utils/readNumber";
-import { bankEvaluationOf } from "./bankEvaluation";
 import { HoursTable, type TypedHours } from "./HoursTable";
 
 type DayNames = NonNullable<System["dayNames"]>;

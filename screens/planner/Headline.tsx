@@ -5,7 +5,7 @@ import { AnswerCard, Divider, Fill, Hint, Line, Wrap } from "components/layout";
 import { Type } from "components/Type";
 import { facts, mustDeliverText, useWords } from "i18n";
 import { energyKwh, heavyLoadsAhOf, type Bank, type Plan } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 import { setCondition } from "./bankActions";
 
 function InstalledFigures({ bank }: { bank: Bank }): ReactElement {

@@ -3,7 +3,7 @@ import { Hint, Stack } from "components/layout";
 import { Fact } from "components/Row";
 import { useWords, type Words } from "i18n";
 import { runtimesOf, type Plan, type Runtime } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 
 const DAYS_FROM_H = 72;
 

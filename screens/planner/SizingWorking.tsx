@@ -4,7 +4,7 @@ import { Fact } from "components/Row";
 import { Type } from "components/Type";
 import { lastingSteps, sizeSteps, useWords, type BankStep } from "i18n";
 import type { Plan } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 
 function Steps({ steps }: { steps: BankStep[] }): ReactElement[] {
   return steps.map(({ label, value, how }) => (

@@ -20,7 +20,7 @@ import {
   type Plan,
   type Suggestion,
 } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 import { applySuggestion } from "./bankActions";
 
 function isInstalled(

@@ -11,8 +11,7 @@ import {
   type Plan,
   type Suggestion,
 } from "sizing";
-import { changePlan, newRow } from "store";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf, changePlan, newRow } from "store";
 
 function mayReplace({ t }: Words, text: string): Promise<boolean> {
   return confirm(t("planner.replace"), {

@@ -14,9 +14,8 @@ import {
   type Plan,
   type PlanEdit,
 } from "sizing";
-import { changePlan } from "store";
+import { bankEvaluationOf, changePlan } from "store";
 import type { NumberRule } from "utils/readNumber";
-import { bankEvaluationOf } from "./bankEvaluation";
 
 /** A value of the plan that a slider sets. */
 interface Dial {

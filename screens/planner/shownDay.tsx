@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { Segments } from "components/Segments";
 import { useWords } from "i18n";
 import type { Day, DayIndex, Plan } from "sizing";
-import { bankEvaluationOf } from "./bankEvaluation";
+import { bankEvaluationOf } from "store";
 
 /** By system id, so that every tab shows the same day. */
 const useChosenDays = create<Partial<Record<string, DayIndex>>>(() => ({}));

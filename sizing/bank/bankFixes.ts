@@ -8,12 +8,19 @@ import {
   unitsOf,
   type Arrangement,
 } from "./batteries";
-import { withBattery, withCharger, withDepth, withChargerHours } from "./edits";
+import {
+  withBattery,
+  withCharger,
+  withChargerHours,
+  withDepth,
+  type PlanEdit,
+} from "./edits";
 import { evaluateBank } from "./evaluateBank";
 import type { Gap } from "./figures";
+import { measureDays } from "./measureDays";
 
 /** One tap that mends a finding about the bank or its charging. */
-export type BankFix = { edit: (plan: Plan) => Plan } & (
+export type BankFix = { edit: PlanEdit } & (
   | { kind: "arrange"; arrangement: Arrangement }
   | { kind: "enlarge"; units: number; capacityAh: number }
   | { kind: "depth"; dodPct: number }
@@ -62,7 +69,7 @@ function enlarged(plan: Plan): BankFix[] {
 
 function switchedOn(plan: Plan, day: string | null): BankFix[] {
   const mends = (edit: BankFix["edit"]): boolean =>
-    evaluateBank(edit(plan), []).days.some(
+    measureDays(edit(plan)).days.some(
       ({ name, charging }) => name === day && charging.keepsUp,
     );
   const charger = plan.chargers.find(

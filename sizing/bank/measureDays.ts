@@ -4,7 +4,7 @@ import type { Plan } from "sizing/model/records";
 import { sizeBank, type Bank } from "./bank";
 import type { DayIndex } from "./days";
 import { measurePeak, measureUse, type Energy } from "./energy";
-import type { Mains } from "./inverters";
+import { mainsOf, type Mains } from "./inverters";
 
 /** One kind of day, worked out by itself. */
 export interface Day {
@@ -23,7 +23,10 @@ export interface Days {
   decidingDay: Day;
 }
 
-export function measureDays(plan: Plan, mains: Mains): Days {
+export function measureDays(
+  plan: Plan,
+  mains: Mains = mainsOf(plan.loads),
+): Days {
   const { voltage, dayNames } = plan.system;
   const peak = measurePeak(plan.loads, mains, voltage);
   function measure(index: DayIndex): Day {

@@ -1,5 +1,5 @@
 import { exceeds, sum } from "sizing/arithmetic";
-import type { WiringFinding } from "sizing/findings";
+import { isSharedCable, type WiringFinding } from "sizing/findings";
 import { type CableEdit, type CableSubject } from "sizing/model/cables";
 import { RANGES } from "sizing/model/limits";
 import { runningA, startUpA } from "sizing/wiring/currents";
@@ -272,9 +272,7 @@ export function candidatesFor(
       // A device's own maker may not be overruled with a larger fuse.
       return curedBy(
         appFuse(circuit),
-        subject.kind === "main" || subject.kind === "block"
-          ? noMakerFuse(circuit)
-          : [],
+        isSharedCable(subject) ? noMakerFuse(circuit) : [],
       );
     case "partBreaking":
       return curedBy(

@@ -1,5 +1,5 @@
 import { roundUp } from "sizing/arithmetic";
-import { evaluateBank } from "sizing/bank/evaluateBank";
+import { measureDays } from "sizing/bank/measureDays";
 import {
   isAboutWiring,
   isCable,
@@ -81,7 +81,7 @@ export function fixesFor(
   // No fix touches the bank, so each try sizes only the runs that it is judged by.
   const requirements = fuseRequirementsOf(
     plan,
-    evaluateBank(plan, components).bank,
+    measureDays(plan).decidingDay.bank,
     components,
   );
   const sizer = sizerFor(plan, requirements, components);

@@ -1,18 +1,13 @@
 import { roundUp, sum } from "sizing/arithmetic";
 import type { Evaluation } from "sizing/evaluate";
 import type { Plan } from "sizing/model/records";
-import {
-  bankCurrentA,
-  chooseLink,
-  totalFuseA,
-  type Links,
-} from "sizing/wiring/links";
+import { bankCurrentA, chooseLink, type Links } from "sizing/wiring/links";
 import {
   FUSE_RATINGS_A,
   SAFETY_FACTOR,
   smallestRating,
 } from "sizing/wiring/protection";
-import type { CircuitResult } from "sizing/wiring/run";
+import { totalFuseA, type CircuitResult } from "sizing/wiring/run";
 
 /** The least that a bar, a block or a switch must be rated for. */
 export interface Rating {

@@ -1,5 +1,10 @@
 import type { Charger, ChargerType, Load, Plan } from "./records";
 
+/** A mains appliance has none: it hangs on an inverter. */
+export function hasCircuit({ kind }: Pick<Load, "kind">): boolean {
+  return kind !== "appliance";
+}
+
 /** "bus", "battery" or a block's id. A feed that names nothing suitable counts as the bus. */
 export function feedOfLoad(
   { system }: Plan,
@@ -27,6 +32,14 @@ export function feedOfCharger(
     mayShareInverter(type) &&
     loads.some(({ id, kind }) => id === feed && kind === "inverter");
   return isShared ? feed : "bus";
+}
+
+/** An inverter/charger has none: it charges through its inverter's cable. */
+export function hasLead(
+  plan: Plan,
+  charger: Pick<Charger, "feed" | "type">,
+): boolean {
+  return ["bus", "battery"].includes(feedOfCharger(plan, charger));
 }
 
 /** Puts loads on a block (true) or takes them off it (false), to where the block itself is fed from. */

@@ -1,6 +1,7 @@
 import { exceeds, roundUp, sum } from "sizing/arithmetic";
-import { capacityOf, stringsOf } from "sizing/bank/batteries";
+import { capacityOf, PARALLEL_SHARE, stringsOf } from "sizing/bank/batteries";
 import { finding, type Finding } from "sizing/findings";
+import { hasCircuit } from "sizing/model/feeds";
 import type { Battery, Plan, System, Voltage } from "sizing/model/records";
 import { sharedCurrent } from "./currents";
 import { chooseFuse, type FuseChoice } from "./fuseChoice";
@@ -10,11 +11,8 @@ import {
   type FuseRequirement,
 } from "./fuseRequirements";
 import { FUSE_RATINGS_A, SAFETY_FACTOR, smallestRating } from "./protection";
-import type { CircuitResult } from "./run";
+import { totalFuseA, type CircuitResult } from "./run";
 import { firstReaching, thickestFor, WIRE_SIZES, type WireSize } from "./wires";
-
-/** Parallel strings never share a current evenly. */
-const STRING_SHARE = 0.75;
 
 /** Nothing fuses what flows between parallel strings without string fuses, however small the loads are. */
 const LEAST_UNFUSED_MM2 = 16;
@@ -46,22 +44,17 @@ export interface BankWiring {
   findings: Finding[];
 }
 
-export const totalFuseA = ({ fuseA, fuseCount }: CircuitResult): number =>
-  (fuseA ?? 0) * (fuseCount ?? 0);
-
 /** A motor counts at its fuse's rating, which is what can flow for long. */
 export function bankCurrentA(
   { system, loads, chargers }: Plan,
   circuits: Record<string, CircuitResult>,
 ): number {
-  const counted = loads
-    .filter(({ kind }) => kind !== "appliance")
-    .map((load) => {
-      const circuit = circuits[load.id];
-      return load.kind === "motor" && circuit?.chosenSize
-        ? { ...load, powerW: totalFuseA(circuit) * system.voltage, peakW: null }
-        : load;
-    });
+  const counted = loads.filter(hasCircuit).map((load) => {
+    const circuit = circuits[load.id];
+    return load.kind === "motor" && circuit?.chosenSize
+      ? { ...load, powerW: totalFuseA(circuit) * system.voltage, peakW: null }
+      : load;
+  });
   return sharedCurrent(counted, chargers, system.voltage).currentA;
 }
 
@@ -142,7 +135,7 @@ export function sizeBankWiring(
   const currentA = bankCurrentA(plan, circuits);
   const designA = SAFETY_FACTOR * currentA;
   const stringA = needsStringFuses(rows)
-    ? designA / (STRING_SHARE * strings)
+    ? designA / (PARALLEL_SHARE * strings)
     : null;
   const fuseA = stringA && smallestRating(FUSE_RATINGS_A, stringA);
 

@@ -105,3 +105,7 @@ export interface SizedCircuit extends Outcome, Sizes {}
 export type UnsizedCircuit = Outcome & Record<keyof Sizes, null>;
 
 export type CircuitResult = SizedCircuit | UnsizedCircuit;
+
+/** What a run's fuses carry together. */
+export const totalFuseA = ({ fuseA, fuseCount }: CircuitResult): number =>
+  (fuseA ?? 0) * (fuseCount ?? 0);

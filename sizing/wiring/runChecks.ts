@@ -4,7 +4,7 @@ import { BLOCK_CIRCUIT_A, BLOCK_TOTAL_A } from "sizing/model/limits";
 import { CRITICAL_DROP_PCT, GENERAL_DROP_PCT } from "./dropLimits";
 import { isSlow, SLOW_FUSE_BREAKS_A } from "./fuseChoice";
 import { SLOW_FUSE_SHARE } from "./protection";
-import { isAlternator, type SizedCircuit } from "./run";
+import { isAlternator, totalFuseA, type SizedCircuit } from "./run";
 import { nextSizeUp } from "./wires";
 
 /** Flexible cable reaches 0.0198 Ω·mm²/m, so above this share of the limit the real drop may pass it. */
@@ -59,10 +59,8 @@ function checkFuseType(
     );
 }
 
-function checkFuseSize(
-  { run, fuseA, fuseCount, designA }: SizedCircuit,
-  findings: Finding[],
-): void {
+function checkFuseSize(circuit: SizedCircuit, findings: Finding[]): void {
+  const { run, designA } = circuit;
   const { subject, makerFuseA, pickedFuse, currentA } = run;
   if (
     pickedFuse &&
@@ -83,13 +81,10 @@ function checkFuseSize(
     : isMakers
       ? currentA
       : designA;
-  if (exceeds(neededA, fuseA * fuseCount))
+  const fuseA = totalFuseA(circuit);
+  if (exceeds(neededA, fuseA))
     findings.push(
-      finding("fuseTooSmall", subject, {
-        fuseA: fuseA * fuseCount,
-        neededA,
-        isMakers,
-      }),
+      finding("fuseTooSmall", subject, { fuseA, neededA, isMakers }),
     );
 }
 
@@ -126,7 +121,7 @@ function checkDrop(circuit: SizedCircuit, findings: Finding[]): void {
 
 function checkPlace(circuit: SizedCircuit, findings: Finding[]): void {
   const { subject, upstream, currentA } = circuit.run;
-  const fuseA = circuit.fuseA * circuit.fuseCount;
+  const fuseA = totalFuseA(circuit);
   if (upstream?.fuseA && exceeds(fuseA, upstream.fuseA))
     findings.push(
       finding("mainBelowBranch", subject, {

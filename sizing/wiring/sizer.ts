@@ -1,6 +1,6 @@
 import type { CableSubject } from "sizing/model/cables";
 import type { Component } from "sizing/model/component";
-import { feedOfCharger, feedOfLoad } from "sizing/model/feeds";
+import { feedOfCharger, feedOfLoad, hasLead } from "sizing/model/feeds";
 import type {
   Block,
   Cable,
@@ -184,12 +184,11 @@ export function sizerFor(
       );
     },
     lead(charger) {
-      const feed = feedOfCharger(plan, charger);
-      if (feed !== "bus" && feed !== "battery") return null;
+      if (!hasLead(plan, charger)) return null;
       return size(
         { kind: "charger", id: charger.id },
         charger,
-        sourceAt(feed),
+        sourceAt(feedOfCharger(plan, charger)),
         leadCurrent(charger),
         leadLimit(charger, system),
       );

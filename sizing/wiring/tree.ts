@@ -1,5 +1,5 @@
 import { groupBy } from "sizing/groupBy";
-import { feedOfCharger, feedOfLoad } from "sizing/model/feeds";
+import { feedOfCharger, feedOfLoad, hasCircuit } from "sizing/model/feeds";
 import type { Charger, Load, Plan } from "sizing/model/records";
 
 /** What hangs on each feed: "bus", "battery", a block's id, or for chargers an inverter's id. */
@@ -19,7 +19,7 @@ function byFeed<Row>(
 }
 
 export function treeOf(plan: Plan): Tree {
-  const wired = plan.loads.filter(({ kind }) => kind !== "appliance");
+  const wired = plan.loads.filter(hasCircuit);
   const loadsOn = byFeed(wired, (load) => feedOfLoad(plan, load));
   const chargersOn = byFeed(plan.chargers, (charger) =>
     feedOfCharger(plan, charger),

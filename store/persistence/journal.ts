@@ -1,6 +1,6 @@
 import { safeParse } from "valibot";
 import { COLLECTIONS, type Collection, type Data } from "store/data";
-import { hasFields } from "store/equal";
+import { hasFields, holdSame } from "store/equal";
 import { groupBy } from "sizing";
 import { compactText } from "./compact";
 import { envelopeIn, FORMAT_VERSION, isNewer, parseJson } from "./format";
@@ -18,12 +18,9 @@ export function touchedOwners(
 ): string[] {
   if (before === after) return [];
   const [was, is] = [groupBy(before, ownerOf), groupBy(after, ownerOf)];
-  return [...new Set([...was.keys(), ...is.keys()])].filter((owner) => {
-    const [old = [], now = []] = [was.get(owner), is.get(owner)];
-    return (
-      old.length !== now.length || old.some((each, at) => each !== now[at])
-    );
-  });
+  return [...new Set([...was.keys(), ...is.keys()])].filter(
+    (owner) => !holdSame(was.get(owner) ?? [], is.get(owner) ?? []),
+  );
 }
 
 /** What it takes to get from `after` back to `before`. Its size follows the change, not the store. */
