@@ -21,4 +21,9 @@ export function findComponent(id: string | null | undefined): Component | null {
   return (id && components.find((component) => component.id === id)) || null;
 }
 
-export * from "./attach";
+export {
+  batteryFieldsOf,
+  chargerFieldsOf,
+  isStillBattery,
+  isStillCharger,
+} from "./attach";

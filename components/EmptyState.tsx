@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
 import { Icon, type IconName } from "./Icon";
 import { Stack } from "./layout";
-import { Type } from "./Type";
+import { ThemedText } from "./ThemedText";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -38,18 +38,18 @@ export function EmptyState({
       >
         <Icon name={icon} size={size * 0.6} tone="accent" />
       </View>
-      <Type
+      <ThemedText
         look={small ? "figure" : "title"}
         role="heading"
         aria-level={level}
         centred
       >
         {title}
-      </Type>
+      </ThemedText>
       {text ? (
-        <Type tone="muted" centred>
+        <ThemedText tone="muted" centred>
           {text}
-        </Type>
+        </ThemedText>
       ) : null}
     </Stack>
   );

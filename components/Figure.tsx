@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Type, type Tone } from "./Type";
+import { ThemedText, type Tone } from "./ThemedText";
 
 const LEAST_CAPTION_WIDTH = 110;
 
@@ -39,19 +39,19 @@ export function Figure({
         grows && { minWidth: LEAST_CAPTION_WIDTH * fontScale },
       ]}
     >
-      <Type look="caps" tone="muted">
+      <ThemedText look="caps" tone="muted">
         {label}
-      </Type>
-      <Type look={size} tone={tone}>
-        {before ? <Type look="label">{before}</Type> : null}
+      </ThemedText>
+      <ThemedText look={size} tone={tone}>
+        {before ? <ThemedText look="label">{before}</ThemedText> : null}
         {stressed ?? value}
-        {after ? <Type look="label">{after}</Type> : null}
-      </Type>
+        {after ? <ThemedText look="label">{after}</ThemedText> : null}
+      </ThemedText>
       {caption ? (
         <View style={styles.captionRow}>
-          <Type look="caption" tone="muted" style={styles.caption}>
+          <ThemedText look="caption" tone="muted" style={styles.caption}>
             {caption}
-          </Type>
+          </ThemedText>
         </View>
       ) : null}
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "./Icon";
 import { Divider, Stack } from "./layout";
 import { Row } from "./Row";
-import { Tap } from "./Tap";
+import { Touchable } from "./Touchable";
 
 interface FoldProps {
   title: string;
@@ -24,7 +24,7 @@ export function Fold({
   return (
     <View>
       <Divider />
-      <Tap
+      <Touchable
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
         style={styles.head}
@@ -34,7 +34,7 @@ export function Fold({
           detail={summary}
           end={<Icon name={isOpen ? "fold" : "unfold"} tone="muted" />}
         />
-      </Tap>
+      </Touchable>
       {isOpen && (
         <Stack gap={16} style={styles.body}>
           {children}

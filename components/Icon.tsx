@@ -2,7 +2,7 @@ import { createElement, type FC, type ReactElement } from "react";
 import { View } from "react-native";
 import type { SvgProps } from "react-native-svg";
 import { usePalette } from "utils/theme";
-import type { Tone } from "./Type";
+import type { Tone } from "./ThemedText";
 
 // Metro runs every default import at once. These wait until they are drawn.
 const GLYPHS = {

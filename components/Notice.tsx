@@ -11,8 +11,8 @@ import { problemsIn, type Finding, type Severity } from "sizing";
 import { usePalette } from "utils/theme";
 import { Icon } from "./Icon";
 import { Card, Fill, Line } from "./layout";
-import { Tap } from "./Tap";
-import { Type } from "./Type";
+import { Touchable } from "./Touchable";
+import { ThemedText } from "./ThemedText";
 
 function toneOf(severity: Severity): "muted" | "warning" | "error" {
   return severity === "note" ? "muted" : severity;
@@ -44,11 +44,11 @@ export function Notice({
     <Line gap={10} style={styles.top}>
       <Icon name={severity} size={20} tone={tone} />
       <Fill>
-        <Type look="caps" tone={tone}>
+        <ThemedText look="caps" tone={tone}>
           {facts(t(`status.${severity}`), about)}
-        </Type>
-        {title ? <Type look="strong">{title}</Type> : null}
-        <Type look="small">{text}</Type>
+        </ThemedText>
+        {title ? <ThemedText look="strong">{title}</ThemedText> : null}
+        <ThemedText look="small">{text}</ThemedText>
       </Fill>
       {onPress && <Icon name="next" size={20} tone="muted" />}
     </Line>
@@ -59,7 +59,7 @@ export function Notice({
         severity !== "note" && { backgroundColor: palette[`${severity}Wash`] }
       }
     >
-      {onPress ? <Tap onPress={onPress}>{head}</Tap> : head}
+      {onPress ? <Touchable onPress={onPress}>{head}</Touchable> : head}
       {children}
     </Card>
   );
@@ -96,9 +96,9 @@ export function FindingLine({
   return (
     <Line gap={6}>
       <Icon name={worst.severity} size={18} tone={tone} />
-      <Type look="label" tone={tone}>
+      <ThemedText look="label" tone={tone}>
         {findingHeadline(words, worst)}
-      </Type>
+      </ThemedText>
     </Line>
   );
 }

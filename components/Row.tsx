@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
 import { Icon, type IconName } from "./Icon";
 import { Fill, Hint, Line } from "./layout";
-import { Type } from "./Type";
+import { ThemedText } from "./ThemedText";
 
 interface RowProps {
   icon?: IconName;
@@ -30,7 +30,7 @@ export function Row({
         </View>
       )}
       <Fill>
-        <Type look="strong">{title}</Type>
+        <ThemedText look="strong">{title}</ThemedText>
         {detail ? <Hint>{detail}</Hint> : null}
         {children}
       </Fill>
@@ -49,8 +49,8 @@ export function Fact({
 }): ReactElement {
   return (
     <Line style={styles.fact}>
-      <Type>{label}</Type>
-      <Type look="strong">{value}</Type>
+      <ThemedText>{label}</ThemedText>
+      <ThemedText look="strong">{value}</ThemedText>
     </Line>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
 import { Hint, Stack } from "./layout";
-import { Tap } from "./Tap";
-import { Type } from "./Type";
+import { Touchable } from "./Touchable";
+import { ThemedText } from "./ThemedText";
 
 interface SegmentsProps<Value> {
   label: string;
@@ -49,17 +49,21 @@ function Segment({
     ? { backgroundColor: palette.ink, borderColor: palette.ink }
     : { borderColor: palette.outline };
   return (
-    <Tap
+    <Touchable
       {...state}
       onPress={press}
       style={isChip ? styles.chipTarget : styles.target}
     >
       <View style={[styles.segment, isChip && styles.chip, colors]}>
-        <Type look="small" centred style={isChosen && { color: palette.page }}>
+        <ThemedText
+          look="small"
+          centred
+          style={isChosen && { color: palette.page }}
+        >
           {label}
-        </Type>
+        </ThemedText>
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -112,7 +116,7 @@ export function Choice<Value extends string | number>({
 }: SegmentsProps<Value> & { hint?: string }): ReactElement {
   return (
     <Stack gap={6}>
-      <Type look="label">{props.label}</Type>
+      <ThemedText look="label">{props.label}</ThemedText>
       <Segments {...props} />
       {hint ? <Hint>{hint}</Hint> : null}
     </Stack>

@@ -5,7 +5,7 @@ import type { Status } from "sizing";
 import { CORNERS, usePalette } from "utils/theme";
 import { Icon } from "./Icon";
 import { Line } from "./layout";
-import { Type } from "./Type";
+import { ThemedText } from "./ThemedText";
 
 export function StatusBadge({
   status,
@@ -20,9 +20,9 @@ export function StatusBadge({
   return (
     <Line gap={4} style={[styles.badge, { backgroundColor }]}>
       <Icon name={status} size={16} tone={tone} />
-      <Type look="label" tone={tone}>
+      <ThemedText look="label" tone={tone}>
         {label ?? t(`status.${status}`)}
-      </Type>
+      </ThemedText>
     </Line>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
 import { Row } from "./Row";
-import { Tap } from "./Tap";
+import { Touchable } from "./Touchable";
 
 interface ToggleProps {
   label: string;
@@ -33,9 +33,14 @@ export function Toggle({
     </View>
   );
   return (
-    <Tap role="switch" aria-checked={value} onPress={press} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      onPress={press}
+      style={styles.row}
+    >
       <Row title={label} detail={hint} end={track} />
-    </Tap>
+    </Touchable>
   );
 }
 

@@ -3,15 +3,15 @@ import { StyleSheet, View } from "react-native";
 import { CORNERS, usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
 import { Icon, type IconName } from "./Icon";
-import { Tap } from "./Tap";
-import { Type } from "./Type";
+import { Touchable } from "./Touchable";
+import { ThemedText } from "./ThemedText";
 
 interface ButtonProps {
   label: string;
   onPress: () => unknown;
 }
 
-interface PillProps extends ButtonProps {
+interface ActionButtonProps extends ButtonProps {
   look?: "filled" | "outlined" | "danger" | "quiet" | "unavailable";
   compact?: boolean;
   /** Shares a row with its neighbours. */
@@ -20,14 +20,14 @@ interface PillProps extends ButtonProps {
   fullLabel?: string;
 }
 
-export function Pill({
+export function ActionButton({
   label,
   onPress,
   look = "filled",
   compact,
   grow,
   fullLabel,
-}: PillProps): ReactElement {
+}: ActionButtonProps): ReactElement {
   const press = useStableCallback(onPress);
   const palette = usePalette();
   const tone = (
@@ -50,7 +50,7 @@ export function Pill({
     borderColor: backgroundColor ?? palette[tone],
   };
   return (
-    <Tap
+    <Touchable
       onPress={press}
       aria-label={fullLabel}
       style={[
@@ -60,28 +60,28 @@ export function Pill({
         ground,
       ]}
     >
-      <Type look={compact ? "label" : "heading"} tone={tone} centred>
+      <ThemedText look={compact ? "label" : "heading"} tone={tone} centred>
         {label}
-      </Type>
-    </Tap>
+      </ThemedText>
+    </Touchable>
   );
 }
 
 export function QuietLink({ label, onPress }: ButtonProps): ReactElement {
   const press = useStableCallback(onPress);
   return (
-    <Tap onPress={press} style={styles.link}>
-      <Type tone="muted" centred style={styles.underlined}>
+    <Touchable onPress={press} style={styles.link}>
+      <ThemedText tone="muted" centred style={styles.underlined}>
         {label}
-      </Type>
-    </Tap>
+      </ThemedText>
+    </Touchable>
   );
 }
 
 interface IconButtonProps extends ButtonProps {
   icon: IconName;
   round?: boolean;
-  /** For a stepper: see `Tap`. */
+  /** For a stepper: see `Touchable`. */
   repeats?: boolean;
 }
 
@@ -94,7 +94,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
   return (
-    <Tap
+    <Touchable
       onPress={onPress}
       repeats={repeats}
       aria-label={label}
@@ -111,20 +111,20 @@ export function IconButton({
       >
         <Icon name={icon} size={round ? 20 : 24} />
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
 export function AddCard({ label, onPress }: ButtonProps): ReactElement {
   const palette = usePalette();
   return (
-    <Tap
+    <Touchable
       onPress={onPress}
       style={[styles.middle, styles.dashed, { borderColor: palette.outline }]}
     >
       <Icon name="add" />
-      <Type look="strong">{label}</Type>
-    </Tap>
+      <ThemedText look="strong">{label}</ThemedText>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { CORNERS, PaletteContext, PALETTES, usePalette } from "utils/theme";
-import { Tap } from "./Tap";
-import { Type } from "./Type";
+import { Touchable } from "./Touchable";
+import { ThemedText } from "./ThemedText";
 
 interface BoxProps {
   gap?: number;
@@ -43,9 +43,9 @@ export function Card({
     style,
   ];
   return onPress ? (
-    <Tap onPress={onPress} style={look}>
+    <Touchable onPress={onPress} style={look}>
       {children}
-    </Tap>
+    </Touchable>
   ) : (
     <View style={look}>{children}</View>
   );
@@ -79,9 +79,9 @@ export function Section({
 }): ReactElement {
   return (
     <Stack gap={10} style={styles.section}>
-      <Type look="heading" role="heading" aria-level={2}>
+      <ThemedText look="heading" role="heading" aria-level={2}>
         {title}
-      </Type>
+      </ThemedText>
       {children}
     </Stack>
   );
@@ -93,9 +93,9 @@ export function Divider(): ReactElement {
 
 export function Hint({ children }: { children: string }): ReactElement {
   return (
-    <Type look="small" tone="muted">
+    <ThemedText look="small" tone="muted">
       {children}
-    </Type>
+    </ThemedText>
   );
 }
 

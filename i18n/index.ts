@@ -1,10 +1,46 @@
-export * from "./phrases/bank";
-export * from "./phrases/cables";
-export * from "./phrases/components";
-export * from "./phrases/fixes";
-export * from "./phrases/findings";
-export * from "./phrases/input";
-export * from "./phrases/records";
-export * from "./phrases/working";
+export {
+  arrangementText,
+  bankFixText,
+  batteryLines,
+  bmsText,
+  energyText,
+  mustDeliverText,
+  raisedHoursText,
+  recommendedText,
+  suggestionText,
+  unitText,
+} from "./phrases/bank";
+export { gapText, shortfallAdvice } from "./phrases/bankFindings";
+export { lastingSteps, sizeSteps, type BankStep } from "./phrases/bankWorking";
+export {
+  assumptionTexts,
+  batteryFuseTexts,
+  cablesText,
+  feedName,
+  fuseFamilyText,
+  fuseLabel,
+  fuseNameText,
+  fuseRatingText,
+  fuseSpecText,
+  insulationText,
+  reachText,
+  surroundingsText,
+  wireText,
+} from "./phrases/cables";
+export {
+  componentName,
+  partNumberText,
+  ratingText,
+} from "./phrases/components";
+export { beyondFixText, fixStepsText, fixText } from "./phrases/fixes";
+export { findingHeadline, findingText, findingTitle } from "./phrases/findings";
+export {
+  conversionText,
+  nameProblemText,
+  problemText,
+  unitLabel,
+} from "./phrases/input";
+export { chargerName, subjectName, systemText } from "./phrases/records";
+export { workingSteps } from "./phrases/working";
 export { DASH, facts, sentences, type Words } from "./words";
 export { useWords, WordsProvider } from "./WordsProvider";

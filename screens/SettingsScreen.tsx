@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { CATALOG_VERSION } from "catalog";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { FormScroll } from "components/form/FormScroll";
 import { Card, Hint, Section, Wrap } from "components/layout";
 import { Page } from "components/page/Page";
 import { Fact } from "components/Row";
 import { Choice } from "components/Segments";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { editSettings, useSettings, type Settings } from "store";
 import type { ScreenProps } from "types";
@@ -62,14 +62,14 @@ export function SettingsScreen({
         <Section title={t("backup.title")}>
           <Hint>{t("backup.hint")}</Hint>
           <Wrap gap={8}>
-            <Pill
+            <ActionButton
               compact
               grow
               look="outlined"
               label={t("backup.save")}
               onPress={() => saveBackup(words)}
             />
-            <Pill
+            <ActionButton
               compact
               grow
               look="outlined"
@@ -79,7 +79,7 @@ export function SettingsScreen({
           </Wrap>
         </Section>
         <Section title={t("settings.about")}>
-          <Type>{t("settings.privacy")}</Type>
+          <ThemedText>{t("settings.privacy")}</ThemedText>
           <Card>
             <Fact label={t("settings.version")} value={version} />
             <Fact label={t("settings.catalog")} value={CATALOG_VERSION} />

@@ -9,15 +9,15 @@ export interface Evaluation extends Wiring, BankEvaluation {
   status: Status;
 }
 
-/** `storage` is for a caller that has evaluated this plan's bank already. */
+/** `evaluatedBank` is for a caller that has evaluated this plan's bank already. */
 export function evaluate(
   plan: Plan,
   components: readonly Component[] = [],
-  storage: BankEvaluation = evaluateBank(plan, components),
+  evaluatedBank: BankEvaluation = evaluateBank(plan, components),
 ): Evaluation {
-  const wiring = sizeWiring(plan, storage.bank, components);
-  const findings = [...wiring.findings, ...storage.findings];
+  const wiring = sizeWiring(plan, evaluatedBank.bank, components);
+  const findings = [...wiring.findings, ...evaluatedBank.findings];
   if (plan.system.incomplete)
     findings.unshift(finding("dataMissing", { kind: "system" }, {}));
-  return { ...wiring, ...storage, findings, status: statusOf(findings) };
+  return { ...wiring, ...evaluatedBank, findings, status: statusOf(findings) };
 }

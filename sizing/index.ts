@@ -1,5 +1,64 @@
 export { roundDown, roundUp, same, sum } from "./arithmetic";
-export * from "./bank";
+export { chargedAhOf } from "./charging/chargers";
+export { STEPS_PER_DAY } from "./charging/cycle";
+export {
+  forecastCharge,
+  refillOf,
+  type ChargeForecast,
+} from "./charging/forecast";
+export { gapOf } from "./charging/gap";
+export { type Bank } from "./bank/bank";
+export {
+  bankVoltageOf,
+  capacityOf,
+  matchingSeries,
+  needsExternalBms,
+  PARALLEL_SHARE,
+  unitLimitA,
+  unitsOf,
+  usualString,
+  usualUnitVoltage,
+  type Arrangement,
+} from "./bank/batteries";
+export {
+  dailyHoursOf,
+  hoursOn,
+  type DailyHours,
+  type DayIndex,
+} from "./bank/days";
+export {
+  withBankSettings,
+  withChemistry,
+  withDays,
+  withDepth,
+  withoutBattery,
+  withoutSecondDay,
+  type PlanEdit,
+} from "./bank/edits";
+export {
+  currentOf,
+  INVERTER_EFFICIENCY,
+  powerOf,
+  type LoadUse,
+} from "./bank/energy";
+export { evaluateBank, type BankEvaluation } from "./bank/evaluateBank";
+export { type Gap } from "./bank/figures";
+export { type Day } from "./bank/measureDays";
+export {
+  compareChemistries,
+  heavyLoadsAhOf,
+  planBank,
+  runtimesOf,
+  suggestionsFor,
+  type Runtime,
+} from "./bank/planner";
+export { bankFixesFor, type BankFix } from "./bank/bankFixes";
+export {
+  energyKwh,
+  isSameUnit,
+  unitOfComponent,
+  type Suggestion,
+} from "./bank/suggestions";
 export { evaluate, type Evaluation } from "./evaluate";
 export {
   countOf,
@@ -21,13 +80,93 @@ export {
 export { groupBy } from "./groupBy";
 export { fixesFor, type Fix } from "./fixes/fixes";
 export type { FixStep } from "./fixes/candidates";
-export * from "./materials";
-export * from "./model/cables";
-export * from "./model/feeds";
-export * from "./model/starts";
+export {
+  distributionOf,
+  type BusBar,
+  type Distribution,
+  type Rating,
+} from "./materials/distribution";
+export { type FuseTotal } from "./materials/fuses";
+export { familyOfBody, type HolderTotal } from "./materials/holders";
+export { materialsOf, type Materials } from "./materials/materials";
+export { withEdits, type CableSubject } from "./model/cables";
+export {
+  feedOfCharger,
+  feedOfLoad,
+  hasCircuit,
+  hasLead,
+  mayShareInverter,
+  withLoadsMoved,
+  withoutBlock,
+} from "./model/feeds";
+export {
+  CHARGER_STARTS,
+  LOAD_STARTS,
+  startingFeed,
+  suitsBlock,
+} from "./model/starts";
 export { CHEMISTRY } from "./model/chemistry";
-export * from "./model/component";
-export * from "./model/defaults";
-export * from "./model/limits";
-export * from "./model/records";
-export * from "./wiring";
+export { CATEGORIES, type Category, type Component } from "./model/component";
+export {
+  BATTERY_DEFAULTS,
+  BLOCK_DEFAULTS,
+  CABLE_DEFAULTS,
+  CHARGER_DEFAULTS,
+  LOAD_DEFAULTS,
+  SYSTEM_DEFAULTS,
+} from "./model/defaults";
+export {
+  inRange,
+  MAX_BATTERY_ROWS,
+  MAX_BLOCKS,
+  MAX_CHARGERS,
+  MAX_LOADS,
+  MAX_NAME_LENGTH,
+  METRES_PER_FOOT,
+  RANGES,
+  type Range,
+} from "./model/limits";
+export {
+  CHARGER_TYPES,
+  CHEMISTRIES,
+  CIRCUIT_TYPES,
+  INSULATIONS,
+  LENGTH_UNITS,
+  LOAD_KINDS,
+  ROUTINGS,
+  SUPPLY_VOLTAGES,
+  VESSEL_TYPES,
+  VOLTAGES,
+  WIRE_STANDARDS,
+  type BankSettings,
+  type Battery,
+  type Block,
+  type Cable,
+  type Charger,
+  type Chemistry,
+  type Insulation,
+  type LengthUnit,
+  type Load,
+  type LoadKind,
+  type Plan,
+  type Supply,
+  type Surroundings,
+  type System,
+  type VesselType,
+  type Voltage,
+  type WireStandard,
+} from "./model/records";
+export { CUT_OFF_SHARE, SUPPLY_FACTOR } from "./wiring/currents";
+export { isSlow, type FuseChoice } from "./wiring/fuseChoice";
+export { type Links, type StringFuse } from "./wiring/links";
+export { SAFETY_FACTOR } from "./wiring/protection";
+export { type CircuitResult, type Run, type SizedCircuit } from "./wiring/run";
+export {
+  COPPER_RESISTIVITY,
+  INSULATION_C,
+  sizeOfComponent,
+  WIRE_LABELS,
+  WIRE_SIZES,
+  type WireSize,
+} from "./wiring/wires";
+export { type Branch } from "./wiring/wiring";

@@ -10,7 +10,13 @@ import { deviceStorage } from "./persistence/deviceStorage";
 import { planIn } from "./plans";
 import { settingsOf } from "./settings";
 
-export * from "./changes";
+export {
+  acceptAsComplete,
+  addPlan,
+  changePlan,
+  deleteSystem,
+  editSystem,
+} from "./changes";
 export type { Change, Data, Settings } from "./data";
 export { exampleVan } from "./example";
 export { copyOfPlan, newRow, newSystem } from "./newRecords";

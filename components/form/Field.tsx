@@ -16,7 +16,7 @@ import {
   type TextInputProps,
 } from "react-native";
 import { Hint, Line, Stack } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { FONTS } from "utils/fonts";
 import { CORNERS, usePalette } from "utils/theme";
@@ -142,9 +142,9 @@ export function Field({
         ]}
       />
       {unit ? (
-        <Type tone="muted" aria-hidden style={styles.unit}>
+        <ThemedText tone="muted" aria-hidden style={styles.unit}>
           {unit}
-        </Type>
+        </ThemedText>
       ) : null}
     </View>
   );
@@ -173,7 +173,7 @@ export function Field({
       )}
       {slider}
       {shownError ? (
-        <Type
+        <ThemedText
           look="small"
           tone="error"
           role="alert"
@@ -181,9 +181,9 @@ export function Field({
           id={errorId}
         >
           {shownError}
-        </Type>
+        </ThemedText>
       ) : null}
-      {readAs ? <Type look="label">{readAs}</Type> : null}
+      {readAs ? <ThemedText look="label">{readAs}</ThemedText> : null}
       {hint ? <Hint>{hint}</Hint> : null}
     </Stack>
   );

@@ -6,7 +6,7 @@ import {
   useWindowDimensions,
   type TextInputProps,
 } from "react-native";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 
 const LEAST_INLINE_WIDTH = 130;
 /** TalkBack reads a filled field's text in place of its own label, but still reads a caption that it points to. */
@@ -43,7 +43,7 @@ export function FieldCaption({
     ) : null;
   }
   return (
-    <Type
+    <ThemedText
       look="label"
       {...(NAMES_THE_INPUT ? { nativeID: id } : { "aria-hidden": true })}
       style={
@@ -54,7 +54,7 @@ export function FieldCaption({
       {NAMES_THE_INPUT && (
         <Text style={styles.spokenOnly}>{inBrackets(unit)}</Text>
       )}
-    </Type>
+    </ThemedText>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { keepTogether } from "utils/keepTogether";
 import { CORNERS, PaletteContext, PALETTES, usePalette } from "utils/theme";
 
@@ -13,7 +13,7 @@ export function BriefAnswer({ text }: { text: string }): ReactElement {
   return (
     <PaletteContext value={PALETTES.dark}>
       <View testID="brief-answer" style={[styles.card, { backgroundColor }]}>
-        <Type
+        <ThemedText
           look="label"
           centred
           numberOfLines={2}
@@ -21,7 +21,7 @@ export function BriefAnswer({ text }: { text: string }): ReactElement {
           maxFontSizeMultiplier={MOST_FONT_SCALE}
         >
           {keepTogether(text)}
-        </Type>
+        </ThemedText>
       </View>
     </PaletteContext>
   );

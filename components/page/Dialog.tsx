@@ -1,10 +1,10 @@
 import { useLayoutEffect, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { useTapGuard } from "components/doubleTap";
 import { Card } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { GUTTER, usePalette } from "utils/theme";
 import type { Question } from "./messages";
@@ -49,17 +49,17 @@ export function Dialog({
           ]}
         >
           <ScrollView contentContainerStyle={styles.content}>
-            <Type ref={heading} look="heading" role="heading" centred>
+            <ThemedText ref={heading} look="heading" role="heading" centred>
               {title}
-            </Type>
+            </ThemedText>
             {text ? (
-              <Type tone="muted" centred>
+              <ThemedText tone="muted" centred>
                 {text}
-              </Type>
+              </ThemedText>
             ) : null}
             {answers.map(({ label, value, look }, index) =>
               look ? (
-                <Pill
+                <ActionButton
                   key={index}
                   label={label}
                   look={look}
@@ -67,11 +67,11 @@ export function Dialog({
                 />
               ) : (
                 <Card key={index} onPress={() => settle(value)}>
-                  <Type look="strong">{label}</Type>
+                  <ThemedText look="strong">{label}</ThemedText>
                 </Card>
               ),
             )}
-            <Pill
+            <ActionButton
               label={dismissLabel ?? t("common.cancel")}
               look="quiet"
               onPress={dismiss}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View, type Text } from "react-native";
 import { IconButton } from "components/buttons";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { GUTTER, TOUCH_SIZE } from "utils/theme";
 
@@ -38,7 +38,7 @@ export function TitleBar({
           )}
         </View>
       )}
-      <Type
+      <ThemedText
         ref={titleRef}
         look={
           isHome ? "title" : title.length > LONG_TITLE ? "label" : "heading"
@@ -49,7 +49,7 @@ export function TitleBar({
         style={[isHome && styles.home, Boolean(banner) && styles.covered]}
       >
         {title}
-      </Type>
+      </ThemedText>
       {banner ? <View style={styles.banner}>{banner}</View> : null}
       <View style={[styles.side, styles.end]}>
         {actions}

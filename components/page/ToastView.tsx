@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
-import { IconButton, Pill } from "components/buttons";
+import { IconButton, ActionButton } from "components/buttons";
 import { Icon } from "components/Icon";
 import { Line } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { CORNERS, GUTTER, PaletteContext, PALETTES } from "utils/theme";
 import { hideToast, useToast, type Toast } from "./toast";
@@ -52,13 +52,13 @@ function Shown({ toast }: { toast: Toast }): ReactElement {
             size={20}
             tone={isError ? "error" : "accent"}
           />
-          <Type look="small" style={styles.text}>
+          <ThemedText look="small" style={styles.text}>
             {text}
-          </Type>
+          </ThemedText>
         </Line>
         <Line gap={0}>
           {action && (
-            <Pill
+            <ActionButton
               compact
               look="outlined"
               label={action.label}

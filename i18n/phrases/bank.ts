@@ -15,7 +15,6 @@ import {
 import { componentName } from "./components";
 
 export { gapText, shortfallAdvice } from "./bankFindings";
-export * from "./bankWorking";
 
 export function unitText(
   words: Words,

@@ -1,6 +1,6 @@
 import { createElement, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
 import { Page } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
@@ -28,7 +28,10 @@ export function LaterScreen<Name extends LaterRoute>(
       onBack={props.navigation.goBack}
       footer={
         hasFailed && (
-          <Pill label={t("common.tryAgain")} onPress={laterScreens.load} />
+          <ActionButton
+            label={t("common.tryAgain")}
+            onPress={laterScreens.load}
+          />
         )
       }
     >

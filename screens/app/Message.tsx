@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
 import { pageStyles } from "components/page/Page";
 import { usePalette } from "utils/theme";
@@ -9,7 +9,7 @@ import { usePalette } from "utils/theme";
 interface MessageProps {
   title: string;
   text: string;
-  action?: ComponentProps<typeof Pill>;
+  action?: ComponentProps<typeof ActionButton>;
 }
 
 /** A whole screen that needs no navigator. */
@@ -19,7 +19,7 @@ export function Message({ title, text, action }: MessageProps): ReactElement {
     <SafeAreaView role="main" style={{ flex: 1, backgroundColor }}>
       <ScrollView contentContainerStyle={pageStyles.content}>
         <EmptyState icon="note" title={title} text={text} level={1} />
-        {action && <Pill {...action} />}
+        {action && <ActionButton {...action} />}
       </ScrollView>
     </SafeAreaView>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Card, Divider } from "components/layout";
 import { Row } from "components/Row";
 import { Choice } from "components/Segments";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { facts, systemText, useWords, type Words } from "i18n";
 import type { Plan } from "sizing";
 import type { Arrival } from "store/importing";
@@ -41,9 +41,9 @@ export function ArrivalCard({
         title={plan.system.name}
         detail={contentsOf(words, plan)}
       >
-        <Type look="label" tone={tones[standing]}>
+        <ThemedText look="label" tone={tones[standing]}>
           {t(`backup.standings.${standing}`)}
-        </Type>
+        </ThemedText>
       </Row>
       {arrival.standing === "differs" && (
         <>

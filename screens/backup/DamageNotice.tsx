@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Stack } from "components/layout";
 import { Notice } from "components/Notice";
 import { confirm } from "components/page/messages";
@@ -52,16 +52,16 @@ function Damage(): ReactElement {
       )}
     >
       <Stack gap={8}>
-        <Pill compact label={t("damage.restore")} onPress={restore} />
+        <ActionButton compact label={t("damage.restore")} onPress={restore} />
         {hasText && (
-          <Pill
+          <ActionButton
             compact
             look="quiet"
             label={t("damage.saveText")}
             onPress={saveText}
           />
         )}
-        <Pill
+        <ActionButton
           compact
           look="quiet"
           label={discardLabel}

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { FlatList } from "react-native";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Hint, Stack } from "components/layout";
 import { Page, pageStyles } from "components/page/Page";
 import { Toggle } from "components/Toggle";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { facts, useWords } from "i18n";
 import { reportOn, saveUndoably } from "screens/editing/save";
 import { archive, useStore, type Data } from "store";
@@ -83,7 +83,7 @@ export function ImportPreview({
   const header = (
     <Stack>
       <Stack gap={2}>
-        <Type look="strong">{fileName}</Type>
+        <ThemedText look="strong">{fileName}</ThemedText>
         <Hint>
           {facts(
             t("backup.systems", { count: arrivals.length }),
@@ -116,9 +116,13 @@ export function ImportPreview({
       onClose={onClose}
       footer={
         count > 0 || takesSettings ? (
-          <Pill label={t("backup.import")} onPress={run} />
+          <ActionButton label={t("backup.import")} onPress={run} />
         ) : (
-          <Pill look="quiet" label={t("backup.nothingNew")} onPress={onClose} />
+          <ActionButton
+            look="quiet"
+            label={t("backup.nothingNew")}
+            onPress={onClose}
+          />
         )
       }
     >

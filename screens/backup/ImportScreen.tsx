@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Hint } from "components/layout";
 import { Notice } from "components/Notice";
 import { Page } from "components/page/Page";
@@ -57,7 +57,9 @@ export function ImportScreen({
       title={t("backup.open")}
       onClose={navigation.goBack}
       footer={
-        !isReading && <Pill label={t("backup.choose")} onPress={openFile} />
+        !isReading && (
+          <ActionButton label={t("backup.choose")} onPress={openFile} />
+        )
       }
     >
       <Scroll>

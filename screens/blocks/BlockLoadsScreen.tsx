@@ -4,7 +4,7 @@ import { QuietLink } from "components/buttons";
 import { Icon } from "components/Icon";
 import { Hint, Stack } from "components/layout";
 import { Row } from "components/Row";
-import { Tap } from "components/Tap";
+import { Touchable } from "components/Touchable";
 import { facts, feedName, useWords } from "i18n";
 import { EditorPage } from "screens/editing/EditorPage";
 import { useEditor } from "screens/editing/useEditor";
@@ -65,7 +65,7 @@ function BlockLoads({
       <Hint>{t(loads.length > 0 ? "blockLoads.hint" : "blockLoads.none")}</Hint>
       <Stack gap={4}>
         {loads.map((load) => (
-          <Tap
+          <Touchable
             key={load.id}
             role="checkbox"
             aria-checked={isOn(load)}
@@ -85,7 +85,7 @@ function BlockLoads({
                 />
               }
             />
-          </Tap>
+          </Touchable>
         ))}
       </Stack>
       {small.length > 1 && (

@@ -4,8 +4,8 @@ import { Figure } from "components/Figure";
 import { Icon } from "components/Icon";
 import { AnswerCard, Card, Divider, Hint, Line, Wrap } from "components/layout";
 import { FindingLine } from "components/Notice";
-import { Tap } from "components/Tap";
-import { Type } from "components/Type";
+import { Touchable } from "components/Touchable";
+import { ThemedText } from "components/ThemedText";
 import {
   cablesText,
   fuseLabel,
@@ -66,7 +66,7 @@ function Verdict({
   const { t } = useWords();
   const { fontScale } = useWindowDimensions();
   return (
-    <Tap onPress={onPress} style={styles.verdict}>
+    <Touchable onPress={onPress} style={styles.verdict}>
       <View style={{ flexGrow: 1, flexBasis: LEAST_REASON_WIDTH * fontScale }}>
         {circuit.status !== "ok" || !circuit.chosenSize ? (
           <FindingLine findings={circuit.findings} />
@@ -81,12 +81,12 @@ function Verdict({
         )}
       </View>
       <Line gap={0}>
-        <Type look="label" tone="accent">
+        <ThemedText look="label" tone="accent">
           {t("working.open")}
-        </Type>
+        </ThemedText>
         <Icon name="next" size={20} tone="accent" />
       </Line>
-    </Tap>
+    </Touchable>
   );
 }
 

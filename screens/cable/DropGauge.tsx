@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Bar } from "components/Bar";
 import { Line, Stack, Wrap } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { facts, useWords } from "i18n";
 import type { CircuitResult, Finding } from "sizing";
 import { usePalette } from "utils/theme";
@@ -28,19 +28,19 @@ export function DropGauge({
     <Stack gap={6}>
       <Wrap style={styles.line}>
         <Line>
-          <Type look="caps" tone="muted">
+          <ThemedText look="caps" tone="muted">
             {t("circuit.drop")}
-          </Type>
-          <Type look="strong">{dropText(words, circuit)}</Type>
+          </ThemedText>
+          <ThemedText look="strong">{dropText(words, circuit)}</ThemedText>
         </Line>
-        <Type look="caption" tone="muted">
+        <ThemedText look="caption" tone="muted">
           {circuit &&
             facts(
               t("circuit.limit", { limit: percent(circuit.run.limitPct) }),
               circuit.totalDropPct !== null &&
                 t("circuit.total", { drop: percent(circuit.totalDropPct) }),
             )}
-        </Type>
+        </ThemedText>
       </Wrap>
       <Bar
         height={8}

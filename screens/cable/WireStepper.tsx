@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "components/buttons";
 import { Fill, Hint, Wrap } from "components/layout";
-import { Tap } from "components/Tap";
-import { Type } from "components/Type";
+import { Touchable } from "components/Touchable";
+import { ThemedText } from "components/ThemedText";
 import { facts, reachText, useWords } from "i18n";
 import { useStableCallback } from "utils/useStableCallback";
 import type { CableForm } from "./cableForm";
@@ -41,11 +41,11 @@ function Link({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Tap onPress={onPress} style={styles.link}>
-      <Type look="label" tone="accent">
+    <Touchable onPress={onPress} style={styles.link}>
+      <ThemedText look="label" tone="accent">
         {label}
-      </Type>
-    </Tap>
+      </ThemedText>
+    </Touchable>
   );
 }
 
@@ -69,7 +69,7 @@ export function WireStepper({
       <View style={styles.steps}>
         <Fill>
           {given ? (
-            <Type look="small" aria-live="polite">
+            <ThemedText look="small" aria-live="polite">
               {facts(
                 t(
                   given.cables > 1 ? "ownWire.eachCarries" : "ownWire.carries",
@@ -81,7 +81,7 @@ export function WireStepper({
                   length: reachText(words, given, draft.plan.system.lengthUnit),
                 }),
               )}
-            </Type>
+            </ThemedText>
           ) : (
             <Hint>{t("ownWire.prompt")}</Hint>
           )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AnswerCard, Hint, Wrap } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { DASH, facts, useWords, type Words } from "i18n";
 import { CableAnswer } from "screens/cable/CableAnswer";
 import type { CableForm } from "screens/cable/cableForm";
@@ -38,10 +38,10 @@ export function ChargerAnswer({
   const { t } = useWords();
   const perDay = (
     <Wrap gap={8} style={styles.perDay}>
-      <Type look="caps" tone="muted">
+      <ThemedText look="caps" tone="muted">
         {t("chargers.perDay")}
-      </Type>
-      <Type look="strong">{charged}</Type>
+      </ThemedText>
+      <ThemedText look="strong">{charged}</ThemedText>
     </Wrap>
   );
   return lead ? (

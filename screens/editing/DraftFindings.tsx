@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement } from "react";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Notice } from "components/Notice";
 import { useWords } from "i18n";
 import { FixableFindings } from "screens/fixes/FixableFindings";
@@ -42,7 +42,7 @@ export function DraftFindings({
           title={t("editing.alsoChanges")}
           text={waiting.label}
         >
-          <Pill
+          <ActionButton
             compact
             look="quiet"
             label={t("editing.takeBack")}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { FormScroll } from "components/form/FormScroll";
 import { BriefAnswer } from "components/page/BriefAnswer";
 import { useKeyboardHeight } from "components/page/keyboard";
@@ -85,7 +85,7 @@ export function EditorPage({
       sheet={sheet}
       footer={
         onSave && (
-          <Pill
+          <ActionButton
             label={saveLabel ?? t("common.save")}
             look={saveLook}
             onPress={onSave}

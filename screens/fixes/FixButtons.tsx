@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactElement } from "react";
 import { components } from "catalog";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Hint } from "components/layout";
 import {
   beyondFixText,
@@ -63,7 +63,7 @@ export function FixButtons({
     return advice ? <Hint>{advice}</Hint> : null;
   }
   return offers.map(({ label, action, edit }, rank) => (
-    <Pill
+    <ActionButton
       key={rank}
       compact
       look="outlined"

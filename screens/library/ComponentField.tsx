@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { IconButton } from "components/buttons";
 import { Icon } from "components/Icon";
 import { Card, Fill, Line } from "components/layout";
-import { Tap } from "components/Tap";
-import { Type } from "components/Type";
+import { Touchable } from "components/Touchable";
+import { ThemedText } from "components/ThemedText";
 import { componentName, useWords } from "i18n";
 import type { Component } from "sizing";
 import { useStableCallback } from "utils/useStableCallback";
@@ -28,15 +28,15 @@ export function ComponentField({
   return (
     <Card style={styles.card}>
       <Line gap={0}>
-        <Tap onPress={pick} style={styles.pick}>
+        <Touchable onPress={pick} style={styles.pick}>
           <Fill>
-            <Type look="label">{label}</Type>
-            <Type look="small" tone={component ? "ink" : "muted"}>
+            <ThemedText look="label">{label}</ThemedText>
+            <ThemedText look="small" tone={component ? "ink" : "muted"}>
               {component ? componentName(component) : t("library.none")}
-            </Type>
+            </ThemedText>
           </Fill>
           {!component && <Icon name="next" tone="muted" />}
-        </Tap>
+        </Touchable>
         {component && (
           <IconButton
             icon="close"

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Keyboard, Linking } from "react-native";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Card, Hint, Wrap } from "components/layout";
 import { offerInToast, showToast } from "components/page/toast";
 import { Row } from "components/Row";
@@ -61,7 +61,7 @@ export function ComponentRow({
       </Row>
       <Wrap gap={8}>
         {/* Offline it only looks disabled, so that a tap can say why. */}
-        <Pill
+        <ActionButton
           compact
           grow
           look={isOffline ? "unavailable" : "outlined"}
@@ -70,7 +70,7 @@ export function ComponentRow({
           onPress={buy}
         />
         {!isBuyOnly && (
-          <Pill
+          <ActionButton
             compact
             grow
             look="outlined"

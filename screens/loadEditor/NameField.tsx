@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { deviceName, searchDevices, type Device } from "catalog/devices";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Field } from "components/form/Field";
 import { Icon } from "components/Icon";
 import { Hint, Line, Stack } from "components/layout";
-import { Tap } from "components/Tap";
-import { Type } from "components/Type";
+import { Touchable } from "components/Touchable";
+import { ThemedText } from "components/ThemedText";
 import { facts, useWords } from "i18n";
 import type { Draft } from "screens/editing/useDraft";
 import type { Load, Plan } from "sizing";
@@ -20,12 +20,12 @@ const MOST_OFFERS = 3;
 function ListLink({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useWords();
   return (
-    <Tap onPress={onPress} style={styles.link}>
+    <Touchable onPress={onPress} style={styles.link}>
       <Icon name="list" size={20} tone="accent" />
-      <Type look="label" tone="accent">
+      <ThemedText look="label" tone="accent">
         {t("devices.title")}
-      </Type>
-    </Tap>
+      </ThemedText>
+    </Touchable>
   );
 }
 
@@ -82,7 +82,7 @@ export function NameField({
       />
       <Line gap={6} style={styles.offers}>
         {offers.map((device) => (
-          <Pill
+          <ActionButton
             key={device.id}
             compact
             look="outlined"

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { deviceName, startUpOfferFor } from "catalog/devices";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Notice } from "components/Notice";
 import { facts, useWords } from "i18n";
 import type { Draft } from "screens/editing/useDraft";
@@ -38,7 +38,7 @@ export function StartUpOffer({
       about={deviceName(offer.device, language)}
       text={t("devices.startsHigher")}
     >
-      <Pill
+      <ActionButton
         compact
         look="outlined"
         label={t("devices.useStartUp", { figures })}

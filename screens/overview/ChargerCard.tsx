@@ -5,7 +5,7 @@ import { Icon } from "components/Icon";
 import { Card, Divider, Hint } from "components/layout";
 import { FindingLine } from "components/Notice";
 import { Fact, Row } from "components/Row";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { chargerName, componentName, facts, feedName, useWords } from "i18n";
 import { useShownDay } from "screens/planner/shownDay";
 import { chargedAhOf, hoursOn, type Charger, type Plan } from "sizing";
@@ -65,7 +65,7 @@ export function ChargerCard({
       )}
       {supply && (
         <>
-          <Type look="label">{t("chargers.fromStarter")}</Type>
+          <ThemedText look="label">{t("chargers.fromStarter")}</ThemedText>
           <CircuitFigures circuit={supply} />
         </>
       )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Bar } from "components/Bar";
 import { Figure } from "components/Figure";
 import { AnswerCard, Line, Wrap } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { DaySwitch, useShownDay } from "screens/planner/shownDay";
 import { sum, type Plan } from "sizing";
@@ -56,7 +56,7 @@ export function EnergyCard({ plan }: { plan: Plan }): ReactElement {
         {parts.map(({ name, share, color }) => (
           <Line key={color} gap={5}>
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <Type look="caption">{`${name} ${percent(share * 100, 0)}`}</Type>
+            <ThemedText look="caption">{`${name} ${percent(share * 100, 0)}`}</ThemedText>
           </Line>
         ))}
       </Wrap>

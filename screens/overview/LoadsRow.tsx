@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { QuietLink } from "components/buttons";
 import { Reveal } from "components/page/Reveal";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { problemsIn, type Finding, type LoadUse, type System } from "sizing";
 import { usePalette } from "utils/theme";
@@ -34,9 +34,14 @@ function Content({
   switch (row.kind) {
     case "heading":
       return (
-        <Type look="heading" role="heading" aria-level={2} style={styles.apart}>
+        <ThemedText
+          look="heading"
+          role="heading"
+          aria-level={2}
+          style={styles.apart}
+        >
           {t(`loads.group.${row.group}`)}
-        </Type>
+        </ThemedText>
       );
     case "shared": {
       const { block, circuit } = row;

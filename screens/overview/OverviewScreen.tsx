@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { IconButton, Pill } from "components/buttons";
+import { IconButton, ActionButton } from "components/buttons";
 import { Stack } from "components/layout";
 import { FindingLine } from "components/Notice";
 import { Page, pageStyles } from "components/page/Page";
@@ -53,9 +53,11 @@ function Overview({
     </>
   );
   const footer =
-    (tab === "loads" && <Pill label={t("loads.add")} onPress={addLoad} />) ||
+    (tab === "loads" && (
+      <ActionButton label={t("loads.add")} onPress={addLoad} />
+    )) ||
     (tab === "chargers" && (
-      <Pill label={t("chargers.add")} onPress={addCharger} />
+      <ActionButton label={t("chargers.add")} onPress={addCharger} />
     ));
 
   return (

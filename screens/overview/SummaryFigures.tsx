@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Figure } from "components/Figure";
 import { AnswerCard, Divider, Wrap } from "components/layout";
 import { StatusBadge } from "components/StatusBadge";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { facts, mustDeliverText, useWords } from "i18n";
 import {
   countOf,
@@ -66,9 +66,9 @@ function ChargeFigures({
         />
       </Wrap>
       {recharge && (
-        <Type look="caption" tone="muted">
+        <ThemedText look="caption" tone="muted">
           {t("summary.chargeAssumes")}
-        </Type>
+        </ThemedText>
       )}
       {recharge && usedDays.length > 0 && (
         <Wrap>

@@ -6,7 +6,7 @@ import { Card, Hint, Section } from "components/layout";
 import { FindingNotice } from "components/Notice";
 import { Scroll } from "components/page/Scroll";
 import { Row } from "components/Row";
-import { Tap } from "components/Tap";
+import { Touchable } from "components/Touchable";
 import { subjectName, useWords } from "i18n";
 import { FixButtons } from "screens/fixes/FixButtons";
 import { ExportButtons } from "screens/preview/ExportButtons";
@@ -89,7 +89,7 @@ export function SummaryTab({
       <Section title={t("summary.documents")}>
         {(["diagram", "parts"] as const).map((kind) => (
           <Card key={kind}>
-            <Tap
+            <Touchable
               onPress={() => navigation.navigate("Preview", { systemId, kind })}
             >
               <Row
@@ -98,7 +98,7 @@ export function SummaryTab({
                 detail={t("documents.preview")}
                 end={<Icon name="next" tone="muted" />}
               />
-            </Tap>
+            </Touchable>
             <ExportButtons plan={plan} kind={kind} />
           </Card>
         ))}

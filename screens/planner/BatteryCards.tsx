@@ -6,7 +6,7 @@ import { Icon } from "components/Icon";
 import { Card, Section } from "components/layout";
 import { Reveal, useNewRowId } from "components/page/Reveal";
 import { Row } from "components/Row";
-import { Tap } from "components/Tap";
+import { Touchable } from "components/Touchable";
 import { batteryLines, useWords } from "i18n";
 import { showRefusal } from "screens/editing/save";
 import { FixableFindings } from "screens/fixes/FixableFindings";
@@ -34,7 +34,7 @@ export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
         return (
           <Reveal key={id} isNew={id === newId}>
             <Card>
-              <Tap
+              <Touchable
                 onPress={() =>
                   navigation.navigate("BatteryEditor", { systemId, id })
                 }
@@ -44,7 +44,7 @@ export function BatteryCards({ plan }: { plan: Plan }): ReactElement {
                   {...batteryLines(words, battery, findComponent(componentId))}
                   end={<Icon name="next" tone="muted" />}
                 />
-              </Tap>
+              </Touchable>
               <FixableFindings
                 plan={plan}
                 findings={findingsAbout(problems, { kind: "battery", id })}

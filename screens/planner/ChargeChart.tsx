@@ -10,7 +10,7 @@ import {
   Stack,
   Wrap,
 } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import {
   gapText,
   sentences,
@@ -62,7 +62,7 @@ function Key({
           strokeDasharray={dashes}
         />
       </Svg>
-      <Type look="caption">{label}</Type>
+      <ThemedText look="caption">{label}</ThemedText>
     </Line>
   );
 }
@@ -87,9 +87,9 @@ function Forecast({
     <>
       <Stack gap={2}>
         <Hint>{subject}</Hint>
-        <Type look="strong" tone={runsDown(forecast) ? "warning" : "ink"}>
+        <ThemedText look="strong" tone={runsDown(forecast) ? "warning" : "ink"}>
           {verdictText(words, forecast)}
-        </Type>
+        </ThemedText>
       </Stack>
       <ChargePlot forecast={forecast} />
       <Wrap style={styles.keys}>
@@ -142,7 +142,7 @@ export function ChargeChart({ plan }: { plan: Plan }): ReactElement {
         {advice ? (
           <>
             <Divider />
-            <Type look="small">{advice}</Type>
+            <ThemedText look="small">{advice}</ThemedText>
           </>
         ) : null}
         {shortfall && <FixButtons plan={plan} finding={shortfall} />}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { STEPS_PER_DAY, type ChargeForecast } from "sizing";
 import { usePalette } from "utils/theme";
@@ -53,14 +53,14 @@ export function ChargePlot({
       <View>
         <View style={styles.shares}>
           {[100, 50, 0].map((share) => (
-            <Type key={share} look="caption" tone="muted">
+            <ThemedText key={share} look="caption" tone="muted">
               {percent(share)}
-            </Type>
+            </ThemedText>
           ))}
         </View>
-        <Type look="caption" tone="muted">
+        <ThemedText look="caption" tone="muted">
           {t("planner.chart.day")}
-        </Type>
+        </ThemedText>
       </View>
       <View
         style={styles.fill}
@@ -101,7 +101,7 @@ export function ChargePlot({
           {days
             .filter((day) => (day - 1) % labelEvery === 0)
             .map((day) => (
-              <Type
+              <ThemedText
                 key={day}
                 look="caption"
                 tone="muted"
@@ -112,7 +112,7 @@ export function ChargePlot({
                 }}
               >
                 {day}
-              </Type>
+              </ThemedText>
             ))}
         </View>
       </View>

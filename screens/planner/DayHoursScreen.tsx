@@ -5,7 +5,7 @@ import { Field } from "components/form/Field";
 import { FieldPair } from "components/form/NumberField";
 import { useForm } from "components/form/useForm";
 import { AnswerCard, Hint, Wrap } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { recommendedText, useWords, type Words } from "i18n";
 import { EditorPage } from "screens/editing/EditorPage";
 import { RULES } from "screens/editing/rules";
@@ -72,7 +72,7 @@ function DaysAnswer({
           />
         ))}
       </Wrap>
-      <Type look="label">{verdict}</Type>
+      <ThemedText look="label">{verdict}</ThemedText>
     </AnswerCard>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Figure } from "components/Figure";
 import { AnswerCard, Divider, Fill, Hint, Line, Wrap } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { facts, mustDeliverText, useWords } from "i18n";
 import { energyKwh, heavyLoadsAhOf, type Bank, type Plan } from "sizing";
 import { bankEvaluationOf } from "store";
@@ -55,12 +55,12 @@ function HeavyLoadsOffer({
   return (
     <Line>
       <Fill>
-        <Type look="label" tone="warning">
+        <ThemedText look="label" tone="warning">
           {t("planner.heavyOffer", { capacity: words.ampHours(capacityAh) })}
-        </Type>
+        </ThemedText>
         <Hint>{t("planner.conditions.heavyLoadsHint")}</Hint>
       </Fill>
-      <Pill
+      <ActionButton
         compact
         look="outlined"
         label={t("planner.heavyAdopt")}
@@ -113,7 +113,7 @@ export function Headline({ plan }: { plan: Plan }): ReactElement {
         )}
       </Wrap>
       {otherDay && recommendedAh > 0 && (
-        <Type look="small">
+        <ThemedText look="small">
           {otherDay.bank.recommendedAh === recommendedAh
             ? t("days.sameSize")
             : t("days.decidedBy", {
@@ -121,7 +121,7 @@ export function Headline({ plan }: { plan: Plan }): ReactElement {
                 other: otherDay.name,
                 capacity: ampHours(otherDay.bank.recommendedAh),
               })}
-        </Type>
+        </ThemedText>
       )}
       {installedAh > 0 && <InstalledFigures bank={bank} />}
       {heavyLoadsAh !== null && (

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { NumberField } from "components/form/NumberField";
 import { Section } from "components/layout";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { facts, problemText, useWords } from "i18n";
 import { RULES } from "screens/editing/rules";
 import { hoursOn, type DailyHours, type DayIndex } from "sizing";
@@ -32,9 +32,11 @@ function TableLine({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
-      <Type style={[styles.grow, { flexBasis: LEAST_WIDTH.name * fontScale }]}>
+      <ThemedText
+        style={[styles.grow, { flexBasis: LEAST_WIDTH.name * fontScale }]}
+      >
         {name}
-      </Type>
+      </ThemedText>
       <View
         style={[styles.cells, { flexBasis: LEAST_WIDTH.cells * fontScale }]}
       >
@@ -102,9 +104,9 @@ export function HoursTable<Row extends DailyHours & { id: string }>({
     <Section title={title}>
       <TableLine
         cell={(day) => (
-          <Type look="caps" tone="muted" aria-hidden>
+          <ThemedText look="caps" tone="muted" aria-hidden>
             {cells.dayNames[day]}
-          </Type>
+          </ThemedText>
         )}
       />
       {rows.map((row) => (

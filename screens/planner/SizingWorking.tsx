@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Divider, Hint, Stack } from "components/layout";
 import { Fact } from "components/Row";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import { lastingSteps, sizeSteps, useWords, type BankStep } from "i18n";
 import type { Plan } from "sizing";
 import { bankEvaluationOf } from "store";
@@ -26,7 +26,9 @@ export function SizingWorking({ plan }: { plan: Plan }): ReactElement {
       {lasting.length > 0 && (
         <>
           <Divider />
-          <Type look="strong">{words.t("planner.steps.lastsTitle")}</Type>
+          <ThemedText look="strong">
+            {words.t("planner.steps.lastsTitle")}
+          </ThemedText>
           <Steps steps={lasting} />
         </>
       )}

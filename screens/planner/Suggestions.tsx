@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { components } from "catalog";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Card, Hint, Section } from "components/layout";
 import { Row } from "components/Row";
 import { StatusBadge } from "components/StatusBadge";
-import { Type } from "components/Type";
+import { ThemedText } from "components/ThemedText";
 import {
   arrangementText,
   facts,
@@ -72,7 +72,7 @@ export function Suggestions({ plan }: { plan: Plan }): ReactElement {
         const action = isInstalled(suggestion, plan.batteries) ? (
           <StatusBadge status="ok" label={t("planner.applied")} />
         ) : (
-          <Pill
+          <ActionButton
             compact
             look="outlined"
             label={t("planner.apply")}
@@ -91,7 +91,7 @@ export function Suggestions({ plan }: { plan: Plan }): ReactElement {
               // A size to look for is no battery yet, so it cannot be stored.
               end={suggestion.source !== "lookFor" && action}
             />
-            <Type look="small">
+            <ThemedText look="small">
               {facts(
                 words.ampHours(suggestion.capacityAh),
                 amount(suggestion.energyKwh, "kWh", 1),
@@ -99,7 +99,7 @@ export function Suggestions({ plan }: { plan: Plan }): ReactElement {
                   amount(suggestion.weightKg, "kg", 0),
                 words.days(suggestion.daysReached),
               )}
-            </Type>
+            </ThemedText>
             {remarks ? <Hint>{remarks}</Hint> : null}
           </Card>
         );

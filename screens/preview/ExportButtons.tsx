@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { create } from "zustand";
-import { Pill } from "components/buttons";
+import { ActionButton } from "components/buttons";
 import { Hint, Line, Wrap } from "components/layout";
 import { showToast } from "components/page/toast";
 import type { DocumentRequest } from "documents/compose";
@@ -45,7 +45,7 @@ export function ExportButtons({
   }
 
   const button = (format: Format, label: string): ReactElement => (
-    <Pill
+    <ActionButton
       compact
       grow
       look={isRunning ? "unavailable" : "outlined"}

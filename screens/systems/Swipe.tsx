@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/Swipeable";
 import { Icon, type IconName } from "components/Icon";
-import { Tap } from "components/Tap";
-import { Type } from "components/Type";
+import { Touchable } from "components/Touchable";
+import { ThemedText } from "components/ThemedText";
 import { CORNERS, usePalette } from "utils/theme";
 
 export interface SwipeAction {
@@ -33,7 +33,7 @@ export function Swipe({ actions, children }: SwipeProps): ReactElement {
     actions.map(({ label, icon, tone, run }) => (
       <View key={label} style={styles.slot}>
         {isOpen && (
-          <Tap
+          <Touchable
             style={[styles.action, { backgroundColor: palette[`${tone}Wash`] }]}
             onPress={() => {
               row.close();
@@ -41,10 +41,10 @@ export function Swipe({ actions, children }: SwipeProps): ReactElement {
             }}
           >
             <Icon name={icon} tone={tone} />
-            <Type look="caption" tone={tone} centred>
+            <ThemedText look="caption" tone={tone} centred>
               {label}
-            </Type>
-          </Tap>
+            </ThemedText>
+          </Touchable>
         )}
       </View>
     ));

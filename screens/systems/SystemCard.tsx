@@ -5,7 +5,7 @@ import { Card } from "components/layout";
 import { ask } from "components/page/messages";
 import { Row } from "components/Row";
 import { StatusBadge } from "components/StatusBadge";
-import { Tap } from "components/Tap";
+import { Touchable } from "components/Touchable";
 import { facts, systemText, useWords, type Words } from "i18n";
 import { shareSystem } from "screens/backup/saveFile";
 import { confirmDelete, save, saveUndoably } from "screens/editing/save";
@@ -85,7 +85,7 @@ export const SystemCard = memo(function SystemCard({
 
   const card = (isOpen: boolean): ReactElement => (
     <Card gap={0} style={styles.card}>
-      <Tap onPress={() => isOpen || onOpen(systemId)} style={styles.open}>
+      <Touchable onPress={() => isOpen || onOpen(systemId)} style={styles.open}>
         <Row
           icon={system.vesselType}
           title={system.name}
@@ -96,7 +96,7 @@ export const SystemCard = memo(function SystemCard({
         >
           <PlanStatus plan={plan} />
         </Row>
-      </Tap>
+      </Touchable>
       <IconButton
         icon="menu"
         label={t("systems.actions", { name: system.name })}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { IconButton, Pill, QuietLink } from "components/buttons";
+import { IconButton, ActionButton, QuietLink } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
 import { Line, Stack } from "components/layout";
 import { Page } from "components/page/Page";
@@ -51,7 +51,7 @@ export function SystemsScreen({
     </>
   );
   const quickCheck = (
-    <Pill
+    <ActionButton
       compact
       look="quiet"
       label={t("systems.quickCheck")}
@@ -61,7 +61,7 @@ export function SystemsScreen({
   const start = (
     <>
       <Stack gap={8}>
-        <Pill label={t("systems.create")} onPress={create} />
+        <ActionButton label={t("systems.create")} onPress={create} />
         {quickCheck}
       </Stack>
       <Line gap={0} style={styles.links}>

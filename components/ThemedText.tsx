@@ -7,7 +7,7 @@ import { usePalette } from "utils/theme";
 export type Tone =
   "ink" | "muted" | "accent" | "onAccent" | "warning" | "error";
 
-interface TypeProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   look?: keyof typeof LOOKS;
   tone?: Tone;
   centred?: boolean;
@@ -15,14 +15,14 @@ interface TypeProps extends TextProps {
 }
 
 /** All of the app's text. */
-export function Type({
+export function ThemedText({
   look = "body",
   tone = "ink",
   centred,
   style,
   children,
   ...rest
-}: TypeProps): ReactElement {
+}: ThemedTextProps): ReactElement {
   const color = usePalette()[tone];
   const isProse = look === "small" || look === "caption";
   return (

@@ -14,7 +14,7 @@ import {
 import { TOUCH_SIZE } from "utils/theme";
 import { useTapGuard } from "./doubleTap";
 
-interface TapProps extends Pick<
+interface TouchableProps extends Pick<
   PressableProps,
   "aria-label" | "aria-checked" | "aria-selected" | "aria-expanded" | "testID"
 > {
@@ -28,13 +28,13 @@ interface TapProps extends Pick<
 }
 
 /** Everything that can be tapped. Its text is its name, unless it has an `aria-label`. */
-export function Tap({
+export function Touchable({
   role = "button",
   onPress,
   repeats = role !== "button",
   style,
   ...rest
-}: TapProps): ReactElement {
+}: TouchableProps): ReactElement {
   const busy = useRef(false);
   const guard = useTapGuard(repeats);
 
