@@ -77,6 +77,7 @@ export {
   type Subject,
   type WiringFinding,
 } from "./findings";
+export { getOrCompute } from "./getOrCompute";
 export { groupBy } from "./groupBy";
 export { fixesFor, type Fix } from "./fixes/fixes";
 export type { FixStep } from "./fixes/candidates";
@@ -122,6 +123,7 @@ export {
   MAX_CHARGERS,
   MAX_LOADS,
   MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
   METRES_PER_FOOT,
   RANGES,
   type Range,

@@ -37,7 +37,11 @@ export function withIds(plan: Plan, nextId: () => string): Plan {
     system: {
       ...system,
       id: systemId,
-      blocks: system.blocks.map((each) => ({ ...each, id: renamed(each.id) })),
+      blocks: system.blocks.map((each) => ({
+        ...each,
+        id: renamed(each.id),
+        feed: renamed(each.feed),
+      })),
     },
     loads: loads.map((load) => ({
       ...load,

@@ -2,6 +2,7 @@ import { components } from "catalog";
 import {
   evaluate,
   evaluateBank,
+  getOrCompute,
   groupBy,
   type BankEvaluation,
   type Evaluation,
@@ -24,9 +25,9 @@ function rowsOf<Kind extends Row>(
   rows: readonly Kind[],
   systemId: string,
 ): readonly Kind[] {
-  const bySystem =
-    groups.get(rows) ?? groupBy<Row>(rows, (row) => row.systemId);
-  groups.set(rows, bySystem);
+  const bySystem = getOrCompute(groups, rows, () =>
+    groupBy<Row>(rows, (row) => row.systemId),
+  );
   return (bySystem.get(systemId) as readonly Kind[] | undefined) ?? NO_ROWS;
 }
 
@@ -61,18 +62,16 @@ export function plansIn(data: Data): Map<string, Plan> {
 
 /** The part of a plan's evaluation that the planner shows. Sizing the wires too would slow each step of a slider. */
 export function bankEvaluationOf(plan: Plan): BankEvaluation {
-  const evaluation =
-    bankEvaluations.get(plan) ?? evaluateBank(plan, components);
-  bankEvaluations.set(plan, evaluation);
-  return evaluation;
+  return getOrCompute(bankEvaluations, plan, () =>
+    evaluateBank(plan, components),
+  );
 }
 
 /** The one evaluation of a plan that every screen and document shows. */
 export function evaluationOf(plan: Plan): Evaluation {
-  const evaluation =
-    evaluations.get(plan) ?? evaluate(plan, components, bankEvaluationOf(plan));
-  evaluations.set(plan, evaluation);
-  return evaluation;
+  return getOrCompute(evaluations, plan, () =>
+    evaluate(plan, components, bankEvaluationOf(plan)),
+  );
 }
 
 export function dataOf({ system, ...rows }: Plan): Data {

@@ -14,8 +14,6 @@ import {
 } from "sizing";
 import { componentName } from "./components";
 
-export { gapText, shortfallAdvice } from "./bankFindings";
-
 export function unitText(
   words: Words,
   unit: Pick<Battery, "chemistry" | "unitVoltage" | "unitAh">,

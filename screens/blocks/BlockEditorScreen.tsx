@@ -79,7 +79,10 @@ function BlockEditor({
       onSave={save}
     >
       <Field label={t("common.name")} {...form.name()} />
-      <CableFields cable={cable} hint={t(`blockEditor.lengthHint.${feed}`)} />
+      <CableFields
+        cable={cable}
+        hint={t(`blockEditor.lengthHint.${feed === "battery" ? feed : "bus"}`)}
+      />
       <DraftFindings draft={editor} findings={circuit?.findings ?? null} />
       <FeedChoice
         plan={plan}
@@ -107,7 +110,10 @@ function BlockEditor({
             editor.remove(
               stored.name,
               count > 0
-                ? t(`blockEditor.loadsGoTo.${stored.feed}`, { count })
+                ? t(
+                    `blockEditor.loadsGoTo.${stored.feed === "battery" ? "battery" : "bus"}`,
+                    { count },
+                  )
                 : undefined,
             )
           }

@@ -30,7 +30,8 @@ export function SharedCableCard({
         circuit && words.amps(circuit.run.currentA),
         lengthOneWayM !== null &&
           words.length(lengthOneWayM, system.lengthUnit),
-        block && t(`loads.blockFed.${block.feed}`),
+        block &&
+          t(`loads.blockFed.${block.feed === "battery" ? "battery" : "bus"}`),
       )}
       circuit={circuit}
       findings={circuit?.findings ?? []}

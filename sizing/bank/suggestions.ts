@@ -101,6 +101,7 @@ function arrange(
       seriesCount,
       parallelCount,
       dodPct: demand.dodPct,
+      owned: false,
     },
     units,
     capacityAh,

@@ -36,6 +36,16 @@ export interface Component {
   chargerType?: ChargerType;
   /** A fixed charging voltage, where the maker states one. */
   chargingV?: number;
+  /** A charger's fuse on the battery's side, and a DC-DC charger's on the starter battery's. */
+  makerFuseA?: number;
+  supplyFuseA?: number;
+  /** The starter battery that a DC-DC charger is made for. */
+  inputV?: number;
+  /** The thickest wire that a charger's terminals take. */
+  terminalMm2?: number;
+  /** What a solar controller takes from its panels. */
+  maxInputV?: number;
+  maxInputA?: number;
   systemVoltages?: readonly number[];
   needsExternalBms?: boolean;
   parallelOnly?: boolean;

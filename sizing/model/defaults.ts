@@ -9,12 +9,17 @@ export const CABLE_DEFAULTS: Cable = {
   makerFuseA: null,
   insulation: null,
   cables: 1,
+  leastWire: null,
   ownWire: null,
+  ownFuseA: null,
+  installed: false,
+  number: null,
   wireComponentId: null,
   fuseComponentId: null,
 };
 
 export const SYSTEM_DEFAULTS = {
+  note: "",
   voltage: 12,
   vesselType: "campervan",
   defaultDropPct: 3,
@@ -39,12 +44,15 @@ export const SYSTEM_DEFAULTS = {
 export const BLOCK_DEFAULTS = {
   ...CABLE_DEFAULTS,
   feed: "bus",
+  converter: null,
 } satisfies Partial<Block>;
 
 export const LOAD_DEFAULTS = {
   ...CABLE_DEFAULTS,
   kind: "dc",
   peakW: null,
+  madeForV: null,
+  deviceId: null,
   hoursPerDay: 1,
   otherHoursPerDay: null,
   dutyPct: 100,
@@ -59,6 +67,7 @@ export const BATTERY_DEFAULTS = {
   parallelCount: 1,
   maxDischargeA: null,
   shortCircuitA: null,
+  owned: false,
   componentId: null,
 } satisfies Partial<Battery>;
 
@@ -68,6 +77,8 @@ export const CHARGER_DEFAULTS = {
   hoursPerDay: 4,
   otherHoursPerDay: null,
   panelW: null,
+  array: null,
+  limited: false,
   feed: "bus",
   supply: null,
   enabled: true,

@@ -11,6 +11,7 @@ export const MAX_BLOCKS = 12;
 export const MAX_CHARGERS = 20;
 export const MAX_BATTERY_ROWS = 20;
 export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 500;
 /** What a blade fuse block takes in one circuit, and in all. */
 export const BLOCK_CIRCUIT_A = 30;
 export const BLOCK_TOTAL_A = 100;
@@ -21,6 +22,12 @@ export const RANGES = {
   powerW: { min: 0, max: 100_000, aboveMin: true },
   idleW: { min: 0, max: 100_000 },
   currentA: { min: 0, max: 2000, aboveMin: true },
+  ownFuseA: { min: 0, max: 2400 },
+  cableNumber: { min: 1, max: 999, whole: true },
+  panelV: { min: 0, max: 300, aboveMin: true },
+  panelA: { min: 0, max: 50, aboveMin: true },
+  controllerV: { min: 0, max: 1000, aboveMin: true },
+  arrayColdestC: { min: -50, max: 25 },
   shortCircuitA: { min: 0, max: 100_000, aboveMin: true },
   cables: { min: 1, max: 4, whole: true },
   lengthM: { min: 0, max: 1000, aboveMin: true },

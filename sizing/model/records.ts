@@ -51,17 +51,47 @@ export interface Cable extends Surroundings {
   insulation: Insulation | null;
   /** Equal cables a pole. */
   cables: number;
+  /** The cables of a pole together have at least this size's area, and the app may go higher. */
+  leastWire: string | null;
   /** A size of either table, by its label. A library wire comes first. */
   ownWire: string | null;
+  /** The installed fuse or breaker, for split cables their sum. 0 is none. With it, the run counts as installed. */
+  ownFuseA: number | null;
+  /** Keeps a run installed whose fuse is to be replaced, and so has no `ownFuseA`. */
+  installed: boolean;
+  /** On screens, documents and labels. Null takes the lowest free one. */
+  number: number | null;
   wireComponentId: string | null;
   fuseComponentId: string | null;
 }
 
-/** A fuse block or breaker panel, with its feeder. */
+export interface Converter {
+  outputV: Voltage;
+  outputA: number;
+  idleW: number;
+}
+
+/** A fuse block, a breaker panel or a DC-DC converter, with its feeder. */
 export interface Block extends Cable {
   id: string;
   name: string;
-  feed: "bus" | "battery";
+  /** "bus", "battery" or another block's id. */
+  feed: string;
+  converter: Converter | null;
+}
+
+/** Equal panels, and their cable to the controller. The first four figures are from one panel's label. */
+export interface SolarArray extends Cable {
+  unitW: number;
+  vocV: number;
+  iscA: number;
+  seriesFuseA: number | null;
+  series: number;
+  strings: number;
+  coldestC: number;
+  /** These two are the controller's. */
+  maxInputV: number;
+  maxInputA: number | null;
 }
 
 /** A DC-DC charger's cable from the starter battery. */
@@ -82,6 +112,8 @@ export interface BankSettings {
 export interface System {
   id: string;
   name: string;
+  /** For the documents: client, installer, remarks. */
+  note: string;
   voltage: Voltage;
   vesselType: VesselType;
   defaultDropPct: number;
@@ -110,6 +142,10 @@ export interface Load extends Cable {
   currentA: number;
   /** The start-up or highest draw. It sizes wire and fuse, and never energy. */
   peakW: number | null;
+  /** The voltage that its figures are for. Null follows the feed. */
+  madeForV: Voltage | null;
+  /** The typical device that it started from. */
+  deviceId: string | null;
   hoursPerDay: number;
   /** On the second kind of day. Null for the same hours. */
   otherHoursPerDay: number | null;
@@ -133,6 +169,8 @@ export interface Battery {
   maxDischargeA: number | null;
   /** The maker's figure for one unit. */
   shortCircuitA: number | null;
+  /** It is there already. */
+  owned: boolean;
   componentId: string | null;
 }
 
@@ -144,8 +182,11 @@ export interface Charger extends Cable {
   outputV: number;
   hoursPerDay: number;
   otherHoursPerDay: number | null;
-  /** For solar: the panels behind the controller. */
+  /** For solar: the panels behind the controller. With an array, their sum. */
   panelW: number | null;
+  array: SolarArray | null;
+  /** For an alternator: a regulator limits its current or temperature. */
+  limited: boolean;
   enabled: boolean;
   /** "bus", "battery", or an inverter's id for an inverter/charger, which has no lead of its own. */
   feed: string;
