@@ -7,6 +7,7 @@ const LAYERS = [
   "documents",
   "components",
   "store",
+  "files",
   "catalog",
   "i18n",
   "utils",

@@ -1,4 +1,4 @@
-import type { ShareResult, Sharing } from "documents/export/sharing";
+import type { ShareResult, Sharing } from "files/sharing";
 
 /** Stands in for the share sheet, and remembers what it was given. */
 export function createLocalSharing(

@@ -4,9 +4,9 @@ import { printToFileAsync } from "expo-print";
 import type { DocumentRequest } from "documents/compose";
 import { htmlOf } from "documents/markup";
 import { paperFor, poster, type Poster } from "documents/pages";
+import { shareFile } from "files/shareFile";
+import type { Outcome, Sharing } from "files/sharing";
 import { fileNameOf, type Format } from "./fileName";
-import { shareFile } from "./shareFile";
-import type { Outcome, Sharing } from "./sharing";
 
 const MIME_TYPES: Record<Format, string> = {
   pdf: "application/pdf",

@@ -4,11 +4,11 @@ import { captureRef } from "react-native-view-shot";
 import type { DocumentRequest } from "documents/compose";
 import { Drawing } from "documents/Drawing";
 import { POSTER_COLUMN_WIDTH, type Poster } from "documents/pages";
+import { shareSheet } from "files/shareSheet";
+import type { Outcome } from "files/sharing";
 import { PAPER } from "utils/theme";
 import { exportFile } from "./exportFile";
 import type { Format } from "./fileName";
-import { shareSheet } from "./shareSheet";
-import type { Outcome } from "./sharing";
 
 export interface Exporter {
   run(request: DocumentRequest, format: Format): Promise<Outcome>;

@@ -2,9 +2,9 @@ import { getLocales } from "expo-localization";
 import type { DocumentRequest } from "documents/compose";
 import { htmlOf, svgOf } from "documents/markup";
 import { paperFor, poster } from "documents/pages";
-import { downloadBlob } from "./downloadBlob";
+import { downloadBlob } from "files/downloadBlob";
+import type { Outcome } from "files/sharing";
 import { fileNameOf } from "./fileName";
-import type { Outcome } from "./sharing";
 import type { Exporter } from "./useExporter";
 
 const FRAME_ID = "print-frame";

@@ -4,12 +4,9 @@ import { Hint } from "components/layout";
 import { Notice } from "components/Notice";
 import { Page } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
+import type { PickedFile } from "files/pickFile";
 import { useWords } from "i18n";
-import {
-  readBackup,
-  type PickedFile,
-  type Reading,
-} from "store/persistence/readBackup";
+import { readBackup, type Reading } from "store/persistence/readBackup";
 import type { ScreenProps } from "types";
 import { faultText } from "./faultText";
 import { ImportPreview } from "./ImportPreview";

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { create } from "zustand";
 import { hideToast, showToast } from "components/page/toast";
-import { pickFile } from "documents/export/pickFile";
+import { pickFile, type PickedFile } from "files/pickFile";
 import { useWords } from "i18n";
-import type { PickedFile } from "store/persistence/readBackup";
 
 export interface Opened {
   file: PickedFile | null;

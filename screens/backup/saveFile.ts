@@ -1,12 +1,8 @@
 import { ask } from "components/page/messages";
 import { showToast } from "components/page/toast";
-import { safeFileName } from "documents/export/fileName";
-import type { Outcome } from "documents/export/sharing";
-import {
-  saveTextInFolder,
-  shareText,
-  type TextFile,
-} from "documents/export/textFile";
+import { safeFileName } from "files/safeFileName";
+import type { Outcome } from "files/sharing";
+import { saveTextInFolder, shareText, type TextFile } from "files/textFile";
 import type { Words } from "i18n";
 import type { Plan } from "sizing";
 import { useStore, type Data } from "store";

@@ -1,3 +1,4 @@
+import type { PickedFile } from "files/pickFile";
 import {
   COLLECTIONS,
   mapCollections,
@@ -24,13 +25,6 @@ export const MAX_BACKUP_BYTES = 8_000_000;
 
 export type Reading =
   { data: Data; savedAt: Date | null; fault?: undefined } | { fault: Fault };
-
-export interface PickedFile {
-  name: string;
-  /** In bytes, where the device tells it. */
-  size: number | null;
-  text(): Promise<string>;
-}
 
 /** Results are looked up by id, and a feed is an id or one of two words. */
 const isUsableId = (id: string): boolean =>

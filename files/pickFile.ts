@@ -1,6 +1,12 @@
 import { getDocumentAsync } from "expo-document-picker";
-import type { PickedFile } from "store/persistence/readBackup";
 import { textOf } from "./pickedText";
+
+export interface PickedFile {
+  name: string;
+  /** In bytes, where the device tells it. */
+  size: number | null;
+  text(): Promise<string>;
+}
 
 /** Null if the user cancels. Any type is offered, since older Android calls JSON an octet stream. */
 export async function pickFile(): Promise<PickedFile | null> {
