@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo";
-import { archive } from "store";
+import { database } from "store";
 import App from "./App";
 
 // Storage answers while the first render is still being prepared.
-void archive.open();
+void database.open();
 registerRootComponent(App);

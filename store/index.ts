@@ -28,7 +28,7 @@ export { undoing } from "./undo";
 
 export const useStore = create<ArchiveState>(() => UNOPENED);
 
-export const archive = createArchive(deviceStorage, useStore.setState);
+export const database = createArchive(deviceStorage, useStore.setState);
 
 export function usePlan(systemId: string | undefined): Plan | null {
   return useStore((state) => planIn(state.data, systemId));

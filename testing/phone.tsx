@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { hideToast } from "components/page/toast";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
-import { addPlan, archive } from "store";
+import { addPlan, database } from "store";
 import { keyOf } from "store/persistence/format";
 import App from "../App";
 import { disk } from "./phoneDisk";
@@ -16,7 +16,7 @@ const startsWith = (name) => new RegExp(`^${name}`);
 async function launch() {
   hideToast();
   hideKeyboard();
-  await archive.open();
+  await database.open();
   render(<App />);
   await settle(500);
 }
@@ -25,8 +25,8 @@ async function launch() {
 export async function startApp(...plans) {
   jest.useFakeTimers();
   disk.wipe();
-  await archive.open();
-  for (const plan of plans) await archive.commit(addPlan(plan));
+  await database.open();
+  for (const plan of plans) await database.commit(addPlan(plan));
   await launch();
 }
 

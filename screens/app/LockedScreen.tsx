@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useWords } from "i18n";
-import { archive } from "store";
+import { database } from "store";
 import { Message } from "./Message";
 
 export function LockedScreen({
@@ -15,7 +15,7 @@ export function LockedScreen({
       text={t(`storage.${phase}Text`)}
       action={
         phase === "unreadable"
-          ? { label: t("common.tryAgain"), onPress: archive.open }
+          ? { label: t("common.tryAgain"), onPress: database.open }
           : undefined
       }
     />

@@ -5,7 +5,7 @@ import { Notice } from "components/Notice";
 import { confirm } from "components/page/messages";
 import { sentences, useWords } from "i18n";
 import { reportOn, save, showRefusal } from "screens/editing/save";
-import { acceptAsComplete, archive, useStore } from "store";
+import { acceptAsComplete, database, useStore } from "store";
 import { useOpenFile } from "./openFile";
 import { datedName, handOver } from "./saveFile";
 
@@ -29,12 +29,12 @@ function Damage(): ReactElement {
       ),
     };
     if (!(await confirm(discardLabel, question))) return;
-    if (await reportOn(words, archive.discardUnreadable()))
+    if (await reportOn(words, database.discardUnreadable()))
       await save(words, acceptAsComplete);
   }
 
   async function saveText(): Promise<void> {
-    const text = await archive.unreadableText().catch(() => null);
+    const text = await database.unreadableText().catch(() => null);
     if (text === null) return showRefusal(words, "locked");
     const name = datedName(t("damage.fileName"), "txt");
     if (await handOver(words, { name, mimeType: "text/plain", text }))

@@ -7,7 +7,7 @@ import { Toggle } from "components/Toggle";
 import { ThemedText } from "components/ThemedText";
 import { facts, useWords } from "i18n";
 import { reportOn, saveUndoably } from "screens/editing/save";
-import { archive, useStore, type Data } from "store";
+import { database, useStore, type Data } from "store";
 import { areEqual } from "store/equal";
 import { arrivalsIn, importing, type Arrival } from "store/importing";
 import { isCoveredBy } from "store/persistence/covered";
@@ -60,7 +60,7 @@ export function ImportPreview({
   const [isCovered, setCovered] = useState(false);
   useEffect(() => {
     if (isRestoring && !damaged.includes("systems"))
-      archive.unreadableText().then(
+      database.unreadableText().then(
         (text) => setCovered(isCoveredBy(text, file)),
         () => setCovered(false),
       );
@@ -76,7 +76,7 @@ export function ImportPreview({
       count > 0 ? t("backup.imported", { count }) : t("backup.settingsTaken");
     if (!(await saveUndoably(words, change, done))) return;
     if (offersDiscard && discards)
-      await reportOn(words, archive.discardUnreadable());
+      await reportOn(words, database.discardUnreadable());
     onImported();
   }
 

@@ -10,7 +10,7 @@ import {
 } from "components/page/toast";
 import type { Words } from "i18n";
 import {
-  archive,
+  database,
   MOST_IN_A_SYSTEM,
   settingsOf,
   undoing,
@@ -41,7 +41,7 @@ export function reportOn(words: Words, task: Promise<void>): Promise<boolean> {
 }
 
 export function save(words: Words, change: Change): Promise<boolean> {
-  return reportOn(words, archive.commit(change));
+  return reportOn(words, database.commit(change));
 }
 
 /** What the Undo on screen takes back, the latest step first. */
@@ -60,7 +60,7 @@ function offerUndo(
       steps.reduce((result, step) => step(result), data);
     change.restores = true;
     try {
-      await archive.commit(change);
+      await database.commit(change);
       showToast(t("undo.done"), false);
     } catch (error) {
       const { reason } = error as Refusal;
