@@ -10,6 +10,7 @@ interface FoldProps {
   summary?: string;
   /** Opens it, for a fold that hides a field with an error. */
   mustOpen?: boolean;
+  startsOpen?: boolean;
   children: ReactNode;
 }
 
@@ -17,9 +18,10 @@ export function Fold({
   title,
   summary,
   mustOpen,
+  startsOpen = false,
   children,
 }: FoldProps): ReactElement {
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setOpen] = useState(startsOpen);
   if (mustOpen && !isOpen) setOpen(true);
   return (
     <View>

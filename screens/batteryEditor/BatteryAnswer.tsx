@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Figure } from "components/Figure";
 import { AnswerCard, Hint, Wrap } from "components/layout";
 import { FindingLine } from "components/Notice";
+import { StringsSketch } from "components/StringsSketch";
 import {
   arrangementText,
   facts,
@@ -17,7 +18,6 @@ import {
   type Battery,
   type Finding,
 } from "sizing";
-import { BankSketch } from "./BankSketch";
 
 interface BatteryAnswerProps {
   /** Null while a figure of it is refused. */
@@ -68,7 +68,7 @@ export function BatteryAnswer({
           share="45%"
         />
       </Wrap>
-      <BankSketch arrangement={battery} />
+      <StringsSketch arrangement={battery} />
       <Hint>{summary}</Hint>
       <FindingLine findings={findings} />
     </AnswerCard>

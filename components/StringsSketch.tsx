@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import type { Arrangement } from "sizing";
 import { usePalette } from "utils/theme";
 
 const UNIT = { width: 26, height: 14, gapX: 10, gapY: 6 };
@@ -10,12 +9,12 @@ const HEIGHT = 56;
 /** Beyond these a unit would be a speck, so dashes stand for the rest. */
 const MOST_DRAWN = { series: 8, parallel: 4 };
 
-/** Units in series run across and parallel strings run down. */
-export function BankSketch({
+/** Batteries or panels: units in series run across, and parallel strings run down. */
+export function StringsSketch({
   arrangement: row,
 }: {
   /** Null keeps the room, so that the fields below stay where they are. */
-  arrangement: Arrangement | null;
+  arrangement: { seriesCount: number; parallelCount: number } | null;
 }): ReactElement {
   const palette = usePalette();
   if (!row) return <View style={styles.frame} />;
@@ -30,12 +29,13 @@ export function BankSketch({
   const outlines = { units: "", more: "" };
   let wires = `M0 ${height / 2}H${left}M${right} ${height / 2}h${LEAD}M${left} ${middleOf(0)}V${middleOf(down - 1)}M${right} ${middleOf(0)}V${middleOf(down - 1)}`;
   for (let string = 0; string < down; string++) {
-    wires += `M${left} ${middleOf(string)}H${right}`;
+    wires += `M${left} ${middleOf(string)}h${UNIT.gapX}`;
     for (let place = 0; place < across; place++) {
       const standsForMore =
         (place === across - 2 && row.seriesCount > across) ||
         (string === down - 2 && row.parallelCount > down);
       const x = left + UNIT.gapX + place * (UNIT.width + UNIT.gapX);
+      wires += `m${UNIT.width} 0h${UNIT.gapX}`;
       const y = middleOf(string) - UNIT.height / 2;
       outlines[standsForMore ? "more" : "units"] +=
         `M${x} ${y}h${UNIT.width}v${UNIT.height}h${-UNIT.width}z`;
@@ -66,7 +66,7 @@ export function BankSketch({
         {outlines.more !== "" && (
           <Path
             d={outlines.more}
-            fill={palette.answerCard}
+            fill="none"
             stroke={palette.accent}
             strokeDasharray="2 3"
           />
