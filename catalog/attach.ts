@@ -1,10 +1,12 @@
 import {
   matchingSeries,
   same,
+  SUPPLY_VOLTAGES,
   unitOfComponent,
   type Battery,
   type Charger,
   type Component,
+  type Supply,
   type Voltage,
 } from "sizing";
 
@@ -34,7 +36,26 @@ export function chargerFieldsOf(
     outputV: systemVoltages.includes(voltage)
       ? voltage
       : (systemVoltages.at(-1) ?? voltage),
+    // Never the fuse of the charger that was there before.
+    makerFuseA: component.makerFuseA ?? null,
   };
+}
+
+/** What a DC-DC charger asks of the starter battery's side. */
+export function supplyFieldsOf(component: Component): Partial<Supply> {
+  const voltage = SUPPLY_VOLTAGES.find((each) => each === component.inputV);
+  return {
+    ...(voltage && { voltage }),
+    makerFuseA: component.supplyFuseA ?? null,
+  };
+}
+
+/** What a solar controller takes from its panels. */
+export function arrayFieldsOf({
+  maxInputV,
+  maxInputA,
+}: Component): Partial<NonNullable<Charger["array"]>> {
+  return maxInputV ? { maxInputV, maxInputA: maxInputA ?? null } : {};
 }
 
 /** False once the figures are edited into another battery, which the parts list must not name as this component. */
@@ -49,14 +70,19 @@ export function isStillBattery(
   );
 }
 
-/** A charger may run below its rating, as a solar controller on a small panel does. */
+/** A charger may run below its ratings, as a solar controller on a small panel does. */
 export function isStillCharger(
   component: Component,
-  { type, outputA, outputV }: Charger,
+  { type, outputA, outputV, supply, array }: Charger,
 ): boolean {
+  const { inputV, maxInputV = Infinity, maxInputA = Infinity } = component;
   return (
     component.chargerType === type &&
     outputA <= (component.ratingA ?? 0) &&
-    (component.systemVoltages ?? []).includes(outputV)
+    (component.systemVoltages ?? []).includes(outputV) &&
+    (!supply || supply.voltage === (inputV ?? supply.voltage)) &&
+    (!array ||
+      (array.maxInputV <= maxInputV &&
+        (array.maxInputA ?? Infinity) <= maxInputA))
   );
 }

@@ -2,7 +2,7 @@ import type { Component } from "sizing";
 import products from "./products.json";
 
 /** Raise it with every change to products.json. Settings shows it. */
-export const CATALOG_VERSION = "2027.02";
+export const CATALOG_VERSION = "2027.03";
 
 // JSON has no literal types; catalog.test.ts checks each row's categories, chemistries and notes.
 export const components: readonly Component[] = products.map(
@@ -22,8 +22,10 @@ export function findComponent(id: string | null | undefined): Component | null {
 }
 
 export {
+  arrayFieldsOf,
   batteryFieldsOf,
   chargerFieldsOf,
   isStillBattery,
   isStillCharger,
+  supplyFieldsOf,
 } from "./attach";

@@ -1,4 +1,9 @@
-import { chargerFieldsOf, findComponent, isStillCharger } from "catalog";
+import {
+  chargerFieldsOf,
+  findComponent,
+  isStillCharger,
+  supplyFieldsOf,
+} from "catalog";
 import { nest, unnest, type Nested } from "components/form/nested";
 import { cableRules } from "screens/cable/cableForm";
 import { hoursRules } from "screens/editing/HoursFields";
@@ -86,6 +91,8 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
     );
   },
 
-  fieldsOf: (component, _values, { system }) =>
-    chargerFieldsOf(component, system.voltage),
+  fieldsOf: (component, _values, { system }) => ({
+    ...chargerFieldsOf(component, system.voltage),
+    ...nest("supply", supplyFieldsOf(component)),
+  }),
 };
