@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
+import { describedBy, FoldingHint, useControlHint } from "./form/hints";
 import { Hint, Stack } from "./layout";
 import { Touchable } from "./Touchable";
 import { ThemedText } from "./ThemedText";
@@ -25,11 +26,14 @@ function groupsOf<Value>(options: readonly Value[]): Value[][] {
   );
 }
 
+type Help = ReturnType<typeof useControlHint>;
+
 interface SegmentProps {
   label: string;
   isChosen: boolean;
   isTab: boolean;
   isChip: boolean;
+  help?: Help;
   onChoose: () => unknown;
 }
 
@@ -38,10 +42,14 @@ function Segment({
   isChosen,
   isTab,
   isChip,
+  help,
   onChoose,
 }: SegmentProps): ReactElement {
   const palette = usePalette();
-  const press = useStableCallback(() => (isChosen ? undefined : onChoose()));
+  const press = useStableCallback(() => {
+    help?.show();
+    return isChosen ? undefined : onChoose();
+  });
   const state = isTab
     ? ({ role: "tab", "aria-selected": isChosen } as const)
     : ({ role: "radio", "aria-checked": isChosen } as const);
@@ -51,6 +59,8 @@ function Segment({
   return (
     <Touchable
       {...state}
+      {...(help && isChosen && describedBy(help))}
+      onFocus={help?.show}
       onPress={press}
       style={isChip ? styles.chipTarget : styles.target}
     >
@@ -74,7 +84,8 @@ export function Segments<Value extends string | number>({
   value,
   onChange,
   asTabs = false,
-}: SegmentsProps<Value> & { asTabs?: boolean }): ReactElement {
+  help,
+}: SegmentsProps<Value> & { asTabs?: boolean; help?: Help }): ReactElement {
   const palette = usePalette();
   const asChips = options.length > MOST_IN_TRACK;
   const segment = (option: Value): ReactElement => (
@@ -84,6 +95,7 @@ export function Segments<Value extends string | number>({
       isChosen={option === value}
       isTab={asTabs}
       isChip={asChips}
+      help={help}
       onChoose={() => onChange(option)}
     />
   );
@@ -109,16 +121,19 @@ export function Segments<Value extends string | number>({
   );
 }
 
-/** Segments as a form field. */
+/** Segments as a form field. Its `detail` is always on show, and its `hint` once it has been used. */
 export function Choice<Value extends string | number>({
+  detail,
   hint,
   ...props
-}: SegmentsProps<Value> & { hint?: string }): ReactElement {
+}: SegmentsProps<Value> & { detail?: string; hint?: string }): ReactElement {
+  const help = useControlHint(hint);
   return (
     <Stack gap={6}>
       <ThemedText look="label">{props.label}</ThemedText>
-      <Segments {...props} />
-      {hint ? <Hint>{hint}</Hint> : null}
+      <Segments {...props} help={hint ? help : undefined} />
+      {detail ? <Hint>{detail}</Hint> : null}
+      <FoldingHint {...help} />
     </Stack>
   );
 }

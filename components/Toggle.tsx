@@ -2,11 +2,15 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
+import { describedBy, FoldingHint, useControlHint } from "./form/hints";
 import { Row } from "./Row";
 import { Touchable } from "./Touchable";
 
 interface ToggleProps {
   label: string;
+  /** Always on show, for what must be read before the switch is used. */
+  detail?: string;
+  /** Shows once it has been used. */
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
@@ -15,12 +19,17 @@ interface ToggleProps {
 /** The whole row is the switch, so it is one large target with one name. */
 export function Toggle({
   label,
+  detail,
   hint,
   value,
   onChange,
 }: ToggleProps): ReactElement {
   const palette = usePalette();
-  const press = useStableCallback(() => onChange(!value));
+  const help = useControlHint(hint);
+  const press = useStableCallback(() => {
+    help.show();
+    return onChange(!value);
+  });
   const track = (
     <View
       style={[
@@ -33,14 +42,19 @@ export function Toggle({
     </View>
   );
   return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      onPress={press}
-      style={styles.row}
-    >
-      <Row title={label} detail={hint} end={track} />
-    </Touchable>
+    <View>
+      <Touchable
+        {...describedBy(help)}
+        onFocus={help.show}
+        role="switch"
+        aria-checked={value}
+        onPress={press}
+        style={styles.row}
+      >
+        <Row title={label} detail={detail} end={track} />
+      </Touchable>
+      <FoldingHint {...help} />
+    </View>
   );
 }
 

@@ -16,7 +16,12 @@ import { useTapGuard } from "./doubleTap";
 
 interface TouchableProps extends Pick<
   PressableProps,
-  "aria-label" | "aria-checked" | "aria-selected" | "aria-expanded" | "testID"
+  | "aria-label"
+  | "aria-checked"
+  | "aria-selected"
+  | "aria-expanded"
+  | "testID"
+  | "onFocus"
 > {
   role?: "button" | "checkbox" | "radio" | "tab" | "switch";
   /** While a returned promise is pending, further taps are ignored. */

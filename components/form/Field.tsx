@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from "react";
 import {
+  PixelRatio,
   Platform,
   StyleSheet,
   TextInput,
@@ -15,14 +16,15 @@ import {
   View,
   type TextInputProps,
 } from "react-native";
-import { Hint, Line, Stack } from "components/layout";
+import { Line, Stack } from "components/layout";
 import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { FONTS } from "utils/fonts";
-import { CORNERS, usePalette } from "utils/theme";
+import { CORNERS, TOUCH_SIZE, usePalette } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
 import { FieldCaption, nameProps } from "./FieldCaption";
 import { FieldOrderContext } from "./FieldOrder";
+import { describedBy, FoldingHint, useFieldHint } from "./hints";
 import type { FieldState } from "./useForm";
 import { useShownError } from "./useShownError";
 
@@ -39,12 +41,22 @@ export interface FieldProps
   /** For a table's cell: only screen readers get the label. */
   hideLabel?: boolean;
   unit?: string;
+  /** Shows while the field has the focus or an error. */
   hint?: string;
   /** What the text was understood as, where that is not plain. */
   readAs?: string;
   onEnter?: () => void;
   /** Stands under a short input that shares the label's line. */
   slider?: ReactNode;
+}
+
+/**
+ * So that typing replaces what is there. `selectTextOnFocus` does it on Android. On iOS it misses a tap,
+ * and in a browser it acts a moment late, which can swallow a fast first key.
+ */
+function selectAll(input: TextInput, text: string): void {
+  if (Platform.OS === "ios") input.setSelection(0, text.length);
+  if (Platform.OS === "web") (input as unknown as HTMLInputElement).select();
 }
 
 export function Field({
@@ -74,10 +86,11 @@ export function Field({
   const [isFocused, setFocused] = useState(false);
   const shownError = useShownError(label, { text, error, refusals }, isFocused);
   const hasError = error !== null;
+  const help = useFieldHint(hint, shownError !== null);
   const changeText = useStableCallback(onChangeText);
   const focus = useStableCallback(() => {
-    // On iOS `selectTextOnFocus` acts only when the app moves the focus, not on a tap.
-    if (Platform.OS === "ios") input.current?.setSelection(0, text.length);
+    if (input.current) selectAll(input.current, text);
+    help.show();
     setFocused(true);
     onEnter?.();
   });
@@ -116,14 +129,12 @@ export function Field({
         ref={input}
         value={text}
         {...nameProps({ id: captionId, label, unit })}
-        accessibilityHint={shownError ?? undefined}
+        {...describedBy({ id: errorId, text: shownError }, help)}
         aria-invalid={shownError !== null}
-        aria-describedby={shownError ? errorId : undefined}
         autoCorrect={false}
         autoComplete="off"
         // On its side, Android would put a bare text box over the form and its answer.
         disableFullscreenUI
-        // A browser selects a moment late, which can swallow a fast first key.
         selectTextOnFocus={Platform.OS !== "web"}
         returnKeyType={order ? "next" : "done"}
         inputAccessoryViewButtonLabel={t("common.next")}
@@ -173,18 +184,12 @@ export function Field({
       )}
       {slider}
       {shownError ? (
-        <ThemedText
-          look="small"
-          tone="error"
-          role="alert"
-          aria-live="polite"
-          id={errorId}
-        >
+        <ThemedText look="small" tone="error" role="alert" id={errorId}>
           {shownError}
         </ThemedText>
       ) : null}
       {readAs ? <ThemedText look="label">{readAs}</ThemedText> : null}
-      {hint ? <Hint>{hint}</Hint> : null}
+      <FoldingHint {...help.own} />
     </Stack>
   );
 }
@@ -204,7 +209,8 @@ const styles = StyleSheet.create({
   input: {
     flexShrink: 1,
     minWidth: 0,
-    minHeight: 44,
+    // At a fraction of a pixel the height is rounded anew whenever the field moves, and Android then selects its text again.
+    minHeight: PixelRatio.roundToNearestPixel(TOUCH_SIZE),
     paddingLeft: 12,
     paddingRight: 4,
     fontFamily: FONTS.regular,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform, TextInput } from "react-native";
 import {
+  control,
   field,
   nativeViews,
   open,
@@ -13,6 +14,7 @@ import {
 } from "testing/phone";
 import { planOf } from "testing/plans";
 
+const LENGTH_HINT = "Measure from the fuse to the device, one way.";
 const plan = planOf({
   system: { autonomyDays: 2.3 },
   loads: [{ lengthOneWayM: 24 }],
@@ -52,7 +54,34 @@ describe("a field", () => {
     await settle(1000);
     const error = "Enter more than 0, up to 1000 m.";
     expect(announce.mock.calls).toEqual([[`One-way length: ${error}`]]);
-    expect(field("One-way length").props.accessibilityHint).toBe(error);
+    expect(field("One-way length").props.accessibilityHint).toBe(
+      `${error} ${LENGTH_HINT}`,
+    );
+  });
+
+  test("shows its hint from its focus until another field's, and always gives it to a screen reader", () => {
+    const isShown = () => screen.queryByText(LENGTH_HINT) !== null;
+    expect(isShown()).toBe(false);
+    expect(field("One-way length").props.accessibilityHint).toBe(LENGTH_HINT);
+    fireEvent(field("One-way length"), "focus");
+    fireEvent(field("One-way length"), "blur");
+    expect(isShown()).toBe(true);
+    fireEvent(field("Name"), "focus");
+    expect(isShown()).toBe(false);
+  });
+
+  test("keeps its hint beside an error while another field has the focus", () => {
+    type("One-way length", "0");
+    fireEvent(field("Name"), "focus");
+    expect(screen.getByText(LENGTH_HINT)).toBeOnTheScreen();
+  });
+
+  test("that is a choice shows its hint at the first tap, also on the chosen option", async () => {
+    const hint = /^Navigation lights/;
+    expect(screen.queryByText(hint)).toBeNull();
+    expect(control("General", "radio").props.accessibilityHint).toMatch(hint);
+    await tap("General", "radio");
+    expect(screen.getByText(hint)).toBeOnTheScreen();
   });
 
   test("refuses an invisible name as an empty one", async () => {

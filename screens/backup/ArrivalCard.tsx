@@ -50,7 +50,7 @@ export function ArrivalCard({
           <Divider />
           <Choice
             label={t("backup.onDevice", { name: arrival.stored.system.name })}
-            hint={contentsOf(words, arrival.stored)}
+            detail={contentsOf(words, arrival.stored)}
             options={["keepBoth", "replace"] as const}
             labelOf={(option) => t(`backup.${option}`)}
             value={replaces ? "replace" : "keepBoth"}

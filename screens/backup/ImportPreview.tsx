@@ -94,7 +94,7 @@ export function ImportPreview({
       {offersSettings && (
         <Toggle
           label={t("backup.takeSettings")}
-          hint={t("backup.takeSettingsHint")}
+          detail={t("backup.takeSettingsHint")}
           value={takesSettings}
           onChange={setTakesSettings}
         />
@@ -102,7 +102,7 @@ export function ImportPreview({
       {offersDiscard && (
         <Toggle
           label={t("backup.discardAfter")}
-          hint={t("backup.discardAfterHint")}
+          detail={t("backup.discardAfterHint")}
           value={discards}
           onChange={setDiscards}
         />

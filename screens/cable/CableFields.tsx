@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { HintGroup } from "components/form/hints";
 import { FieldPair, NumberField } from "components/form/NumberField";
-import { Hint, Stack } from "components/layout";
 import { useWords } from "i18n";
 import type { CableForm } from "./cableForm";
 
@@ -20,7 +20,7 @@ export function CableFields({
 }: CableFieldsProps): ReactElement {
   const { t } = useWords();
   return (
-    <Stack gap={6}>
+    <HintGroup hint={hint}>
       <FieldPair>
         <NumberField
           label={labels?.length ?? t("cable.length")}
@@ -32,7 +32,6 @@ export function CableFields({
           {...fields.number("dropLimitPct")}
         />
       </FieldPair>
-      <Hint>{hint}</Hint>
-    </Stack>
+    </HintGroup>
   );
 }
