@@ -16,7 +16,9 @@ export function isSameSubject(a: Subject, b: Subject): boolean {
 }
 
 export function isCable(subject: Subject): subject is CableSubject {
-  return ["load", "block", "charger", "supply", "main"].includes(subject.kind);
+  return ["load", "block", "charger", "supply", "array", "main"].includes(
+    subject.kind,
+  );
 }
 
 /** The main cable or a feeder, whose given fuse is the user's own choice and no maker's. */

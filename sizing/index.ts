@@ -92,14 +92,24 @@ export { familyOfBody, type HolderTotal } from "./materials/holders";
 export { materialsOf, type Materials } from "./materials/materials";
 export { withEdits, type CableSubject } from "./model/cables";
 export {
+  feedOfBlock,
   feedOfCharger,
   feedOfLoad,
+  feedsFor,
   hasCircuit,
   hasLead,
-  mayShareInverter,
-  withLoadsMoved,
-  withoutBlock,
-} from "./model/feeds";
+  makesCircle,
+} from "./network/feeds";
+export { lengthGainedM, withLoadsMoved, withoutBlock } from "./network/moving";
+export {
+  networkOf,
+  nodeAt,
+  nodeOf,
+  nodesAbove,
+  nodesBelow,
+  voltageAt,
+  type NetworkNode,
+} from "./network/network";
 export {
   CHARGER_STARTS,
   LOAD_STARTS,
@@ -171,4 +181,4 @@ export {
   WIRE_SIZES,
   type WireSize,
 } from "./wiring/wires";
-export { type Branch } from "./wiring/wiring";
+export { circuitOf, type Branch } from "./wiring/wiring";

@@ -41,7 +41,8 @@ export function subjectName(
     case "charger":
       return chargerName(words, plan, subject.id);
     case "supply":
-      return t("cable.supplyOf", {
+    case "array":
+      return t(`cable.${subject.kind}Of`, {
         charger: chargerName(words, plan, subject.id),
       });
     case "main":

@@ -86,6 +86,7 @@ function BlockEditor({
       <DraftFindings draft={editor} findings={circuit?.findings ?? null} />
       <FeedChoice
         plan={plan}
+        feeds={["bus", "battery"]}
         value={feed}
         onChange={(chosen) =>
           form.set({ feed: chosen === "battery" ? chosen : "bus" })

@@ -6,9 +6,8 @@ import { useStableCallback } from "utils/useStableCallback";
 
 interface FeedChoiceProps {
   plan: Plan;
-  /** The blocks or inverters to offer beside the bus and the battery. */
-  others?: readonly { id: string }[];
-  /** The hint while one of those is chosen. */
+  feeds: readonly string[];
+  /** The hint while a block or an inverter is chosen. */
   otherHint?: string;
   value: string;
   onChange: (feed: string) => void;
@@ -16,7 +15,7 @@ interface FeedChoiceProps {
 
 export function FeedChoice({
   plan,
-  others = [],
+  feeds,
   otherHint,
   value,
   onChange,
@@ -32,7 +31,7 @@ export function FeedChoice({
           ? t(`cable.feedHint.${value}`)
           : otherHint
       }
-      options={["bus", ...others.map(({ id }) => id), "battery"]}
+      options={feeds}
       labelOf={(feed) => feedName(words, plan, feed)}
       value={value}
       onChange={choose}

@@ -19,9 +19,9 @@ import { ComponentField } from "screens/library/ComponentField";
 import {
   CHARGER_TYPES,
   feedOfCharger,
+  feedsFor,
   findingsAbout,
   hasLead,
-  mayShareInverter,
   type Plan,
 } from "sizing";
 import type { Routes, ScreenProps } from "types";
@@ -50,9 +50,6 @@ function ChargerEditor({
   const charged = chargedText(words, editor);
   const reason = t(
     outputA === null ? "chargerEditor.needsInput" : "input.checkFields",
-  );
-  const inverters = plan.loads.filter(
-    ({ kind }) => kind === "inverter" && mayShareInverter(type),
   );
 
   const { componentId } = answer((_, charger) => charger) ?? form.values;
@@ -120,7 +117,7 @@ function ChargerEditor({
       )}
       <FeedChoice
         plan={plan}
-        others={inverters}
+        feeds={feedsFor(plan, form.values, feedOfCharger)}
         otherHint={t("chargerEditor.noLead")}
         value={feed}
         onChange={(chosen) => set({ feed: chosen })}

@@ -15,6 +15,7 @@ import { WithPlan } from "screens/editing/WithPlan";
 import {
   feedOfCharger,
   feedOfLoad,
+  feedsFor,
   findingsAbout,
   hasCircuit,
   LOAD_KINDS,
@@ -72,7 +73,7 @@ function LoadEditor({
   const feedChoice = (
     <FeedChoice
       plan={plan}
-      others={blocks}
+      feeds={feedsFor(plan, form.values, feedOfLoad)}
       value={feed}
       onChange={(chosen) => form.set({ feed: chosen })}
     />

@@ -8,6 +8,7 @@ const EDITOR_OF = {
   battery: "BatteryEditor",
   charger: "ChargerEditor",
   supply: "ChargerEditor",
+  array: "ChargerEditor",
 } as const;
 
 export function openEditor(

@@ -1,13 +1,15 @@
-import { exceeds, sum } from "sizing/arithmetic";
+import { exceeds } from "sizing/arithmetic";
 import { isSharedCable, type WiringFinding } from "sizing/findings";
 import { type CableEdit, type CableSubject } from "sizing/model/cables";
 import { RANGES } from "sizing/model/limits";
-import { runningA, startUpA } from "sizing/wiring/currents";
+import type { Plan } from "sizing/model/records";
+import { moveEdits } from "sizing/network/moving";
+import { nodesBelow, type NetworkNode } from "sizing/network/network";
+import { flowThrough, type Flow } from "sizing/wiring/currents";
 import { GENERAL_DROP_PCT } from "sizing/wiring/dropLimits";
 import { FUSE_RATINGS_A, smallestRating } from "sizing/wiring/protection";
 import { isAlternator, type CircuitResult } from "sizing/wiring/run";
 import { sizeRun } from "sizing/wiring/sizeRun";
-import type { Tree } from "sizing/wiring/tree";
 import type { WireSize } from "sizing/wiring/wires";
 
 /** One thing that the user can change. `kind` names it for the button. */
@@ -35,9 +37,10 @@ export interface Candidates {
 }
 
 interface Installation {
-  tree: Tree;
+  plan: Plan;
+  node: NetworkNode;
   /** The feeder and the main cable that a run hangs on, nearest first. */
-  upstreamOf(subject: CableSubject): CircuitResult[];
+  upstream: CircuitResult[];
 }
 
 /** A fuse this many times the need is a slip, and more copper is no answer to it. */
@@ -64,33 +67,24 @@ const defaultLimit = ({ run }: CircuitResult): FixStep[] =>
     dropLimitPct: null,
   });
 
-/** The run must now also cover the cables that it leaves, so it is as long as all of them. */
-function refeed(
-  subject: CableSubject,
-  lengthM: number | null,
-  skipped: readonly CircuitResult[],
+const refeed = (
+  plan: Plan,
+  node: NetworkNode,
   feed: "bus" | "battery",
-): FixStep {
-  const extraM = sum(skipped, ({ run }) => run.lengthOneWayM ?? 0);
-  const longer = lengthM !== null &&
-    extraM > 0 && {
-      lengthOneWayM: Math.min(RANGES.lengthM.max, lengthM + extraM),
-    };
-  return { kind: `${feed}Feed`, subject, changes: { feed, ...longer } };
-}
+): FixStep => ({
+  kind: `${feed}Feed`,
+  ...moveEdits(plan, node, feed)[0],
+});
 
 const batteryFeed = (
   { run }: CircuitResult,
-  upstream: readonly CircuitResult[],
-): FixStep[] =>
-  run.upstream
-    ? [refeed(run.subject, run.lengthOneWayM, upstream, "battery")]
-    : [];
+  { plan, node }: Installation,
+): FixStep[] => (run.upstream ? [refeed(plan, node, "battery")] : []);
 
 /** Never for what was put on the battery so that its switch cannot cut it off. */
 function busFeed(
   { run }: CircuitResult,
-  upstream: readonly CircuitResult[],
+  { plan, node }: Installation,
 ): FixStep[] {
   const { kind } = run.subject;
   if (
@@ -100,8 +94,7 @@ function busFeed(
     (!run.upstream && (run.isCritical || run.limitSource === "sharedCritical"))
   )
     return [];
-  const feeders = upstream.filter((each) => each.run.subject.kind === "block");
-  return [refeed(run.subject, run.lengthOneWayM, feeders, "bus")];
+  return [refeed(plan, node, "bus")];
 }
 
 /** A 70 °C wire from the library is not swapped for the system's 105 °C cable unsaid. */
@@ -172,31 +165,28 @@ function higherLimit({ run }: CircuitResult): FixStep[] {
 
 /** Takes the heaviest of what shares a main cable or feeder off it. */
 function ownFeed(
-  { run: { subject, voltage, basis } }: CircuitResult,
-  { tree, upstreamOf }: Installation,
+  { run: { subject, basis } }: CircuitResult,
+  { plan, node }: Installation,
 ): FixStep[] {
-  if (subject.kind !== "main" && subject.kind !== "block") return [];
-  const feed = subject.id ?? "bus";
-  const { loads, chargers } = tree.behind(feed);
-  const [heaviest] = (
-    basis.kind === "chargers"
-      ? tree.chargersOn(feed).map((row) => ({
-          kind: "charger" as const,
-          row,
-          currentA: row.outputA,
-        }))
-      : loads.map((row) => ({
-          kind: "load" as const,
-          row,
-          currentA: runningA(row, voltage) + startUpA(row, voltage),
-        }))
-  ).sort((a, b) => b.currentA - a.currentA);
+  if (!isSharedCable(subject)) return [];
+  const devices = nodesBelow(node).filter(
+    ({ kind }) => kind === "load" || kind === "charger",
+  );
+  const flowOf = (each: NetworkNode): Flow => flowThrough(each, flowOf);
+  const currentOf = (each: NetworkNode): number => {
+    const { runningA, startUpA, chargeA } = flowOf(each);
+    return each.kind === "load" ? runningA + startUpA : chargeA;
+  };
+  const [heaviest] = devices
+    .filter(
+      ({ kind, hasCable }) =>
+        hasCable && kind === (basis.kind === "chargers" ? "charger" : "load"),
+    )
+    .sort((a, b) => currentOf(b) - currentOf(a));
   // Moving the only one would just move the problem.
-  if (!heaviest || loads.length + chargers.length === 1) return [];
-  const moved = { kind: heaviest.kind, id: heaviest.row.id };
-  return [
-    refeed(moved, heaviest.row.lengthOneWayM, upstreamOf(moved), "battery"),
-  ];
+  return heaviest && devices.length > 1
+    ? [refeed(plan, heaviest, "battery")]
+    : [];
 }
 
 /** The next standard rating, for the main cable or feeder that a larger fuse hangs on. */
@@ -230,7 +220,7 @@ export function candidatesFor(
   circuit: CircuitResult,
   installation: Installation,
 ): Candidates {
-  const upstream = installation.upstreamOf(circuit.run.subject);
+  const { upstream } = installation;
   const { subject, engineSpace } = circuit.run;
   const room = [
     ...moreCables(circuit),
@@ -278,7 +268,7 @@ export function candidatesFor(
       return curedBy(
         appFuse(circuit),
         circuit.run.isMotor ? noMakerFuse(circuit) : [],
-        busFeed(circuit, upstream),
+        busFeed(circuit, installation),
       );
     case "criticalDrop":
     case "totalDrop":
@@ -287,7 +277,7 @@ export function candidatesFor(
           defaultLimit(each),
           appWire(each),
         ]),
-        batteryFeed(circuit, upstream),
+        batteryFeed(circuit, installation),
       );
     case "nearDropLimit":
       return { cures: ownWire(circuit, found.nextSize), aids: [] };
@@ -295,14 +285,14 @@ export function candidatesFor(
       return {
         cures: [
           ...largerFuse(upstream[0], found.fuseA),
-          ...batteryFeed(circuit, upstream),
+          ...batteryFeed(circuit, installation),
         ],
         aids: [],
       };
     case "alternatorSwitched":
-      return curedBy(batteryFeed(circuit, upstream));
+      return curedBy(batteryFeed(circuit, installation));
     case "blockCircuit":
-      return { cures: busFeed(circuit, upstream), aids: [] };
+      return { cures: busFeed(circuit, installation), aids: [] };
     case "blockTotal":
     case "noStringFuse":
       return { cures: [], aids: [] };

@@ -8,12 +8,12 @@ import {
 } from "sizing/findings";
 import { withEdits, type CableSubject } from "sizing/model/cables";
 import type { Component } from "sizing/model/component";
-import { feedOfCharger, feedOfLoad } from "sizing/model/feeds";
 import { RANGES } from "sizing/model/limits";
 import type { Plan } from "sizing/model/records";
+import { nodeOf, nodesAbove } from "sizing/network/network";
 import { fuseRequirementsOf } from "sizing/wiring/fuseRequirements";
 import type { CircuitResult } from "sizing/wiring/run";
-import { circuitOf, sizerFor } from "sizing/wiring/sizer";
+import { sizerFor } from "sizing/wiring/sizer";
 import { thickestFor } from "sizing/wiring/wires";
 import { candidatesFor, type FixStep } from "./candidates";
 import { searchFixes } from "./search";
@@ -24,25 +24,6 @@ export interface Fix {
   plan: Plan;
   /** The run that shows the result: the finding's own, or the one other cable that the fix changes. */
   circuit: CircuitResult | null;
-}
-
-/** The feeder and the main cable that a run hangs on, nearest first. */
-function upstreamOf(plan: Plan, { kind, id }: CableSubject): CableSubject[] {
-  const isIt = (record: { id: string }): boolean => record.id === id;
-  const load = kind === "load" && plan.loads.find(isIt);
-  const charger = kind === "charger" && plan.chargers.find(isIt);
-  const block = kind === "block" && plan.system.blocks.find(isIt);
-  const feed = load
-    ? feedOfLoad(plan, load)
-    : charger
-      ? feedOfCharger(plan, charger)
-      : block
-        ? block.feed
-        : "battery";
-  if (feed === "battery") return [];
-  if (feed === "bus") return [{ kind: "main" }];
-  const feeder = { kind: "block", id: feed } as const;
-  return [feeder, ...upstreamOf(plan, feeder)];
 }
 
 /** A new error is never worth it, nor a fuse that no longer breaks enough. A mere note is not worth a warning either. */
@@ -84,24 +65,32 @@ export function fixesFor(
     measureDays(plan).decidingDay.bank,
     components,
   );
-  const sizer = sizerFor(plan, requirements, components);
-  const before = (each: CableSubject): CircuitResult | null =>
-    circuitOf(sizer, plan, each);
-  const circuit = before(target);
-  if (!circuit) return [];
+  function circuitsIn(
+    tried: Plan,
+  ): (subject: CableSubject) => CircuitResult | null {
+    const size = sizerFor(tried, requirements, components);
+    return (subject) => {
+      const node = nodeOf(tried, subject);
+      return node ? size(node) : null;
+    };
+  }
+  const before = circuitsIn(plan);
+  const [node, circuit] = [nodeOf(plan, target), before(target)];
+  if (!node || !circuit) return [];
 
   function tryEdits(edits: FixStep[]): Fix | null {
     const changed = withEdits(plan, edits);
-    const changedSizer = sizerFor(changed, requirements, components);
-    const after = (each: CableSubject): CircuitResult | null =>
-      circuitOf(changedSizer, changed, each);
+    const after = circuitsIn(changed);
     const result = after(target);
     if (result?.findings.some(({ code }) => code === found.code)) return null;
     // A run that moves to the bus also loads the main cable.
-    const touched = edits.flatMap(({ subject, changes }) => [
-      subject,
-      ...(changes.feed ? upstreamOf(changed, subject) : []),
-    ]);
+    const touched = edits.flatMap(({ subject, changes }) => {
+      const moved = changes.feed && nodeOf(changed, subject);
+      return [
+        subject,
+        ...(moved ? nodesAbove(moved) : []).map((each) => each.subject),
+      ];
+    });
     if (
       [target, ...touched].some((each) =>
         isWorse(before(each), after(each), found),
@@ -134,9 +123,11 @@ export function fixesFor(
   }
 
   const candidates = candidatesFor(found, circuit, {
-    tree: sizer.tree,
-    upstreamOf: (subject) =>
-      upstreamOf(plan, subject).flatMap((each) => before(each) ?? []),
+    plan,
+    node,
+    upstream: circuit.run.upstream
+      ? nodesAbove(node).flatMap(({ subject }) => before(subject) ?? [])
+      : [],
   });
   const fixes = searchFixes(target, candidates, tryEdits).map(withLeastLimit);
   const [thicker] = fixes.filter(({ edits }) =>

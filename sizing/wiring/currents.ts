@@ -1,6 +1,6 @@
-import { sum } from "sizing/arithmetic";
 import { currentOf } from "sizing/bank/energy";
-import type { Charger, ChargerType, Load, Voltage } from "sizing/model/records";
+import type { ChargerType, Load, Voltage } from "sizing/model/records";
+import type { NetworkNode } from "sizing/network/network";
 
 /** An inverter draws most at its cut-off: 10.5 V on 12 V. */
 export const CUT_OFF_SHARE = 0.875;
@@ -28,82 +28,98 @@ function plain(currentA: number, basis: CurrentBasis): Current {
   return { currentA, basis, dropCurrentA: currentA, chargeA: 0 };
 }
 
-export function runningA(load: Load, voltage: Voltage): number {
-  return (
-    currentOf(load, voltage) / (load.kind === "inverter" ? CUT_OFF_SHARE : 1)
-  );
+/** What passes through a cable, towards its source. */
+export interface Flow {
+  /** All the loads at once. */
+  runningA: number;
+  /** What the hardest start adds. */
+  startUpA: number;
+  /** Switched off or not: the cable must be ready for its chargers. */
+  chargeA: number;
 }
 
-/** What a load draws above its running current when it starts. */
-export function startUpA(
-  { kind, powerW, peakW }: Load,
-  voltage: Voltage,
-): number {
-  return peakW === null || kind === "inverter"
-    ? 0
-    : Math.max(0, peakW - powerW) / voltage;
-}
+const NO_FLOW: Flow = { runningA: 0, startUpA: 0, chargeA: 0 };
 
-/** Switched off or not: the cable must be ready for them. */
-function outputOf(chargers: readonly Charger[]): number {
-  return sum(chargers, ({ outputA }) => outputA);
-}
-
-/** `sharing` are the chargers that use an inverter's cable. */
-export function loadCurrent(
-  load: Load,
-  sharing: readonly Charger[],
-  voltage: Voltage,
-): Current {
-  const { kind, powerW, peakW } = load;
-  if (kind !== "inverter") {
-    return peakW !== null && peakW > powerW
-      ? plain(peakW / voltage, { kind: "startUp", powerW: peakW })
-      : plain(powerW / voltage, { kind: "power", powerW });
+export function totalFlow(flows: readonly Flow[]): Flow {
+  const total = { ...NO_FLOW };
+  for (const flow of flows) {
+    total.runningA += flow.runningA;
+    total.startUpA = Math.max(total.startUpA, flow.startUpA);
+    total.chargeA += flow.chargeA;
   }
-  const drawA = runningA(load, voltage);
-  const chargeA = outputOf(sharing);
-  return chargeA > drawA
-    ? plain(chargeA, { kind: "chargers" })
-    : plain(drawA, { kind, powerW });
+  return total;
 }
 
-export function leadCurrent({ outputA, type }: Charger): Current {
-  return plain(outputA, { kind: "charger", type });
+/** `flowOf` gives that of a child. */
+export function flowThrough(
+  node: NetworkNode,
+  flowOf: (child: NetworkNode) => Flow,
+): Flow {
+  const { voltage } = node;
+  if (node.kind === "charger")
+    return { ...NO_FLOW, chargeA: node.cable.outputA };
+  const behind = totalFlow(node.children.map(flowOf));
+  if (node.kind !== "load") return behind;
+  const { kind, powerW, peakW } = node.cable;
+  const isInverter = kind === "inverter";
+  return {
+    runningA: currentOf(node.cable, voltage) / (isInverter ? CUT_OFF_SHARE : 1),
+    startUpA:
+      peakW === null || isInverter ? 0 : Math.max(0, peakW - powerW) / voltage,
+    chargeA: behind.chargeA,
+  };
 }
 
-export function supplyCurrent(
-  { outputA }: Charger,
-  systemV: Voltage,
-  supplyV: Voltage,
+function loadCurrent(
+  { kind, powerW, peakW }: Load,
+  flow: Flow,
+  voltage: Voltage,
 ): Current {
-  return plain((SUPPLY_FACTOR * outputA * systemV) / supplyV, {
-    kind: "supply",
-    outputA,
-    systemV,
-  });
+  if (kind === "inverter")
+    return flow.chargeA > flow.runningA
+      ? plain(flow.chargeA, { kind: "chargers" })
+      : plain(flow.runningA, { kind, powerW });
+  return peakW !== null && peakW > powerW
+    ? plain(peakW / voltage, { kind: "startUp", powerW: peakW })
+    : plain(powerW / voltage, { kind: "power", powerW });
 }
 
 /** Everything runs at once, and one load starts. */
-export function sharedCurrent(
-  loads: readonly Load[],
-  chargers: readonly Charger[],
-  voltage: Voltage,
-): Current {
-  const basis = {
-    kind: "loads",
-    runningA: sum(loads, (load) => runningA(load, voltage)),
-    startUpA: loads.reduce(
-      (most, load) => Math.max(most, startUpA(load, voltage)),
-      0,
-    ),
-  } as const;
-  const loadsA = basis.runningA + basis.startUpA;
-  const chargeA = outputOf(chargers);
+export function sharedCurrent({ runningA, startUpA, chargeA }: Flow): Current {
+  const loadsA = runningA + startUpA;
   return {
     currentA: Math.max(loadsA, chargeA),
-    basis: chargeA > loadsA ? { kind: "chargers" } : basis,
-    dropCurrentA: loads.length > 0 ? loadsA : chargeA,
+    basis:
+      chargeA > loadsA
+        ? { kind: "chargers" }
+        : { kind: "loads", runningA, startUpA },
+    dropCurrentA: loadsA > 0 ? loadsA : chargeA,
     chargeA,
   };
+}
+
+export function currentIn(
+  node: NetworkNode,
+  flow: Flow,
+  systemV: Voltage,
+): Current {
+  switch (node.kind) {
+    case "load":
+      return loadCurrent(node.cable, flow, node.voltage);
+    case "charger":
+      return plain(node.cable.outputA, {
+        kind: "charger",
+        type: node.cable.type,
+      });
+    case "supply": {
+      const { outputA } = node.charger;
+      return plain((SUPPLY_FACTOR * outputA * systemV) / node.voltage, {
+        kind: "supply",
+        outputA,
+        systemV,
+      });
+    }
+    default:
+      return sharedCurrent(flow);
+  }
 }

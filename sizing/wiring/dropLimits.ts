@@ -1,4 +1,9 @@
-import type { Cable, Load, System } from "sizing/model/records";
+import type { Cable, System } from "sizing/model/records";
+import {
+  nodesAbove,
+  nodesBelow,
+  type NetworkNode,
+} from "sizing/network/network";
 
 /** Navigation lights and bilge pumps may lose this much between battery and device. */
 export const CRITICAL_DROP_PCT = 3;
@@ -44,40 +49,34 @@ function capped(
   };
 }
 
-export function loadLimit(
-  load: Load,
+export function limitOf(
+  node: NetworkNode,
   system: System,
   upstreamPct: number,
 ): Limit {
+  const { cable } = node;
   const left = (totalPct: number): number =>
     Math.max(LEAST_LEFT_PCT, totalPct - upstreamPct);
-  if (load.circuitType === "critical")
-    return capped(load, system, left(CRITICAL_DROP_PCT), "critical");
-  return load.kind === "inverter"
-    ? capped(load, system, TIGHT_DROP_PCT, "inverter")
-    : capped(load, system, left(GENERAL_DROP_PCT), "general");
-}
-
-export function leadLimit(lead: Cable, system: System): Limit {
-  return capped(lead, system, TIGHT_DROP_PCT, "lead");
-}
-
-export function supplyLimit(supply: Cable, system: System): Limit {
-  return capped(supply, system, Infinity, "system");
-}
-
-/** `criticalCables` counts the cables from the battery to the farthest critical load behind this one, if any. */
-export function sharedLimit(
-  cable: Cable,
-  system: System,
-  criticalCables: number,
-): Limit {
-  return criticalCables > 0
-    ? capped(
-        cable,
-        system,
-        CRITICAL_DROP_PCT / criticalCables,
-        "sharedCritical",
-      )
+  if (node.kind === "charger")
+    return capped(cable, system, TIGHT_DROP_PCT, "lead");
+  if (node.kind === "supply") return capped(cable, system, Infinity, "system");
+  if (node.kind === "load") {
+    if (isCritical(node))
+      return capped(cable, system, left(CRITICAL_DROP_PCT), "critical");
+    return node.cable.kind === "inverter"
+      ? capped(cable, system, TIGHT_DROP_PCT, "inverter")
+      : capped(cable, system, left(GENERAL_DROP_PCT), "general");
+  }
+  const cables = Math.max(
+    0,
+    ...nodesBelow(node)
+      .filter(isCritical)
+      .map((load) => nodesAbove(load).length + 1),
+  );
+  return cables > 0
+    ? capped(cable, system, CRITICAL_DROP_PCT / cables, "sharedCritical")
     : capped(cable, system, TIGHT_DROP_PCT, "shared");
 }
+
+export const isCritical = (node: NetworkNode): boolean =>
+  node.kind === "load" && node.cable.circuitType === "critical";

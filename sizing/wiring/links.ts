@@ -1,9 +1,9 @@
 import { exceeds, roundUp, sum } from "sizing/arithmetic";
 import { capacityOf, PARALLEL_SHARE, stringsOf } from "sizing/bank/batteries";
 import { finding, type Finding } from "sizing/findings";
-import { hasCircuit } from "sizing/model/feeds";
 import type { Battery, Plan, System, Voltage } from "sizing/model/records";
-import { sharedCurrent } from "./currents";
+import { networkOf, type NetworkNode } from "sizing/network/network";
+import { flowThrough, sharedCurrent, totalFlow, type Flow } from "./currents";
 import { chooseFuse, type FuseChoice } from "./fuseChoice";
 import {
   breakingOf,
@@ -46,16 +46,16 @@ export interface BankWiring {
 
 /** A motor counts at its fuse's rating, which is what can flow for long. */
 export function bankCurrentA(
-  { system, loads, chargers }: Plan,
+  plan: Plan,
   circuits: Record<string, CircuitResult>,
 ): number {
-  const counted = loads.filter(hasCircuit).map((load) => {
-    const circuit = circuits[load.id];
-    return load.kind === "motor" && circuit?.chosenSize
-      ? { ...load, powerW: totalFuseA(circuit) * system.voltage, peakW: null }
-      : load;
-  });
-  return sharedCurrent(counted, chargers, system.voltage).currentA;
+  function flowOf(node: NetworkNode): Flow {
+    const circuit = node.kind === "load" && circuits[node.cable.id];
+    return circuit && circuit.run.isMotor && circuit.chosenSize
+      ? { runningA: totalFuseA(circuit), startUpA: 0, chargeA: 0 }
+      : flowThrough(node, flowOf);
+  }
+  return sharedCurrent(totalFlow(networkOf(plan).roots.map(flowOf))).currentA;
 }
 
 /** The worst case: the weakest string is the one that fails. */
