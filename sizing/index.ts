@@ -77,6 +77,17 @@ export {
   type Subject,
   type WiringFinding,
 } from "./findings";
+export { BRIEF_MOTOR_HOURS, isBriefMotor } from "./model/motors";
+export {
+  LABEL_C,
+  measureArray,
+  panelFaultOf,
+  panelsIn,
+  RISE_PER_DEGREE,
+  STRING_FUSE_FACTOR,
+  WORKING_SHARE,
+  type ArrayFigures,
+} from "./solar/array";
 export { getOrCompute } from "./getOrCompute";
 export { groupBy } from "./groupBy";
 export { fixesFor, type Fix } from "./fixes/fixes";

@@ -12,6 +12,7 @@ export const CABLE_DEFAULTS: Cable = {
   leastWire: null,
   ownWire: null,
   ownFuseA: null,
+  ownBreakingA: null,
   installed: false,
   number: null,
   wireComponentId: null,

@@ -57,6 +57,8 @@ export interface Cable extends Surroundings {
   ownWire: string | null;
   /** The installed fuse or breaker, for split cables their sum. 0 is none. With it, the run counts as installed. */
   ownFuseA: number | null;
+  /** The short circuit that the installed fuse is known to break. */
+  ownBreakingA: number | null;
   /** Keeps a run installed whose fuse is to be replaced, and so has no `ownFuseA`. */
   installed: boolean;
   /** On screens, documents and labels. Null takes the lowest free one. */

@@ -63,6 +63,7 @@ const cable = {
   leastWire: orNull(picklist(WIRE_LABELS)),
   ownWire: orNull(picklist(WIRE_LABELS)),
   ownFuseA: orNull(within(RANGES.ownFuseA)),
+  ownBreakingA: orNull(within(RANGES.shortCircuitA)),
   installed: flag,
   number: orNull(within(RANGES.cableNumber)),
   wireComponentId: componentId,
