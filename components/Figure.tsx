@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { ThemedText, type Tone } from "./ThemedText";
 
 const LEAST_CAPTION_WIDTH = 110;
@@ -43,9 +43,9 @@ export function Figure({
         {label}
       </ThemedText>
       <ThemedText look={size} tone={tone}>
-        {before ? <ThemedText look="label">{before}</ThemedText> : null}
+        {before ? <Text style={styles.beside}>{before}</Text> : null}
         {stressed ?? value}
-        {after ? <ThemedText look="label">{after}</ThemedText> : null}
+        {after ? <Text style={styles.beside}>{after}</Text> : null}
       </ThemedText>
       {caption ? (
         <View style={styles.captionRow}>
@@ -60,6 +60,8 @@ export function Figure({
 
 const styles = StyleSheet.create({
   figure: { maxWidth: "100%" },
+  // No line height of its own: iOS would take it for the whole line, and cut the top off the large part.
+  beside: { fontSize: 13 },
   growing: { flexGrow: 1 },
   // The caption wraps to the figure's width instead of widening it.
   captionRow: { flexDirection: "row" },

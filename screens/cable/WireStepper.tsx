@@ -1,7 +1,7 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useRef, type ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { IconButton } from "components/buttons";
-import { Fill, Hint, Wrap } from "components/layout";
+import { Fill, Wrap } from "components/layout";
 import { Touchable } from "components/Touchable";
 import { ThemedText } from "components/ThemedText";
 import { facts, reachText, useWords } from "i18n";
@@ -61,30 +61,39 @@ export function WireStepper({
   const { ownWire, wireComponentId } = fields.values;
   const across = steps?.across;
   const given = circuit?.chosenSize && circuit.run.givenWire && circuit;
-  const use = useStableCallback((label: string | null) =>
-    fields.set({ ownWire: label, wireComponentId: null }),
-  );
+  const rating =
+    given &&
+    facts(
+      t(given.cables > 1 ? "ownWire.eachCarries" : "ownWire.carries", {
+        current: words.amps(given.ampacityA),
+      }),
+      t("ownWire.reach", {
+        length: reachText(words, given, draft.plan.system.lengthUnit),
+      }),
+    );
+
+  // A step leaves the screen reader on its button, so the size that it led to is said aloud.
+  const spoken = facts(words.wire(circuit?.chosenSize ?? null), rating);
+  const hasStepped = useRef(false);
+  useEffect(() => {
+    if (hasStepped.current) AccessibilityInfo.announceForAccessibility(spoken);
+    hasStepped.current = false;
+  }, [spoken]);
+  const use = useStableCallback((label: string | null) => {
+    hasStepped.current = true;
+    fields.set({ ownWire: label, wireComponentId: null });
+  });
   return (
     <View style={styles.stepper}>
       <View style={styles.steps}>
         <Fill>
-          {given ? (
-            <ThemedText look="small" aria-live="polite">
-              {facts(
-                t(
-                  given.cables > 1 ? "ownWire.eachCarries" : "ownWire.carries",
-                  {
-                    current: words.amps(given.ampacityA),
-                  },
-                ),
-                t("ownWire.reach", {
-                  length: reachText(words, given, draft.plan.system.lengthUnit),
-                }),
-              )}
-            </ThemedText>
-          ) : (
-            <Hint>{t("ownWire.prompt")}</Hint>
-          )}
+          <ThemedText
+            look="small"
+            tone={rating ? "ink" : "muted"}
+            role="status"
+          >
+            {rating || t("ownWire.prompt")}
+          </ThemedText>
         </Fill>
         <Step icon="less" to={steps?.thinner?.label} onStep={use} />
         <Step icon="add" to={steps?.thicker?.label} onStep={use} />
