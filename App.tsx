@@ -10,16 +10,11 @@ import { KeyboardProvider } from "components/page/keyboard";
 import { WordsProvider } from "i18n";
 import { CrashGuard } from "screens/app/CrashGuard";
 import { GestureRoot } from "screens/app/GestureRoot";
-import {
-  useChosenLanguage,
-  useMissingLanguageToast,
-  usePageLanguage,
-} from "screens/app/language";
+import { useChosenLanguage, usePageLanguage } from "screens/app/language";
 import { LockedScreen } from "screens/app/LockedScreen";
 import { Navigator } from "screens/app/Navigator";
 import { useOffline } from "screens/app/useOffline";
 import { useStore } from "store";
-import type { Language } from "utils/languages";
 import { PaletteContext, PALETTES } from "utils/theme";
 
 // Without them the provider draws nothing until it has measured. A browser has no insets to start with.
@@ -30,16 +25,9 @@ const FIRST_METRICS = initialWindowMetrics ?? {
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Mounted once the stored data and the language are there. */
-function Started({
-  language,
-  children,
-}: {
-  language: Language;
-  children: ReactElement;
-}): ReactElement {
+/** Mounted once the stored data is there. */
+function Started({ children }: { children: ReactElement }): ReactElement {
   useEffect(() => SplashScreen.hide(), []);
-  useMissingLanguageToast(language);
   usePageLanguage();
   useOffline();
   return <CrashGuard>{children}</CrashGuard>;
@@ -57,7 +45,7 @@ export default function App(): ReactElement | null {
         <GestureRoot>
           <SafeAreaProvider initialMetrics={FIRST_METRICS}>
             <KeyboardProvider>
-              <Started language={language}>
+              <Started>
                 {phase === "ready" ? (
                   <Navigator />
                 ) : (

@@ -1,7 +1,1 @@
-module.exports = (api) => {
-  return {
-    presets: ["babel-preset-expo"],
-    // Metro handles import() itself. Jest needs it turned into require().
-    plugins: api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : [],
-  };
-};
+module.exports = { presets: ["babel-preset-expo"] };

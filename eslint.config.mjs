@@ -67,6 +67,19 @@ const COLOUR_LITERALS = [
   message: "Colours come from utils/theme.ts.",
 }));
 
+const SYNTAX = [
+  {
+    selector: "ExportAllDeclaration",
+    message: "Export by name: `export *` runs every module at once.",
+  },
+  { selector: "ImportExpression", message: "The app is one bundle." },
+  {
+    selector:
+      "JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name='aria-live']",
+    message: "Phones ignore aria-live on text. Use announceForAccessibility.",
+  },
+];
+
 export default defineConfig([
   { ignores: ["dist", "android", "ios", ".expo", "test-results"] },
   expo,
@@ -80,13 +93,14 @@ export default defineConfig([
     ignores: TESTS,
     rules: {
       "import/no-restricted-paths": ["error", { zones: ZONES }],
+      "no-restricted-syntax": ["error", ...SYNTAX],
       "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
     },
   },
   {
     files: APP_FILES,
     ignores: [...TESTS, "utils/theme.ts"],
-    rules: { "no-restricted-syntax": ["error", ...COLOUR_LITERALS] },
+    rules: { "no-restricted-syntax": ["error", ...SYNTAX, ...COLOUR_LITERALS] },
   },
   {
     files: [...APP_FILES, "bench/**/*.ts", "scripts/**/*.ts"],

@@ -47,6 +47,12 @@ const CASES = {
     ['export const named = { backgroundColor: "red" };', /Colours come from/],
     ['export const drawn = <path stroke="black" />;', /Colours come from/],
     ['export const unfilled = <path fill="none" />;', FINE],
+    ['export * from "./Swipe";', /Export by name/],
+    ['export const later = () => import("./Swipe");', /one bundle/],
+    [
+      'export const said = <ThemedText aria-live="polite" />;',
+      /ignore aria-live/,
+    ],
     ["Promise.resolve();", /Promises must be awaited/],
     ["[1].forEach(async () => {});", /Promise returned/],
   ],

@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 import type { Words } from "i18n";
-import en from "i18n/en.json";
 import { translatorFor } from "i18n/translator";
 import { familyOfBody, VOLTAGES, type Component } from "sizing";
 import { matchesWord, termsOf } from "./terms";
@@ -32,7 +31,7 @@ let english: TFunction | undefined;
 const known = new Map<string, string[]>();
 
 function termsFor({ t, language }: Words, component: Component): string[] {
-  english ??= translatorFor("en", en).getFixedT("en");
+  english ??= translatorFor("en").getFixedT("en");
   const key = `${language} ${component.id}`;
   const terms =
     known.get(key) ??

@@ -17,8 +17,6 @@ export function runExpo(
       env: {
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
-        // In development everything is in one bundle, so that no screen needs Metro later.
-        EXPO_NO_METRO_LAZY: "1",
         ...(hasDesktop ? {} : { EXPO_UNSTABLE_HEADLESS: "1" }),
         ...process.env,
         ...options.env,

@@ -9,13 +9,14 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     globIgnores: ["sw.js", "metadata.json"],
     // Metro names these by their content, so the browser's own copy is good.
     dontCacheBustURLsMatching: /^_expo\//,
+    maximumFileSizeToCacheInBytes: 8e6,
     swDest: path.join(folder, "sw.js"),
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: "production",
     ignoreURLParametersMatching: [/./],
     clientsClaim: true,
-    // A new version waits until the old one's pages are closed, since they still need their own files.
+    // A new version waits until the old one's pages are closed, or the user asks for it.
     skipWaiting: false,
   });
   // Workbox only warns when it leaves a file out.

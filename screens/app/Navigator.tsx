@@ -8,10 +8,23 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { InFrontContext } from "components/page/Page";
+import { ImportScreen } from "screens/backup/ImportScreen";
+import { BatteryEditorScreen } from "screens/batteryEditor/BatteryEditorScreen";
+import { BlockEditorScreen } from "screens/blocks/BlockEditorScreen";
+import { BlockLoadsScreen } from "screens/blocks/BlockLoadsScreen";
+import { ChargerEditorScreen } from "screens/chargerEditor/ChargerEditorScreen";
+import { LibraryScreen } from "screens/library/LibraryScreen";
+import { LoadEditorScreen } from "screens/loadEditor/LoadEditorScreen";
+import { MainCableScreen } from "screens/MainCableScreen";
+import { OverviewScreen } from "screens/overview/OverviewScreen";
+import { DayHoursScreen } from "screens/planner/DayHoursScreen";
+import { PreviewScreen } from "screens/preview/PreviewScreen";
+import { QuickCheckScreen } from "screens/quickCheck/QuickCheckScreen";
+import { SettingsScreen } from "screens/SettingsScreen";
+import { SystemEditorScreen } from "screens/SystemEditorScreen";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
 import type { Routes } from "types";
 import { usePalette } from "utils/theme";
-import { LaterScreen, laterScreens } from "./LaterScreen";
 import { LINKING } from "./linking";
 
 const {
@@ -19,20 +32,6 @@ const {
   Screen,
   Group,
 } = createNativeStackNavigator<Routes>();
-
-const PAGES = ["Overview", "Preview", "Library", "Settings"] as const;
-const SHEETS = [
-  "SystemEditor",
-  "LoadEditor",
-  "MainCable",
-  "BatteryEditor",
-  "ChargerEditor",
-  "QuickCheck",
-  "BlockEditor",
-  "BlockLoads",
-  "DayHours",
-  "Import",
-] as const;
 
 type LayoutProps = { children: ReactElement };
 
@@ -52,11 +51,11 @@ const sheetLayout = (props: LayoutProps): ReactElement =>
     pageLayout(props)
   );
 
+/** With inline requires, `getComponent` runs a screen's code when the screen is first opened. */
 export function Navigator(): ReactElement {
   const { page } = usePalette();
   return (
     <NavigationContainer
-      onReady={() => void laterScreens.load()}
       linking={LINKING}
       theme={{
         ...DefaultTheme,
@@ -73,9 +72,10 @@ export function Navigator(): ReactElement {
         }}
       >
         <Screen name="Systems" component={SystemsScreen} />
-        {PAGES.map((name) => (
-          <Screen key={name} name={name} component={LaterScreen} />
-        ))}
+        <Screen name="Overview" getComponent={() => OverviewScreen} />
+        <Screen name="Preview" getComponent={() => PreviewScreen} />
+        <Screen name="Library" getComponent={() => LibraryScreen} />
+        <Screen name="Settings" getComponent={() => SettingsScreen} />
         <Group
           screenLayout={sheetLayout}
           screenOptions={{
@@ -83,9 +83,22 @@ export function Navigator(): ReactElement {
             animation: "slide_from_bottom",
           }}
         >
-          {SHEETS.map((name) => (
-            <Screen key={name} name={name} component={LaterScreen} />
-          ))}
+          <Screen name="SystemEditor" getComponent={() => SystemEditorScreen} />
+          <Screen name="LoadEditor" getComponent={() => LoadEditorScreen} />
+          <Screen name="MainCable" getComponent={() => MainCableScreen} />
+          <Screen
+            name="BatteryEditor"
+            getComponent={() => BatteryEditorScreen}
+          />
+          <Screen
+            name="ChargerEditor"
+            getComponent={() => ChargerEditorScreen}
+          />
+          <Screen name="QuickCheck" getComponent={() => QuickCheckScreen} />
+          <Screen name="BlockEditor" getComponent={() => BlockEditorScreen} />
+          <Screen name="BlockLoads" getComponent={() => BlockLoadsScreen} />
+          <Screen name="DayHours" getComponent={() => DayHoursScreen} />
+          <Screen name="Import" getComponent={() => ImportScreen} />
         </Group>
       </Stack>
     </NavigationContainer>
