@@ -45,7 +45,8 @@ export interface FieldProps
   hint?: string;
   /** What the text was understood as, where that is not plain. */
   readAs?: string;
-  onEnter?: () => void;
+  /** The user has left the field, or let go of its slider. */
+  onFinish?: () => void;
   /** Stands under a short input that shares the label's line. */
   slider?: ReactNode;
 }
@@ -68,7 +69,7 @@ export function Field({
   text,
   error,
   refusals,
-  onEnter,
+  onFinish,
   slider,
   onChangeText,
   keyboardType,
@@ -92,7 +93,10 @@ export function Field({
     if (input.current) selectAll(input.current, text);
     help.show();
     setFocused(true);
-    onEnter?.();
+  });
+  const blur = useStableCallback(() => {
+    setFocused(false);
+    onFinish?.();
   });
 
   useEffect(
@@ -144,7 +148,7 @@ export function Field({
           if (input.current) void order?.focusAfter(input.current);
         }}
         onFocus={focus}
-        onBlur={() => setFocused(false)}
+        onBlur={blur}
         placeholderTextColor={palette.muted}
         style={[
           styles.input,

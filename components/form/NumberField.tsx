@@ -8,7 +8,7 @@ import type { NumberFieldState } from "./useForm";
 export type NumberFieldProps = NumberFieldState &
   Pick<
     FieldProps,
-    "label" | "hideLabel" | "hint" | "placeholder" | "onEnter" | "slider"
+    "label" | "hideLabel" | "hint" | "placeholder" | "onFinish" | "slider"
   >;
 
 function keypadFor({ min, whole }: Range): FieldProps["keyboardType"] {

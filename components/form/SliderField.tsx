@@ -7,13 +7,10 @@ import { SliderTrack } from "./SliderTrack";
 
 interface SliderFieldProps extends Omit<NumberFieldProps, "slider"> {
   step: number;
-  /** Called with the text of each key, and of the step on which a drag or a tap on the track ends. */
-  onSettle?: (text: string, isDrag: boolean) => void;
 }
 
 export function SliderField({
   step,
-  onSettle,
   ...field
 }: SliderFieldProps): ReactElement {
   const { decimalMark } = useWords();
@@ -22,16 +19,13 @@ export function SliderField({
     1 + Math.round((value - min) / step);
   const textAt = (notch: number): string =>
     formatForField(min + (notch - 1) * step, decimalMark);
-  const settle = (text: string, isDrag = false): void => {
-    field.onChangeText(text);
-    onSettle?.(text, isDrag);
-  };
   const move = useStableCallback((notch: number) =>
     field.onChangeText(textAt(notch)),
   );
-  const release = useStableCallback((notch: number) =>
-    settle(textAt(notch), true),
-  );
+  const release = useStableCallback((notch: number) => {
+    move(notch);
+    field.onFinish?.();
+  });
   const track = (
     <SliderTrack
       label={field.label}
@@ -41,5 +35,5 @@ export function SliderField({
       onRelease={release}
     />
   );
-  return <NumberField {...field} onChangeText={settle} slider={track} />;
+  return <NumberField {...field} slider={track} />;
 }

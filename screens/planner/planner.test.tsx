@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
   field,
   open,
@@ -36,20 +36,36 @@ test("a second day is kept in its form while the device is full, and then decide
   expect(screen.getByText(/“Winter” decides the size/)).toBeTruthy();
 });
 
+async function enter(label, text) {
+  type(label, text);
+  fireEvent(field(label), "blur");
+  await settle(200);
+}
+
 test("a saved slider follows a change of language, and shows the stored value after a failed write", async () => {
   await startApp();
   await open("Settings");
-  type("Drop limit", "2.5");
-  await settle(200);
+  await enter("Drop limit", "2.5");
   disk.isFull = true;
-  type("Drop limit", "7.25");
-  await settle(200);
+  await enter("Drop limit", "7.25");
   expect(field("Drop limit").props.value).toBe("2.5");
 
   disk.isFull = false;
-  type("Drop limit", "4.5");
-  await settle(200);
+  await enter("Drop limit", "4.5");
   await tap("Deutsch", "radio");
   await settle(200);
   expect(screen.getByDisplayValue("4,5")).toBeTruthy();
+});
+
+test("6 typed days are previewed as 120 Ah, and stored when another tab takes the field away", async () => {
+  await startApp(VAN);
+  await open("Overview", { systemId: "s" });
+  await tap("Batteries", "tab");
+  type("Autonomy", "6");
+  await settle(200);
+  expect(screen.getByText("120 Ah")).toBeTruthy();
+  expect(stored("systems")).toMatchObject([{ autonomyDays: 2 }]);
+  await tap("Loads", "tab");
+  await settle(200);
+  expect(stored("systems")).toMatchObject([{ autonomyDays: 6 }]);
 });
