@@ -1,6 +1,5 @@
 export {
   arrangementText,
-  bankFixText,
   batteryLines,
   bmsText,
   energyText,
@@ -8,9 +7,16 @@ export {
   raisedHoursText,
   recommendedText,
   suggestionText,
+  toBuyText,
   unitText,
 } from "./phrases/bank";
-export { gapText, shortfallAdvice } from "./phrases/bankFindings";
+export {
+  refillText,
+  shortfallAdvice,
+  toFullText,
+  verdictText,
+} from "./phrases/bankCharging";
+export { bankFixText } from "./phrases/bankFixes";
 export { lastingSteps, sizeSteps, type BankStep } from "./phrases/bankWorking";
 export {
   assumptionTexts,

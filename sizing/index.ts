@@ -1,17 +1,20 @@
 export { roundDown, roundUp, same, sum } from "./arithmetic";
-export { chargedAhOf } from "./charging/chargers";
+export { chargedAhOf, labelOf, type ChargerLabel } from "./charging/chargers";
 export { STEPS_PER_DAY } from "./charging/cycle";
 export {
   forecastCharge,
   refillOf,
   type ChargeForecast,
 } from "./charging/forecast";
-export { gapOf } from "./charging/gap";
+export { SEASONS, SUN_HOURS, type Season } from "./charging/sunHours";
+export { type Refill } from "./charging/verdict";
 export { type Bank } from "./bank/bank";
 export {
   bankVoltageOf,
   capacityOf,
+  isSameUnit,
   matchingSeries,
+  stringsOf,
   needsExternalBms,
   PARALLEL_SHARE,
   unitLimitA,
@@ -41,7 +44,7 @@ export {
   powerOf,
   type LoadUse,
 } from "./bank/energy";
-export { evaluateBank, type BankEvaluation } from "./bank/evaluateBank";
+export { dayOf, evaluateBank, type BankEvaluation } from "./bank/evaluateBank";
 export { type Gap } from "./bank/figures";
 export { type Day } from "./bank/measureDays";
 export {
@@ -52,10 +55,10 @@ export {
   suggestionsFor,
   type Runtime,
 } from "./bank/planner";
+export { unitsToBuy, withBank } from "./bank/replacing";
 export { bankFixesFor, type BankFix } from "./bank/bankFixes";
 export {
   energyKwh,
-  isSameUnit,
   unitOfComponent,
   type Suggestion,
 } from "./bank/suggestions";

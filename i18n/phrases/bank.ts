@@ -9,7 +9,6 @@ import {
   type Battery,
   type LoadUse,
   type Component,
-  type BankFix,
   type Suggestion,
 } from "sizing";
 import { componentName } from "./components";
@@ -83,6 +82,7 @@ export function batteryLines(
       words.volts(bankVoltageOf(battery)),
       words.ampHours(capacityOf(battery)),
       bmsText(words, battery, component),
+      battery.owned && words.t("batteryEditor.owned"),
     ),
   };
 }
@@ -104,32 +104,7 @@ export function suggestionText(
   return `${units} × ${source === "own" ? words.t("planner.ownUnit", { unit }) : unit}`;
 }
 
-export function bankFixText(words: Words, fix: BankFix): string {
-  const { t } = words;
-  switch (fix.kind) {
-    case "arrange":
-      return t("planner.fix.arrange", {
-        arrangement: arrangementText(words, fix.arrangement),
-      });
-    case "enlarge":
-      return t("planner.fix.enlarge", {
-        units: fix.units,
-        capacity: words.ampHours(fix.capacityAh),
-      });
-    case "depth":
-      return t("planner.fix.depth", { depth: words.percent(fix.dodPct) });
-    case "hours":
-      return t("planner.fix.hours", {
-        charger: t(`chargerType.${fix.type}`),
-        hours: words.amount(fix.hours, "h"),
-      });
-    case "switchOn":
-      return t("planner.fix.switchOn", {
-        charger: t(`chargerType.${fix.type}`),
-      });
-    case "nominalVoltage":
-      return t("chargerEditor.useNominal", {
-        voltage: words.volts(fix.volts),
-      });
-  }
+/** Null where no battery is owned, or none is to buy. */
+export function toBuyText({ t }: Words, units: number | null): string | null {
+  return units ? t("planner.toBuy", { units }) : null;
 }

@@ -1,36 +1,6 @@
 import { sentences, type Words } from "i18n/words";
-import { PARALLEL_SHARE, type BankFinding, type Gap } from "sizing";
-
-export function gapText(
-  { t, amount, amps }: Words,
-  { solar, hours }: Gap,
-): string {
-  if (!solar && !hours) return t("findings.gap.none");
-  return sentences(
-    solar &&
-      t("findings.gap.solar", {
-        power: amount(solar.panelW, "W"),
-        current: amps(solar.currentA),
-        sun: amount(solar.sunHours, "h"),
-      }),
-    hours &&
-      t(solar ? "findings.gap.orHours" : "findings.gap.hours", {
-        hours: amount(hours.moreH, "h"),
-        charger: t(`chargerType.${hours.type}`),
-      }),
-  );
-}
-
-/** What to do about chargers that do not keep up. */
-export function shortfallAdvice(
-  words: Words,
-  { gap, unused }: Extract<BankFinding, { gap: Gap }>,
-): string {
-  return sentences(
-    unused && words.t(`findings.gap.${unused}`),
-    gapText(words, gap),
-  );
-}
+import { PARALLEL_SHARE, type BankFinding } from "sizing";
+import { onDay, refillText, shortfallAdvice } from "./bankCharging";
 
 function causeText(words: Words, found: BankFinding): string {
   const { t, amps, volts, ampHours, amount, days, percent } = words;
@@ -75,23 +45,44 @@ function causeText(words: Words, found: BankFinding): string {
         reached: days(found.daysReached),
         asked: days(found.autonomyDays),
       });
-    case "chargeDeficit":
+    case "chargeDeficit": {
+      const [used, charged] = [
+        ampHours(found.usedAh),
+        ampHours(found.chargedAh),
+      ];
+      const isBarely = used === charged || found.shortAh < 0.1;
       return sentences(
-        t("findings.chargeDeficit.text", {
-          used: ampHours(found.usedAh),
-          charged: ampHours(found.chargedAh),
+        t(`findings.chargeDeficit.${isBarely ? "barely" : "text"}`, {
+          used,
+          charged,
           short: ampHours(found.shortAh),
         }),
         shortfallAdvice(words, found),
       );
+    }
     case "bankRunsDown":
       return sentences(
-        found.floorDay === null
-          ? t("planner.chart.sinking")
-          : t("planner.chart.reachesFloor", { day: found.floorDay }),
+        `${t("verdict.reachesFloor", { day: found.floorDay })}.`,
         t("planner.chart.losses"),
         shortfallAdvice(words, found),
       );
+    case "slowRefill":
+      return sentences(
+        refillText(words, found.refill),
+        shortfallAdvice(words, found),
+      );
+    case "controllerFull":
+      return t("findings.controllerFull.text", {
+        power: amount(found.panelW, "W"),
+        current: amps(found.panelsA),
+        output: amps(found.outputA),
+      });
+    case "inverterSurge":
+      return t("findings.inverterSurge.text", {
+        power: amount(found.powerW, "W"),
+        inverter: amount(found.inverterW, "W"),
+        needed: amount(found.neededW, "W"),
+      });
     case "chargeRate":
       return t("findings.chargeRate.text", {
         current: amps(found.chargeA),
@@ -103,6 +94,8 @@ function causeText(words: Words, found: BankFinding): string {
           peak: amps(found.peakA),
           limit: amps(found.limitA),
         }),
+        found.startA > 0 &&
+          t("findings.dischargeLimit.start", { current: amps(found.startA) }),
         found.strings > 1 &&
           t("findings.dischargeLimit.shared", {
             strings: found.strings,
@@ -161,8 +154,9 @@ function causeText(words: Words, found: BankFinding): string {
 }
 
 export function bankFindingText(words: Words, found: BankFinding): string {
-  const text = causeText(words, found);
-  return "day" in found && found.day !== null
-    ? words.t("days.named", { day: found.day, text })
-    : text;
+  return onDay(
+    words,
+    "day" in found ? found.day : null,
+    causeText(words, found),
+  );
 }

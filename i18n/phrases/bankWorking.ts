@@ -92,7 +92,7 @@ export function lastingSteps(
       how: `${ampHours(demand.dailyAh)} × ${number(demand.heavyLoadFactor(installedAh), 3)}`,
     },
     {
-      label: t("planner.lasts"),
+      label: facts(t("planner.lasts"), day.name),
       value: days(daysReached),
       how: `${ampHours(usableAh)} ÷ ${ampHours(drainAh)}`,
     },

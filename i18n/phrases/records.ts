@@ -1,6 +1,7 @@
 import { facts, type Words } from "i18n/words";
-import type { Plan, Subject, System } from "sizing";
+import { labelOf, type Plan, type Subject, type System } from "sizing";
 import { unitText } from "./bank";
+import { chargerLabelText } from "./bankCharging";
 
 export function systemText(
   { t, volts }: Words,
@@ -9,17 +10,13 @@ export function systemText(
   return facts(volts(voltage), t(`vessel.${vesselType}`));
 }
 
-/** Chargers have no names, so several of one type are numbered. */
 export function chargerName(
-  { t }: Words,
+  words: Words,
   { chargers }: Plan,
   id: string,
 ): string | undefined {
   const charger = chargers.find((each) => each.id === id);
-  if (!charger) return undefined;
-  const alike = chargers.filter(({ type }) => type === charger.type);
-  const name = t(`chargerType.${charger.type}`);
-  return alike.length > 1 ? `${name} ${alike.indexOf(charger) + 1}` : name;
+  return charger && chargerLabelText(words, labelOf(chargers, charger));
 }
 
 export function subjectName(

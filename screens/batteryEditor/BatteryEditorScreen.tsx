@@ -4,7 +4,8 @@ import { Fold } from "components/Fold";
 import { FieldPair, NumberField } from "components/form/NumberField";
 import { SliderField } from "components/form/SliderField";
 import { Hint, Stack } from "components/layout";
-import { recommendedText, unitText, useWords } from "i18n";
+import { Toggle } from "components/Toggle";
+import { facts, recommendedText, unitText, useWords } from "i18n";
 import { ChemistryChoice } from "screens/editing/choices";
 import { DraftFindings } from "screens/editing/DraftFindings";
 import { EditorPage } from "screens/editing/EditorPage";
@@ -90,6 +91,19 @@ function BatteryEditor({
     />
   );
 
+  // A battery that is there already says so where it is seen, since editing it can end that.
+  const wasOwned = plan.batteries.some(
+    ({ id, owned }) => id === values.id && owned,
+  );
+  const ownedToggle = (
+    <Toggle
+      label={t("batteryEditor.owned")}
+      hint={t("batteryEditor.ownedHint")}
+      value={values.owned}
+      onChange={(owned) => form.set({ owned })}
+    />
+  );
+
   return (
     <EditorPage
       {...editor.page}
@@ -97,6 +111,7 @@ function BatteryEditor({
       answer={<BatteryAnswer {...answer} />}
       briefAnswer={briefBatteryAnswer(words, answer)}
     >
+      <Hint>{t("batteryEditor.houseBank")}</Hint>
       {offered && componentField}
       <ChemistryChoice value={values.chemistry} onChange={chooseChemistry} />
       <FieldPair>
@@ -122,6 +137,7 @@ function BatteryEditor({
         </FieldPair>
         <Hint>{t("batteryEditor.joinedHint")}</Hint>
       </Stack>
+      {wasOwned && ownedToggle}
       <FixableFindings
         plan={editor.plan}
         findings={findings.filter(isMismatch)}
@@ -147,11 +163,11 @@ function BatteryEditor({
       />
       <Fold
         title={t("common.more")}
-        summary={
-          shortCircuitA === null
-            ? t("batteryEditor.shortCircuit")
-            : `${t("batteryEditor.shortCircuit")} ${amps(shortCircuitA)}`
-        }
+        summary={facts(
+          !wasOwned && values.owned && t("batteryEditor.owned"),
+          shortCircuitA !== null &&
+            `${t("batteryEditor.shortCircuit")} ${amps(shortCircuitA)}`,
+        )}
         mustOpen={!form.isValid("shortCircuitA")}
       >
         <NumberField
@@ -159,6 +175,7 @@ function BatteryEditor({
           hint={t("batteryEditor.shortCircuitHint")}
           {...form.number("shortCircuitA")}
         />
+        {!wasOwned && ownedToggle}
       </Fold>
       {!isNew && (
         <QuietLink

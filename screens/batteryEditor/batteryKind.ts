@@ -5,6 +5,7 @@ import {
   BATTERY_DEFAULTS,
   CHEMISTRY,
   RANGES,
+  unitsOf,
   usualString,
   usualUnitVoltage,
   withoutBattery,
@@ -60,6 +61,16 @@ function limitStarts(values: Battery, origin: BatteryFields): Partial<Battery> {
   return origin.maxDischargeA === itsLimitA ? { maxDischargeA } : {};
 }
 
+/** Owned batteries that are edited into others, or into more, are to buy unless the user says otherwise. */
+function isAnother(values: Battery, origin: BatteryFields): boolean {
+  return (
+    values.chemistry !== origin.chemistry ||
+    values.unitAh !== origin.unitAh ||
+    values.unitVoltage !== origin.unitVoltage ||
+    unitsOf(values) > unitsOf(origin)
+  );
+}
+
 export const BATTERY: RowKind<Battery> = {
   ...placeIn("batteries"),
   without: (plan, id) => withoutBattery(id)(plan),
@@ -82,6 +93,7 @@ export const BATTERY: RowKind<Battery> = {
     return {
       ...chemistryStarts(values, origin),
       ...limitStarts(values, origin),
+      ...(isAnother(values, origin) && { owned: false }),
     };
   },
   fieldsOf: (component, _values, { system }) =>

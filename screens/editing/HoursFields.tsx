@@ -2,22 +2,37 @@ import type { ReactElement, ReactNode } from "react";
 import { FieldPair, NumberField } from "components/form/NumberField";
 import type { Fields, Rules } from "components/form/useForm";
 import { useWords } from "i18n";
-import type { DailyHours, Plan } from "sizing";
+import type { Charger, DailyHours, Plan } from "sizing";
 import { RULES } from "./rules";
+import { SunTable } from "./SunTable";
 
-export function hoursRules({ system }: Plan): Rules<DailyHours> {
+/** A new solar charger starts with none. */
+type Hours = Record<keyof DailyHours, number | null>;
+
+/** A charger that becomes solar needs each day's hours, since summer's must not pass for winter's. */
+export function hoursRules(
+  { system, chargers }: Plan,
+  charger?: Pick<Charger, "id" | "type">,
+): Rules<Hours> {
+  const isNewSolar =
+    charger?.type === "solar" &&
+    !chargers.some(({ id, type }) => id === charger.id && type === "solar");
   return {
     hoursPerDay: RULES.hours,
     ...(system.dayNames && {
-      otherHoursPerDay: { ...RULES.hours, optional: true },
+      otherHoursPerDay: { ...RULES.hours, optional: !isNewSolar },
     }),
   };
 }
 
 interface HoursFieldsProps {
   plan: Plan;
-  fields: Fields<DailyHours>;
+  fields: Pick<Fields<Hours>, "values" | "number"> & {
+    set(hours: Partial<DailyHours>): void;
+  };
   label: string;
+  /** Asks for full-sun hours, and offers their table. */
+  isSolar?: boolean;
   /** A field to share the row with. */
   children?: ReactNode;
 }
@@ -26,24 +41,48 @@ interface HoursFieldsProps {
 export function HoursFields({
   plan: { system },
   fields,
-  label,
+  label: usualLabel,
+  isSolar,
   children,
 }: HoursFieldsProps): ReactElement {
   const { t } = useWords();
-  const [first, second] = (system.dayNames ?? []).map((day) =>
-    t("days.named", { day, text: label }),
-  );
+  const { dayNames } = system;
+  const label = isSolar ? t("sun.hours") : usualLabel;
+  const labelOn = (day: string): string =>
+    t("days.named", { day, text: label });
+  const { hoursPerDay, otherHoursPerDay } = fields.values;
+  const other = dayNames && fields.number("otherHoursPerDay");
+  const otherH =
+    otherHoursPerDay ?? (other?.rule.optional ? hoursPerDay : null);
   return (
-    <FieldPair>
-      <NumberField label={first ?? label} {...fields.number("hoursPerDay")} />
-      {second !== undefined && (
+    <>
+      <FieldPair>
         <NumberField
-          label={second}
-          placeholder={t("editing.sameHours")}
-          {...fields.number("otherHoursPerDay")}
+          label={dayNames ? labelOn(dayNames[0]) : label}
+          {...fields.number("hoursPerDay")}
+        />
+        {other && (
+          <NumberField
+            label={labelOn(dayNames[1])}
+            placeholder={other.rule.optional ? t("editing.sameHours") : ""}
+            {...other}
+          />
+        )}
+        {children}
+      </FieldPair>
+      {isSolar && (
+        <SunTable
+          dayNames={dayNames}
+          hours={[hoursPerDay, otherH]}
+          isOffered={hoursPerDay === null}
+          onPick={({ 0: first, 1: second = otherH }) =>
+            fields.set({
+              ...(first !== undefined && { hoursPerDay: first }),
+              ...(other && { otherHoursPerDay: second }),
+            })
+          }
         />
       )}
-      {children}
-    </FieldPair>
+    </>
   );
 }

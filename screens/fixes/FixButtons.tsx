@@ -38,7 +38,7 @@ function offersFor(
       action: fixStepsText(words, fix, finding),
       edit: (current: Plan) => withEdits(current, fix.edits),
     })),
-    ...bankFixesFor(plan, finding).map((fix) => ({
+    ...bankFixesFor(plan, finding, components).map((fix) => ({
       label: bankFixText(words, fix),
       action: bankFixText(words, fix),
       edit: fix.edit,

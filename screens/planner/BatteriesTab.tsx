@@ -1,7 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { type ReactElement } from "react";
 import { View } from "react-native";
-import { QuietLink } from "components/buttons";
 import { Fold } from "components/Fold";
 import { FormScroll } from "components/form/FormScroll";
 import { Stack } from "components/layout";
@@ -14,7 +12,7 @@ import { planFor } from "./bankActions";
 import { BatteryCards } from "./BatteryCards";
 import { ChargeChart } from "./ChargeChart";
 import { ChemistryTable } from "./ChemistryTable";
-import { Conditions } from "./Conditions";
+import { Conditions, DaysLink } from "./Conditions";
 import { DialSlider, useDials } from "./dials";
 import { Headline } from "./Headline";
 import { Runtimes } from "./Runtimes";
@@ -59,19 +57,6 @@ function Details({ plan }: { plan: Plan }): ReactElement | null {
   );
 }
 
-function DaysLink({ plan }: { plan: Plan }): ReactElement | null {
-  const { t } = useWords();
-  const navigation = useNavigation();
-  const { id: systemId, dayNames } = plan.system;
-  if (!dayNames && plan.loads.length === 0) return null;
-  return (
-    <QuietLink
-      label={t(dayNames ? "days.edit" : "days.add")}
-      onPress={() => navigation.navigate("DayHours", { systemId })}
-    />
-  );
-}
-
 export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
@@ -90,7 +75,7 @@ export function BatteriesTab({ stored }: { stored: Plan }): ReactElement {
           label={t("systemEditor.autonomy")}
         />
         <DialSlider dials={dials} name="depth" label={t("planner.depth")} />
-        <DaysLink plan={stored} />
+        {stored.system.dayNames && <DaysLink system={stored.system} />}
       </Stack>
       <Banks plan={trailing} />
       <View>

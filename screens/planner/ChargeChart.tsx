@@ -12,36 +12,25 @@ import {
 } from "components/layout";
 import { ThemedText } from "components/ThemedText";
 import {
-  gapText,
+  refillText,
   sentences,
   shortfallAdvice,
+  toFullText,
   useWords,
-  type Words,
 } from "i18n";
 import { FixButtons } from "screens/fixes/FixButtons";
 import {
   forecastCharge,
-  gapOf,
-  type Bank,
+  refillOf,
   type ChargeForecast,
+  type Day,
   type Plan,
 } from "sizing";
 import { bankEvaluationOf } from "store";
 import { usePalette } from "utils/theme";
 import { ChargePlot, UNCHARGED_DASHES } from "./ChargePlot";
 import { DaySwitch, useShownDay } from "./shownDay";
-
-function verdictText({ t, days }: Words, forecast: ChargeForecast): string {
-  const { verdict, charged, unchargedDays } = forecast;
-  if (!charged) return t("planner.chart.lasts", { days: days(unchargedDays) });
-  return verdict.kind === "reachesFloor"
-    ? t("planner.chart.reachesFloor", { day: verdict.day })
-    : t(`planner.chart.${verdict.kind}`);
-}
-
-function runsDown({ charged, verdict }: ChargeForecast): boolean {
-  return charged !== null && verdict.kind !== "holds";
-}
+import { VerdictLine } from "./Verdicts";
 
 function Key({
   label,
@@ -69,14 +58,15 @@ function Key({
 
 function Forecast({
   forecast,
-  bank,
+  day,
 }: {
   forecast: ChargeForecast;
-  bank: Bank;
+  day: Day;
 }): ReactElement {
   const words = useWords();
   const { t } = words;
   const palette = usePalette();
+  const { bank, charging } = day;
   const subject = t(
     bank.installedAh > 0
       ? "planner.chart.ofInstalled"
@@ -87,9 +77,8 @@ function Forecast({
     <>
       <Stack gap={2}>
         <Hint>{subject}</Hint>
-        <ThemedText look="strong" tone={runsDown(forecast) ? "warning" : "ink"}>
-          {verdictText(words, forecast)}
-        </ThemedText>
+        <VerdictLine day={day} />
+        {charging.keepsUp && <Hint>{refillText(words, refillOf(day))}</Hint>}
       </Stack>
       <ChargePlot forecast={forecast} />
       <Wrap style={styles.keys}>
@@ -112,6 +101,7 @@ function Forecast({
         {sentences(
           forecast.lossesDecide && t("planner.chart.losses"),
           t("planner.chart.averaged"),
+          toFullText(words, charging),
         )}
       </Hint>
     </>
@@ -123,29 +113,32 @@ export function ChargeChart({ plan }: { plan: Plan }): ReactElement {
   const { t } = words;
   const day = useShownDay(plan);
   const forecast = forecastCharge(day);
-  const shortfall = bankEvaluationOf(plan)
-    .findings.filter((found) => "gap" in found)
+  const { days, findings } = bankEvaluationOf(plan);
+  const shortfall = findings
+    .filter((found) => "gap" in found)
     .find((found) => found.day === day.name);
-  // A bank that is only recommended can run down without being a warning yet.
-  const advice = shortfall
-    ? shortfallAdvice(words, shortfall)
-    : forecast && runsDown(forecast) && gapText(words, gapOf(plan, day));
+  const other = days.find((each) => each !== day);
   return (
     <Section title={t("planner.chart.title")}>
       <Card>
         <DaySwitch plan={plan} />
         {forecast ? (
-          <Forecast forecast={forecast} bank={day.bank} />
+          <Forecast forecast={forecast} day={day} />
         ) : (
           <Hint>{t("days.noUse")}</Hint>
         )}
-        {advice ? (
+        {shortfall && (
           <>
             <Divider />
-            <ThemedText look="small">{advice}</ThemedText>
+            <ThemedText look="small">
+              {shortfallAdvice(words, shortfall)}
+            </ThemedText>
+            <FixButtons plan={plan} finding={shortfall} />
           </>
-        ) : null}
-        {shortfall && <FixButtons plan={plan} finding={shortfall} />}
+        )}
+        {other && other.charging.verdict?.kind !== "holds" && (
+          <VerdictLine day={other} />
+        )}
       </Card>
     </Section>
   );

@@ -1,13 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { QuietLink } from "components/buttons";
 import { Fold } from "components/Fold";
 import { Card } from "components/layout";
 import { Fact } from "components/Row";
 import { Toggle } from "components/Toggle";
 import { facts, useWords } from "i18n";
-import type { Plan } from "sizing";
+import type { Plan, System } from "sizing";
 import { bankEvaluationOf } from "store";
 import { setCondition } from "./bankActions";
 import { DialSlider, type Dials } from "./dials";
+
+/** Leads to adding a second kind of day, or to editing both. */
+export function DaysLink({ system }: { system: System }): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <QuietLink
+      label={t(system.dayNames ? "days.edit" : "days.add")}
+      onPress={() => navigation.navigate("DayHours", { systemId: system.id })}
+    />
+  );
+}
 
 export function Conditions({
   plan,
@@ -18,7 +32,7 @@ export function Conditions({
 }): ReactElement {
   const words = useWords();
   const { t, amount, percent, ampHours } = words;
-  const { id, bankPlan } = plan.system;
+  const { id, bankPlan, dayNames } = plan.system;
   const { coldestC, ageing, marginPct, heavyLoads } = bankPlan;
   const summary = facts(
     amount(coldestC, "°C"),
@@ -43,7 +57,7 @@ export function Conditions({
       />
       <Toggle
         label={t("planner.conditions.ageing")}
-        hint={t("planner.conditions.ageingHint")}
+        detail={t("planner.conditions.ageingHint")}
         value={ageing}
         onChange={(isOn) => setCondition(words, id, { ageing: isOn })}
       />
@@ -54,10 +68,11 @@ export function Conditions({
       />
       <Toggle
         label={t("planner.conditions.heavyLoads")}
-        hint={t("planner.conditions.heavyLoadsHint")}
+        detail={t("planner.conditions.heavyLoadsHint")}
         value={heavyLoads}
         onChange={(isOn) => setCondition(words, id, { heavyLoads: isOn })}
       />
+      {!dayNames && plan.loads.length > 0 && <DaysLink system={plan.system} />}
     </Fold>
   );
 }

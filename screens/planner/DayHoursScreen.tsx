@@ -1,14 +1,25 @@
 import { useDeferredValue, useState, type ReactElement } from "react";
-import { QuietLink } from "components/buttons";
+import { ActionButton, QuietLink } from "components/buttons";
 import { Figure } from "components/Figure";
 import { Field } from "components/form/Field";
 import { FieldPair } from "components/form/NumberField";
 import { useForm } from "components/form/useForm";
 import { AnswerCard, Hint, Wrap } from "components/layout";
 import { ThemedText } from "components/ThemedText";
-import { recommendedText, useWords, type Words } from "i18n";
+import {
+  chargerName,
+  facts,
+  recommendedText,
+  useWords,
+  type Words,
+} from "i18n";
 import { EditorPage } from "screens/editing/EditorPage";
 import { RULES } from "screens/editing/rules";
+import {
+  areSeasons,
+  SunTable,
+  type HoursByDay,
+} from "screens/editing/SunTable";
 import { useEditor } from "screens/editing/useEditor";
 import { WithPlan } from "screens/editing/WithPlan";
 import {
@@ -23,6 +34,7 @@ import {
 } from "sizing";
 import { bankEvaluationOf, changePlan } from "store";
 import type { ScreenProps } from "types";
+import { formatForField } from "utils/formatNumber";
 import { readNumber } from "utils/readNumber";
 import { HoursTable, type TypedHours } from "./HoursTable";
 
@@ -114,17 +126,31 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
   });
   const firstName = useDeferredValue(dayNames[0]);
   const secondName = useDeferredValue(dayNames[1]);
+  const onType = (id: string, day: DayIndex, text: string): void =>
+    setTyped((before) => ({ ...before, [id]: { ...before[id], [day]: text } }));
   const cells = {
     dayNames: [firstName, secondName] as const,
     typed,
     refusals,
-    onType: (id: string, day: DayIndex, text: string) =>
-      setTyped((before) => ({
-        ...before,
-        [id]: { ...before[id], [day]: text },
-      })),
+    onType,
   };
   const secondField = second.name();
+  const isSeasonal = areSeasons(words, dayNames);
+  const solar = preview.chargers.filter(({ type }) => type === "solar");
+
+  function nameSeasons(): void {
+    first.set({ name: t("days.summer") });
+    second.set({ name: t("days.winter") });
+  }
+
+  function fillSun(picked: HoursByDay): void {
+    for (const day of [0, 1] as const) {
+      const hours = picked[day];
+      if (hours === undefined) continue;
+      const text = formatForField(hours, words.decimalMark);
+      for (const { id } of solar) onType(id, day, text);
+    }
+  }
 
   return (
     <EditorPage
@@ -144,23 +170,41 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
           refusals={refusals}
         />
       </FieldPair>
+      {!isSeasonal && (
+        <ActionButton
+          compact
+          look="outlined"
+          label={t("days.useSeasons")}
+          onPress={nameSeasons}
+        />
+      )}
+      <HoursTable
+        {...cells}
+        title={t("overview.tabs.chargers")}
+        rows={chargers}
+        nameOf={({ id, outputA, enabled }) =>
+          facts(
+            chargerName(words, plan, id),
+            words.amps(outputA),
+            !enabled && t("chargers.off"),
+          )
+        }
+      />
+      {solar[0] && (
+        <SunTable
+          key={String(isSeasonal)}
+          dayNames={dayNames}
+          hours={[hoursOn(solar[0], 0), hoursOn(solar[0], 1)]}
+          isOffered={isSeasonal && !areSeasons(words, system.dayNames)}
+          onPick={fillSun}
+        />
+      )}
       <HoursTable
         {...cells}
         title={t("overview.tabs.loads")}
         rows={loads}
         nameOf={({ name }) => name}
       />
-      <HoursTable
-        {...cells}
-        title={t("overview.tabs.chargers")}
-        rows={chargers}
-        nameOf={({ type, outputA }) =>
-          `${t(`chargerType.${type}`)} ${words.amps(outputA)}`
-        }
-      />
-      {chargers.some(({ type }) => type === "solar") && (
-        <Hint>{t("chargerEditor.solarHint")}</Hint>
-      )}
       {system.dayNames && (
         <QuietLink
           label={t("days.remove")}

@@ -4,11 +4,21 @@ import { Figure } from "components/Figure";
 import { AnswerCard, Divider, Fill, Hint, Line, Wrap } from "components/layout";
 import { ThemedText } from "components/ThemedText";
 import { facts, mustDeliverText, useWords } from "i18n";
-import { energyKwh, heavyLoadsAhOf, type Bank, type Plan } from "sizing";
+import {
+  energyKwh,
+  heavyLoadsAhOf,
+  type BankEvaluation,
+  type Plan,
+} from "sizing";
 import { bankEvaluationOf } from "store";
 import { setCondition } from "./bankActions";
+import { Verdicts } from "./Verdicts";
 
-function InstalledFigures({ bank }: { bank: Bank }): ReactElement {
+function InstalledFigures({
+  evaluation: { bank, shorterDay },
+}: {
+  evaluation: BankEvaluation;
+}): ReactElement {
   const { t, ampHours, days } = useWords();
   const { usableAh, daysReached, spareAh, shortfall } = bank;
   const isShort = shortfall === "capacity";
@@ -28,6 +38,7 @@ function InstalledFigures({ bank }: { bank: Bank }): ReactElement {
           share="30%"
           label={t("planner.lasts")}
           value={days(daysReached)}
+          caption={shorterDay.name}
           tone={endsEarly ? "warning" : "ink"}
         />
         <Figure
@@ -123,7 +134,8 @@ export function Headline({ plan }: { plan: Plan }): ReactElement {
               })}
         </ThemedText>
       )}
-      {installedAh > 0 && <InstalledFigures bank={bank} />}
+      {installedAh > 0 && <InstalledFigures evaluation={evaluation} />}
+      <Verdicts plan={plan} />
       {heavyLoadsAh !== null && (
         <HeavyLoadsOffer systemId={id} capacityAh={heavyLoadsAh} />
       )}

@@ -10,7 +10,7 @@ import { formatForField } from "utils/formatNumber";
 import { readNumber } from "utils/readNumber";
 
 const DAYS = [0, 1] as const;
-const LEAST_WIDTH = { name: 110, cells: 180 };
+const LEAST_WIDTH = { name: 110, letter: 9.5, cells: 180 };
 
 /** What was typed into a row's two cells. */
 export type TypedHours = Partial<Record<DayIndex, string>>;
@@ -21,7 +21,7 @@ interface CellProps {
   onType: (id: string, day: DayIndex, text: string) => void;
 }
 
-/** A name and a cell for each day, which move under it where the name would be squeezed. */
+/** A name and a cell for each day, which move under it where a word of the name would break. */
 function TableLine({
   name,
   cell,
@@ -30,11 +30,14 @@ function TableLine({
   cell: (day: DayIndex) => ReactNode;
 }): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const letters = (name ?? "").split(/\s/).map((word) => word.length);
+  const nameWidth = Math.max(
+    LEAST_WIDTH.name,
+    LEAST_WIDTH.letter * Math.max(...letters),
+  );
   return (
     <View style={styles.line}>
-      <ThemedText
-        style={[styles.grow, { flexBasis: LEAST_WIDTH.name * fontScale }]}
-      >
+      <ThemedText style={[styles.grow, { flexBasis: nameWidth * fontScale }]}>
         {name}
       </ThemedText>
       <View
@@ -130,7 +133,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
-  grow: { flexGrow: 3 },
+  grow: { flexGrow: 3, flexShrink: 1 },
   cells: { flexDirection: "row", flexGrow: 1, flexShrink: 1, gap: 8 },
   cell: { flex: 1 },
 });

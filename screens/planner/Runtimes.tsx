@@ -31,13 +31,12 @@ const RuntimeRow = memo(function RuntimeRow({
 export function Runtimes({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
   const evaluation = bankEvaluationOf(plan);
-  const names = new Map(plan.loads.map(({ id, name }) => [id, name]));
   return (
     <Stack gap={8}>
       {runtimesOf(evaluation).map((runtime) => (
         <RuntimeRow
           key={runtime.loadId}
-          name={names.get(runtime.loadId) ?? ""}
+          name={runtime.name}
           hours={runtime.hours}
         />
       ))}

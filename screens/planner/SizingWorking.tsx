@@ -18,8 +18,8 @@ function Steps({ steps }: { steps: BankStep[] }): ReactElement[] {
 /** A row a step, with the running Ah. */
 export function SizingWorking({ plan }: { plan: Plan }): ReactElement {
   const words = useWords();
-  const { decidingDay } = bankEvaluationOf(plan);
-  const lasting = lastingSteps(words, plan.system, decidingDay);
+  const { decidingDay, shorterDay } = bankEvaluationOf(plan);
+  const lasting = lastingSteps(words, plan.system, shorterDay);
   return (
     <Stack gap={10}>
       <Steps steps={sizeSteps(words, plan.system, decidingDay)} />

@@ -10,12 +10,15 @@ import {
   facts,
   sentences,
   suggestionText,
+  toBuyText,
   useWords,
   type Words,
 } from "i18n";
 import {
   isSameUnit,
+  stringsOf,
   suggestionsFor,
+  unitsToBuy,
   type Battery,
   type Plan,
   type Suggestion,
@@ -25,14 +28,14 @@ import { applySuggestion } from "./bankActions";
 
 function isInstalled(
   { battery }: Suggestion,
-  [only, ...others]: readonly Battery[],
+  rows: readonly Battery[],
 ): boolean {
   return (
-    only !== undefined &&
-    others.length === 0 &&
-    isSameUnit(only, battery) &&
-    only.seriesCount === battery.seriesCount &&
-    only.parallelCount === battery.parallelCount
+    stringsOf(rows) === battery.parallelCount &&
+    rows.every(
+      (row) =>
+        isSameUnit(row, battery) && row.seriesCount === battery.seriesCount,
+    )
   );
 }
 
@@ -98,6 +101,10 @@ export function Suggestions({ plan }: { plan: Plan }): ReactElement {
                 suggestion.weightKg !== null &&
                   amount(suggestion.weightKg, "kg", 0),
                 words.days(suggestion.daysReached),
+                toBuyText(
+                  words,
+                  unitsToBuy(plan.batteries, suggestion.battery),
+                ),
               )}
             </ThemedText>
             {remarks ? <Hint>{remarks}</Hint> : null}

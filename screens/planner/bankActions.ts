@@ -1,9 +1,11 @@
 import { components } from "catalog";
 import { confirm } from "components/page/messages";
-import { suggestionText, type Words } from "i18n";
+import { facts, suggestionText, toBuyText, type Words } from "i18n";
 import { save, saveUndoably } from "screens/editing/save";
 import {
   suggestionsFor,
+  unitsToBuy,
+  withBank,
   withBankSettings,
   withChemistry,
   type BankSettings,
@@ -11,14 +13,7 @@ import {
   type Plan,
   type Suggestion,
 } from "sizing";
-import { bankEvaluationOf, changePlan, newRow } from "store";
-
-function mayReplace({ t }: Words, text: string): Promise<boolean> {
-  return confirm(t("planner.replace"), {
-    title: t("planner.replaceTitle"),
-    text,
-  });
-}
+import { bankEvaluationOf, changePlan } from "store";
 
 export function setCondition(
   words: Words,
@@ -35,12 +30,21 @@ export async function applySuggestion(
 ): Promise<void> {
   const { t } = words;
   const bank = suggestionText(words, suggestion);
-  const question = t("planner.replaceText", { bank });
-  if (batteries.length > 0 && !(await mayReplace(words, question))) return;
-  const row = newRow(system.id, suggestion.battery);
+  const toBuy = toBuyText(words, unitsToBuy(batteries, suggestion.battery));
+  const question = {
+    title: t("planner.replaceTitle"),
+    text: t("planner.replaceText", { bank: facts(bank, toBuy) }),
+  };
+  if (batteries.length > 0 && !(await confirm(t("planner.replace"), question)))
+    return;
   await saveUndoably(
     words,
-    changePlan(system.id, (plan) => ({ ...plan, batteries: [row] })),
+    changePlan(system.id, (plan) =>
+      withBank(
+        plan.batteries.map(({ id }) => id),
+        suggestion.battery,
+      )(plan),
+    ),
     t("planner.done.applied", { bank }),
   );
 }
@@ -60,6 +64,10 @@ export async function planFor(
   const [best] = suggestionsFor(plan, evaluation, chemistry, components);
   if (best?.source === "catalog") return applySuggestion(words, plan, best);
   const named = { chemistry: t(`chemistry.${chemistry}`) };
-  if (await mayReplace(words, t("planner.removeText", named)))
+  const question = {
+    title: t("planner.removeTitle"),
+    text: t("planner.removeText", named),
+  };
+  if (await confirm(t("planner.remove"), question))
     await saveUndoably(words, change, t("planner.done.planned", named));
 }

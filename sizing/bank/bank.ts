@@ -30,7 +30,7 @@ export interface Bank {
   installedV: number | null;
   installedAh: number;
   usableAh: number;
-  /** Negative when the installed bank is short. What heavy loads take is not spare. */
+  /** Usable Ah beyond the need; what heavy loads take is not spare. For a bank that is short, minus the capacity that it lacks. */
   spareAh: number;
   heavyLoadsTakeSpare: boolean;
   /** Why the installed bank is not enough, if it is not. */
@@ -39,26 +39,30 @@ export interface Bank {
   drainAh: number;
   /** The installed bank, or the recommended one while there is none. */
   plannedAh: number;
+  /** How long that one lasts, and the installed one. */
+  plannedDays: number | null;
   daysReached: number | null;
   /** The current to ask of a bank that is only recommended. Null once one is installed. */
   mustDeliverA: number | null;
 }
 
-/** Heavy loads may cost a bank this much of its days before that is a warning. */
-const ENOUGH_DAYS_SHARE = 0.95;
-
+/** How the installed bank fares on one kind of day. */
 type Balance = Pick<
   Bank,
   "drainAh" | "daysReached" | "spareAh" | "heavyLoadsTakeSpare" | "shortfall"
 >;
 
+/** Heavy loads may cost a bank this much of its days before that is a warning. */
+const ENOUGH_DAYS_SHARE = 0.95;
+
 function balanceOf(
   demand: Demand,
   installedAh: number,
-  recommendedAh: number,
+  steps: SizingSteps,
 ): Balance {
+  const recommendedAh = recommendedAhOf(steps);
   const reached = daysReached(demand, installedAh);
-  const overAh = installedAh - recommendedAh;
+  const overAh = installedAh - steps.heavyLoads;
   const unusedAh = reached
     ? Math.max(0, installedAh * (1 - demand.autonomyDays / reached))
     : overAh;
@@ -71,10 +75,19 @@ function balanceOf(
     drainAh:
       demand.dailyAh * (reached ? demand.heavyLoadFactor(installedAh) : 1),
     daysReached: reached,
-    spareAh: heavyLoadsTakeSpare ? unusedAh : overAh,
+    spareAh: exceeds(recommendedAh, installedAh)
+      ? installedAh - recommendedAh
+      : usableAh(demand, Math.max(0, Math.min(overAh, unusedAh))),
     heavyLoadsTakeSpare,
     shortfall: isSmall ? "capacity" : endsEarly ? "heavyLoads" : null,
   };
+}
+
+export function plannedOf(
+  demand: Demand,
+  plannedAh: number,
+): Pick<Bank, "plannedAh" | "plannedDays"> {
+  return { plannedAh, plannedDays: daysReached(demand, plannedAh) };
 }
 
 export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
@@ -95,8 +108,24 @@ export function sizeBank({ system, batteries }: Plan, energy: Energy): Bank {
     installedV: governing && rows.length > 0 ? bankVoltageOf(governing) : null,
     installedAh,
     usableAh: usableAh(demand, installedAh),
-    ...balanceOf(demand, installedAh, recommendedAh),
-    plannedAh: installedAh > 0 ? installedAh : recommendedAh,
+    ...balanceOf(demand, installedAh, steps),
+    ...plannedOf(demand, installedAh > 0 ? installedAh : recommendedAh),
     mustDeliverA: installedAh === 0 && recommendedAh > 0 ? energy.peakA : null,
+  };
+}
+
+/** The deciding day's bank, lasting as long and with as little to spare as on the worse of the days. */
+export function onWorseDay(deciding: Bank, shorter: Bank): Bank {
+  const { drainAh, daysReached, plannedDays } = shorter;
+  const { spareAh, heavyLoadsTakeSpare } =
+    shorter.spareAh < deciding.spareAh ? shorter : deciding;
+  return {
+    ...deciding,
+    drainAh,
+    daysReached,
+    plannedDays,
+    spareAh,
+    heavyLoadsTakeSpare,
+    shortfall: deciding.shortfall ?? shorter.shortfall,
   };
 }

@@ -88,6 +88,7 @@ function checkDischarge(
       strings,
       isAssumed: row.maxDischargeA === null,
       omitsMotors: limitedCurrentA(row, peak) < peak.peakA,
+      startA: limitedCurrentA(row, peak) < peak.peakA ? 0 : peak.startA,
     }))
     .filter(({ peakA, limitA }) => exceeds(peakA, limitA))
     .sort((a, b) => a.limitA - b.limitA);

@@ -1,33 +1,48 @@
-import { suitsVoltage } from "sizing/charging/chargers";
-import type { Finding } from "sizing/findings";
+import { sum } from "sizing/arithmetic";
+import {
+  chargingFixesFor,
+  type ChargingFix,
+} from "sizing/charging/chargingFixes";
+import { evaluate } from "sizing/evaluate";
+import { isSameSubject, problemsIn, type Finding } from "sizing/findings";
+import type { Component } from "sizing/model/component";
 import { RANGES } from "sizing/model/limits";
-import type { ChargerType, Plan } from "sizing/model/records";
+import type { Battery, Plan } from "sizing/model/records";
 import {
   capacityOf,
+  isSameUnit,
+  matchesVoltage,
   matchingArrangements,
+  stringsOf,
   unitsOf,
   type Arrangement,
 } from "./batteries";
-import {
-  withBattery,
-  withCharger,
-  withChargerHours,
-  withDepth,
-  type PlanEdit,
-} from "./edits";
+import { withDepth, withLoad, type PlanEdit } from "./edits";
 import { evaluateBank } from "./evaluateBank";
-import type { Gap } from "./figures";
-import { measureDays } from "./measureDays";
+import { mainsOf } from "./inverters";
+import { unitsToBuy, withBank } from "./replacing";
+
+interface NewBank {
+  kind: "arrange" | "enlarge";
+  arrangement: Arrangement;
+  capacityAh: number;
+  /** Null where no battery is owned. */
+  toBuy: number | null;
+}
+
+type Change =
+  | ChargingFix
+  | ({ edit: PlanEdit } & (
+      | NewBank
+      | { kind: "depth"; dodPct: number }
+      | { kind: "inverter"; powerW: number }
+    ));
 
 /** One tap that mends a finding about the bank or its charging. */
-export type BankFix = { edit: PlanEdit } & (
-  | { kind: "arrange"; arrangement: Arrangement }
-  | { kind: "enlarge"; units: number; capacityAh: number }
-  | { kind: "depth"; dodPct: number }
-  | { kind: "hours"; type: ChargerType; hours: number }
-  | { kind: "switchOn"; type: ChargerType }
-  | { kind: "nominalVoltage"; volts: number }
-);
+export type BankFix = Change & {
+  /** The errors and warnings that the plan gains by it. */
+  brings: Finding[];
+};
 
 /** Beyond these, a suggested bank of larger units is the better answer. */
 const MOST_ADDED_STRINGS = 3;
@@ -37,61 +52,77 @@ const MENDED_BY_CAPACITY: Finding["code"][] = [
   "dischargeLimit",
 ];
 
-function rearranged(plan: Plan, id: string | undefined): BankFix[] {
-  const row = plan.batteries.find((battery) => battery.id === id);
-  if (!row) return [];
-  return matchingArrangements(row, plan.system.voltage).map((arrangement) => ({
-    kind: "arrange",
+/** Rows of one model as another arrangement, which takes the first one's id and the lowest depth. */
+function rewired(
+  kind: NewBank["kind"],
+  rows: readonly [Battery, ...Battery[]],
+  arrangement: Arrangement,
+): Change {
+  const dodPct = Math.min(...rows.map((row) => row.dodPct));
+  const bank = { ...rows[0], ...arrangement, dodPct };
+  return {
+    kind,
     arrangement,
-    edit: withBattery(row.id, arrangement),
-  }));
+    capacityAh: capacityOf(bank),
+    toBuy: unitsToBuy(rows, bank),
+    edit: withBank(
+      rows.map(({ id }) => id),
+      bank,
+    ),
+  };
+}
+
+/** Rows of one model that all miss the voltage are wired together. */
+function rearranged({ system, batteries }: Plan, id?: string): Change[] {
+  const row = batteries.find((battery) => battery.id === id);
+  if (!row) return [];
+  const alike = batteries.filter(
+    (other) =>
+      other !== row &&
+      isSameUnit(other, row) &&
+      !matchesVoltage(other, system.voltage),
+  );
+  const rows = [row, ...alike] as const;
+  return matchingArrangements(row, sum(rows, unitsOf), system.voltage).map(
+    (arrangement) => rewired("arrange", rows, arrangement),
+  );
 }
 
 /** More of the same battery, where the bank is of one model. */
-function enlarged(plan: Plan): BankFix[] {
+function enlarged(plan: Plan): Change[] {
   const [row, ...others] = plan.batteries;
-  if (!row || others.length > 0) return [];
-  const most = Math.min(
-    RANGES.count.max,
-    row.parallelCount + MOST_ADDED_STRINGS,
-  );
-  for (let count = row.parallelCount + 1; count <= most; count++) {
-    const edit = withBattery(row.id, { parallelCount: count });
-    const { findings } = evaluateBank({ ...edit(plan), chargers: [] }, []);
-    if (findings.some(({ code }) => MENDED_BY_CAPACITY.includes(code)))
-      continue;
-    const larger = { ...row, parallelCount: count };
-    const [units, capacityAh] = [unitsOf(larger), capacityOf(larger)];
-    return [{ kind: "enlarge", units, capacityAh, edit }];
+  if (!row) return [];
+  const { seriesCount } = row;
+  const isAlike = (other: Battery): boolean =>
+    isSameUnit(other, row) && other.seriesCount === seriesCount;
+  if (!others.every(isAlike)) return [];
+  const strings = stringsOf(plan.batteries);
+  const most = Math.min(RANGES.count.max, strings + MOST_ADDED_STRINGS);
+  for (
+    let parallelCount = strings + 1;
+    parallelCount <= most;
+    parallelCount++
+  ) {
+    const fix = rewired("enlarge", [row, ...others], {
+      seriesCount,
+      parallelCount,
+    });
+    const { findings } = evaluateBank({ ...fix.edit(plan), chargers: [] }, []);
+    if (!findings.some(({ code }) => MENDED_BY_CAPACITY.includes(code)))
+      return [fix];
   }
   return [];
 }
 
-function switchedOn(plan: Plan, day: string | null): BankFix[] {
-  const mends = (edit: BankFix["edit"]): boolean =>
-    measureDays(edit(plan)).days.some(
-      ({ name, charging }) => name === day && charging.keepsUp,
-    );
-  const charger = plan.chargers.find(
-    (each) =>
-      !each.enabled &&
-      suitsVoltage(each, plan.system.voltage) &&
-      mends(withCharger(each.id, { enabled: true })),
-  );
-  if (!charger) return [];
-  const edit = withCharger(charger.id, { enabled: true });
-  return [{ kind: "switchOn", type: charger.type, edit }];
+/** The smaller inverter's maker's fuse and typical figures go with it. */
+function largerInverter({ loads }: Plan, powerW: number): Change[] {
+  const [largest] = mainsOf(loads).inverters;
+  if (!largest) return [];
+  const fields = { powerW, makerFuseA: null, deviceId: null };
+  return [{ kind: "inverter", powerW, edit: withLoad(largest.id, fields) }];
 }
 
-function runLonger({ hours }: Gap): BankFix[] {
-  if (!hours) return [];
-  const { chargerId, type, day, totalH } = hours;
-  const edit = withChargerHours(chargerId, day, totalH);
-  return [{ kind: "hours", type, hours: totalH, edit }];
-}
-
-/** The best first. Each clears its finding. */
-export function bankFixesFor(plan: Plan, found: Finding): BankFix[] {
+function changesFor(plan: Plan, found: Finding): Change[] {
   switch (found.code) {
     case "bankVoltage":
       return rearranged(plan, found.subject.id);
@@ -104,16 +135,31 @@ export function bankFixesFor(plan: Plan, found: Finding): BankFix[] {
       const dodPct = found.advisedDodPct;
       return [{ kind: "depth", dodPct, edit: withDepth(dodPct) }];
     }
-    case "chargeDeficit":
-    case "bankRunsDown":
-      return [...switchedOn(plan, found.day), ...runLonger(found.gap)];
-    case "chargerVoltage": {
-      const { subject, isSetpoint, systemV: volts } = found;
-      if (!isSetpoint || subject.id === undefined) return [];
-      const edit = withCharger(subject.id, { outputV: volts });
-      return [{ kind: "nominalVoltage", volts, edit }];
-    }
+    case "applianceTooLarge":
+    case "inverterSurge":
+      return largerInverter(plan, found.neededW);
     default:
-      return [];
+      return chargingFixesFor(plan, found);
   }
+}
+
+/** The best first. Each clears its finding. */
+export function bankFixesFor(
+  plan: Plan,
+  found: Finding,
+  components: readonly Component[] = [],
+): BankFix[] {
+  const changes = changesFor(plan, found);
+  if (changes.length === 0) return [];
+  const known = evaluate(plan, components).findings;
+  const isNew = ({ code, subject }: Finding): boolean =>
+    !known.some(
+      (old) => old.code === code && isSameSubject(old.subject, subject),
+    );
+  return changes.map((change) => ({
+    ...change,
+    brings: problemsIn(evaluate(change.edit(plan), components).findings).filter(
+      isNew,
+    ),
+  }));
 }

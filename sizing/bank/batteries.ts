@@ -83,12 +83,13 @@ export function matchingSeries(
 
 /** The same units wired for the system voltage. Where they do not divide, the nearest banks with more and with fewer. */
 export function matchingArrangements(
-  row: Battery,
+  unit: BatteryUnit,
+  units: number,
   voltage: Voltage,
 ): Arrangement[] {
-  const seriesCount = matchingSeries(row, voltage);
+  const seriesCount = matchingSeries(unit, voltage);
   if (seriesCount === null) return [];
-  const strings = unitsOf(row) / seriesCount;
+  const strings = units / seriesCount;
   return [...new Set([Math.ceil(strings), Math.floor(strings)])]
     .filter((parallelCount) => inRange(parallelCount, RANGES.count))
     .map((parallelCount) => ({ seriesCount, parallelCount }));
@@ -148,4 +149,14 @@ export function usualString(
     unitVoltage: usualUnitVoltage(chemistry),
     seriesCount: voltage / 12,
   };
+}
+
+export function isSameUnit(a: BatteryUnit, b: BatteryUnit): boolean {
+  return (
+    a.componentId === b.componentId &&
+    a.chemistry === b.chemistry &&
+    same(a.unitVoltage, b.unitVoltage) &&
+    same(a.unitAh, b.unitAh) &&
+    a.maxDischargeA === b.maxDischargeA
+  );
 }

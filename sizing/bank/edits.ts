@@ -1,9 +1,9 @@
 import { CHEMISTRY } from "sizing/model/chemistry";
 import type {
   BankSettings,
-  Battery,
   Charger,
   Chemistry,
+  Load,
   Plan,
   System,
 } from "sizing/model/records";
@@ -31,18 +31,30 @@ export function withBankSettings(settings: Partial<BankSettings>): PlanEdit {
   });
 }
 
-export function withBattery(id: string, fields: Partial<Battery>): PlanEdit {
-  return (plan) => ({
-    ...plan,
-    batteries: changing(plan.batteries, (row) => row.id === id && fields),
-  });
-}
-
 export function withCharger(id: string, fields: Partial<Charger>): PlanEdit {
   return (plan) => ({
     ...plan,
     chargers: changing(plan.chargers, (row) => row.id === id && fields),
   });
+}
+
+export function withLoad(id: string, fields: Partial<Load>): PlanEdit {
+  return (plan) => ({
+    ...plan,
+    loads: changing(plan.loads, (row) => row.id === id && fields),
+  });
+}
+
+/** An id for a row that a fix adds. It is the same each time, so that a draft can repeat the edit. */
+export function unusedId(
+  systemId: string,
+  kind: string,
+  rows: readonly { id: string }[],
+): string {
+  for (let count = 1; ; count++) {
+    const id = `${systemId}-${kind}-${count}`;
+    if (!rows.some((row) => row.id === id)) return id;
+  }
 }
 
 /** The other kind of day keeps its hours. */

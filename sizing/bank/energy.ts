@@ -1,13 +1,18 @@
 import { sum } from "sizing/arithmetic";
-import type { Load, LoadKind, Voltage } from "sizing/model/records";
+import type { Load, LoadKind, Plan, Voltage } from "sizing/model/records";
+import { isBriefMotor } from "sizing/model/motors";
+import { networkOf } from "sizing/network/network";
 import { hoursOn, type DayIndex } from "./days";
 import type { Draw } from "./heavyLoads";
 import { raisedIdleHours, type Mains } from "./inverters";
 
+/** Also a DC-DC converter's. */
 export const INVERTER_EFFICIENCY = 0.85;
 
+/** Of a load, or of a converter that idles. */
 export interface LoadUse {
   id: string;
+  name: string;
   hours: number;
   /** An inverter that counts as on for longer than its own hours, because an appliance is. */
   isRaised: boolean;
@@ -15,21 +20,23 @@ export interface LoadUse {
   dailyAh: number;
   /** What it takes from the bank while it draws. For an inverter, its idle current. */
   drawA: number;
-  /** With nothing else on. An appliance keeps an inverter idling. */
+  /** With nothing else on. An appliance keeps an inverter idling, and a load its converters. */
   aloneA: number;
 }
 
 export interface Peak {
-  /** Everything on at once. */
+  /** Everything on at once, and the one hardest start. */
   peakA: number;
-  /** The same without motors, which run for minutes at most. */
+  /** What that start adds. */
+  startA: number;
+  /** Without it, and without the motors that run for minutes at most. */
   sustainedA: number;
 }
 
 export interface Energy extends Peak {
   dailyWh: number;
   dailyAh: number;
-  /** In the order of the loads. */
+  /** The loads in their order, then the converters. */
   uses: LoadUse[];
   /** Heaviest first. */
   draws: Draw[];
@@ -54,47 +61,105 @@ export function powerOf(
   return currentA * efficiencyOf(kind) * voltage;
 }
 
-export function measurePeak(
-  loads: readonly Load[],
+/** The converters between a load or a converter and the bank. */
+interface Way {
+  /** Of what the bank gives, the share that arrives. */
+  efficiency: number;
+  /** What they take from the bank to idle. */
+  idleW: number;
+}
+
+const DIRECT: Way = { efficiency: 1, idleW: 0 };
+
+interface Conversion {
+  /** By load id, for the loads behind a converter. */
+  ways: Map<string, Way>;
+  idling: LoadUse[];
+}
+
+function conversionOf(plan: Plan): Conversion {
+  const { blocks, voltage } = plan.system;
+  const conversion: Conversion = { ways: new Map(), idling: [] };
+  // Each step of a slider comes through here, and most plans need no network for it.
+  if (!blocks.some(({ converter }) => converter)) return conversion;
+  const waysAfter = new Map<unknown, Way>();
+  for (const node of networkOf(plan).nodes) {
+    const way = waysAfter.get(node.converters[0]) ?? DIRECT;
+    if (node.kind === "load") conversion.ways.set(node.cable.id, way);
+    if (node.kind !== "block" || !node.cable.converter) continue;
+    const { id, name, converter } = node.cable;
+    const drawW = converter.idleW / way.efficiency;
+    waysAfter.set(node.cable, {
+      efficiency: way.efficiency * INVERTER_EFFICIENCY,
+      idleW: way.idleW + drawW,
+    });
+    conversion.idling.push({
+      id,
+      name,
+      hours: 24,
+      isRaised: false,
+      dailyWh: 24 * drawW,
+      dailyAh: (24 * drawW) / voltage,
+      drawA: drawW / voltage,
+      aloneA: (way.idleW + drawW) / voltage,
+    });
+  }
+  return conversion;
+}
+
+function peakOf(
+  { system, loads }: Plan,
   { inverters }: Mains,
-  voltage: Voltage,
+  { ways }: Conversion,
 ): Peak {
   // Appliances draw through the inverter, so only one of the two kinds counts.
   const leftOut = inverters.length > 0 ? "appliance" : "inverter";
-  const peak = { peakA: 0, sustainedA: 0 };
+  let [runningA, sustainedA, startA] = [0, 0, 0];
   for (const load of loads) {
-    if (load.kind === leftOut) continue;
-    const currentA = currentOf(load, voltage);
-    peak.peakA += currentA;
-    if (load.kind !== "motor") peak.sustainedA += currentA;
+    const { id, kind, powerW, peakW } = load;
+    if (kind === leftOut) continue;
+    const { efficiency } = ways.get(id) ?? DIRECT;
+    const currentA = currentOf(load, system.voltage) / efficiency;
+    runningA += currentA;
+    if (!isBriefMotor(load, system)) sustainedA += currentA;
+    if (peakW !== null && kind !== "inverter")
+      startA = Math.max(
+        startA,
+        currentOf({ kind, powerW: peakW - powerW }, system.voltage) /
+          efficiency,
+      );
   }
-  return peak;
+  return { peakA: runningA + startA, startA, sustainedA };
 }
 
 function usesOf(
-  loads: readonly Load[],
+  { system: { voltage }, loads }: Plan,
   mains: Mains,
-  voltage: Voltage,
+  { ways }: Conversion,
   day: DayIndex,
 ): LoadUse[] {
   const [largest] = mains.inverters;
   const raisedH = raisedIdleHours(mains, day);
-  const idleW = largest?.idleW ?? 0;
   return loads.map((load) => {
-    const { id, kind } = load;
+    const { id, name, kind } = load;
+    const way = ways.get(id) ?? DIRECT;
     const isRaised = load === largest && raisedH !== null;
     const hours = isRaised ? raisedH : hoursOn(load, day);
     const isInverter = kind === "inverter";
-    const drawW = isInverter ? load.idleW : load.powerW / efficiencyOf(kind);
+    const drawW =
+      (isInverter ? load.idleW : load.powerW / efficiencyOf(kind)) /
+      way.efficiency;
+    const idleW = kind === "appliance" ? (largest?.idleW ?? 0) : way.idleW;
     const dailyWh = drawW * hours * (isInverter ? 1 : load.dutyPct / 100);
     return {
       id,
+      name,
       hours,
       isRaised,
       dailyWh,
       dailyAh: dailyWh / voltage,
       drawA: drawW / voltage,
-      aloneA: (kind === "appliance" ? drawW + idleW : drawW) / voltage,
+      aloneA: (drawW + idleW) / voltage,
     };
   });
 }
@@ -112,14 +177,19 @@ function drawsOf(uses: readonly LoadUse[], dailyAh: number): Draw[] {
     .sort((a, b) => b.currentA - a.currentA);
 }
 
-export function measureUse(
-  loads: readonly Load[],
-  mains: Mains,
-  voltage: Voltage,
-  day: DayIndex,
-): Omit<Energy, keyof Peak> {
-  const uses = usesOf(loads, mains, voltage, day);
-  const dailyWh = sum(uses, (use) => use.dailyWh);
-  const dailyAh = dailyWh / voltage;
-  return { dailyWh, dailyAh, uses, draws: drawsOf(uses, dailyAh) };
+/** For each kind of day. */
+export function measureEnergy(plan: Plan, mains: Mains): Energy[] {
+  const { voltage, dayNames } = plan.system;
+  const conversion = conversionOf(plan);
+  const peak = peakOf(plan, mains, conversion);
+  const days: DayIndex[] = dayNames ? [0, 1] : [0];
+  return days.map((day) => {
+    const uses = [
+      ...usesOf(plan, mains, conversion, day),
+      ...conversion.idling,
+    ];
+    const dailyWh = sum(uses, (use) => use.dailyWh);
+    const dailyAh = dailyWh / voltage;
+    return { ...peak, dailyWh, dailyAh, uses, draws: drawsOf(uses, dailyAh) };
+  });
 }

@@ -1,15 +1,18 @@
 import { checkBalance, checkChargers } from "sizing/charging/chargingChecks";
-import type { Finding } from "sizing/findings";
+import { worstFirst, type Finding } from "sizing/findings";
 import type { Component } from "sizing/model/component";
 import type { Plan } from "sizing/model/records";
+import { onWorseDay } from "./bank";
 import { checkBatteries, checkCapacity } from "./bankChecks";
 import { checkInverters, checkSharedInverters, mainsOf } from "./inverters";
 import { measureDays, type Day, type Days } from "./measureDays";
 
-/** `energy`, `bank` and `charging` are those of the deciding day. */
+/** `energy`, `bank` and `charging` are those of the deciding day, except that the bank lasts as on the shorter day. */
 export interface BankEvaluation
   extends Days, Pick<Day, "energy" | "bank" | "charging"> {
   findings: Finding[];
+  /** The day with a problem, and otherwise the deciding day. */
+  openingDay: Day;
 }
 
 function firstOfEachCode(findings: Finding[]): Finding[] {
@@ -18,12 +21,17 @@ function firstOfEachCode(findings: Finding[]): Finding[] {
   );
 }
 
+/** The kind of day that a finding comes from, if it comes from one. */
+export function dayOf(days: readonly Day[], found: Finding): Day | undefined {
+  return days.find(({ name }) => "day" in found && found.day === name);
+}
+
 export function evaluateBank(
   plan: Plan,
   components: readonly Component[],
 ): BankEvaluation {
   const mains = mainsOf(plan.loads);
-  const { days, decidingDay } = measureDays(plan, mains);
+  const { days, decidingDay, shorterDay } = measureDays(plan, mains);
   const hardestFirst = [...new Set([decidingDay, ...days])];
   const balances = hardestFirst.flatMap((day) => checkBalance(plan, day));
   const findings = [
@@ -40,6 +48,20 @@ export function evaluateBank(
     ...(plan.chargers.length > 0 ? balances : firstOfEachCode(balances)),
     ...checkChargers(plan, decidingDay),
   ];
-  const { energy, bank, charging } = decidingDay;
-  return { energy, bank, charging, days, decidingDay, findings };
+  const problemDay = worstFirst([...balances, ...findings])
+    .filter(
+      ({ severity, code }) => severity !== "note" || code === "slowRefill",
+    )
+    .map((found) => dayOf(days, found))
+    .find((day) => day !== undefined);
+  return {
+    energy: decidingDay.energy,
+    bank: onWorseDay(decidingDay.bank, shorterDay.bank),
+    charging: decidingDay.charging,
+    days,
+    decidingDay,
+    shorterDay,
+    openingDay: problemDay ?? decidingDay,
+    findings,
+  };
 }

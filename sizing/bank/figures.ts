@@ -1,22 +1,32 @@
-import type { ChargerType } from "sizing/model/records";
+import type { ChargerLabel, Unused } from "sizing/charging/chargers";
+import type { Refill } from "sizing/charging/verdict";
 import type { DayIndex } from "./days";
 
 export interface MoreSolar {
+  /** The largest solar charger, whose hours are counted. Null without one: the hours are then assumed. */
+  charger: ChargerLabel | null;
+  /** The panels go on a new controller, and not on that charger. */
+  isNew: boolean;
+  /** To add. 0 where a larger controller is all that it takes. */
   panelW: number;
-  /** What those panels ask of a controller. */
-  currentA: number;
+  /** On that controller in the end, and for an array its strings. */
+  totalW: number;
+  strings: number | null;
+  /** The output that it then needs. Null where its own is enough. */
+  controllerA: number | null;
   sunHours: number;
+  /** The most that the bank should be charged with, where these panels take it past that. */
+  exceededChargeA: number | null;
 }
 
 export interface MoreHours {
-  chargerId: string;
-  type: ChargerType;
+  charger: ChargerLabel;
   day: DayIndex;
   moreH: number;
   totalH: number;
 }
 
-/** Each alone would make the bank hold. With neither, the bank is too small to last between charges. */
+/** Each alone would make the bank hold and refill. */
 export interface Gap {
   solar: MoreSolar | null;
   hours: MoreHours | null;
@@ -30,7 +40,16 @@ interface OnDay {
 interface Shortfall extends OnDay {
   gap: Gap;
   /** Why a charger of the plan gives nothing, if one does. */
-  unused: "switchedOff" | "wrongVoltage" | null;
+  unused: Unused | null;
+  /** A bank that does not is too small to last between charges. */
+  lastsOneDay: boolean;
+}
+
+interface TooMuch {
+  powerW: number;
+  inverterW: number;
+  /** The least inverter that both starts and runs the appliance. */
+  neededW: number;
 }
 
 /** What each finding about energy, the bank or its charging says. */
@@ -44,13 +63,14 @@ export interface BankFigures {
   chargerTooLow: { outputV: number; systemV: number };
   bankTooSmall: OnDay & { installedAh: number; recommendedAh: number };
   heavyLoads: OnDay & { daysReached: number; autonomyDays: number };
-  /** `floorDay` is null for a bank that sinks and stays above its floor for now. */
-  bankRunsDown: Shortfall & { floorDay: number | null };
+  bankRunsDown: Shortfall & { floorDay: number };
+  slowRefill: Shortfall & { refill: Refill | null };
   chargeDeficit: Shortfall & {
     chargedAh: number;
     usedAh: number;
     shortAh: number;
   };
+  controllerFull: { panelW: number; panelsA: number; outputA: number };
   chargeRate: { chargeA: number; limitA: number };
   dischargeLimit: {
     peakA: number;
@@ -59,13 +79,16 @@ export interface BankFigures {
     strings: number;
     isAssumed: boolean;
     omitsMotors: boolean;
+    /** Of `peakA`, what the hardest start adds. */
+    startA: number;
   };
   leadTooDeep: { dodPct: number; advisedDodPct: number };
   mixedChemistry: object;
   coldLithium: { coldestC: number };
   noAppliances: object;
   noInverter: object;
-  applianceTooLarge: { powerW: number; inverterW: number };
+  applianceTooLarge: TooMuch;
+  inverterSurge: TooMuch;
   inverterOverloaded: OnDay & { powerW: number; inverterW: number };
   appliancesTakeTurns: OnDay & { powerW: number; inverterW: number };
   externalBms: object;
@@ -86,6 +109,7 @@ export const BANK_SEVERITY = {
   heavyLoads: "warning",
   bankRunsDown: "warning",
   chargeDeficit: "warning",
+  controllerFull: "warning",
   chargeRate: "warning",
   dischargeLimit: "warning",
   leadTooDeep: "warning",
@@ -94,8 +118,10 @@ export const BANK_SEVERITY = {
   noAppliances: "warning",
   noInverter: "warning",
   applianceTooLarge: "warning",
+  inverterSurge: "warning",
   inverterOverloaded: "warning",
   appliancesTakeTurns: "note",
+  slowRefill: "note",
   externalBms: "note",
   noBattery: "note",
   noCharger: "note",

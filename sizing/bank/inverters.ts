@@ -1,9 +1,11 @@
-import { exceeds, sum } from "sizing/arithmetic";
+import { exceeds, roundUp, sum } from "sizing/arithmetic";
 import { finding, type Finding, type Subject } from "sizing/findings";
 import type { Load } from "sizing/model/records";
 import { hoursOn, type DayIndex } from "./days";
 
 const LOADS: Subject = { kind: "loads" };
+/** For a moment, an inverter gives this many times its rating. */
+const SURGE_RATIO = 2;
 
 /** The inverters and what is plugged into them. */
 export interface Mains {
@@ -35,6 +37,11 @@ export function raisedIdleHours(
   return neededH > longestH(inverters) ? neededH : null;
 }
 
+function soldInverterW(leastW: number): number {
+  const stepW = leastW > 600 ? 500 : 100;
+  return stepW * roundUp(leastW / stepW);
+}
+
 export function checkInverters({ inverters, appliances }: Mains): Finding[] {
   const [largest] = inverters;
   if (!largest)
@@ -42,11 +49,22 @@ export function checkInverters({ inverters, appliances }: Mains): Finding[] {
   if (appliances.length === 0) return [finding("noAppliances", LOADS, {})];
 
   const inverterW = largest.powerW;
-  return appliances
-    .filter(({ powerW }) => exceeds(powerW, inverterW))
-    .map(({ id, powerW }) =>
-      finding("applianceTooLarge", { kind: "load", id }, { powerW, inverterW }),
-    );
+  return appliances.flatMap(({ id, powerW, peakW }) => {
+    const subject: Subject = { kind: "load", id };
+    const startW = peakW ?? 0;
+    const leastW = Math.max(powerW, startW / SURGE_RATIO);
+    const figures = { inverterW, neededW: soldInverterW(leastW) };
+    const findings: Finding[] = [];
+    if (exceeds(powerW, inverterW))
+      findings.push(
+        finding("applianceTooLarge", subject, { ...figures, powerW }),
+      );
+    if (exceeds(startW, SURGE_RATIO * inverterW))
+      findings.push(
+        finding("inverterSurge", subject, { ...figures, powerW: startW }),
+      );
+    return findings;
+  });
 }
 
 /** Appliances can take turns, except with those that are on all day. */

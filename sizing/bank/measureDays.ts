@@ -1,9 +1,9 @@
 import { sourcesOf } from "sizing/charging/chargers";
 import { measureCharging, type Charging } from "sizing/charging/charging";
 import type { Plan } from "sizing/model/records";
-import { sizeBank, type Bank } from "./bank";
+import { plannedOf, sizeBank, type Bank } from "./bank";
 import type { DayIndex } from "./days";
-import { measurePeak, measureUse, type Energy } from "./energy";
+import { measureEnergy, type Energy } from "./energy";
 import { mainsOf, type Mains } from "./inverters";
 
 /** One kind of day, worked out by itself. */
@@ -21,6 +21,8 @@ export interface Days {
   days: Day[];
   /** The one that needs the larger bank. On a tie, the first. */
   decidingDay: Day;
+  /** The one on which the bank lasts shorter. Heavy loads can make it the other. */
+  shorterDay: Day;
 }
 
 export function measureDays(
@@ -28,24 +30,23 @@ export function measureDays(
   mains: Mains = mainsOf(plan.loads),
 ): Days {
   const { voltage, dayNames } = plan.system;
-  const peak = measurePeak(plan.loads, mains, voltage);
-  function measure(index: DayIndex): Day {
-    const use = measureUse(plan.loads, mains, voltage, index);
-    const energy = { ...peak, ...use };
-    const bank = sizeBank(plan, energy);
+  const sized = measureEnergy(plan, mains).map((energy) => ({
+    energy,
+    bank: sizeBank(plan, energy),
+  }));
+  // One bank serves both days.
+  const plannedAh = Math.max(...sized.map(({ bank }) => bank.plannedAh));
+  const days = sized.map(({ energy, bank: own }, position): Day => {
+    const index = position as DayIndex;
+    const bank = { ...own, ...plannedOf(own.demand, plannedAh) };
     const sources = sourcesOf(plan.chargers, voltage, index);
     const charging = measureCharging(sources, bank);
     return { index, name: dayNames?.[index] ?? null, energy, bank, charging };
-  }
-
-  const first = measure(0);
-  if (!dayNames) return { days: [first], decidingDay: first };
-  const second = measure(1);
-  const [decidingDay, other] =
-    second.bank.recommendedAh > first.bank.recommendedAh
-      ? [second, first]
-      : [first, second];
-  // One bank serves both days.
-  other.bank.plannedAh = decidingDay.bank.plannedAh;
-  return { days: [first, second], decidingDay };
+  });
+  const decidingDay = days.reduce((first, day) =>
+    day.bank.recommendedAh > first.bank.recommendedAh ? day : first,
+  );
+  const lasts = ({ bank }: Day): number => bank.plannedDays ?? Infinity;
+  const shorterDay = days.find((day) => lasts(day) < lasts(decidingDay));
+  return { days, decidingDay, shorterDay: shorterDay ?? decidingDay };
 }

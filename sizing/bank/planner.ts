@@ -29,6 +29,7 @@ export interface ChemistryOption {
 
 export interface Runtime {
   loadId: string;
+  name: string;
   /** Null for a load that draws nothing. Below 1 the law fails, so only "under 1 h" may be said. */
   hours: number | null;
 }
@@ -116,8 +117,9 @@ export function runtimesOf({ bank, energy }: BankEvaluation): Runtime[] {
   const { demand, plannedAh } = bank;
   if (plannedAh === 0) return [];
   const givesAh = usableAh(demand, plannedAh);
-  return energy.uses.map(({ id, aloneA }) => ({
+  return energy.uses.map(({ id, name, aloneA }) => ({
     loadId: id,
+    name,
     hours: quotient(
       givesAh,
       aloneA * rateFactor(demand.chemistry, aloneA, plannedAh),

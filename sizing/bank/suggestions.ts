@@ -1,7 +1,8 @@
-import { atLeast, exceeds, roundUp, same } from "sizing/arithmetic";
+import { atLeast, exceeds, roundUp } from "sizing/arithmetic";
 import { daysReached, withHeavyLoadsAh, type Demand } from "./bankSize";
 import {
   bankLimitA,
+  isSameUnit,
   limitedCurrentA,
   matchingSeries,
   needsExternalBms,
@@ -16,6 +17,8 @@ import type { Component } from "sizing/model/component";
 import type { Battery, Voltage } from "sizing/model/records";
 
 const MOST_SHOWN = 3;
+/** Up to this many times the need, fewer units are worth the excess. */
+const FAIR_RATIO = 1.5;
 
 export interface Suggestion {
   /** A library component, the user's own unit, or a unit size to look for, which is no real battery and is never stored. */
@@ -26,7 +29,8 @@ export interface Suggestion {
   capacityAh: number;
   energyKwh: number;
   weightKg: number | null;
-  daysReached: number | null;
+  /** On the day that lasts shorter. */
+  daysReached: number;
   sizedBy: "energy" | "current";
   withinAdvisedStrings: boolean;
   needsExternalBms: boolean;
@@ -63,7 +67,7 @@ export function unitOfComponent(component: Component): BatteryUnit | null {
 }
 
 function arrange(
-  { demand, voltage, peak, chargeA }: BankBrief,
+  { demand, days, voltage, peak, chargeA }: BankBrief,
   neededAh: number,
   unit: BatteryUnit,
   origin: Pick<Suggestion, "source" | "component">,
@@ -107,22 +111,14 @@ function arrange(
     capacityAh,
     energyKwh: energyKwh(capacityAh, voltage),
     weightKg: component?.weightKg ? component.weightKg * units : null,
-    daysReached: daysReached(demand, capacityAh),
+    daysReached: Math.min(
+      ...days.map((day) => daysReached(day.demand, capacityAh) ?? Infinity),
+    ),
     sizedBy: parallelCount > forEnergy ? "current" : "energy",
     withinAdvisedStrings: parallelCount <= advisedStrings,
     needsExternalBms: needsExternalBms(unit, component),
     exceededChargeA: exceeds(chargeA, mostChargeA) ? mostChargeA : null,
   };
-}
-
-export function isSameUnit(a: BatteryUnit, b: BatteryUnit): boolean {
-  return (
-    a.componentId === b.componentId &&
-    a.chemistry === b.chemistry &&
-    same(a.unitVoltage, b.unitVoltage) &&
-    same(a.unitAh, b.unitAh) &&
-    a.maxDischargeA === b.maxDischargeA
-  );
 }
 
 /** Up to three banks that match the voltage, carry the peak current and last the days asked for. */
@@ -163,12 +159,15 @@ export function suggestBanks(
     );
   }
 
+  const isOversize = ({ capacityAh }: Suggestion): boolean =>
+    exceeds(capacityAh, FAIR_RATIO * neededAh);
   const ranked = candidates
     .filter((candidate) => candidate !== null)
     .sort(
       (a, b) =>
         Number(a.needsExternalBms) - Number(b.needsExternalBms) ||
         Number(b.withinAdvisedStrings) - Number(a.withinAdvisedStrings) ||
+        Number(isOversize(a)) - Number(isOversize(b)) ||
         a.units - b.units ||
         a.capacityAh - b.capacityAh,
     )

@@ -1,11 +1,10 @@
-import { clamp, exceeds, quotient, sum } from "sizing/arithmetic";
+import { clamp, quotient, sum } from "sizing/arithmetic";
 import type { Bank } from "sizing/bank/bank";
 import type { Demand } from "sizing/bank/bankSize";
 import { CHEMISTRY } from "sizing/model/chemistry";
 import { totalAhOf, type ChargerSource } from "./chargers";
-import { loadBank, verdictOf, type Verdict } from "./cycle";
-
-export const FULL_SHARE = 0.99;
+import { FULL_SHARE, loadBank } from "./cycle";
+import { verdictOf, type Verdict } from "./verdict";
 
 export interface Recharge {
   /** No losses and no slow finish. */
@@ -27,9 +26,9 @@ export interface Charging {
   chargeTimeH: number | null;
   fullChargeH: number | null;
   recharge: Recharge | null;
-  /** Of the installed bank. Null without one, or with no use. */
+  /** Of the installed bank, or else the recommended one. Null with no use. */
   verdict: Verdict | null;
-  /** No deficit, and no installed bank that runs down. */
+  /** The bank holds, if only just. */
   keepsUp: boolean;
 }
 
@@ -51,14 +50,21 @@ export function rechargeOf(
   return { bestH, bulkH: totalH - finishH, finishH, totalH };
 }
 
+/** The most that the installed bank should be charged with. */
+export function chargeLimitA({ rows, installedAh }: Bank): number {
+  if (rows.length === 0) return Infinity;
+  const rates = rows.map((row) => CHEMISTRY[row.chemistry].maxChargeC);
+  return Math.min(...rates) * installedAh;
+}
+
 export function measureCharging(
   sources: ChargerSource[],
-  { demand, installedAh }: Bank,
+  { demand, installedAh, plannedAh }: Bank,
 ): Charging {
   const outputA = sum(sources, (source) => source.currentA);
   const dailyAh = totalAhOf(sources);
   const recharge = rechargeOf(demand, installedAh, outputA);
-  const loaded = loadBank(demand, installedAh);
+  const loaded = loadBank(demand, plannedAh);
   const verdict = loaded && verdictOf(loaded, sources);
   return {
     sources,
@@ -68,8 +74,6 @@ export function measureCharging(
     fullChargeH: recharge?.totalH ?? null,
     recharge,
     verdict,
-    keepsUp: verdict
-      ? verdict.kind === "holds"
-      : !exceeds(demand.dailyAh, dailyAh),
+    keepsUp: verdict?.kind !== "reachesFloor",
   };
 }

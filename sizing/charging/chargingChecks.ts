@@ -2,9 +2,17 @@ import { exceeds } from "sizing/arithmetic";
 import type { Bank } from "sizing/bank/bank";
 import type { Day } from "sizing/bank/measureDays";
 import { finding, type Finding, type Subject } from "sizing/findings";
-import { CHEMISTRY } from "sizing/model/chemistry";
 import type { Charger, Plan, Voltage } from "sizing/model/records";
-import { suitsVoltage, VOLTAGE_TOLERANCE } from "./chargers";
+import {
+  panelCurrentA,
+  panelWOf,
+  suitsVoltage,
+  VOLTAGE_TOLERANCE,
+  whyUnused,
+  type Unused,
+} from "./chargers";
+import { chargeLimitA } from "./charging";
+import { isControllerFull } from "./controllers";
 import { gapOf } from "./gap";
 
 const CHARGING: Subject = { kind: "charging" };
@@ -23,14 +31,18 @@ function checkVoltage(charger: Charger, systemV: Voltage): Finding[] {
   return [finding("chargerVoltage", subject, { outputV, systemV, isSetpoint })];
 }
 
-function checkRate(
-  { rows, installedAh, demand }: Bank,
-  chargeA: number,
-): Finding[] {
-  if (rows.length === 0 || chargeA === 0) return [];
-  const limitA =
-    Math.min(...rows.map((row) => CHEMISTRY[row.chemistry].maxChargeC)) *
-    installedAh;
+function checkController(charger: Charger, voltage: Voltage): Finding[] {
+  const { id, outputA } = charger;
+  const panelW = panelWOf(charger);
+  if (panelW === null || !isControllerFull(panelW, outputA, voltage)) return [];
+  const figures = { panelW, panelsA: panelCurrentA(panelW, voltage), outputA };
+  return [finding("controllerFull", { kind: "charger", id }, figures)];
+}
+
+function checkRate(bank: Bank, chargeA: number): Finding[] {
+  const { installedAh, demand } = bank;
+  if (chargeA === 0) return [];
+  const limitA = chargeLimitA(bank);
   if (exceeds(chargeA, limitA))
     return [finding("chargeRate", CHARGING, { chargeA, limitA })];
   const advisedA = LEAD_LEAST_CHARGE_C * installedAh;
@@ -46,25 +58,22 @@ export function checkChargers(
 ): Finding[] {
   return [
     ...chargers.flatMap((charger) => checkVoltage(charger, system.voltage)),
+    ...chargers.flatMap((charger) => checkController(charger, system.voltage)),
     ...checkRate(bank, charging.outputA),
   ];
 }
 
-function unusedIn({
-  system,
-  chargers,
-}: Plan): "switchedOff" | "wrongVoltage" | null {
-  const suits = (charger: Charger): boolean =>
-    suitsVoltage(charger, system.voltage);
-  if (chargers.some((charger) => !charger.enabled && suits(charger)))
-    return "switchedOff";
-  return chargers.every(suits) ? null : "wrongVoltage";
+function unusedIn({ system, chargers }: Plan): Unused | null {
+  const reasons = chargers.map((each) => whyUnused(each, system.voltage));
+  return reasons.includes("switchedOff")
+    ? "switchedOff"
+    : (reasons.find((reason) => reason !== null) ?? null);
 }
 
 export function checkBalance(plan: Plan, day: Day): Finding[] {
-  const { keepsUp, verdict, dailyAh: chargedAh } = day.charging;
+  const { verdict, dailyAh: chargedAh } = day.charging;
   const usedAh = day.energy.dailyAh;
-  if (keepsUp) return [];
+  if (!verdict || verdict.kind === "holds") return [];
   if (plan.chargers.length === 0)
     return [finding("noCharger", CHARGING, { usedAh, day: day.name })];
 
@@ -72,11 +81,16 @@ export function checkBalance(plan: Plan, day: Day): Finding[] {
     day: day.name,
     gap: gapOf(plan, day),
     unused: unusedIn(plan),
+    lastsOneDay: (day.bank.plannedDays ?? 0) >= 1,
   };
+  if (verdict.kind !== "reachesFloor") {
+    const { refill } = verdict;
+    return [finding("slowRefill", CHARGING, { ...shortfall, refill })];
+  }
   if (exceeds(usedAh, chargedAh)) {
     const balance = { chargedAh, usedAh, shortAh: usedAh - chargedAh };
     return [finding("chargeDeficit", CHARGING, { ...shortfall, ...balance })];
   }
-  const floorDay = verdict?.kind === "reachesFloor" ? verdict.day : null;
+  const floorDay = verdict.day;
   return [finding("bankRunsDown", CHARGING, { ...shortfall, floorDay })];
 }

@@ -1,13 +1,12 @@
-import { clamp, exceeds, leastFor, roundUp, sum } from "sizing/arithmetic";
+import { clamp, roundUp } from "sizing/arithmetic";
 import { effectiveAh, type Demand } from "sizing/bank/bankSize";
 import { CHEMISTRY } from "sizing/model/chemistry";
-import { totalAhOf, type Source } from "./chargers";
+import type { Source } from "./chargers";
 
 export const STEPS_PER_DAY = 96;
+export const FULL_SHARE = 0.99;
 const STEP_H = 24 / STEPS_PER_DAY;
 const LEAST_DAYS = 7;
-/** A bank holds if its last day loses less than this share of a day's use. */
-const STEADY_SHARE = 0.01;
 
 /** A bank under one kind of day's loads. Charges are shares of a full bank. */
 export interface LoadedBank {
@@ -41,7 +40,7 @@ export function loadBank(
 }
 
 /** Steps in a row with the same current. */
-export interface Stretch {
+interface Stretch {
   steps: number;
   /** The change of charge in each step, after losses and before the slow finish. */
   rise: number;
@@ -68,50 +67,61 @@ export function stretchesOf(
   return [...afternoon].reverse().concat(afternoon);
 }
 
-/** What a day adds to a bank that is far from full and from empty. */
-export function dailyGainOf(stretches: readonly Stretch[]): number {
-  return sum(stretches, ({ steps, rise }) => steps * rise);
+/** Above this charge the bank takes a fixed share of what is missing, whatever the chargers offer. */
+function kneeOf({ taperH }: LoadedBank, rise: number): number {
+  return 1 - (rise * taperH) / STEP_H;
 }
 
 /** Takes a whole stretch at once, since every key of every editor runs this for a week. */
 export function chargeAfter(
-  { taperH }: LoadedBank,
+  bank: LoadedBank,
   charge: number,
   rise: number,
   steps: number,
 ): number {
   if (rise <= 0) return Math.max(0, charge + rise * steps);
-  // Above the knee the bank takes a fixed share of what is missing, whatever the chargers offer.
-  const taper = STEP_H / taperH;
-  const knee = 1 - rise / taper;
+  const taper = STEP_H / bank.taperH;
+  const knee = kneeOf(bank, rise);
   const fastSteps = clamp(Math.ceil((knee - charge) / rise), 0, steps);
   const missing = Math.max(0, 1 - charge - rise * fastSteps);
   return 1 - missing * Math.max(0, 1 - taper) ** (steps - fastSteps);
 }
 
-export type Verdict =
-  { kind: "holds" | "sinking" } | { kind: "reachesFloor"; day: number };
-
-export function isSteady(bank: LoadedBank, lastDayLoss: number): boolean {
-  return !exceeds(lastDayLoss, (STEADY_SHARE * bank.usedAh) / bank.holdsAh);
+/** A day's charge at its end, its lowest and its highest. */
+interface Swing {
+  end: number;
+  low: number;
+  high: number;
 }
 
-/** What becomes of a bank that starts full. It never holds on less charge than it gives. */
-export function verdictOf(
-  bank: LoadedBank,
-  sources: readonly Source[],
-): Verdict {
+export interface Cycle {
+  /** What a day adds to a bank that is far from full and from empty. */
+  gain: number;
+  dayFrom(charge: number): Swing;
+}
+
+export function cycleOf(bank: LoadedBank, sources: readonly Source[]): Cycle {
   const stretches = stretchesOf(bank, sources);
-  let charge = 1;
-  let loss = Infinity;
-  for (let day = 1; day <= bank.days && loss > 0; day++) {
-    const atMidnight = charge;
-    for (const { rise, steps } of stretches) {
-      charge = chargeAfter(bank, charge, rise, steps);
-      if (leastFor(charge) <= bank.floor) return { kind: "reachesFloor", day };
-    }
-    loss = atMidnight - charge;
+  let [gain, dip, crest] = [0, 0, 0];
+  let slowAbove = 1;
+  for (const { rise, steps } of stretches) {
+    gain += rise * steps;
+    if (gain < dip) dip = gain;
+    if (gain > crest) crest = gain;
+    if (rise > 0) slowAbove = Math.min(slowAbove, kneeOf(bank, rise) - gain);
   }
-  const isCovered = !exceeds(bank.usedAh, totalAhOf(sources));
-  return { kind: isCovered && isSteady(bank, loss) ? "holds" : "sinking" };
+
+  function dayFrom(charge: number): Swing {
+    // Clear of empty and of the slow finish, every day has the same shape.
+    if (charge <= slowAbove && charge + dip >= 0)
+      return { end: charge + gain, low: charge + dip, high: charge + crest };
+    let [end, low, high] = [charge, charge, charge];
+    for (const { rise, steps } of stretches) {
+      end = chargeAfter(bank, end, rise, steps);
+      if (end < low) low = end;
+      if (end > high) high = end;
+    }
+    return { end, low, high };
+  }
+  return { gain, dayFrom };
 }

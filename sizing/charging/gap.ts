@@ -1,41 +1,43 @@
-import { roundUp } from "sizing/arithmetic";
-import { hoursOn, type DayIndex } from "sizing/bank/days";
+import { exceeds, roundUp } from "sizing/arithmetic";
+import { hoursOn } from "sizing/bank/days";
 import type { Gap, MoreHours, MoreSolar } from "sizing/bank/figures";
 import type { Day } from "sizing/bank/measureDays";
-import type { Plan } from "sizing/model/records";
-import { panelCurrentA, type ChargerSource, type Source } from "./chargers";
+import { MAX_CHARGERS, RANGES } from "sizing/model/limits";
+import type { Charger, Plan, SolarArray, Voltage } from "sizing/model/records";
+import { measureArray } from "sizing/solar/array";
 import {
-  dailyGainOf,
-  loadBank,
-  stretchesOf,
-  verdictOf,
-  type LoadedBank,
-} from "./cycle";
+  labelOf,
+  panelCurrentA,
+  panelWOf,
+  type ChargerSource,
+  type Source,
+} from "./chargers";
+import { chargeLimitA } from "./charging";
+import { controllerFor, isControllerFull } from "./controllers";
+import { cycleOf, loadBank, type LoadedBank } from "./cycle";
+import { verdictOf } from "./verdict";
 
-const USUAL_SUN_HOURS = 4;
+const ASSUMED_SUN_HOURS = 3;
 const PANEL_STEP_W = 10;
-/** What so many times the missing energy cannot do, no panel can. */
-const MOST_PANEL_RATIO = 1000;
 const STEPS_PER_HOUR = 10;
 
-/** A shortfall to close, with its missing Ah as the chargers must give them. */
 interface Shortage {
+  plan: Plan;
+  day: Day;
   loaded: LoadedBank;
-  sources: readonly ChargerSource[];
+  /** To break even, as the chargers must give them. */
   missingAh: number;
 }
 
-/** The least whole number from `first` to `last` that passes. It is usually `first`, or close to it. */
+/** The least whole number from `first` to `last` that passes. It is usually close to `first`. */
 function leastThat(
   passes: (count: number) => boolean,
   first: number,
   last: number,
 ): number | null {
-  if (first > last) return null;
-  if (passes(first)) return first;
-  if (!passes(last)) return null;
-  let [failing, passing] = [first, last];
-  for (let stride = 1; passing - failing > 1; stride *= 4) {
+  if (first > last || !passes(last)) return null;
+  let [failing, passing] = [first - 1, last];
+  for (let stride = 4; passing - failing > 1; stride *= 4) {
     const next = Math.min(
       failing + stride,
       Math.floor((failing + passing) / 2),
@@ -46,43 +48,148 @@ function leastThat(
   return passing;
 }
 
-function holds(loaded: LoadedBank, sources: readonly Source[]): boolean {
-  return verdictOf(loaded, sources).kind === "holds";
+/** Whether the bank holds and refills with `source`, in place of another or besides them all. */
+function holdsWith(
+  { day, loaded }: Shortage,
+  source: Source,
+  replaced?: ChargerSource,
+): boolean {
+  const others = day.charging.sources.filter((other) => other !== replaced);
+  return verdictOf(loaded, [...others, source]).kind === "holds";
 }
 
-function moreSolar(
-  { loaded, sources, missingAh }: Shortage,
-  { system, chargers }: Plan,
-  day: DayIndex,
-): MoreSolar | null {
-  const ownHours = chargers
-    .filter(({ type }) => type === "solar")
-    .map((charger) => hoursOn(charger, day))
-    .filter((hours) => hours > 0);
-  const hours = ownHours.length > 0 ? Math.min(...ownHours) : USUAL_SUN_HOURS;
-  const stepA = panelCurrentA(PANEL_STEP_W, system.voltage);
-  const stepsFor = (ah: number): number =>
-    Math.max(1, roundUp(ah / hours / stepA));
+/** The fewest watts, in steps, to add to a source's panels with a controller that passes them all. */
+function wattsToAdd(
+  shortage: Shortage,
+  { currentA, hours }: Source,
+  { fromW, stepW }: { fromW: number; stepW: number },
+  replaced?: ChargerSource,
+): number | null {
+  const { voltage } = shortage.plan.system;
+  const perW = panelCurrentA(1, voltage);
+  const evenW = (currentA + shortage.missingAh / hours) / perW;
+  const mostW = Math.min(RANGES.powerW.max, RANGES.currentA.max / perW);
   const steps = leastThat(
-    (count) => holds(loaded, [...sources, { currentA: count * stepA, hours }]),
-    stepsFor(missingAh),
-    stepsFor(MOST_PANEL_RATIO * loaded.usedAh),
+    (count) =>
+      holdsWith(
+        shortage,
+        { currentA: (fromW + count * stepW) * perW, hours },
+        replaced,
+      ),
+    Math.max(0, roundUp((evenW - fromW) / stepW)),
+    Math.floor((mostW - fromW) / stepW),
   );
-  return steps === null
-    ? null
-    : {
-        panelW: steps * PANEL_STEP_W,
-        currentA: steps * stepA,
-        sunHours: hours,
-      };
+  return steps === null ? null : steps * stepW;
+}
+
+type Panels = Omit<MoreSolar, "exceededChargeA"> & { addedA: number };
+
+function onOwnController(
+  shortage: Shortage,
+  own: ChargerSource,
+): Panels | null {
+  const { system, chargers } = shortage.plan;
+  const { voltage } = system;
+  const { charger, hours } = own;
+  const { array, outputA } = charger;
+  const fromW = panelWOf(charger) ?? fullPanelW(outputA, voltage);
+  const stringW = array && array.unitW * array.series;
+  const stepW = stringW ?? PANEL_STEP_W;
+  const panelW = wattsToAdd(shortage, own, { fromW, stepW }, own);
+  if (panelW === null) return null;
+
+  const totalW = fromW + panelW;
+  const panelsA = panelCurrentA(totalW, voltage);
+  const isEnough =
+    !exceeds(panelsA, outputA) ||
+    (!isControllerFull(totalW, outputA, voltage) &&
+      holdsWith(shortage, { currentA: outputA, hours }, own));
+  const controllerA = isEnough ? null : controllerFor(totalW, voltage);
+  const strings = array && array.strings + Math.round(panelW / stepW);
+  if (
+    strings &&
+    panelW > 0 &&
+    !(isEnough && isSound({ ...array, strings }, voltage))
+  )
+    return null;
+  return {
+    charger: labelOf(chargers, charger),
+    isNew: false,
+    panelW,
+    totalW,
+    strings,
+    controllerA,
+    sunHours: hours,
+    addedA: Math.min(panelsA, controllerA ?? outputA) - own.currentA,
+  };
+}
+
+/** A charger with no panel watts counts as full. */
+function fullPanelW(outputA: number, voltage: Voltage): number {
+  return roundUp(outputA / panelCurrentA(1, voltage));
+}
+
+/** Whether the controller takes an array's current, and its strings can be fused. */
+function isSound(array: SolarArray, voltage: Voltage): boolean {
+  const { shortCircuitA, needsStringFuses, stringFuseA } = measureArray(
+    array,
+    voltage,
+  );
+  return (
+    array.strings <= RANGES.count.max &&
+    !exceeds(shortCircuitA, array.maxInputA ?? Infinity) &&
+    (!needsStringFuses || stringFuseA !== null)
+  );
+}
+
+/** In the same sun as `beside`, or without one in an assumed sun. */
+function onNewController(shortage: Shortage, beside?: Charger): Panels | null {
+  const { system, chargers } = shortage.plan;
+  const hours = beside
+    ? hoursOn(beside, shortage.day.index)
+    : ASSUMED_SUN_HOURS;
+  if (hours === 0 || chargers.length >= MAX_CHARGERS) return null;
+  const steps = { fromW: 0, stepW: PANEL_STEP_W };
+  const panelW = wattsToAdd(shortage, { currentA: 0, hours }, steps);
+  if (panelW === null) return null;
+  return {
+    charger: beside ? labelOf(chargers, beside) : null,
+    isNew: true,
+    panelW,
+    totalW: panelW,
+    strings: null,
+    controllerA: controllerFor(panelW, system.voltage),
+    sunHours: hours,
+    addedA: panelCurrentA(panelW, system.voltage),
+  };
+}
+
+function moreSolar(shortage: Shortage): MoreSolar | null {
+  const { plan, day } = shortage;
+  const [largest] = day.charging.sources
+    .filter(({ charger, hours }) => charger.type === "solar" && hours > 0)
+    .sort(
+      (a, b) =>
+        b.currentA - a.currentA || b.charger.outputA - a.charger.outputA,
+    );
+  const beside =
+    largest?.charger ?? plan.chargers.find(({ type }) => type === "solar");
+  const panels =
+    (largest && onOwnController(shortage, largest)) ??
+    onNewController(shortage, beside);
+  if (!panels) return null;
+  const { addedA, ...advice } = panels;
+  const limitA = chargeLimitA(day.bank);
+  const { outputA } = day.charging;
+  const turnsTooFast =
+    !exceeds(outputA, limitA) && exceeds(outputA + addedA, limitA);
+  return { ...advice, exceededChargeA: turnsTooFast ? limitA : null };
 }
 
 /** Nobody can add hours of sun. Of the others, a charger in daily use comes first, then the stronger. */
-function moreHours(
-  { loaded, sources, missingAh }: Shortage,
-  day: DayIndex,
-): MoreHours | null {
-  const candidates = sources
+function moreHours(shortage: Shortage): MoreHours | null {
+  const { plan, day, missingAh } = shortage;
+  const candidates = day.charging.sources
     .filter(({ charger }) => charger.type !== "solar")
     .sort(
       (a, b) =>
@@ -90,33 +197,32 @@ function moreHours(
     );
   for (const source of candidates) {
     const { charger, currentA, hours } = source;
-    const others = sources.filter((other) => other !== source);
     const totalOf = (steps: number): number =>
       Math.min(24, Number((hours + steps / STEPS_PER_HOUR).toFixed(9)));
     const steps = leastThat(
       (count) =>
-        holds(loaded, [...others, { currentA, hours: totalOf(count) }]),
+        holdsWith(shortage, { currentA, hours: totalOf(count) }, source),
       Math.max(1, roundUp((missingAh / currentA) * STEPS_PER_HOUR)),
       roundUp((24 - hours) * STEPS_PER_HOUR),
     );
     if (steps === null) continue;
     const totalH = totalOf(steps);
-    const { id: chargerId, type } = charger;
-    return { chargerId, type, day, moreH: totalH - hours, totalH };
+    return {
+      charger: labelOf(plan.chargers, charger),
+      day: day.index,
+      moreH: totalH - hours,
+      totalH,
+    };
   }
   return null;
 }
 
-/** What would make the installed bank hold, or else the recommended one. Each answer is tried on the chart's own model. */
-export function gapOf(plan: Plan, { bank, charging, index }: Day): Gap {
-  const loaded = loadBank(bank.demand, bank.plannedAh);
+/** What would make the planned bank hold and refill. Each answer is tried on the chart's own model. */
+export function gapOf(plan: Plan, day: Day): Gap {
+  const loaded = loadBank(day.bank.demand, day.bank.plannedAh);
   if (!loaded) return { solar: null, hours: null };
-  const { sources } = charging;
-  const dailyLoss = Math.max(0, -dailyGainOf(stretchesOf(loaded, sources)));
+  const dailyLoss = Math.max(0, -cycleOf(loaded, day.charging.sources).gain);
   const missingAh = (dailyLoss * loaded.holdsAh) / loaded.chargeEfficiency;
-  const shortage = { loaded, sources, missingAh };
-  return {
-    solar: moreSolar(shortage, plan, index),
-    hours: moreHours(shortage, index),
-  };
+  const shortage = { plan, day, loaded, missingAh };
+  return { solar: moreSolar(shortage), hours: moreHours(shortage) };
 }
