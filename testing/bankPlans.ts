@@ -1,5 +1,11 @@
 import fc from "fast-check";
-import { CHARGER_TYPES, CHEMISTRIES, evaluate, VOLTAGES } from "sizing";
+import {
+  CABLE_DEFAULTS,
+  CHARGER_TYPES,
+  CHEMISTRIES,
+  evaluate,
+  VOLTAGES,
+} from "sizing";
 import { between } from "./arbitraries";
 import { planOf } from "./plans";
 
@@ -37,7 +43,10 @@ const drawn = fc.record({
   bankShare: fc.option(between(0.3, 3), { freq: 5 }),
   chargers: fc.array(
     fc.record({
-      type: oneOf(...CHARGER_TYPES),
+      type: oneOf(...CHARGER_TYPES, "solar", "solar"),
+      panelShare: fc.option(between(0.4, 1.6), { freq: 4 }),
+      strings: oneOf(null, null, 1, 2),
+      maxInputA: oneOf(null, 25),
       hoursPerDay: between(0.2, 8),
       otherHoursPerDay: dailyHours.otherHoursPerDay,
       useShare: between(0.2, 1.6),
@@ -46,6 +55,26 @@ const drawn = fc.record({
     { maxLength: 3 },
   ),
 });
+
+/** Panels that give a share of the output: none, by their watts alone, or as strings of 10 A. */
+function panelsOf({ panelShare, strings, maxInputA }, outputA, voltage) {
+  if (panelShare === null) return {};
+  const panelW = (panelShare * outputA * voltage) / 0.75;
+  if (strings === null) return { panelW };
+  const array = {
+    ...CABLE_DEFAULTS,
+    unitW: panelW / strings,
+    vocV: 2 * voltage,
+    iscA: 10,
+    seriesFuseA: null,
+    series: 1,
+    strings,
+    coldestC: -20,
+    maxInputV: 150,
+    maxInputA,
+  };
+  return { panelW, array };
+}
 
 /** Plans whose bank and chargers are near what the loads need, where the verdicts are close. */
 export const bankPlans = drawn.map(({ system, loads, bankShare, chargers }) => {
@@ -59,9 +88,16 @@ export const bankPlans = drawn.map(({ system, loads, bankShare, chargers }) => {
       unitAh > 0
         ? [{ chemistry, dodPct, unitAh, unitVoltage: system.voltage }]
         : [],
-    chargers: chargers.map(({ useShare, ...charger }) => ({
-      ...charger,
-      outputA: 0.1 + (useShare * energy.dailyAh) / charger.hoursPerDay,
-    })),
+    chargers: chargers.map(
+      ({ useShare, panelShare, strings, maxInputA, ...charger }) => {
+        const outputA = 0.1 + (useShare * energy.dailyAh) / charger.hoursPerDay;
+        const panels = panelsOf(
+          { panelShare, strings, maxInputA },
+          outputA,
+          system.voltage,
+        );
+        return { ...charger, outputA, ...(charger.type === "solar" && panels) };
+      },
+    ),
   });
 });

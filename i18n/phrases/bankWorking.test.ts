@@ -25,7 +25,7 @@ test("the headline, the working and the findings tell one story", () => {
   fc.assert(
     fc.property(bankPlans, (plan) => {
       const evaluation = evaluate(plan);
-      const { bank, decidingDay } = evaluation;
+      const { bank, days, decidingDay, shorterDay } = evaluation;
       const [unrounded, size] = sizeSteps(words, plan.system, decidingDay)
         .slice(-2)
         .map(figureIn);
@@ -34,7 +34,10 @@ test("the headline, the working and the findings tell one story", () => {
       expect(heavyLoadsAhOf(evaluation) ?? Infinity).toBeGreaterThan(size);
       if (bank.daysReached === null) return;
 
-      const lasting = lastingSteps(words, plan.system, decidingDay);
+      const lasting = lastingSteps(words, plan.system, shorterDay);
+      expect(bank.daysReached).toBe(
+        Math.min(...days.map((day) => day.bank.daysReached ?? Infinity)),
+      );
       expect(lasting.at(-1).value).toBe(words.days(bank.daysReached));
       expect(bank.usableAh / bank.drainAh).toBeCloseTo(bank.daysReached);
       expect(codesOf(evaluation).includes("bankTooSmall")).toBe(

@@ -2,7 +2,14 @@ import fc from "fast-check";
 import { plans, SEEDED } from "testing/arbitraries";
 import { bankPlans } from "testing/bankPlans";
 import { planOf } from "testing/plans";
-import { evaluate, bankFixesFor, withoutBattery } from "sizing";
+import {
+  evaluate,
+  bankFixesFor,
+  sum,
+  unitsOf,
+  withBank,
+  withoutBattery,
+} from "sizing";
 
 test.each([
   [4, [[2, 2]]],
@@ -25,6 +32,80 @@ test.each([
   },
 );
 
+const rowsAfter = (plan, code) => {
+  const found = evaluate(plan).findings.find((each) => each.code === code);
+  return bankFixesFor(plan, found).map(({ edit, toBuy }) => ({
+    toBuy,
+    rows: edit(plan).batteries.map((row) => [
+      row.seriesCount,
+      row.parallelCount,
+      row.owned,
+    ]),
+  }));
+};
+
+test.each([
+  [2, 24, [2, 1]],
+  [4, 24, [2, 2]],
+  [4, 48, [4, 1]],
+])(
+  "%d owned rows of one 12 V battery on %d V become one row of %j, with none to buy",
+  (count, voltage, joined) => {
+    const batteries = Array(count).fill({ owned: true });
+    expect(
+      rowsAfter(planOf({ system: { voltage }, batteries }), "bankVoltage"),
+    ).toEqual([{ toBuy: 0, rows: [[...joined, true]] }]);
+  },
+);
+
+test("an owned battery that is too small stays owned, and the two that it lacks are to buy", () => {
+  const plan = planOf({
+    loads: [{ amps: 3, hoursPerDay: 24 }],
+    batteries: [{ owned: true }],
+  });
+  expect(rowsAfter(plan, "bankTooSmall")).toEqual([
+    {
+      toBuy: 2,
+      rows: [
+        [1, 1, true],
+        [1, 2, false],
+      ],
+    },
+  ]);
+});
+
+test("a bank of another model owns nothing of the one that it replaces", () => {
+  const plan = planOf({ batteries: [{ owned: true }] });
+  const [old] = plan.batteries;
+  expect(
+    withBank([old.id], { ...old, unitAh: 220 })(plan).batteries,
+  ).toMatchObject([{ unitAh: 220, owned: false }]);
+});
+
+test("no fix owns a battery that was not owned, or repeats an id", () => {
+  const ownedIn = ({ batteries }) =>
+    sum(batteries, (row) => row.owned * unitsOf(row));
+  fc.assert(
+    fc.property(fc.oneof(plans, bankPlans), (drawn) => {
+      const batteries = drawn.batteries.map((row, index) => ({
+        ...row,
+        owned: index === 0,
+      }));
+      const plan = { ...drawn, batteries };
+      for (const found of evaluate(plan).findings)
+        for (const { edit } of bankFixesFor(plan, found)) {
+          const after = edit(plan);
+          const ids = [...after.batteries, ...after.chargers].map(
+            ({ id }) => id,
+          );
+          expect(ownedIn(after)).toBeLessThanOrEqual(ownedIn(plan));
+          expect(new Set(ids).size).toBe(ids.length);
+        }
+    }),
+    { ...SEEDED, numRuns: 100 },
+  );
+});
+
 test("every fix clears its finding", () => {
   const kinds = new Set();
   fc.assert(
@@ -42,7 +123,7 @@ test("every fix clears its finding", () => {
     }),
     { ...SEEDED, numRuns: 250 },
   );
-  expect(kinds.size).toBe(6);
+  expect(kinds.size).toBe(9);
 });
 
 test("the plan takes over the chemistry and depth of its last battery", () => {

@@ -37,10 +37,11 @@ test("winter's 48 Ah decide the bank, not the 80 Ah of both days, and its defici
 test("more hours on a charger in winter leave its summer hours", () => {
   const plan = planOf(VAN);
   const deficit = evaluate(plan).findings.find(({ gap }) => gap);
-  const [fix] = bankFixesFor(plan, deficit);
+  const fix = bankFixesFor(plan, deficit).find(({ kind }) => kind === "hours");
+  expect(fix.day).toBe("Winter");
   expect(fix.edit(plan).chargers[1]).toMatchObject({
     hoursPerDay: 0.5,
-    otherHoursPerDay: 2,
+    otherHoursPerDay: 2.2,
   });
 });
 
@@ -50,6 +51,62 @@ test("on a tie the first day decides, and the second day's deficit is still foun
   );
   expect(decidingDay.name).toBe("Summer");
   expect(findings.filter(({ gap }) => gap)).toMatchObject([{ day: "Winter" }]);
+});
+
+test("450 Ah of flooded cells last 1.5 days under the hob at anchor, although under way decides the size", () => {
+  const { bank, decidingDay, shorterDay, findings } = evaluate(
+    planOf({
+      system: { dayNames: ["At anchor", "Under way"] },
+      loads: [
+        {
+          kind: "appliance",
+          powerW: 1500,
+          hoursPerDay: 0.6,
+          otherHoursPerDay: 0,
+        },
+        { powerW: 50, hoursPerDay: 0, otherHoursPerDay: 22 },
+      ],
+      batteries: [{ chemistry: "flooded", unitAh: 450 }],
+    }),
+  );
+  expect([decidingDay.name, shorterDay.name]).toEqual([
+    "Under way",
+    "At anchor",
+  ]);
+  expect(bank).toMatchObject({ spareAh: 0, shortfall: "heavyLoads" });
+  expect(bank.daysReached).toBeCloseTo(1.55, 1);
+  expect(findings).toContainEqual(
+    expect.objectContaining({
+      code: "heavyLoads",
+      daysReached: bank.daysReached,
+    }),
+  );
+});
+
+test("of 160 usable Ah, two days of 49 Ah leave 62 spare", () => {
+  const { bank } = evaluate(
+    planOf({
+      loads: [{ amps: 4.9, hoursPerDay: 10 }],
+      batteries: [{ chemistry: "lifepo4", unitAh: 200, dodPct: 80 }],
+    }),
+  );
+  expect(bank.spareAh).toBeCloseTo(62);
+});
+
+test("a tab opens on a day that runs down, and on the deciding day where nothing is wrong", () => {
+  let others = 0;
+  fc.assert(
+    fc.property(bankPlans, (plan) => {
+      const { days, decidingDay, openingDay, findings } = evaluate(plan);
+      if (plan.chargers.length > 0 && days.some((day) => !day.charging.keepsUp))
+        expect(openingDay.charging.keepsUp).toBe(false);
+      if (openingDay === decidingDay) return;
+      expect(findings.map(({ day }) => day)).toContain(openingDay.name);
+      others++;
+    }),
+    SEEDED,
+  );
+  expect(others).toBeGreaterThan(5);
 });
 
 test("without names the second hours are ignored", () => {
@@ -73,7 +130,7 @@ test("each day is what a system with only that day would be, and the wires are t
     bank.recommendedAh,
     bank.daysReached,
     charging.dailyAh,
-    charging.verdict,
+    bank.installedAh > 0 && charging.verdict,
   ];
   const sizesOf = ({ circuits }) =>
     Object.values(circuits).map((run) => [run.chosenSize?.label, run.fuseA]);

@@ -28,7 +28,7 @@ test("every suggestion matches the voltage and clears the capacity and discharge
   let applied = 0;
   fc.assert(
     fc.property(fc.oneof(plans, bankPlans), (plan) => {
-      for (const { battery } of planningOf(plan).suggestions) {
+      for (const { battery, daysReached } of planningOf(plan).suggestions) {
         const after = evaluate({
           ...plan,
           batteries: [{ ...battery, id: "b", systemId: "s" }],
@@ -42,6 +42,7 @@ test("every suggestion matches the voltage and clears the capacity and discharge
         expect(codesOf(after).filter((code) => left.includes(code))).toEqual(
           [],
         );
+        expect(daysReached).toBeCloseTo(after.bank.daysReached);
         for (const { bank } of after.days)
           expect(bank.daysReached ?? Infinity).toBeGreaterThanOrEqual(
             plan.system.autonomyDays - 1e-6,
@@ -71,6 +72,40 @@ test("the uncharged curve meets the floor at the days reached", () => {
   );
 });
 
+test("a need of 241 Ah of LiFePO4 is met with 300 Ah before 460 Ah", () => {
+  const { suggestions } = planningOf(
+    planOf({
+      system: { bankPlan: { chemistry: "lifepo4", dodPct: 80 } },
+      loads: [{ amps: 4.01, hoursPerDay: 24 }],
+    }),
+  );
+  expect(suggestions.map(({ capacityAh }) => capacityAh)).toEqual([
+    300, 300, 300,
+  ]);
+});
+
+test("no bank of over 1.5 times the need comes before an otherwise equal one within it", () => {
+  let mixed = 0;
+  fc.assert(
+    fc.property(bankPlans, (plan) => {
+      fc.pre(plan.system.bankPlan.chemistry === "lifepo4");
+      const { recommendedAh } = evaluate(plan).bank;
+      const isOver = planningOf(plan)
+        .suggestions.filter(
+          (bank) =>
+            bank.source !== "lookFor" &&
+            bank.withinAdvisedStrings &&
+            !bank.needsExternalBms,
+        )
+        .map(({ capacityAh }) => capacityAh > 1.5 * recommendedAh);
+      expect(isOver).toEqual([...isOver].sort());
+      mixed += new Set(isOver).size === 2;
+    }),
+    { ...SEEDED, numRuns: 200 },
+  );
+  expect(mixed).toBeGreaterThan(0);
+});
+
 const FRIDGE = { amps: 2, hoursPerDay: 24 };
 
 test.each([
@@ -84,13 +119,13 @@ test.each([
   [
     "40 Ah of charge",
     [{ outputA: 10, hoursPerDay: 4 }],
-    { kind: "sinking" },
+    { kind: "reachesFloor", day: 19 },
     false,
   ],
   [
     "exactly the 48 Ah used",
     [{ outputA: 12, hoursPerDay: 4 }],
-    { kind: "sinking" },
+    { kind: "reachesFloor", day: 81 },
     true,
   ],
 ])(
