@@ -6,6 +6,12 @@ const USE_588_WH = [
   { powerW: 12, hoursPerDay: 24 },
 ];
 
+/** A slider's field is stored when it is left. */
+async function enter(app, name, value) {
+  await app.fill({ [name]: value });
+  await app.field(name).blur();
+}
+
 test("check 5: planning for LiFePO4 gives 123 Ah, 154 at 0 °C and 192 with ageing", async ({
   app,
   page,
@@ -116,7 +122,7 @@ test("a boat on AGM: the depth edits its batteries, and another chemistry asks b
     planOf({ loads: USE_588_WH, batteries: [{ parallelCount: 2 }] }),
   );
   await app.tab("Batteries");
-  await app.fill({ Depth: 40 });
+  await enter(app, "Depth", 40);
   await expect(app.answer()).toContainText("245 Ah");
   await expect
     .poll(() => app.stored("batteries"))
@@ -171,6 +177,7 @@ test("a drag is stored when it ends, and a refused number leaves none of its key
 
   await app.field("Autonomy").selectText();
   await page.keyboard.type("45", { delay: 100 });
+  await app.field("Autonomy").blur();
   await expect(app.text("Enter 0.5 to 30 days.")).toBeVisible();
   expect(await app.stored("systems")).toMatchObject([{ autonomyDays: 30 }]);
 });
@@ -180,7 +187,7 @@ test("the example van has batteries, chargers, an inverter and no warnings", asy
 }) => {
   await app.tap("Open an example");
   await app.tab("Batteries");
-  await expect(app.text("the bank holds")).toBeVisible();
+  await expect(app.answer()).toContainText("The bank holds");
   await app.tab("Summary");
   await expect(app.answer()).toContainText("0 errors0 warnings");
   await expect(app.text("These results are guidance")).toBeVisible();
@@ -193,6 +200,7 @@ test("a refused depth leaves each battery its own", async ({ app, page }) => {
   await app.tab("Batteries");
   await app.field("Depth").selectText();
   await page.keyboard.type("800", { delay: 100 });
+  await app.field("Depth").blur();
   await expect(app.text("Enter 20 to 100%.")).toBeVisible();
   expect(await app.stored("batteries")).toMatchObject([
     { dodPct: 50 },
@@ -203,7 +211,7 @@ test("a refused depth leaves each battery its own", async ({ app, page }) => {
 test("a slider's change and an applied bank can be undone", async ({ app }) => {
   await app.open(planOf({ loads: USE_588_WH, batteries: [{}] }));
   await app.tab("Batteries");
-  await app.fill({ Autonomy: 4 });
+  await enter(app, "Autonomy", 4);
   await expect(app.answer()).toContainText("392 Ah");
   await app.tap("Undo");
   await expect(app.field("Autonomy")).toHaveValue("2");
@@ -224,14 +232,14 @@ test("after a failed save, or a change in another tab, the planner shows what is
 }) => {
   await app.open(planOf({ loads: USE_588_WH }));
   await app.tab("Batteries");
-  await app.fill({ Autonomy: 3 });
+  await enter(app, "Autonomy", 3);
   await expect(app.button("Undo")).toBeVisible();
 
   const other = drive(await context.newPage());
   await other.page.goto(origin);
   await other.tap("Van");
   await other.tab("Batteries");
-  await other.fill({ Autonomy: 1 });
+  await enter(other, "Autonomy", 1);
   await expect(app.field("Autonomy")).toHaveValue("1");
   await expect(app.answer()).toContainText("98 Ah");
 
@@ -241,7 +249,7 @@ test("after a failed save, or a change in another tab, the planner shows what is
       throw new DOMException("Full", "QuotaExceededError");
     };
   });
-  await app.fill({ Autonomy: 5 });
+  await enter(app, "Autonomy", 5);
   await expect(app.text("Could not save")).toBeVisible();
   await expect(app.field("Autonomy")).toHaveValue("1");
   await expect(app.answer()).toContainText("98 Ah");
@@ -255,7 +263,7 @@ test("another chemistry with no product to suit stores no invented battery", asy
   );
   await app.tab("Batteries");
   await app.choose("LiFePO4");
-  await app.confirm("Replace");
+  await app.confirm("Remove");
   await expect(app.text("Look for 1 × LiFePO4")).toBeVisible();
   await expect(app.button(/^Use: 1 × LiFePO4 12/)).toHaveCount(0);
   expect(await app.stored("batteries")).toEqual([]);
@@ -278,10 +286,10 @@ test("a bank that runs down is a warning, and one tap on the missing hours makes
   await app.tab("Summary");
   await expect(app.answer()).toContainText(/Refillnever.*1 warning/);
   await app.tab("Batteries");
-  await expect(app.text("runs too low on day 3")).toBeVisible();
-  await expect(app.text("W of solar panels")).toBeVisible();
+  await expect(app.answer()).toContainText("runs too low on day 3");
+  await expect(app.text("W of panels on “Solar MPPT”")).toBeVisible();
   await app.tap("Run “DC-DC”");
-  await expect(app.text("the bank holds")).toBeVisible();
+  await expect(app.answer()).toContainText("The bank holds");
   await app.tab("Summary");
   await expect(app.answer()).toContainText(/Refill\d+ days.*0 warnings/);
 });

@@ -59,7 +59,7 @@ test("a button names its day, its charger's number and the warning that it bring
   );
   const [fix] = bankFixesFor(plan, shortfallOf(plan));
   expect(bankFixText(words, fix)).toMatch(
-    /^Winter: Raise “Solar MPPT 2” to \d+.W of panels, on a controller of \d+.A · Then: Charging is too fast for the bank$/,
+    /^Winter: Raise “Solar MPPT 2” to \d+.W of panels, on a controller of \d+.A · New problem: Charging is too fast for the bank$/,
   );
 });
 

@@ -15,12 +15,13 @@ import { setCondition } from "./bankActions";
 import { Verdicts } from "./Verdicts";
 
 function InstalledFigures({
-  evaluation: { bank, shorterDay },
+  evaluation: { bank, days: kinds, shorterDay },
 }: {
   evaluation: BankEvaluation;
 }): ReactElement {
   const { t, ampHours, days } = useWords();
   const { usableAh, daysReached, spareAh, shortfall } = bank;
+  const daysDiffer = kinds.some((day) => day.bank.daysReached !== daysReached);
   const isShort = shortfall === "capacity";
   const endsEarly = shortfall === "heavyLoads";
   return (
@@ -38,7 +39,7 @@ function InstalledFigures({
           share="30%"
           label={t("planner.lasts")}
           value={days(daysReached)}
-          caption={shorterDay.name}
+          caption={daysDiffer && shorterDay.name}
           tone={endsEarly ? "warning" : "ink"}
         />
         <Figure

@@ -24,17 +24,14 @@ interface CellProps {
 /** A name and a cell for each day, which move under it where a word of the name would break. */
 function TableLine({
   name,
+  nameWidth,
   cell,
 }: {
   name?: string;
+  nameWidth: number;
   cell: (day: DayIndex) => ReactNode;
 }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const letters = (name ?? "").split(/\s/).map((word) => word.length);
-  const nameWidth = Math.max(
-    LEAST_WIDTH.name,
-    LEAST_WIDTH.letter * Math.max(...letters),
-  );
   return (
     <View style={styles.line}>
       <ThemedText style={[styles.grow, { flexBasis: nameWidth * fontScale }]}>
@@ -56,6 +53,7 @@ function TableLine({
 const HoursRow = memo(function HoursRow({
   row,
   name,
+  nameWidth,
   typed,
   dayNames,
   refusals,
@@ -63,6 +61,7 @@ const HoursRow = memo(function HoursRow({
 }: CellProps & {
   row: DailyHours & { id: string };
   name: string;
+  nameWidth: number;
   typed: TypedHours | undefined;
 }): ReactElement {
   const words = useWords();
@@ -87,7 +86,7 @@ const HoursRow = memo(function HoursRow({
       />
     );
   }
-  return <TableLine name={name} cell={cell} />;
+  return <TableLine name={name} nameWidth={nameWidth} cell={cell} />;
 });
 
 export function HoursTable<Row extends DailyHours & { id: string }>({
@@ -103,9 +102,20 @@ export function HoursTable<Row extends DailyHours & { id: string }>({
   typed: Partial<Record<string, TypedHours>>;
 }): ReactElement | null {
   if (rows.length === 0) return null;
+  // One width for all rows keeps the cells under their headings.
+  const letters = rows.flatMap((row) =>
+    nameOf(row)
+      .split(" ")
+      .map((word) => word.length),
+  );
+  const nameWidth = Math.max(
+    LEAST_WIDTH.name,
+    LEAST_WIDTH.letter * Math.max(...letters),
+  );
   return (
     <Section title={title}>
       <TableLine
+        nameWidth={nameWidth}
         cell={(day) => (
           <ThemedText look="caps" tone="muted" aria-hidden>
             {cells.dayNames[day]}
@@ -117,6 +127,7 @@ export function HoursTable<Row extends DailyHours & { id: string }>({
           key={row.id}
           row={row}
           name={nameOf(row)}
+          nameWidth={nameWidth}
           typed={typed[row.id]}
           {...cells}
         />

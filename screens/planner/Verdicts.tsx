@@ -6,17 +6,18 @@ import { useWords, verdictText } from "i18n";
 import type { Day, Plan } from "sizing";
 import { bankEvaluationOf } from "store";
 
+const PLAIN = { name: "note", tone: "ink" } as const;
 const LOOKS = {
   holds: { name: "ok", tone: "accent" },
-  onlyJustHolds: { name: "note", tone: "ink" },
+  onlyJustHolds: PLAIN,
   reachesFloor: { name: "warning", tone: "warning" },
 } as const;
 
 export function VerdictLine({ day }: { day: Day }): ReactElement | null {
   const words = useWords();
-  const { verdict } = day.charging;
+  const { verdict, sources } = day.charging;
   if (!verdict) return null;
-  const { name, tone } = LOOKS[verdict.kind];
+  const { name, tone } = sources.length > 0 ? LOOKS[verdict.kind] : PLAIN;
   return (
     <Line gap={6}>
       <Icon name={name} size={18} tone={tone} />

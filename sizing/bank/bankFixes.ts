@@ -143,7 +143,7 @@ function changesFor(plan: Plan, found: Finding): Change[] {
   }
 }
 
-/** The best first. Each clears its finding. */
+/** Each clears its finding. Those that bring no new problem come first. */
 export function bankFixesFor(
   plan: Plan,
   found: Finding,
@@ -156,10 +156,12 @@ export function bankFixesFor(
     !known.some(
       (old) => old.code === code && isSameSubject(old.subject, subject),
     );
-  return changes.map((change) => ({
-    ...change,
-    brings: problemsIn(evaluate(change.edit(plan), components).findings).filter(
-      isNew,
-    ),
-  }));
+  return changes
+    .map((change) => ({
+      ...change,
+      brings: problemsIn(
+        evaluate(change.edit(plan), components).findings,
+      ).filter(isNew),
+    }))
+    .sort((a, b) => a.brings.length - b.brings.length);
 }
