@@ -1,4 +1,4 @@
-import { clamp, roundUp } from "sizing/arithmetic";
+import { roundUp } from "sizing/arithmetic";
 import { effectiveAh, type Demand } from "sizing/bank/bankSize";
 import { CHEMISTRY } from "sizing/model/chemistry";
 import type { Source } from "./chargers";
@@ -79,12 +79,15 @@ export function chargeAfter(
   rise: number,
   steps: number,
 ): number {
-  if (rise <= 0) return Math.max(0, charge + rise * steps);
-  const taper = STEP_H / bank.taperH;
+  const straight = charge + rise * steps;
+  if (rise <= 0) return straight > 0 ? straight : 0;
   const knee = kneeOf(bank, rise);
-  const fastSteps = clamp(Math.ceil((knee - charge) / rise), 0, steps);
-  const missing = Math.max(0, 1 - charge - rise * fastSteps);
-  return 1 - missing * Math.max(0, 1 - taper) ** (steps - fastSteps);
+  if (straight <= knee) return straight;
+  const fastSteps =
+    charge < knee ? Math.min(steps, Math.ceil((knee - charge) / rise)) : 0;
+  const missing = 1 - charge - rise * fastSteps;
+  const kept = Math.max(0, 1 - STEP_H / bank.taperH) ** (steps - fastSteps);
+  return missing > 0 ? 1 - missing * kept : 1;
 }
 
 /** A day's charge at its end, its lowest and its highest. */
