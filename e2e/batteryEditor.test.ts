@@ -118,3 +118,27 @@ test("the 20th battery entry scrolls into view, and a 21st is refused with the r
   await expect(app.text("20 battery entries at most")).toBeVisible();
   await expect(app.button("Save")).toHaveCount(0);
 });
+
+test("a battery marked as there stays so when a fix adds to it, and not when it is edited into another", async ({
+  app,
+}) => {
+  await app.open(
+    planOf({ loads: [{ amps: 2, hoursPerDay: 24 }], batteries: [{}] }),
+  );
+  await app.tab("Batteries");
+  await app.tap("AGM 12 V 100 Ah");
+  await expect(app.text("form the one house bank")).toBeVisible();
+  await app.tap("More");
+  await app.toggle("Already there");
+  await app.save();
+  await app.tap("Make it 2 batteries: 200 Ah · 1 to buy");
+  await expect
+    .poll(() => app.stored("batteries"))
+    .toMatchObject([{ owned: true }, { owned: false }]);
+
+  await app.tap(/Already there/);
+  await app.choose("Gel");
+  await expect(
+    app.page.getByRole("switch", { name: "Already there" }),
+  ).not.toBeChecked();
+});

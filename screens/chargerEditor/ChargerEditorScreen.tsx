@@ -104,14 +104,12 @@ function ChargerEditor({
           {...form.number("panelW")}
         />
       )}
-      <Stack gap={6}>
-        <HoursFields
-          plan={plan}
-          fields={form}
-          label={t("chargerEditor.hours")}
-        />
-        {type === "solar" && <Hint>{t("chargerEditor.solarHint")}</Hint>}
-      </Stack>
+      <HoursFields
+        plan={plan}
+        fields={form}
+        label={t("chargerEditor.hours")}
+        isSolar={type === "solar"}
+      />
       {lead && (
         <CableFields cable={lead} hint={t("chargerEditor.lengthHint")} />
       )}

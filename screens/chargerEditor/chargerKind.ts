@@ -21,7 +21,8 @@ import {
 } from "sizing";
 import { newRow } from "store";
 
-type OwnValues = Omit<Charger, "supply" | "outputA"> & {
+type OwnValues = Omit<Charger, "supply" | "outputA" | "hoursPerDay"> & {
+  hoursPerDay: number | null;
   outputA: number | null;
 };
 
@@ -62,6 +63,7 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
       lengthOneWayM: hasLead(plan, own) ? own.lengthOneWayM : null,
       feed: feedOfCharger(plan, own),
       outputA: own.outputA ?? 0,
+      hoursPerDay: own.hoursPerDay ?? 0,
       panelW: own.type === "solar" ? own.panelW : null,
       supply: own.type === "dcdc" ? supply : null,
     };
@@ -74,7 +76,7 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
   rulesOf: (values, plan) => ({
     outputA: RULES.amps,
     outputV: RULES.volts,
-    ...hoursRules(plan),
+    ...hoursRules(plan, values),
     ...(hasLead(plan, values) && cableRules(plan)),
     ...(values.type === "solar" && {
       panelW: { ...RULES.watts, optional: true },
@@ -84,11 +86,15 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
 
   startsOf({ type }, _plan, stored) {
     if (stored?.type === type) return {};
-    return startsFor(
+    const starts = startsFor(
       startsOfType(type),
       flattened(CHARGER_DEFAULTS),
       stored && { values: stored, starts: startsOfType(stored.type) },
     );
+    // No hours of sun are right everywhere, and another type's hours say nothing of them.
+    return type === "solar"
+      ? { ...starts, hoursPerDay: null, otherHoursPerDay: null }
+      : starts;
   },
 
   fieldsOf: (component, _values, { system }) => ({

@@ -3,6 +3,7 @@ import { Figure } from "components/Figure";
 import { AnswerCard, Wrap } from "components/layout";
 import { useWords } from "i18n";
 import { DaySwitch, useShownDay } from "screens/planner/shownDay";
+import { Verdicts } from "screens/planner/Verdicts";
 import type { Plan } from "sizing";
 
 /** A day's charge beside its use. */
@@ -25,6 +26,7 @@ export function ChargeCard({ plan }: { plan: Plan }): ReactElement {
           value={ampHours(energy.dailyAh)}
         />
       </Wrap>
+      <Verdicts plan={plan} />
     </AnswerCard>
   );
 }

@@ -16,10 +16,7 @@ export function EnergyCard({ plan }: { plan: Plan }): ReactElement {
   const { energy } = useShownDay(plan);
   const { t, amount, ampHours, volts, percent } = useWords();
   const ranked = energy.uses
-    .map(({ dailyWh }, index) => ({
-      name: plan.loads[index]?.name ?? "",
-      dailyWh,
-    }))
+    .map(({ name, dailyWh }) => ({ name, dailyWh }))
     .filter(({ dailyWh }) => dailyWh > 0)
     .sort((a, b) => b.dailyWh - a.dailyWh);
   const others =

@@ -3,14 +3,14 @@ import { StyleSheet } from "react-native";
 import { Figure } from "components/Figure";
 import { AnswerCard, Divider, Wrap } from "components/layout";
 import { StatusBadge } from "components/StatusBadge";
-import { ThemedText } from "components/ThemedText";
 import { facts, mustDeliverText, useWords } from "i18n";
+import { Verdicts } from "screens/planner/Verdicts";
 import {
   countOf,
   refillOf,
   type Day,
   type Evaluation,
-  type Voltage,
+  type Plan,
 } from "sizing";
 
 function RefillFigure({ day }: { day: Day }): ReactElement {
@@ -51,25 +51,7 @@ function ChargeFigures({
           value={hours(charging.chargeTimeH)}
           caption={recharge ? t("summary.bestCase") : missing}
         />
-        <Figure
-          share="47%"
-          label={t("summary.toFull")}
-          value={hours(charging.fullChargeH)}
-          caption={
-            recharge
-              ? t("summary.toFullParts", {
-                  bulk: hours(recharge.bulkH),
-                  finish: hours(recharge.finishH),
-                })
-              : missing
-          }
-        />
       </Wrap>
-      {recharge && (
-        <ThemedText look="caption" tone="muted">
-          {t("summary.chargeAssumes")}
-        </ThemedText>
-      )}
       {recharge && usedDays.length > 0 && (
         <Wrap>
           {usedDays.map((day) => (
@@ -83,17 +65,17 @@ function ChargeFigures({
 
 export function SummaryFigures({
   evaluation,
-  voltage,
+  plan,
 }: {
   evaluation: Evaluation;
-  voltage: Voltage;
+  plan: Plan;
 }): ReactElement {
   const words = useWords();
   const { t, amount, amps, ampHours, days, volts } = words;
   const { energy, bank, decidingDay, findings } = evaluation;
   const hasBank = bank.installedAh > 0;
   const noBank = bank.governing
-    ? t("planner.noMatch", { voltage: volts(voltage) })
+    ? t("planner.noMatch", { voltage: volts(plan.system.voltage) })
     : t("summary.needsBattery");
   const needsBms = findings.some(({ code }) => code === "externalBms");
 
@@ -150,6 +132,7 @@ export function SummaryFigures({
         evaluation={evaluation}
         missing={hasBank ? t("summary.needsCharger") : noBank}
       />
+      <Verdicts plan={plan} />
       <Divider />
       <Wrap gap={8} style={styles.badges}>
         {badge("error")}

@@ -9,8 +9,9 @@ import { Row } from "components/Row";
 import { Touchable } from "components/Touchable";
 import { subjectName, useWords } from "i18n";
 import { FixButtons } from "screens/fixes/FixButtons";
+import { showDayOf } from "screens/planner/shownDay";
 import { ExportButtons } from "screens/preview/ExportButtons";
-import { isCable, worstFirst, type Plan, type Subject } from "sizing";
+import { isCable, worstFirst, type Finding, type Plan } from "sizing";
 import { evaluationOf } from "store";
 import { LinksCard } from "./LinksCard";
 import { MissingLengths } from "./MissingLengths";
@@ -45,7 +46,9 @@ export function SummaryTab({
   const findings = worstFirst(evaluation.findings);
   const shown = showsAll ? findings : findings.slice(0, FIRST_FINDINGS);
 
-  function openFix(subject: Subject): void {
+  function openFix(finding: Finding): void {
+    const { subject } = finding;
+    showDayOf(plan, finding);
     if (isCable(subject) || subject.kind === "battery")
       openEditor(navigation, systemId, subject);
     else if (subject.kind === "system") navigation.goBack();
@@ -54,7 +57,7 @@ export function SummaryTab({
 
   return (
     <Scroll>
-      <SummaryFigures evaluation={evaluation} voltage={plan.system.voltage} />
+      <SummaryFigures evaluation={evaluation} plan={plan} />
       {findings.length > 0 && (
         <Section title={t("summary.findings")}>
           {shown.map((finding, index) => (
@@ -62,7 +65,7 @@ export function SummaryTab({
               key={`${index} ${finding.code}`}
               finding={finding}
               about={subjectName(words, plan, finding.subject)}
-              onPress={() => openFix(finding.subject)}
+              onPress={() => openFix(finding)}
             >
               <FixButtons plan={plan} finding={finding} />
             </FindingNotice>
