@@ -91,6 +91,9 @@ export {
   WORKING_SHARE,
   type ArrayFigures,
 } from "./solar/array";
+export { asBuilt, builtChanges } from "./wiring/asBuilt";
+export { advisedOutputA } from "./wiring/equipmentChecks";
+export { isInstalled } from "./model/cables";
 export { getOrCompute } from "./getOrCompute";
 export { groupBy } from "./groupBy";
 export { fixesFor, type Fix } from "./fixes/fixes";
@@ -186,11 +189,17 @@ export { CUT_OFF_SHARE, SUPPLY_FACTOR } from "./wiring/currents";
 export { isSlow, type FuseChoice } from "./wiring/fuseChoice";
 export { type Links, type StringFuse } from "./wiring/links";
 export { SAFETY_FACTOR } from "./wiring/protection";
-export { type CircuitResult, type Run, type SizedCircuit } from "./wiring/run";
+export {
+  type CircuitResult,
+  type Run,
+  type FusedCircuit,
+  type SizedCircuit,
+} from "./wiring/run";
 export {
   COPPER_RESISTIVITY,
   INSULATION_C,
   sizeOfComponent,
+  capOf,
   WIRE_LABELS,
   WIRE_SIZES,
   type WireSize,

@@ -61,7 +61,8 @@ function dropText({ t, percent }: Words, circuit: SizedCircuit): string {
 function fusesText(words: Words, circuit: SizedCircuit): string {
   return facts(
     fuseNameText(words, circuit),
-    circuit.cables > 1 &&
+    circuit.fuse &&
+      circuit.cables > 1 &&
       words.t(
         circuit.fuseCount > 1 ? "documents.fuseEach" : "documents.fuseShared",
       ),

@@ -2,15 +2,17 @@ import { DASH, facts, type Words } from "i18n/words";
 import {
   COPPER_RESISTIVITY,
   INSULATION_C,
+  isSlow,
   roundDown,
+  roundUp,
   type CircuitResult,
   type FuseChoice,
+  type FusedCircuit,
   type Insulation,
   type LengthUnit,
   type Plan,
   type SizedCircuit,
   type Surroundings,
-  type Voltage,
   type WireSize,
   type WireStandard,
 } from "sizing";
@@ -27,23 +29,24 @@ export function cablesText(
   return times(cables, words.wire(chosenSize));
 }
 
-/** A size that the app chose with no length is only the least that the run needs. */
-function isLeastSize({ chosenSize, run }: CircuitResult): boolean {
-  return chosenSize !== null && run.lengthOneWayM === null && !run.givenWire;
-}
-
 /** A run's wire as an answer: "2 × 50 mm²", "at least 6 mm²" or a dash. */
 export function wireText(words: Words, circuit: CircuitResult | null): string {
   if (!circuit?.chosenSize) return DASH;
   const size = cablesText(words, circuit);
-  return isLeastSize(circuit) ? words.t("circuit.atLeast", { size }) : size;
+  return circuit.isLeast ? words.t("circuit.atLeast", { size }) : size;
 }
 
-/** "2 × 200 A", or a dash. */
+/** "2 × 200 A", "None" for a wire without one, or a dash. */
 export function fuseRatingText(
   words: Words,
-  fused: { fuseA: number | null; fuseCount: number | null } | null,
+  fused: {
+    fuseA: number | null;
+    fuseCount: number | null;
+    chosenSize?: WireSize | null;
+  } | null,
 ): string {
+  if (fused?.chosenSize && fused.fuseA === null)
+    return words.t("circuit.noFuse");
   return times(fused?.fuseCount ?? 1, words.amps(fused?.fuseA ?? null));
 }
 
@@ -54,9 +57,41 @@ export function reachText(
   unit: LengthUnit,
 ): string {
   return words.amount(
-    roundDown((10 * maxLengthM) / scaleOf(unit)) / 10,
+    maxLengthM && roundDown((10 * maxLengthM) / scaleOf(unit)) / 10,
     unit,
     1,
+  );
+}
+
+/** Rounded up, so that it never reads as within a limit that it exceeds. */
+export function coldVoltageText(
+  { volts }: Words,
+  { coldV }: { coldV: number },
+): string {
+  return volts(roundUp(coldV));
+}
+
+/** "2.9% from the battery". Empty where no cable before it has a length. */
+export function totalDropText(
+  { t, percent }: Words,
+  { run, totalDropPct }: CircuitResult,
+): string {
+  if (totalDropPct === null) return "";
+  return t(run.isBehindConverter ? "circuit.fromConverter" : "circuit.total", {
+    drop: percent(totalDropPct),
+  });
+}
+
+/** What decided the size, or the length that it still waits for. */
+export function decidedByText(
+  { t }: Words,
+  { run, isLeast, decidedBy }: SizedCircuit,
+): string {
+  if (!isLeast) return t(`circuit.decidedBy.${decidedBy}`);
+  return t(
+    run.lengthOneWayM === null
+      ? "circuit.needsLength"
+      : "circuit.needsUpstreamLength",
   );
 }
 
@@ -92,26 +127,35 @@ export function fuseSpecText(words: Words, fuse: FuseChoice): string {
 export function fuseFamilyText(
   words: Words,
   fuse: FuseChoice,
-  voltage: Voltage,
+  voltage: number,
 ): string {
   return fuse.family && voltage < 48
     ? words.t(`circuit.family.${fuse.family}`)
     : fuseSpecText(words, fuse);
 }
 
+/** Empty without a fuse. The type of an installed one is not known, so only what it must withstand is said, where that is unusual. */
 export function fuseNameText(
   words: Words,
   { run, fuse, fuseComponent }: SizedCircuit,
 ): string {
-  return fuseComponent?.name ?? fuseFamilyText(words, fuse, run.voltage);
+  if (!fuse || fuseComponent) return fuseComponent?.name ?? "";
+  if (run.ownFuseA === null || isSlow(fuse))
+    return fuseFamilyText(words, fuse, run.voltage);
+  return fuse.breakingA === null && run.voltage < 48
+    ? ""
+    : requirementText(words, fuse);
 }
 
 /** In full. A picked component goes by its own name, so that no other family is claimed for it. */
 export function fuseText(
   words: Words,
-  { fuse, fuseComponent }: SizedCircuit,
+  { run, fuse, fuseComponent }: FusedCircuit,
 ): string {
-  return fuseComponent?.name ?? fuseSpecText(words, fuse);
+  return (
+    fuseComponent?.name ??
+    (run.ownFuseA === null ? fuseSpecText : requirementText)(words, fuse)
+  );
 }
 
 /** "Fuse", or "Breaker" where one was picked. */
@@ -160,7 +204,7 @@ export function assumptionTexts(
 
 export function batteryFuseTexts(
   { t }: Words,
-  { voltage }: { voltage: Voltage },
+  { voltage }: { voltage: number },
   atBattery: boolean,
 ): string[] {
   return [

@@ -1,10 +1,26 @@
 import { sentences, type Words } from "i18n/words";
-import { isSharedCable, type WiringFinding } from "sizing";
+import { BRIEF_MOTOR_HOURS, isSharedCable, type WiringFinding } from "sizing";
+import { coldVoltageText } from "./cables";
+
+const MOST_NAMES = 3;
+
+function namesText({ t }: Words, all: readonly string[]): string {
+  const names = all.slice(0, MOST_NAMES).join(", ");
+  const more = all.length - MOST_NAMES;
+  return more > 0 ? t("findings.dropExceeded.others", { names, more }) : names;
+}
+
+const BREAKING_TEXTS = {
+  picked: { known: "text", unknown: "unknown" },
+  slow: { known: "slow", unknown: "slow" },
+  installed: { known: "installed", unknown: "installedUnknown" },
+} as const;
 
 export function wiringFindingText(words: Words, found: WiringFinding): string {
   const { t, amps, volts } = words;
   const kiloamps = (currentA: number): string =>
     words.amount(currentA / 1000, "kA");
+  const area = (areaMm2: number): string => words.amount(areaMm2, "mm²", 1);
   // Two decimals keep "3.04% against 3%" from reading as "3% against 3%".
   const drop = ({
     dropPct,
@@ -29,11 +45,22 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
                 current: amps(found.neededAmpacityA),
               }),
         found.isTooLong && t("findings.noSizeFits.tooLong"),
+        found.isLeastTooThick && t("findings.noSizeFits.leastTooThick"),
       );
     case "wireOverloaded":
       return t("findings.wireOverloaded.text", {
         ampacity: amps(found.ampacityA),
         needed: amps(found.neededA),
+      });
+    case "fuseAboveWire":
+      return t("findings.fuseAboveWire.text", {
+        ampacity: amps(found.ampacityA),
+        fuse: amps(found.fuseA),
+      });
+    case "wireBelowLeast":
+      return t("findings.wireBelowLeast.text", {
+        area: area(found.areaMm2),
+        least: area(found.leastAreaMm2),
       });
     case "dryWire":
       return t("findings.dryWire.text", { componentName: found.componentName });
@@ -50,7 +77,7 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
       });
     case "partBreaking":
       return t(
-        `findings.partBreaking.${found.componentName === null ? "slow" : found.breaksA === null ? "unknown" : "text"}`,
+        `findings.partBreaking.${BREAKING_TEXTS[found.of][found.breaksA === null ? "unknown" : "known"]}`,
         {
           componentName: found.componentName,
           breaks: kiloamps(found.breaksA ?? 0),
@@ -66,10 +93,19 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
         },
       );
     case "dropExceeded":
-      return t("findings.dropExceeded.text", drop(found));
+      return sentences(
+        t("findings.dropExceeded.text", drop(found)),
+        found.loadNames.length > 0 &&
+          t("findings.dropExceeded.loads", {
+            names: namesText(words, found.loadNames),
+          }),
+      );
     case "criticalDrop":
     case "totalDrop":
-      return t("findings.criticalDrop.text", drop(found));
+      return t(
+        `findings.criticalDrop.${found.isBehindConverter ? "fromConverter" : "text"}`,
+        drop(found),
+      );
     case "nearDropLimit":
       return found.nextSize
         ? t("findings.nearDropLimit.text", { size: words.wire(found.nextSize) })
@@ -89,8 +125,62 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
         current: amps(found.currentA),
         limit: amps(found.limitA),
       });
+    case "unfused":
     case "alternatorSwitched":
-      return t("findings.alternatorSwitched.text");
+    case "alternatorUnlimited":
+      return t(`findings.${found.code}.text`);
+    case "motorAsLoad":
+      return t("findings.motorAsLoad.text", {
+        hours: words.hours(BRIEF_MOTOR_HOURS),
+      });
+    case "alternatorLoad":
+      return t("findings.alternatorLoad.text", {
+        current: amps(found.currentA),
+        advised: words.amount(found.advisedA, "A", 0),
+      });
+    case "deviceVoltage":
+      return t("findings.deviceVoltage.text", {
+        madeFor: volts(found.madeForV),
+        feed: volts(found.feedV),
+      });
+    case "supplyVoltage":
+      return t("findings.supplyVoltage.text", {
+        componentName: found.componentName,
+        madeFor: volts(found.madeForV),
+        feed: volts(found.feedV),
+      });
+    case "terminalTooSmall":
+      return t("findings.terminalTooSmall.text", {
+        componentName: found.componentName,
+        area: area(found.terminalMm2),
+      });
+    case "converterOverloaded":
+    case "converterTakesTurns":
+      return t(`findings.${found.code}.text`, {
+        current: amps(found.currentA),
+        output: amps(found.outputA),
+      });
+    case "arrayVoltage":
+      return t("findings.arrayVoltage.text", {
+        voltage: coldVoltageText(words, found),
+        temperature: words.amount(found.coldestC, "°C"),
+        limit: volts(found.maxInputV),
+      });
+    case "arrayCurrent":
+      return t("findings.arrayCurrent.text", {
+        current: amps(found.currentA),
+        limit: amps(found.maxInputA),
+      });
+    case "arrayTooLow":
+      return t("findings.arrayTooLow.text", {
+        voltage: volts(found.openV),
+        least: volts(found.leastV),
+      });
+    case "arrayFuse":
+      return t("findings.arrayFuse.text", {
+        needed: amps(found.neededA),
+        most: amps(found.mostA),
+      });
     case "noStringFuse":
       return t("findings.noStringFuse.text", { needed: amps(found.neededA) });
   }

@@ -1,22 +1,29 @@
 import { facts, type Words } from "i18n/words";
 import {
+  capOf,
   COPPER_RESISTIVITY,
   CUT_OFF_SHARE,
   INVERTER_EFFICIENCY,
-  isSharedCable,
   isSlow,
+  LABEL_C,
+  RISE_PER_DEGREE,
   SAFETY_FACTOR,
+  STRING_FUSE_FACTOR,
   SUPPLY_FACTOR,
   type CircuitResult,
+  type FusedCircuit,
   type LengthUnit,
   type Run,
   type SizedCircuit,
 } from "sizing";
 import {
+  coldVoltageText,
+  decidedByText,
   fuseLabel,
   fuseRatingText,
   fuseText,
   requirementText,
+  totalDropText,
   wireText,
 } from "./cables";
 
@@ -33,7 +40,7 @@ const step = (
 ): WorkingStep => ({
   label,
   value,
-  how: how.filter((line) => line !== false),
+  how: how.filter((line): line is string => Boolean(line)),
 });
 
 function currentLines(
@@ -47,14 +54,19 @@ function currentLines(
         basis.kind === "startUp" && t("working.basisOf.startUp"),
         `${amount(basis.powerW, "W")} ÷ ${volts(voltage)}`,
       ];
-    case "inverter": {
+    case "inverter":
+    case "converter": {
+      const power =
+        basis.kind === "converter"
+          ? `${amps(basis.converter.outputA)} × ${volts(basis.converter.outputV)}`
+          : amount(basis.powerW, "W");
       const figures = {
         voltage: volts(CUT_OFF_SHARE * voltage),
         efficiency: percent(100 * INVERTER_EFFICIENCY),
       };
       return [
-        t("working.basisOf.inverter", figures),
-        `${amount(basis.powerW, "W")} ÷ (${number(INVERTER_EFFICIENCY)} × ${figures.voltage})`,
+        t(`working.basisOf.${basis.kind}`, figures),
+        `${power} ÷ (${number(INVERTER_EFFICIENCY)} × ${figures.voltage})`,
       ];
     }
     case "loads":
@@ -65,11 +77,25 @@ function currentLines(
             running: amps(basis.runningA),
             extra: amps(basis.startUpA),
           }),
+        basis.hasCutOff && t("working.basisOf.worstCase"),
       ];
-    case "supply":
+    case "supply": {
+      const losslessA = (basis.outputA * basis.systemV) / voltage;
       return [
         t("working.basisOf.supply"),
-        `${number(SUPPLY_FACTOR)} × ${amps(basis.outputA)} × ${volts(basis.systemV)} ÷ ${volts(voltage)}`,
+        basis.makerFuseA === null
+          ? `${number(SUPPLY_FACTOR)} × ${amps(basis.outputA)} × ${volts(basis.systemV)} ÷ ${volts(voltage)}`
+          : t("working.basisOf.supplyByFuse", {
+              fuse: amps(basis.makerFuseA),
+              least: amps(losslessA),
+              most: amps(SUPPLY_FACTOR * losslessA),
+            }),
+      ];
+    }
+    case "array":
+      return [
+        t("working.basisOf.array"),
+        `${basis.array.strings} × ${amps(basis.array.iscA)}`,
       ];
     default:
       return [t(`working.basisOf.${basis.kind}`)];
@@ -103,6 +129,8 @@ function areaSteps(
       t("working.minArea"),
       words.amount(minAreaMm2, "mm²", 2),
       areaFor.currentA !== run.dropCurrentA && t("working.chargersDecide"),
+      !run.needsFuse &&
+        t("working.array.workingV", { voltage: volts(run.voltage) }),
       t("working.minAreaFormula"),
       lengthUnit !== "m" &&
         `${length(lengthOneWayM, lengthUnit)} = ${length(lengthOneWayM, "m")}`,
@@ -112,26 +140,63 @@ function areaSteps(
   ];
 }
 
-function protectionSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
+function arraySteps(words: Words, { basis }: Run): WorkingStep[] {
+  if (basis.kind !== "array") return [];
+  const { t, amps, volts, number } = words;
+  const { array, figures } = basis;
+  const voltage = coldVoltageText(words, figures);
+  const fuses = {
+    fuseA: figures.stringFuseA,
+    fuseCount: figures.stringFuseA && array.strings,
+  };
+  return [
+    step(
+      t("working.array.coldV"),
+      voltage,
+      `${array.series} × ${volts(array.vocV)} × (1 + ${number(RISE_PER_DEGREE, 3)} × ${number(LABEL_C - array.coldestC)})`,
+      t("working.array.coldHow", { limit: volts(array.maxInputV) }),
+    ),
+    figures.needsStringFuses
+      ? step(
+          t("working.array.stringFuses"),
+          fuseRatingText(words, fuses),
+          t("working.array.stringFuseHow", {
+            current: amps(STRING_FUSE_FACTOR * array.iscA),
+            voltage,
+          }),
+        )
+      : step(
+          t("working.array.stringFuses"),
+          t("circuit.noFuse"),
+          t("working.array.noStringFuse"),
+        ),
+  ];
+}
+
+function protectionSteps(words: Words, circuit: FusedCircuit): WorkingStep[] {
   const { t, amps } = words;
   const { run, cables, fuseCount, breakerA } = circuit;
-  const source = run.pickedFuse
-    ? "picked"
-    : run.makerFuseA === null
-      ? "table"
-      : isSharedCable(run.subject)
-        ? "chosen"
-        : "maker";
-  const figures = { current: amps(circuit.designA / fuseCount) };
+  const source = run.ownFuseA === null ? circuit.fuseSource : "installed";
+  const isFloored =
+    source === "table" &&
+    run.leastFuseA > circuit.designA &&
+    circuit.fuseA * fuseCount >= run.leastFuseA;
+  const figures = {
+    current: amps((isFloored ? run.leastFuseA : circuit.designA) / fuseCount),
+  };
   const fuse = step(
     fuseLabel(words, circuit),
     fuseRatingText(words, circuit),
+    (isFloored || (run.needsBoltedFuse && source === "table")) &&
+      t(`working.fuseFloor.${run.needsBoltedFuse ? "bolted" : "behind"}`, {
+        current: amps(run.leastFuseA),
+      }),
     t(`working.fuseSource.${source}`, figures),
     cables > 1 && t(fuseCount > 1 ? "working.fuseEach" : "working.fuseForAll"),
     isSlow(circuit.fuse) && t("working.slowFuse"),
     fuseText(words, circuit),
   );
-  if (circuit.fuseComponent) return [fuse];
+  if (circuit.fuseComponent || source === "installed") return [fuse];
   return [
     fuse,
     step(
@@ -148,7 +213,7 @@ function protectionSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
 
 function wireSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
   const { t, amps, volts, percent } = words;
-  const { run, chosenSize, cables, dropV, totalDropPct } = circuit;
+  const { run, chosenSize, cables, dropV } = circuit;
   const area = words.amount(chosenSize.areaMm2 * cables, "mm²", 2);
   return [
     step(
@@ -158,8 +223,12 @@ function wireSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
         ampacity: amps(circuit.ampacityA),
         table: amps(chosenSize.ampacityA),
       }),
-      t(run.isMotor ? "working.mustCoverFuse" : "working.mustCover"),
-      `${t(`circuit.decidedBy.${circuit.decidedBy}`)}.`,
+      capOf(chosenSize, run) === circuit.ampacityA &&
+        t("working.capped", { current: amps(circuit.ampacityA) }),
+      t(
+        `working.${run.isMotor ? "mustCoverFuse" : run.needsFuse ? "mustCover" : "array.mustCover"}`,
+      ),
+      `${decidedByText(words, circuit)}.`,
     ),
     dropV === null
       ? step(t("circuit.drop"), volts(null), t("working.noLength"))
@@ -167,8 +236,7 @@ function wireSteps(words: Words, circuit: SizedCircuit): WorkingStep[] {
           t("circuit.drop"),
           facts(volts(dropV), percent(circuit.dropPct)),
           `${roundTrip(words, run, run.dropCurrentA)} ÷ ${area}`,
-          totalDropPct !== null &&
-            t("circuit.total", { drop: percent(totalDropPct) }),
+          totalDropText(words, circuit),
         ),
   ];
 }
@@ -193,14 +261,15 @@ export function workingSteps(
       ? []
       : [
           step(
-            t("working.design"),
+            t(run.needsFuse ? "working.design" : "working.array.design"),
             amps(circuit.designA),
-            `${number(SAFETY_FACTOR)} × ${current}`,
+            `${number(SAFETY_FACTOR)} × `.repeat(run.needsFuse ? 1 : 2) +
+              current,
           ),
         ]),
     ...areaSteps(words, circuit, lengthUnit),
-    ...(circuit.chosenSize
-      ? [...protectionSteps(words, circuit), ...wireSteps(words, circuit)]
-      : []),
+    ...(circuit.fuse ? protectionSteps(words, circuit) : []),
+    ...(circuit.chosenSize ? wireSteps(words, circuit) : []),
+    ...arraySteps(words, run),
   ];
 }

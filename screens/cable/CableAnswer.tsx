@@ -8,6 +8,7 @@ import { Touchable } from "components/Touchable";
 import { ThemedText } from "components/ThemedText";
 import {
   cablesText,
+  decidedByText,
   fuseLabel,
   fuseRatingText,
   useWords,
@@ -28,7 +29,8 @@ function Figures({ circuit }: { circuit: CircuitResult | null }): ReactElement {
   const words = useWords();
   const { t } = words;
   const sized = circuit?.chosenSize ? circuit : null;
-  const isFinal = sized?.status === "ok" && sized.dropV !== null;
+  const isFinal =
+    sized?.status === "ok" && !sized.isLeast && sized.dropV !== null;
   return (
     <Wrap gap={14} style={styles.figures}>
       <Figure
@@ -63,7 +65,8 @@ function Verdict({
   circuit: CircuitResult;
   onPress: () => void;
 }): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable onPress={onPress} style={styles.verdict}>
@@ -71,13 +74,7 @@ function Verdict({
         {circuit.status !== "ok" || !circuit.chosenSize ? (
           <FindingLine findings={circuit.findings} />
         ) : (
-          <Hint>
-            {t(
-              circuit.dropV === null
-                ? "circuit.needsLength"
-                : `circuit.decidedBy.${circuit.decidedBy}`,
-            )}
-          </Hint>
+          <Hint>{decidedByText(words, circuit)}</Hint>
         )}
       </View>
       <Line gap={0}>

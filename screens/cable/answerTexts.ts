@@ -25,7 +25,13 @@ export function fuseChoiceText(words: Words, circuit: SizedCircuit): string {
   const { t } = words;
   const { fuse, fuseComponent, breakerA } = circuit;
   const name = fuseNameText(words, circuit);
-  if (fuseComponent || breakerA === null) return name;
+  if (
+    !fuse ||
+    fuseComponent ||
+    breakerA === null ||
+    circuit.run.ownFuseA !== null
+  )
+    return name;
   const amps = words.amps(breakerA);
   const either = (named: string, rating = amps): string =>
     t("circuit.orBreaker", { fuse: named, rating });

@@ -5,7 +5,7 @@ import { RANGES } from "sizing/model/limits";
 import type { Plan } from "sizing/model/records";
 import { moveEdits } from "sizing/network/moving";
 import { nodesBelow, type NetworkNode } from "sizing/network/network";
-import { flowThrough, type Flow } from "sizing/wiring/currents";
+import { flowAt } from "sizing/wiring/currents";
 import { GENERAL_DROP_PCT } from "sizing/wiring/dropLimits";
 import { FUSE_RATINGS_A, smallestRating } from "sizing/wiring/protection";
 import { isAlternator, type CircuitResult } from "sizing/wiring/run";
@@ -172,9 +172,8 @@ function ownFeed(
   const devices = nodesBelow(node).filter(
     ({ kind }) => kind === "load" || kind === "charger",
   );
-  const flowOf = (each: NetworkNode): Flow => flowThrough(each, flowOf);
   const currentOf = (each: NetworkNode): number => {
-    const { runningA, startUpA, chargeA } = flowOf(each);
+    const { runningA, startUpA, chargeA } = flowAt(each);
     return each.kind === "load" ? runningA + startUpA : chargeA;
   };
   const [heaviest] = devices
@@ -243,6 +242,7 @@ export function candidatesFor(
       const slip = found.blamedFuse ? oversizeFuse(circuit) : [];
       return curedBy(slip.length > 0 ? slip : [...room, ...lastResorts]);
     }
+    case "fuseAboveWire":
     case "wireOverloaded": {
       const slip = oversizeFuse(circuit);
       return curedBy(
@@ -293,8 +293,7 @@ export function candidatesFor(
       return curedBy(batteryFeed(circuit, installation));
     case "blockCircuit":
       return { cures: busFeed(circuit, installation), aids: [] };
-    case "blockTotal":
-    case "noStringFuse":
+    default:
       return { cures: [], aids: [] };
   }
 }

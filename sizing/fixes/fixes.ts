@@ -11,7 +11,6 @@ import type { Component } from "sizing/model/component";
 import { RANGES } from "sizing/model/limits";
 import type { Plan } from "sizing/model/records";
 import { nodeOf, nodesAbove } from "sizing/network/network";
-import { fuseRequirementsOf } from "sizing/wiring/fuseRequirements";
 import type { CircuitResult } from "sizing/wiring/run";
 import { sizerFor } from "sizing/wiring/sizer";
 import { thickestFor } from "sizing/wiring/wires";
@@ -60,15 +59,11 @@ export function fixesFor(
   const target = found.subject;
 
   // No fix touches the bank, so each try sizes only the runs that it is judged by.
-  const requirements = fuseRequirementsOf(
-    plan,
-    measureDays(plan).decidingDay.bank,
-    components,
-  );
+  const { bank } = measureDays(plan).decidingDay;
   function circuitsIn(
     tried: Plan,
   ): (subject: CableSubject) => CircuitResult | null {
-    const size = sizerFor(tried, requirements, components);
+    const size = sizerFor(tried, bank, components);
     return (subject) => {
       const node = nodeOf(tried, subject);
       return node ? size(node) : null;

@@ -4,12 +4,12 @@ import type { Component } from "sizing/model/component";
 import type { FuseChoice } from "sizing/wiring/fuseChoice";
 import type { FuseRequirement } from "sizing/wiring/fuseRequirements";
 import type { StringFuse } from "sizing/wiring/links";
-import type { SizedCircuit } from "sizing/wiring/run";
+import type { FusedCircuit, SizedCircuit } from "sizing/wiring/run";
 import { groupsOf } from "sizing/groupBy";
 
 /** The fuses of one run, or those of the bank's strings. */
 export interface FusePlace
-  extends StringFuse, Pick<SizedCircuit, "fuseComponent" | "breakerA"> {
+  extends StringFuse, Pick<FusedCircuit, "fuseComponent" | "breakerA"> {
   /** Null for the strings. */
   subject: CableSubject | null;
   isOnBlock: boolean;
@@ -31,11 +31,13 @@ export function fusePlaces(
   circuits: readonly SizedCircuit[],
   stringFuse: StringFuse | null,
 ): FusePlace[] {
-  const places: FusePlace[] = circuits.map((circuit) => ({
-    ...circuit,
-    subject: circuit.run.subject,
-    isOnBlock: circuit.run.upstream?.isBlock ?? false,
-  }));
+  const places: FusePlace[] = circuits
+    .filter((circuit) => circuit.fuse !== null)
+    .map((circuit) => ({
+      ...circuit,
+      subject: circuit.run.subject,
+      isOnBlock: circuit.run.upstream?.isBlock ?? false,
+    }));
   if (stringFuse)
     places.push({
       ...stringFuse,

@@ -52,7 +52,8 @@ function fitOf({ fuse, fuseA, fuseComponent }: FusePlace): Fit {
   const family =
     familyOfBody(picked ?? fuse.family) ?? (picked ? null : fuse.family);
   const body =
-    family === "classT" && CLASS_T_BODIES.find(({ toA }) => fuseA <= toA);
+    family?.startsWith("classT") &&
+    CLASS_T_BODIES.find(({ toA }) => fuseA <= toA);
   return {
     family,
     productFamily: family ? null : (picked ?? null),
@@ -62,11 +63,11 @@ function fitOf({ fuse, fuseA, fuseComponent }: FusePlace): Fit {
 
 /** A block holds its own blade fuses. A larger or a bolted one needs a holder beside it. */
 function sitsInBlock(place: FusePlace): boolean {
-  const { family } = fitOf(place);
+  const { family, productFamily } = fitOf(place);
   return (
     place.isOnBlock &&
     place.fuseA <= BLOCK_CIRCUIT_A &&
-    (family === null || family === "blade")
+    (family === "blade" || (family === null && !productFamily))
   );
 }
 

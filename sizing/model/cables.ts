@@ -1,3 +1,4 @@
+import { groupBy } from "sizing/groupBy";
 import type { Cable, Load, Plan } from "./records";
 
 /** Names one cable of a plan. A supply and an array go by their charger's id. */
@@ -11,37 +12,45 @@ export interface CableEdit {
   changes: Partial<Cable & Pick<Load, "feed" | "madeForV">>;
 }
 
-function withEdit(plan: Plan, { subject, changes }: CableEdit): Plan {
-  const { system, loads, chargers } = plan;
-  const edited = <Row extends { id: string }>(rows: readonly Row[]): Row[] =>
-    rows.map((row) => (row.id === subject.id ? { ...row, ...changes } : row));
-  const { kind } = subject;
-  switch (kind) {
-    case "main":
-      return {
-        ...plan,
-        system: { ...system, main: { ...system.main, ...changes } },
-      };
-    case "block":
-      return { ...plan, system: { ...system, blocks: edited(system.blocks) } };
-    case "load":
-      return { ...plan, loads: edited(loads) };
-    case "charger":
-      return { ...plan, chargers: edited(chargers) };
-    case "supply":
-    case "array":
-      return {
-        ...plan,
-        chargers: chargers.map((charger) => {
-          const source = charger.id === subject.id && charger[kind];
-          return source
-            ? { ...charger, [kind]: { ...source, ...changes } }
-            : charger;
-        }),
-      };
-  }
+export function isInstalled({
+  installed,
+  ownFuseA,
+}: Pick<Cable, "installed" | "ownFuseA">): boolean {
+  return installed || ownFuseA !== null;
 }
 
+/** A record that no edit names stays the same object. Of two edits of one field the later wins. */
 export function withEdits(plan: Plan, edits: readonly CableEdit[]): Plan {
-  return edits.reduce(withEdit, plan);
+  const byId = groupBy(edits, ({ subject }) => subject.id ?? "");
+  const edited = <Row extends Cable | null>(
+    row: Row,
+    kind: CableSubject["kind"],
+    id = "",
+  ): Row =>
+    (byId.get(id) ?? []).reduce(
+      (result, { subject, changes }) =>
+        result && subject.kind === kind ? { ...result, ...changes } : result,
+      row,
+    );
+  const { system } = plan;
+  const main = edited(system.main, "main");
+  const blocks = system.blocks.map((block) => edited(block, "block", block.id));
+  const isSystemSame =
+    main === system.main &&
+    blocks.every((block, index) => block === system.blocks[index]);
+  return {
+    ...plan,
+    system: isSystemSame ? system : { ...system, main, blocks },
+    loads: plan.loads.map((load) => edited(load, "load", load.id)),
+    chargers: plan.chargers.map((charger) => {
+      const { id, supply, array } = charger;
+      return byId.has(id)
+        ? {
+            ...edited(charger, "charger", id),
+            supply: edited(supply, "supply", id),
+            array: edited(array, "array", id),
+          }
+        : charger;
+    }),
+  };
 }

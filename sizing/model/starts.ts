@@ -16,7 +16,6 @@ export const LOAD_STARTS: Record<LoadKind, Partial<Load>> = {
   motor: {
     feed: "battery",
     routing: "open",
-    dropLimitPct: 10,
     hoursPerDay: 0.1,
   },
   inverter: { routing: "open", idleW: 15 },

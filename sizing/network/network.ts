@@ -115,6 +115,8 @@ function derive(plan: Plan): Network {
       hasCable: true,
       number: null,
     });
+    // So that an evaluation holds no circle, and can be compared or written as JSON.
+    Object.defineProperty(node, "parent", { enumerable: false });
     (parent?.children ?? network.roots).push(node);
     network.nodes.push(node);
     if (node.kind === "charger") addSource(node, node.cable);

@@ -8,7 +8,9 @@ export const LABEL_C = 25;
 /** At work, a warm panel keeps this share of its open-circuit voltage. */
 export const WORKING_SHARE = 0.8;
 export const STRING_FUSE_FACTOR = 1.5;
-const STRING_FUSE_RATINGS_A = [1, 2, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25, 30];
+export const STRING_FUSE_RATINGS_A = [
+  1, 2, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25, 30,
+];
 /** One string takes what a second can feed back into it. Two others are too much. */
 const FUSED_FROM_STRINGS = 3;
 const BRANCH_CONNECTOR_A = 30;

@@ -1,8 +1,17 @@
-import { currentOf } from "sizing/bank/energy";
-import type { ChargerType, Load, Voltage } from "sizing/model/records";
+import { clamp } from "sizing/arithmetic";
+import { currentOf, INVERTER_EFFICIENCY } from "sizing/bank/energy";
+import type {
+  ChargerType,
+  Converter,
+  Load,
+  SolarArray,
+  Voltage,
+} from "sizing/model/records";
 import type { NetworkNode } from "sizing/network/network";
+import { measureArray, type ArrayFigures } from "sizing/solar/array";
+import { SAFETY_FACTOR } from "./protection";
 
-/** An inverter draws most at its cut-off: 10.5 V on 12 V. */
+/** An inverter or a converter draws most at its cut-off: 10.5 V on 12 V. */
 export const CUT_OFF_SHARE = 0.875;
 /** A DC-DC charger takes this much more than it gives: losses, a higher output and a sagging input. */
 export const SUPPLY_FACTOR = 1.4;
@@ -10,8 +19,15 @@ export const SUPPLY_FACTOR = 1.4;
 /** Where a run's current comes from, for its working. */
 export type CurrentBasis =
   | { kind: "power" | "startUp" | "inverter"; powerW: number }
-  | { kind: "loads"; runningA: number; startUpA: number }
-  | { kind: "supply"; outputA: number; systemV: Voltage }
+  | { kind: "loads"; runningA: number; startUpA: number; hasCutOff: boolean }
+  | {
+      kind: "supply";
+      outputA: number;
+      systemV: Voltage;
+      makerFuseA: number | null;
+    }
+  | { kind: "converter"; converter: Converter }
+  | { kind: "array"; array: SolarArray; figures: ArrayFigures }
   | { kind: "charger"; type: ChargerType }
   | { kind: "chargers" };
 
@@ -36,9 +52,16 @@ export interface Flow {
   startUpA: number;
   /** Switched off or not: the cable must be ready for its chargers. */
   chargeA: number;
+  /** An inverter or a converter counts in it, at its cut-off. */
+  hasCutOff: boolean;
 }
 
-const NO_FLOW: Flow = { runningA: 0, startUpA: 0, chargeA: 0 };
+export const NO_FLOW: Flow = {
+  runningA: 0,
+  startUpA: 0,
+  chargeA: 0,
+  hasCutOff: false,
+};
 
 export function totalFlow(flows: readonly Flow[]): Flow {
   const total = { ...NO_FLOW };
@@ -46,8 +69,14 @@ export function totalFlow(flows: readonly Flow[]): Flow {
     total.runningA += flow.runningA;
     total.startUpA = Math.max(total.startUpA, flow.startUpA);
     total.chargeA += flow.chargeA;
+    total.hasCutOff ||= flow.hasCutOff;
   }
   return total;
+}
+
+/** At full output and the lowest input, with or without loads. */
+function inputA({ outputA, outputV }: Converter, inputV: Voltage): number {
+  return (outputA * outputV) / (INVERTER_EFFICIENCY * CUT_OFF_SHARE * inputV);
 }
 
 /** `flowOf` gives that of a child. */
@@ -58,6 +87,12 @@ export function flowThrough(
   const { voltage } = node;
   if (node.kind === "charger")
     return { ...NO_FLOW, chargeA: node.cable.outputA };
+  if (node.kind === "block" && node.cable.converter)
+    return {
+      ...NO_FLOW,
+      runningA: inputA(node.cable.converter, voltage),
+      hasCutOff: true,
+    };
   const behind = totalFlow(node.children.map(flowOf));
   if (node.kind !== "load") return behind;
   const { kind, powerW, peakW } = node.cable;
@@ -67,6 +102,7 @@ export function flowThrough(
     startUpA:
       peakW === null || isInverter ? 0 : Math.max(0, peakW - powerW) / voltage,
     chargeA: behind.chargeA,
+    hasCutOff: isInverter,
   };
 }
 
@@ -84,15 +120,23 @@ function loadCurrent(
     : plain(powerW / voltage, { kind: "power", powerW });
 }
 
+/** The flow of a node by itself, for a caller that asks once. */
+export const flowAt = (node: NetworkNode): Flow => flowThrough(node, flowAt);
+
 /** Everything runs at once, and one load starts. */
-export function sharedCurrent({ runningA, startUpA, chargeA }: Flow): Current {
+export function sharedCurrent({
+  runningA,
+  startUpA,
+  chargeA,
+  hasCutOff,
+}: Flow): Current {
   const loadsA = runningA + startUpA;
   return {
     currentA: Math.max(loadsA, chargeA),
     basis:
       chargeA > loadsA
         ? { kind: "chargers" }
-        : { kind: "loads", runningA, startUpA },
+        : { kind: "loads", runningA, startUpA, hasCutOff },
     dropCurrentA: loadsA > 0 ? loadsA : chargeA,
     chargeA,
   };
@@ -102,6 +146,7 @@ export function currentIn(
   node: NetworkNode,
   flow: Flow,
   systemV: Voltage,
+  makerFuseA: number | null,
 ): Current {
   switch (node.kind) {
     case "load":
@@ -112,14 +157,30 @@ export function currentIn(
         type: node.cable.type,
       });
     case "supply": {
+      // The maker's fuse tells how much of the factor this charger needs.
       const { outputA } = node.charger;
-      return plain((SUPPLY_FACTOR * outputA * systemV) / node.voltage, {
-        kind: "supply",
-        outputA,
-        systemV,
+      const losslessA = (outputA * systemV) / node.voltage;
+      const currentA = clamp(
+        (makerFuseA ?? Infinity) / SAFETY_FACTOR,
+        losslessA,
+        SUPPLY_FACTOR * losslessA,
+      );
+      return plain(currentA, { kind: "supply", outputA, systemV, makerFuseA });
+    }
+    case "array": {
+      const figures = measureArray(node.cable, systemV);
+      return plain(figures.shortCircuitA, {
+        kind: "array",
+        array: node.cable,
+        figures,
       });
     }
-    default:
-      return sharedCurrent(flow);
+    case "block":
+    case "main": {
+      const converter = node.kind === "block" && node.cable.converter;
+      return converter
+        ? plain(flow.runningA, { kind: "converter", converter })
+        : sharedCurrent(flow);
+    }
   }
 }

@@ -1,16 +1,16 @@
-import type { Cable, System } from "sizing/model/records";
-import {
-  nodesAbove,
-  nodesBelow,
-  type NetworkNode,
-} from "sizing/network/network";
+import { isBriefMotor } from "sizing/model/motors";
+import type { System } from "sizing/model/records";
+import type { NetworkNode } from "sizing/network/network";
+import { isCritical, type Needs } from "./needs";
 
-/** Navigation lights and bilge pumps may lose this much between battery and device. */
-export const CRITICAL_DROP_PCT = 3;
+/** Navigation lights and bilge pumps may lose this much between their source and the device. */
+const CRITICAL_DROP_PCT = 3;
 /** And any other load this much. */
 export const GENERAL_DROP_PCT = 10;
-/** For what others depend on: shared cables, inverters, and chargers, which measure the battery through their lead. */
+/** For what others depend on: shared cables, converters, and chargers, which measure the battery through their lead. */
 const TIGHT_DROP_PCT = 3;
+/** Inverters' makers allow volts, not per cent. */
+const INVERTER_DROP_V = 0.36;
 const LEAST_LEFT_PCT = 0.5;
 
 /** Why a run has the drop limit that it has. */
@@ -19,10 +19,14 @@ export type LimitSource =
   | "override"
   | "critical"
   | "general"
+  | "motor"
   | "inverter"
+  | "converter"
   | "lead"
+  | "array"
   | "shared"
-  | "sharedCritical";
+  | "sharedCritical"
+  | "sharedInverter";
 
 export interface Limit {
   limitPct: number;
@@ -31,52 +35,76 @@ export interface Limit {
   chargeLimitPct: number;
 }
 
-function capped(
-  { dropLimitPct }: Cable,
-  { defaultDropPct }: System,
-  capPct: number,
-  source: LimitSource,
-): Limit {
-  return {
-    limitPct: dropLimitPct ?? Math.min(defaultDropPct, capPct),
-    limitSource:
-      dropLimitPct !== null
-        ? "override"
-        : capPct < defaultDropPct
-          ? source
-          : "system",
-    chargeLimitPct: Math.min(dropLimitPct ?? defaultDropPct, TIGHT_DROP_PCT),
-  };
+type Cap = [limitPct: number, source: LimitSource];
+
+const tighter = (a: Cap, b: Cap | false): Cap => (b && b[0] < a[0] ? b : a);
+
+/** What a load may lose on its whole way. */
+export function totalLimitOf({ isCritical }: { isCritical: boolean }): number {
+  return isCritical ? CRITICAL_DROP_PCT : GENERAL_DROP_PCT;
+}
+
+function defaultLimit(
+  node: NetworkNode,
+  system: System,
+  behind: Needs,
+  upstreamCables: number,
+  upstreamPct: number,
+): Cap {
+  const usual: Cap = [system.defaultDropPct, "system"];
+  const inverterPct = (100 * INVERTER_DROP_V) / node.voltage;
+  const left = (totalPct: number): number =>
+    Math.max(LEAST_LEFT_PCT, totalPct - upstreamPct);
+  switch (node.kind) {
+    case "supply":
+      return usual;
+    case "charger":
+      return tighter(usual, [TIGHT_DROP_PCT, "lead"]);
+    case "array":
+      return tighter(usual, [TIGHT_DROP_PCT, "array"]);
+    case "load": {
+      const capped = tighter(
+        usual,
+        node.cable.kind === "inverter" && [inverterPct, "inverter"],
+      );
+      if (isCritical(node))
+        return tighter(capped, [left(CRITICAL_DROP_PCT), "critical"]);
+      return isBriefMotor(node.cable, system)
+        ? [left(GENERAL_DROP_PCT), "motor"]
+        : tighter(capped, [left(GENERAL_DROP_PCT), "general"]);
+    }
+    case "main":
+    case "block": {
+      const isConverter = node.kind === "block" && node.cable.converter;
+      const cables = upstreamCables + 1 + behind.criticalCables;
+      const caps: (Cap | false)[] = [
+        [TIGHT_DROP_PCT, isConverter ? "converter" : "shared"],
+        behind.criticalCables > 0 && [
+          CRITICAL_DROP_PCT / cables,
+          "sharedCritical",
+        ],
+        behind.hasInverter && [inverterPct, "sharedInverter"],
+      ];
+      return caps.reduce(tighter, usual);
+    }
+  }
 }
 
 export function limitOf(
   node: NetworkNode,
   system: System,
+  behind: Needs,
+  upstreamCables: number,
   upstreamPct: number,
 ): Limit {
-  const { cable } = node;
-  const left = (totalPct: number): number =>
-    Math.max(LEAST_LEFT_PCT, totalPct - upstreamPct);
-  if (node.kind === "charger")
-    return capped(cable, system, TIGHT_DROP_PCT, "lead");
-  if (node.kind === "supply") return capped(cable, system, Infinity, "system");
-  if (node.kind === "load") {
-    if (isCritical(node))
-      return capped(cable, system, left(CRITICAL_DROP_PCT), "critical");
-    return node.cable.kind === "inverter"
-      ? capped(cable, system, TIGHT_DROP_PCT, "inverter")
-      : capped(cable, system, left(GENERAL_DROP_PCT), "general");
-  }
-  const cables = Math.max(
-    0,
-    ...nodesBelow(node)
-      .filter(isCritical)
-      .map((load) => nodesAbove(load).length + 1),
-  );
-  return cables > 0
-    ? capped(cable, system, CRITICAL_DROP_PCT / cables, "sharedCritical")
-    : capped(cable, system, TIGHT_DROP_PCT, "shared");
+  const ownPct = node.cable.dropLimitPct;
+  const [limitPct, limitSource]: Cap =
+    ownPct === null
+      ? defaultLimit(node, system, behind, upstreamCables, upstreamPct)
+      : [ownPct, "override"];
+  return {
+    limitPct,
+    limitSource,
+    chargeLimitPct: Math.min(ownPct ?? system.defaultDropPct, TIGHT_DROP_PCT),
+  };
 }
-
-export const isCritical = (node: NetworkNode): boolean =>
-  node.kind === "load" && node.cable.circuitType === "critical";

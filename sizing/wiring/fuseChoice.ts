@@ -1,5 +1,4 @@
 import { atLeast } from "sizing/arithmetic";
-import type { Voltage } from "sizing/model/records";
 import type { FuseRequirement } from "./fuseRequirements";
 import { FUSE_RATINGS_A } from "./protection";
 
@@ -13,6 +12,7 @@ export type FuseFamily =
   | "mega70"
   | "mrbf"
   | "cartridge"
+  | "classTIndustrial"
   | "classT"
   | "anl"
   | "thermal";
@@ -22,12 +22,20 @@ export interface FuseChoice extends FuseRequirement {
   family: FuseFamily | null;
 }
 
+/** Where a fuse sits. */
+interface Place {
+  voltage: number;
+  fuseRequirement: FuseRequirement;
+  needsBoltedFuse: boolean;
+}
+
 interface Family {
   family: FuseFamily;
   ratingsA: readonly number[];
   maxV: number;
   /** Absent for a family that only serves behind another fuse. */
-  breaksA?: Record<Voltage, number>;
+  breaksA?: (voltage: number) => number;
+  plugsIn?: boolean;
 }
 
 const between = (fromA: number, toA: number, ...unsoldA: number[]): number[] =>
@@ -36,56 +44,87 @@ const between = (fromA: number, toA: number, ...unsoldA: number[]): number[] =>
       ratingA >= fromA && ratingA <= toA && !unsoldA.includes(ratingA),
   );
 
-const TWENTY_KA = { 12: 20_000, 24: 20_000, 48: 20_000 };
+const TO_20_KA = { maxV: 125, breaksA: () => 20_000 };
+
+/** Marine holders for Class T start here. */
+export const LEAST_MARINE_CLASS_T_A = 110;
 
 /** The first that suits is named, so the cheap and common ones lead. */
 const FAMILIES: Family[] = [
-  { family: "blade", ratingsA: between(1, 30), maxV: 32 },
-  { family: "maxi", ratingsA: [35], maxV: 32 },
-  { family: "midi", ratingsA: between(40, 125), maxV: 32 },
+  { family: "blade", ratingsA: between(1, 30), maxV: 32, plugsIn: true },
+  { family: "maxi", ratingsA: [35], maxV: 32, plugsIn: true },
+  { family: "midi", ratingsA: between(30, 125, 35), maxV: 32 },
   { family: "mega", ratingsA: between(150, 250), maxV: 32 },
-  { family: "blade58", ratingsA: between(2, 30), maxV: 58 },
-  { family: "midi58", ratingsA: between(40, 125), maxV: 58 },
+  { family: "blade58", ratingsA: between(2, 30), maxV: 58, plugsIn: true },
+  { family: "midi58", ratingsA: between(30, 125, 35), maxV: 58 },
   { family: "mega70", ratingsA: between(150, 250), maxV: 70 },
-  {
-    family: "cartridge",
-    ratingsA: between(1, 30, 7.5),
-    maxV: 125,
-    breaksA: TWENTY_KA,
-  },
+  { family: "cartridge", ratingsA: [...between(1, 30, 7.5), 8], ...TO_20_KA },
+  { family: "classTIndustrial", ratingsA: between(35, 100), ...TO_20_KA },
   {
     family: "classT",
-    ratingsA: between(35, 600),
-    maxV: 125,
-    breaksA: TWENTY_KA,
+    ratingsA: [LEAST_MARINE_CLASS_T_A, ...between(125, 600)],
+    ...TO_20_KA,
   },
 ];
 
 /** It bolts onto a terminal, so it is for a battery alone. */
 const MRBF: Family = {
   family: "mrbf",
-  ratingsA: between(30, 300, 35, 70),
+  ratingsA: [...between(30, 300, 35, 70), 75],
   maxV: 58,
-  breaksA: { 12: 10_000, 24: 5000, 48: 2000 },
+  breaksA: (voltage) => (voltage <= 12 ? 10_000 : voltage <= 24 ? 5000 : 2000),
 };
 
 const AT_BATTERY = [MRBF, ...FAMILIES];
 
+/** Standard ratings that some families skip, with the one that those have next. */
+const NEXT_SOLD_A: Partial<Record<number, number>> = { 7.5: 8, 35: 40, 70: 75 };
+
 export const SLOW_FUSE_BREAKS_A = 6000;
 const SMALLEST_ANL_A = 35;
 
-export function chooseFuse(
-  ratingA: number,
-  { minVoltageV, breakingA }: FuseRequirement,
-  voltage: Voltage,
-): FuseChoice {
-  const suiting = (breakingA === null ? FAMILIES : AT_BATTERY).find(
-    ({ ratingsA, maxV, breaksA }) =>
-      ratingsA.includes(ratingA) &&
-      maxV >= minVoltageV &&
-      (breakingA === null || atLeast(breaksA?.[voltage] ?? 0, breakingA)),
+function familyFor(
+  ratingsA: readonly number[],
+  { voltage, fuseRequirement, needsBoltedFuse }: Place,
+): Family | undefined {
+  const { minVoltageV, breakingA } = fuseRequirement;
+  return (breakingA === null ? FAMILIES : AT_BATTERY).find(
+    (each) =>
+      ratingsA.some((ratingA) => each.ratingsA.includes(ratingA)) &&
+      each.maxV >= minVoltageV &&
+      !(each.plugsIn && needsBoltedFuse) &&
+      (breakingA === null || atLeast(each.breaksA?.(voltage) ?? 0, breakingA)),
   );
-  return { minVoltageV, breakingA, family: suiting?.family ?? null };
+}
+
+/** A slightly larger rating, where only that one is sold in the commonest family that suits. */
+export function soldRating(ratingA: number, place: Place): number {
+  const nextA = NEXT_SOLD_A[ratingA];
+  const family = nextA && familyFor([ratingA, nextA], place);
+  return nextA && family && !family.ratingsA.includes(ratingA)
+    ? nextA
+    : ratingA;
+}
+
+export function chooseFuse(ratingA: number, place: Place): FuseChoice {
+  const { minVoltageV, breakingA } = place.fuseRequirement;
+  return {
+    minVoltageV,
+    breakingA,
+    family: familyFor([ratingA], place)?.family ?? null,
+  };
+}
+
+/** The short circuit that a fuse bought by this choice breaks. Null behind another fuse. */
+export function breakingOfChoice(
+  { family, breakingA }: FuseChoice,
+  voltage: number,
+): number | null {
+  return (
+    breakingA &&
+    (AT_BATTERY.find((each) => each.family === family)?.breaksA?.(voltage) ??
+      breakingA)
+  );
 }
 
 /** For a motor that draws more than its fuse's rating. A fast fuse would blow on every use. */

@@ -3,6 +3,7 @@ import type { Bank } from "sizing/bank/bank";
 import { capacityOf } from "sizing/bank/batteries";
 import type { Component } from "sizing/model/component";
 import type { Battery, Plan, Voltage } from "sizing/model/records";
+import type { NetworkNode } from "sizing/network/network";
 
 /** What a fuse must withstand where it sits. */
 export interface FuseRequirement {
@@ -11,20 +12,14 @@ export interface FuseRequirement {
   breakingA: number | null;
 }
 
-export interface FuseRequirements {
-  behindFuse: FuseRequirement;
-  atBank: FuseRequirement;
-}
-
-const LOW_VOLTAGE_FUSE_V = 32;
-const HIGH_VOLTAGE_FUSE_V = 58;
+const usualFuseV = (voltage: Voltage): number => (voltage === 48 ? 58 : 32);
 export const SMALL_BANK_AH = 500;
-const LEAST_BREAKING_A = 5000;
+export const LEAST_BREAKING_A = 5000;
 const MOST_ASSUMED_BREAKING_A = 20_000;
 const BREAKING_A_PER_AH = 50;
 
-export const AT_STARTER_BATTERY: FuseRequirement = {
-  minVoltageV: LOW_VOLTAGE_FUSE_V,
+const AT_STARTER_BATTERY: FuseRequirement = {
+  minVoltageV: usualFuseV(24),
   breakingA: LEAST_BREAKING_A,
 };
 
@@ -59,20 +54,20 @@ export function breakingOf(rows: readonly Battery[], voltage: Voltage): number {
   );
 }
 
-export function fuseRequirementsOf(
+export function requirementAtBank(
   { system: { voltage }, chargers }: Plan,
   { rows, recommendedAh, demand }: Bank,
   components: readonly Component[],
-): FuseRequirements {
+): FuseRequirement {
   const chargingV = ({
     componentId,
     outputV,
   }: Plan["chargers"][number]): number =>
     components.find(({ id }) => id === componentId)?.chargingV ?? outputV;
-  const minVoltageV =
-    voltage === 48
-      ? Math.max(HIGH_VOLTAGE_FUSE_V, ...chargers.map(chargingV))
-      : LOW_VOLTAGE_FUSE_V;
+  const minVoltageV = Math.max(
+    usualFuseV(voltage),
+    ...(voltage === 48 ? chargers.map(chargingV) : []),
+  );
   const breakingA =
     rows.length > 0
       ? breakingOf(rows, voltage)
@@ -81,8 +76,18 @@ export function fuseRequirementsOf(
           demand.chemistry === "flooded",
           voltage,
         );
+  return { minVoltageV, breakingA };
+}
+
+export function requirementAt(
+  { kind, parent, converters, voltage }: NetworkNode,
+  atBank: FuseRequirement,
+): FuseRequirement {
+  if (kind === "supply") return AT_STARTER_BATTERY;
+  if (!parent) return atBank;
   return {
-    behindFuse: { minVoltageV, breakingA: null },
-    atBank: { minVoltageV, breakingA },
+    minVoltageV:
+      converters.length > 0 ? usualFuseV(voltage) : atBank.minVoltageV,
+    breakingA: null,
   };
 }

@@ -1,21 +1,48 @@
 import { exceeds, roundUp, sum } from "sizing/arithmetic";
 import { capacityOf, PARALLEL_SHARE, stringsOf } from "sizing/bank/batteries";
 import { finding, type Finding } from "sizing/findings";
-import type { Battery, Plan, System, Voltage } from "sizing/model/records";
+import type {
+  Battery,
+  Plan,
+  System,
+  Voltage,
+  WireStandard,
+} from "sizing/model/records";
 import { networkOf, type NetworkNode } from "sizing/network/network";
-import { flowThrough, sharedCurrent, totalFlow, type Flow } from "./currents";
-import { chooseFuse, type FuseChoice } from "./fuseChoice";
+import {
+  flowThrough,
+  NO_FLOW,
+  sharedCurrent,
+  totalFlow,
+  type Flow,
+} from "./currents";
+import {
+  chooseFuse,
+  LEAST_MARINE_CLASS_T_A,
+  soldRating,
+  type FuseChoice,
+} from "./fuseChoice";
 import {
   breakingOf,
   SMALL_BANK_AH,
   type FuseRequirement,
 } from "./fuseRequirements";
 import { FUSE_RATINGS_A, SAFETY_FACTOR, smallestRating } from "./protection";
-import { totalFuseA, type CircuitResult } from "./run";
-import { firstReaching, thickestFor, WIRE_SIZES, type WireSize } from "./wires";
+import { totalAreaMm2, totalFuseA, type CircuitResult } from "./run";
+import {
+  areaOfLabel,
+  firstReaching,
+  thickestFor,
+  WIRE_SIZES,
+  type WireSize,
+} from "./wires";
 
-/** Nothing fuses what flows between parallel strings without string fuses, however small the loads are. */
-const LEAST_UNFUSED_MM2 = 16;
+// However small the loads are, one string can drive a large current into another. Published builds start here.
+const LEAST_LINK: Record<WireStandard, string> = {
+  metric: "16 mm²",
+  awg: "6 AWG",
+};
+const LEAST_STRING_FUSE_A = 60;
 
 /** The short cables between batteries, in open air. They have no length and no fuse of their own. */
 export interface Links {
@@ -52,7 +79,7 @@ export function bankCurrentA(
   function flowOf(node: NetworkNode): Flow {
     const circuit = node.kind === "load" && circuits[node.cable.id];
     return circuit && circuit.run.isMotor && circuit.chosenSize
-      ? { runningA: totalFuseA(circuit), startUpA: 0, chargeA: 0 }
+      ? { ...NO_FLOW, runningA: totalFuseA(circuit) }
       : flowThrough(node, flowOf);
   }
   return sharedCurrent(totalFlow(networkOf(plan).roots.map(flowOf))).currentA;
@@ -80,6 +107,26 @@ function needsStringFuses(rows: readonly Battery[]): boolean {
     (rows.some(({ chemistry }) => chemistry === "lifepo4") ||
       exceeds(sum(rows, capacityOf), SMALL_BANK_AH))
   );
+}
+
+function stringFuseFor(
+  neededA: number,
+  fuseCount: number,
+  fuseRequirement: FuseRequirement,
+  voltage: Voltage,
+): StringFuse | null {
+  const place = { fuseRequirement, voltage, needsBoltedFuse: true };
+  const leastA = smallestRating(
+    FUSE_RATINGS_A,
+    Math.max(neededA, LEAST_STRING_FUSE_A),
+  );
+  if (leastA === null) return null;
+  const soldA = soldRating(leastA, place);
+  const fuseA =
+    chooseFuse(soldA, place).family === "classTIndustrial"
+      ? LEAST_MARINE_CLASS_T_A
+      : soldA;
+  return { fuseA, fuseCount, fuse: chooseFuse(fuseA, place) };
 }
 
 /** As few cables as carry `totalA` and reach `areaMm2` together. Each carries `aloneA` by itself where any wire can. */
@@ -137,7 +184,14 @@ export function sizeBankWiring(
   const stringA = needsStringFuses(rows)
     ? designA / (PARALLEL_SHARE * strings)
     : null;
-  const fuseA = stringA && smallestRating(FUSE_RATINGS_A, stringA);
+  const stringFuse = stringA
+    ? stringFuseFor(
+        stringA,
+        strings,
+        { minVoltageV, breakingA: breakingOfOthers(rows, system.voltage) },
+        system.voltage,
+      )
+    : null;
 
   const main = atBattery.find(({ run }) => run.subject.kind === "main");
   const link = chooseLink(
@@ -148,26 +202,16 @@ export function sizeBankWiring(
       ...atBattery.map(totalFuseA),
     ),
     Math.max(
-      main?.chosenSize ? main.chosenSize.areaMm2 * main.cables : 0,
-      strings > 1 && !fuseA ? LEAST_UNFUSED_MM2 : 0,
+      main ? totalAreaMm2(main) : 0,
+      areaOfLabel(LEAST_LINK[system.wireStandard]),
     ),
-    fuseA ?? 0,
+    stringFuse?.fuseA ?? 0,
   );
   return {
     links: { ...link, currentA, count, ampacityA: link.chosenSize.ampacityA },
-    stringFuse: fuseA
-      ? {
-          fuseA,
-          fuseCount: strings,
-          fuse: chooseFuse(
-            fuseA,
-            { minVoltageV, breakingA: breakingOfOthers(rows, system.voltage) },
-            system.voltage,
-          ),
-        }
-      : null,
+    stringFuse,
     findings:
-      stringA && !fuseA
+      stringA && !stringFuse
         ? [finding("noStringFuse", { kind: "bank" }, { neededA: stringA })]
         : [],
   };

@@ -1,30 +1,34 @@
 import { atLeast, exceeds } from "sizing/arithmetic";
 import { finding, type Finding } from "sizing/findings";
+import type { Ratings } from "./fuseRatings";
 import type { Run } from "./run";
 import { thickestFor } from "./wires";
 
-/** Says which rule no size could meet. `fuseA` is one cable's. */
+/** Says which rule no size could meet. */
 export function explainNoFit(
   run: Run,
   minAreaMm2: number,
   designA: number,
-  fuseA: number | null,
+  { eachA, source }: Ratings,
 ): Finding {
+  const { cables, subject } = run;
   const thickest = thickestFor(run);
-  const shareA = designA / run.cables;
-  const neededA = Math.max(run.isMotor ? 0 : shareA, fuseA ?? 0);
-  const isTooHot = fuseA !== null && exceeds(neededA, thickest.ampacityA);
-  const prescribed = run.pickedFuse
-    ? "picked"
-    : run.makerFuseA === null
-      ? null
-      : "maker";
-  return finding("noSizeFits", run.subject, {
-    neededFuseA: fuseA === null ? shareA : null,
+  const shareA =
+    Math.max(designA, source === "table" ? run.leastFuseA : 0) / cables;
+  const neededA = Math.max(run.isMotor ? 0 : shareA, eachA ?? 0);
+  const isTooHot = eachA !== null && exceeds(neededA, thickest.ampacityA);
+  const isFuseToBlame =
+    isTooHot && source !== "table" && atLeast(thickest.ampacityA, shareA);
+  return finding("noSizeFits", subject, {
+    neededFuseA: eachA === null ? shareA : null,
     neededAmpacityA: isTooHot ? neededA : null,
-    blamedFuse:
-      isTooHot && atLeast(thickest.ampacityA, shareA) ? prescribed : null,
-    isTooLong: exceeds(minAreaMm2 / run.cables, thickest.areaMm2),
-    mayRaiseVoltage: run.voltage < 48 && run.subject.kind !== "supply",
+    blamedFuse: isFuseToBlame ? (source === "picked" ? source : "maker") : null,
+    isTooLong: exceeds(minAreaMm2 / cables, thickest.areaMm2),
+    isLeastTooThick: exceeds(run.leastAreaMm2 / cables, thickest.areaMm2),
+    mayRaiseVoltage:
+      run.voltage < 48 &&
+      subject.kind !== "supply" &&
+      subject.kind !== "array" &&
+      !run.isBehindConverter,
   });
 }

@@ -1,13 +1,15 @@
+import { atLeast } from "sizing/arithmetic";
+import { isInstalled } from "sizing/model/cables";
 import type { Category, Component } from "sizing/model/component";
-import type { Cable, Insulation, Voltage } from "sizing/model/records";
+import type { Cable, Insulation } from "sizing/model/records";
 import type { GivenWire, PickedFuse } from "./run";
 import { sizeByLabel, sizeOfComponent } from "./wires";
 
 /** A short circuit starts from a charged battery. */
-const FAULT_V: Record<Voltage, number> = { 12: 14, 24: 28, 48: 56 };
+const FAULT_SHARE = 14 / 12;
 
 /** An id that the library no longer has counts as no pick. */
-function find(
+export function findIn(
   components: readonly Component[],
   id: string | null,
   categories: readonly Category[],
@@ -24,25 +26,31 @@ export function givenWireOf(
   insulation: Insulation,
   components: readonly Component[],
 ): GivenWire | null {
-  const component = find(components, cable.wireComponentId, ["wire"]);
+  const component = findIn(components, cable.wireComponentId, ["wire"]);
   const picked = component && sizeOfComponent(component);
-  if (picked) return { size: picked, component };
-  const own = cable.ownWire && sizeByLabel(cable.ownWire, insulation);
-  return own ? { size: own, component: null } : null;
+  const size =
+    picked ?? (cable.ownWire && sizeByLabel(cable.ownWire, insulation));
+  return size
+    ? {
+        size,
+        component: picked ? component : null,
+        isInstalled: isInstalled(cable) && size.label === cable.ownWire,
+      }
+    : null;
 }
 
 export function pickedFuseOf(
   cable: Cable,
-  voltage: Voltage,
+  voltage: number,
   components: readonly Component[],
 ): PickedFuse | null {
-  const component = find(components, cable.fuseComponentId, [
+  const component = findIn(components, cable.fuseComponentId, [
     "fuse",
     "breaker",
   ]);
   if (!component?.ratingA) return null;
   const [nearest] = (component.interrupt ?? [])
-    .filter(({ volts }) => volts >= FAULT_V[voltage])
+    .filter(({ volts }) => atLeast(volts, FAULT_SHARE * voltage))
     .sort((a, b) => a.volts - b.volts);
   return {
     ratingA: component.ratingA,

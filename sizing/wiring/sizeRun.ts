@@ -1,105 +1,77 @@
-import { atLeast, exceeds } from "sizing/arithmetic";
+import { atLeast, exceeds, same } from "sizing/arithmetic";
 import { statusOf } from "sizing/findings";
 import { minimumArea, voltageDrop } from "./drop";
 import { chooseFuse, chooseSlowFuse } from "./fuseChoice";
+import { givenRatings, plannedRatings, type Ratings } from "./fuseRatings";
 import { explainNoFit } from "./noFit";
+import { SAFETY_FACTOR } from "./protection";
 import {
-  BREAKER_RATINGS_A,
-  FUSE_RATINGS_A,
-  largestRating,
-  SAFETY_FACTOR,
-  SLOW_FUSE_SHARE,
-  smallestRating,
-} from "./protection";
-import type {
-  CircuitResult,
-  DecidedBy,
-  Run,
-  SizedCircuit,
-  UnsizedCircuit,
+  totalFuseA,
+  type CircuitResult,
+  type FuseFigures,
+  type Run,
+  type SizedCircuit,
 } from "./run";
 import { checkRun } from "./runChecks";
-import { derating, firstReaching, WIRE_SIZES, type WireSize } from "./wires";
+import { chooseWire } from "./wireChoice";
+import { ampacityOf } from "./wires";
 
-interface Protection {
-  /** One fuse for the whole run. Null above the largest rating. */
-  wholeA: number | null;
-  /** A fuse for each cable. */
-  eachA: number | null;
-  breakerA: number | null;
-}
+const NO_FUSE = {
+  fuseA: null,
+  fuseCount: null,
+  fuse: null,
+  fuseSource: null,
+  fuseComponent: null,
+  breakerA: null,
+};
 
-function protectionOf(run: Run, designA: number): Protection {
-  const { cables, currentA, isMotor } = run;
-  const prescribedA = run.pickedFuse?.ratingA ?? run.makerFuseA;
-  const wholeA = prescribedA ?? smallestRating(FUSE_RATINGS_A, designA);
-  if (cables > 1) {
-    const eachA =
-      prescribedA === null
-        ? smallestRating(FUSE_RATINGS_A, designA / cables)
-        : (largestRating(FUSE_RATINGS_A, 0, prescribedA / cables) ??
-          prescribedA);
-    return { wholeA, eachA, breakerA: null };
-  }
-  const breakerA =
-    prescribedA === null
-      ? smallestRating(BREAKER_RATINGS_A, designA)
-      : largestRating(
-          BREAKER_RATINGS_A,
-          isMotor ? SLOW_FUSE_SHARE * currentA : currentA,
-          prescribedA,
-        );
-  return { wholeA, eachA: wholeA, breakerA };
-}
-
-/** The figures are those of one cable. */
-function chooseWire(
-  run: Run,
-  areaMm2: number,
-  heatA: number,
-  protectionA: number,
-): { size: WireSize; decidedBy: DecidedBy } | null {
-  const { givenWire } = run;
-  if (givenWire)
-    return {
-      size: givenWire.size,
-      decidedBy: givenWire.component ? "picked" : "own",
-    };
-
-  const sizes = WIRE_SIZES[run.standard][run.insulation];
-  const factor = derating(run.standard, run.insulation, run);
-  const forDrop = firstReaching(sizes, "areaMm2", areaMm2);
-  const forHeat = firstReaching(sizes, "ampacityA", heatA / factor);
-  const forProtection = firstReaching(sizes, "ampacityA", protectionA / factor);
-  const row = Math.max(forDrop, forHeat, forProtection);
-  const size = sizes[row];
-  if (!size || Math.min(forDrop, forHeat, forProtection) < 0) return null;
-
-  if (row === 0) return { size, decidedBy: "minimum" };
-  if (row === forDrop) return { size, decidedBy: "drop" };
-  return { size, decidedBy: row === forHeat ? "heat" : "protection" };
-}
-
-const NOTHING_FITS = {
+const NO_WIRE = {
   chosenSize: null,
+  isLeast: null,
   ampacityA: null,
   dropV: null,
   dropPct: null,
   totalDropPct: null,
   maxLengthM: null,
-  fuseA: null,
-  fuseCount: null,
-  fuse: null,
-  fuseComponent: null,
-  breakerA: null,
   decidedBy: null,
-  status: "error",
-} satisfies Partial<UnsizedCircuit>;
+};
 
-export function sizeRun(run: Run): CircuitResult {
-  const { cables, currentA, lengthOneWayM, voltage, isMotor, fuseRequirement } =
-    run;
-  const designA = isMotor ? currentA : SAFETY_FACTOR * currentA;
+const NO_RATINGS: Ratings = {
+  source: "table",
+  wholeA: 0,
+  eachA: 0,
+  breakerA: null,
+};
+
+function fusesOf(
+  run: Run,
+  { source, wholeA, eachA, breakerA }: Ratings,
+  ampacityA: number,
+): FuseFigures | typeof NO_FUSE {
+  if (!eachA || run.ownFuseA === 0) return NO_FUSE;
+  // No cable may rely on its twin: one fuse serves them all only if each carries it alone.
+  const hasOneFuse =
+    wholeA !== null && (run.cables === 1 || atLeast(ampacityA, wholeA));
+  const fuseA = hasOneFuse ? wholeA : eachA;
+  const fuseCount = hasOneFuse ? 1 : run.cables;
+  return {
+    fuseA,
+    fuseCount,
+    fuse:
+      run.isMotor && exceeds(run.currentA, fuseA * fuseCount)
+        ? chooseSlowFuse(fuseA, run.fuseRequirement)
+        : chooseFuse(fuseA, run),
+    fuseSource: source,
+    fuseComponent:
+      (hasOneFuse && source === "picked" && run.pickedFuse?.component) || null,
+    // Only a given wire can be too thin for the breaker.
+    breakerA:
+      breakerA !== null && atLeast(ampacityA, breakerA) ? breakerA : null,
+  };
+}
+
+function sizeWith(run: Run, designA: number, ratings: Ratings): CircuitResult {
+  const { cables, lengthOneWayM, voltage } = run;
   const areaFor =
     run.chargeA / run.chargeLimitPct > run.dropCurrentA / run.limitPct
       ? { currentA: run.chargeA, limitPct: run.chargeLimitPct }
@@ -112,74 +84,79 @@ export function sizeRun(run: Run): CircuitResult {
   );
   const minAreaMm2 = areaPerMetre * (lengthOneWayM ?? 0);
   // A motor stops before its wire heats up, so its fuse alone sets what the wire must carry.
-  const heatA = isMotor ? 0 : designA / cables;
-
-  const { wholeA, eachA, breakerA } = protectionOf(run, designA);
+  const heatA = run.isMotor ? 0 : designA / cables;
+  const { eachA, breakerA } = ratings;
   const wire =
-    eachA === null
-      ? null
-      : chooseWire(
-          run,
-          minAreaMm2 / cables,
-          heatA,
-          Math.max(eachA, breakerA ?? 0),
-        );
-  if (eachA === null || wire === null) {
-    const findings = [explainNoFit(run, minAreaMm2, designA, eachA)];
+    eachA !== null &&
+    chooseWire(run, minAreaMm2 / cables, heatA, Math.max(eachA, breakerA ?? 0));
+  if (!wire) {
+    const findings = [explainNoFit(run, minAreaMm2, designA, ratings)];
     return {
-      ...NOTHING_FITS,
       run,
       cables,
       minAreaMm2,
       areaFor,
       designA,
+      advised: null,
+      replacement: null,
+      status: "error",
       findings,
+      ...NO_WIRE,
+      ...NO_FUSE,
     };
   }
 
-  const { size, decidedBy } = wire;
-  const areaMm2 = size.areaMm2 * cables;
-  const ampacityA =
-    size.ampacityA * derating(size.standard, size.insulation, run);
-  // No cable may rely on its twin: one fuse serves them all only if each carries it alone.
-  const hasOneFuse =
-    wholeA !== null && (cables === 1 || atLeast(ampacityA, wholeA));
-  const fuseA = hasOneFuse ? wholeA : eachA;
-  const fuseCount = hasOneFuse ? 1 : cables;
+  const areaMm2 = wire.size.areaMm2 * cables;
+  const ampacityA = ampacityOf(wire.size, run);
   const dropV =
     lengthOneWayM === null
       ? null
       : voltageDrop(lengthOneWayM, run.dropCurrentA, areaMm2);
   const dropPct = dropV === null ? null : (dropV / voltage) * 100;
-  const upstreamPct = run.upstream?.dropPct ?? null;
+  const upstreamPct = run.upstream?.dropPct;
   const circuit: SizedCircuit = {
     run,
     cables,
     minAreaMm2,
     areaFor,
     designA,
-    chosenSize: size,
+    chosenSize: wire.size,
+    isLeast:
+      !run.givenWire &&
+      (lengthOneWayM === null ||
+        exceeds((minAreaMm2 * run.limitPct) / run.worstLimitPct, areaMm2)),
     ampacityA,
     dropV,
     dropPct,
     totalDropPct:
-      dropPct === null || upstreamPct === null ? null : dropPct + upstreamPct,
+      dropPct !== null && upstreamPct ? dropPct + upstreamPct : null,
     maxLengthM: areaMm2 / areaPerMetre,
-    fuseA,
-    fuseCount,
-    fuse:
-      isMotor && exceeds(currentA, fuseA * fuseCount)
-        ? chooseSlowFuse(fuseA, fuseRequirement)
-        : chooseFuse(fuseA, fuseRequirement, voltage),
-    fuseComponent: (hasOneFuse && run.pickedFuse?.component) || null,
-    // Only a given wire can be too thin for the breaker.
-    breakerA:
-      breakerA !== null && atLeast(ampacityA, breakerA) ? breakerA : null,
-    decidedBy,
+    decidedBy: wire.decidedBy,
+    advised: null,
+    replacement: null,
     status: "ok",
     findings: [],
+    ...fusesOf(run, ratings, ampacityA),
   };
   circuit.findings = checkRun(circuit, heatA);
   circuit.status = statusOf(circuit.findings);
+  if (circuit.findings.some(({ code }) => code === "wireOverloaded"))
+    circuit.maxLengthM = null;
   return circuit;
+}
+
+/** Panels give more than their label in strong sun, so an array has the reserve twice. */
+function reserveOf({ isMotor, needsFuse }: Run): number {
+  if (isMotor) return 1;
+  return needsFuse ? SAFETY_FACTOR : SAFETY_FACTOR ** 2;
+}
+
+export function sizeRun(run: Run): CircuitResult {
+  const designA = reserveOf(run) * run.currentA;
+  if (!run.needsFuse) return sizeWith(run, designA, NO_RATINGS);
+  const planned = sizeWith(run, designA, plannedRatings(run, designA));
+  // An installed fuse that is the planned one keeps the plan's breaker, product and verdict.
+  return !run.ownFuseA || same(run.ownFuseA, totalFuseA(planned))
+    ? planned
+    : sizeWith(run, designA, givenRatings(run, run.ownFuseA, "installed"));
 }

@@ -1,4 +1,4 @@
-import { leastFor, same } from "sizing/arithmetic";
+import { exceeds, leastFor, same } from "sizing/arithmetic";
 import type { Component } from "sizing/model/component";
 import type {
   Insulation,
@@ -101,16 +101,68 @@ export const WIRE_LABELS: readonly string[] = [
   ...WIRE_SIZES.awg.standard,
 ].map(({ label }) => label);
 
+/** The NEC's caps on small wires, read in quotation. That of 16 AWG is general knowledge. */
+const SMALL_WIRE_CAPS_A: Partial<Record<string, number>> = {
+  "awg-16": 10,
+  "awg-14": 15,
+  "awg-12": 20,
+  "awg-10": 30,
+};
+
+/** All that decides what a wire carries, beside its size. */
+export interface WireConditions extends Surroundings {
+  standard: WireStandard;
+  insulation: Insulation;
+  /** In a vehicle or a building. */
+  capsSmallWires: boolean;
+}
+
 /** The share of the table's ampacity that is left on a route. */
-export function derating(
-  standard: WireStandard,
-  insulation: Insulation,
+function derating(
+  { standard, insulation }: Pick<WireSize, "standard" | "insulation">,
   route: Surroundings,
 ): number {
   return (
     ROUTING_FACTOR[standard][route.routing] *
     (route.engineSpace ? ENGINE_SPACE_FACTOR[standard][insulation] : 1)
   );
+}
+
+export function capOf(
+  size: WireSize,
+  { capsSmallWires }: WireConditions,
+): number {
+  return (capsSmallWires && SMALL_WIRE_CAPS_A[size.id]) || Infinity;
+}
+
+export function ampacityOf(size: WireSize, conditions: WireConditions): number {
+  return Math.min(
+    size.ampacityA * derating(size, conditions),
+    capOf(size, conditions),
+  );
+}
+
+/** The first row that carries a current under these conditions, or −1. */
+export function firstCarrying(
+  conditions: WireConditions,
+  currentA: number,
+): number {
+  const sizes = WIRE_SIZES[conditions.standard][conditions.insulation];
+  let row = firstReaching(
+    sizes,
+    "ampacityA",
+    currentA / derating(conditions, conditions),
+  );
+  for (
+    let size;
+    (size = sizes[row]) && exceeds(currentA, capOf(size, conditions));
+  )
+    row++;
+  return row;
+}
+
+export function areaOfLabel(label: string | null): number {
+  return (label && sizeByLabel(label, "standard")?.areaMm2) || 0;
 }
 
 export function nextSizeUp(size: WireSize): WireSize | null {
@@ -167,6 +219,6 @@ export function thickestFor(
     WIRE_SIZES[run.standard][run.insulation].at(-1) ?? {};
   return {
     areaMm2,
-    ampacityA: ampacityA * derating(run.standard, run.insulation, run),
+    ampacityA: ampacityA * derating(run, run),
   };
 }

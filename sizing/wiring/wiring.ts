@@ -1,13 +1,20 @@
+import { exceeds } from "sizing/arithmetic";
 import type { Bank } from "sizing/bank/bank";
 import type { Finding } from "sizing/findings";
 import type { CableSubject } from "sizing/model/cables";
 import type { Component } from "sizing/model/component";
 import type { Plan } from "sizing/model/records";
-import { networkOf, type NetworkNode } from "sizing/network/network";
-import { fuseRequirementsOf } from "./fuseRequirements";
+import {
+  networkOf,
+  nodesBelow,
+  type NetworkNode,
+} from "sizing/network/network";
+import type { ArrayFigures } from "sizing/solar/array";
+import { totalLimitOf } from "./dropLimits";
+import { requirementAtBank } from "./fuseRequirements";
 import { sizeBankWiring, type BankWiring } from "./links";
 import type { CircuitResult } from "./run";
-import { sizerFor } from "./sizer";
+import { sizerFor, type Sizer } from "./sizer";
 
 /** A run in its place in the network. */
 export interface Branch {
@@ -30,7 +37,7 @@ export interface Wiring extends BankWiring {
   feeders: ById;
   chargerLeads: ById;
   supplies: ById;
-  arrays: ById;
+  arrays: Record<string, CircuitResult & ArrayFigures>;
   findings: Finding[];
 }
 
@@ -51,13 +58,24 @@ export function circuitOf(
   return kind === "main" ? wiring.main : (wiring[LIST_OF[kind]][id] ?? null);
 }
 
+/** A load is not blamed for a thin cable before it, so that cable's warning names it. */
+function loadsSuffering(node: NetworkNode, size: Sizer): string[] {
+  return nodesBelow(node).flatMap((each) => {
+    const circuit = each.converters[0] === node.converters[0] && size(each);
+    return each.kind === "load" &&
+      circuit &&
+      exceeds(circuit.totalDropPct ?? 0, totalLimitOf(circuit.run))
+      ? each.cable.name
+      : [];
+  });
+}
+
 export function sizeWiring(
   plan: Plan,
   bank: Bank,
   components: readonly Component[],
 ): Wiring {
-  const requirements = fuseRequirementsOf(plan, bank, components);
-  const size = sizerFor(plan, requirements, components);
+  const size = sizerFor(plan, bank, components);
   const sized: Circuits = {
     runs: [],
     main: null,
@@ -74,14 +92,21 @@ export function sizeWiring(
     if (circuit || node.kind !== "main")
       sized.runs.push({ node, subject, parent: node.feed, circuit });
     if (!circuit) continue;
-    findings.push(...circuit.findings);
+    for (const found of circuit.findings) {
+      if (found.code === "dropExceeded")
+        found.loadNames = loadsSuffering(node, size);
+      findings.push(found);
+    }
+    const { basis } = circuit.run;
     if (subject.kind === "main") sized.main = circuit;
-    else sized[LIST_OF[subject.kind]][subject.id] = circuit;
+    else
+      sized[LIST_OF[subject.kind]][subject.id] =
+        basis.kind === "array" ? { ...circuit, ...basis.figures } : circuit;
   }
   const between = sizeBankWiring(
     plan,
     bank.rows,
-    requirements.atBank,
+    requirementAtBank(plan, bank, components),
     sized.circuits,
     networkOf(plan).roots.flatMap((node) => size(node) ?? []),
   );
