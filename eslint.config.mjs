@@ -44,6 +44,7 @@ const ZONES = [
     from: [
       "node_modules/@react-native-async-storage",
       "store/persistence/deviceStorage.ts",
+      "store/persistence/asyncStorage.ts",
     ],
     message: "Only store/ touches storage.",
   },

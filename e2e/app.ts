@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { serve } from "../scripts/serve";
+import { FORMAT_VERSION } from "../store/persistence/format";
 import { recordsIn } from "../testing/storedRecords";
 
 export { expect };
@@ -100,7 +101,7 @@ function storedAs(plans, settings) {
   };
   return Object.entries(collections).map(([name, records]) => [
     `wiring.${name}`,
-    JSON.stringify({ version: 2, records }),
+    JSON.stringify({ version: FORMAT_VERSION, records }),
   ]);
 }
 

@@ -132,7 +132,7 @@ test("each kind of bad file is refused with its cause, and nothing is stored", a
     ['{"name":"other"}', "was not made by this app"],
     ["%PDF-1.7", "This is a PDF"],
     [text.slice(0, 300), "cut off"],
-    [JSON.stringify({ ...file, version: 3 }), "newer version"],
+    [JSON.stringify({ ...file, version: 4 }), "newer version"],
     [
       text.replace('"powerW":12', '"powerW":-5'),
       /Load 1 · Fridge · Van.*“powerW” is -5/,

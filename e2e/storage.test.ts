@@ -131,7 +131,7 @@ test("the number in Settings follows the language, undoes its steps as one, and 
 });
 
 test("data from a newer version asks for an update", async ({ app, page }) => {
-  await restartWith(page, { "wiring.systems": '{"version":3}' });
+  await restartWith(page, { "wiring.systems": '{"version":4}' });
   await expect(app.text("Update the app")).toBeVisible();
   await expect(app.button("Create")).toHaveCount(0);
 });

@@ -77,6 +77,7 @@ export function SettingsScreen({
               onPress={openFile}
             />
           </Wrap>
+          <Hint>{t("backup.saveFirst")}</Hint>
         </Section>
         <Section title={t("settings.about")}>
           <ThemedText>{t("settings.privacy")}</ThemedText>

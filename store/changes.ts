@@ -3,8 +3,9 @@ import { type Change } from "./data";
 import { holdSame } from "./equal";
 import { planIn } from "./plans";
 import { Refusal } from "./refusal";
+import { checkGrowth, MOST_IN_A_SYSTEM } from "./rules";
 
-// A collection keeps its identity unless it changes, which is how the archive knows what to write.
+// A collection keeps its identity unless it changes, which is how the database knows what to write.
 function adding<Row>(
   rows: readonly Row[],
   added: readonly Row[],
@@ -54,13 +55,15 @@ export function changePlan(systemId: string, edit: PlanEdit): Change {
     const before = planIn(data, systemId);
     if (!before) throw new Refusal("systemGone");
     const after = edit(before);
-    const system = { ...after.system, updatedAt: new Date().toISOString() };
+    checkGrowth(before, after, MOST_IN_A_SYSTEM);
     return {
       ...data,
       systems:
         after.system === before.system
           ? data.systems
-          : data.systems.map((each) => (each.id === systemId ? system : each)),
+          : data.systems.map((each) =>
+              each.id === systemId ? after.system : each,
+            ),
       loads: swapping(data.loads, before.loads, after.loads),
       batteries: swapping(data.batteries, before.batteries, after.batteries),
       chargers: swapping(data.chargers, before.chargers, after.chargers),

@@ -29,11 +29,7 @@ export type Collection = keyof Records;
 /** Everything the user has stored. `settings` holds one record at most. */
 export type Data = { [Name in Collection]: readonly Records[Name][] };
 
-export interface Change {
-  (data: Data): Data;
-  /** It puts back what was stored once, as Undo and an import do, so the limits on adding give way. */
-  restores?: boolean;
-}
+export type Change = (data: Data) => Data;
 
 /** The collections whose rows belong to a system. */
 export const ROW_COLLECTIONS = ["loads", "batteries", "chargers"] as const;
@@ -41,7 +37,7 @@ export const COLLECTIONS = ["systems", ...ROW_COLLECTIONS, "settings"] as const;
 
 export type RowCollection = (typeof ROW_COLLECTIONS)[number];
 
-export const isRowCollection = (name: Collection): name is RowCollection =>
+export const isRowCollection = (name: unknown): name is RowCollection =>
   ROW_COLLECTIONS.some((rows) => rows === name);
 
 export const NO_DATA: Data = {

@@ -1,12 +1,12 @@
 import { create } from "zustand";
 import type { Plan } from "sizing";
 import {
-  createArchive,
+  createDatabase,
   UNOPENED,
-  type ArchiveState,
-} from "./persistence/archive";
+  type DatabaseState,
+} from "./persistence/database";
 import type { Settings } from "./data";
-import { deviceStorage } from "./persistence/deviceStorage";
+import { createDeviceStorage } from "./persistence/deviceStorage";
 import { planIn } from "./plans";
 import { settingsOf } from "./settings";
 
@@ -21,14 +21,21 @@ export type { Change, Data, Settings } from "./data";
 export { exampleVan } from "./example";
 export { copyOfPlan, newRow, newSystem } from "./newRecords";
 export { bankEvaluationOf, evaluationOf } from "./plans";
+export type { Commit } from "./persistence/database";
 export { Refusal } from "./refusal";
 export { MOST_IN_A_SYSTEM } from "./rules";
 export { editSettings, settingsOf } from "./settings";
 export { undoing } from "./undo";
 
-export const useStore = create<ArchiveState>(() => UNOPENED);
+export const useStore = create<DatabaseState>(() => UNOPENED);
 
-export const database = createArchive(deviceStorage, useStore.setState);
+export const database = createDatabase(
+  createDeviceStorage(),
+  useStore.setState,
+);
+
+export const isDamaged = ({ damaged, data }: DatabaseState): boolean =>
+  damaged.length > 0 || data.systems.some(({ incomplete }) => incomplete);
 
 export function usePlan(systemId: string | undefined): Plan | null {
   return useStore((state) => planIn(state.data, systemId));

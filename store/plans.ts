@@ -10,12 +10,13 @@ import {
   type System,
 } from "sizing";
 import type { Data } from "./data";
-import { holdSame } from "./equal";
+import { areEqual, holdSame } from "./equal";
 
 type Row = { systemId: string };
 
 const NO_ROWS: readonly never[] = [];
 const groups = new WeakMap<readonly Row[], Map<string, readonly Row[]>>();
+const systemsById = new WeakMap<readonly System[], Map<unknown, System>>();
 const lastPlans = new WeakMap<System, Plan>();
 const bankEvaluations = new WeakMap<Plan, BankEvaluation>();
 const evaluations = new WeakMap<Plan, Evaluation>();
@@ -51,13 +52,25 @@ function planOf(data: Data, system: System): Plan {
 }
 
 export function planIn(data: Data, systemId: string | undefined): Plan | null {
-  const system = data.systems.find(({ id }) => id === systemId);
+  const system = getOrCompute(
+    systemsById,
+    data.systems,
+    () => new Map(data.systems.map((each) => [each.id, each])),
+  ).get(systemId);
   return system ? planOf(data, system) : null;
 }
 
 /** Every plan by its system's id, in the list's order. */
 export function plansIn(data: Data): Map<string, Plan> {
   return new Map(data.systems.map((each) => [each.id, planOf(data, each)]));
+}
+
+/** The plans of `after` that are new or say something else. */
+export function plansChanged(before: Data, after: Data): Plan[] {
+  const earlier = plansIn(before);
+  return [...plansIn(after).values()].filter(
+    (plan) => !areEqual(earlier.get(plan.system.id), plan),
+  );
 }
 
 /** The part of a plan's evaluation that the planner shows. Sizing the wires too would slow each step of a slider. */
@@ -74,6 +87,15 @@ export function evaluationOf(plan: Plan): Evaluation {
   );
 }
 
-export function dataOf({ system, ...rows }: Plan): Data {
-  return { ...rows, systems: [system], settings: [] };
+/** The plans' records, collection by collection. */
+export function dataOfAll(plans: readonly Plan[]): Data {
+  return {
+    systems: plans.map((plan) => plan.system),
+    loads: plans.flatMap((plan) => plan.loads),
+    batteries: plans.flatMap((plan) => plan.batteries),
+    chargers: plans.flatMap((plan) => plan.chargers),
+    settings: [],
+  };
 }
+
+export const dataOf = (plan: Plan): Data => dataOfAll([plan]);

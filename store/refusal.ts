@@ -8,7 +8,9 @@ export type RefusalReason =
   | "tooManyBatteries"
   | "systemGone"
   | "changedSince"
+  | "feedsInCircle"
   | "invalid"
+  | "needsRestart"
   | "locked";
 
 /** A change that was not made. The state is as it was before. */

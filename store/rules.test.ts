@@ -1,13 +1,25 @@
-import { archiveAfter, reasonOf } from "testing/archives";
+import {
+  afterRestart,
+  databaseAfter,
+  reasonOf,
+  TWO_VOLTAGES,
+} from "testing/databases";
 import { planOf } from "testing/plans";
-import { saveRow } from "testing/changes";
+import { deleteRow, saveRow } from "testing/changes";
 import { addPlan, changePlan, editSystem } from "./changes";
 import { copyOfPlan } from "./newRecords";
-import { dataOf } from "./plans";
-import { upholdRules } from "./rules";
+import { undoing } from "./undo";
 
 let mockIds = 0;
 jest.mock("expo-crypto", () => ({ randomUUID: () => `copy-${mockIds++}` }));
+
+const LONG_AGO = "2020-01-01T00:00:00.000Z";
+const VAN = planOf({
+  system: { updatedAt: LONG_AGO },
+  loads: [{}],
+  batteries: [{}],
+  chargers: [{}],
+});
 
 const planWith = (name, count) => {
   const list = Array(count).fill({});
@@ -25,13 +37,13 @@ describe.each([
   const resize = (count) => changePlan("s", () => planWith(name, count));
 
   test(`can grow to ${most} and no further`, async () => {
-    const { commit } = await archiveAfter(addPlan(planOf()), resize(most));
+    const { commit } = await databaseAfter(addPlan(planOf()), resize(most));
     expect(await reasonOf(commit(resize(most + 1)))).toBe(reason);
   });
 
   test("that were stored beyond the limit can be edited, deleted and duplicated, but not added to", async () => {
     const plan = planWith(name, most + 3);
-    const { commit, data } = await archiveAfter(
+    const { commit, data } = await databaseAfter(
       addPlan(plan),
       resize(most + 3),
       resize(most + 2),
@@ -44,7 +56,7 @@ describe.each([
 
 test("a load's current follows its power and the voltage, whichever change sets them", async () => {
   const plan = planOf({ loads: [{ powerW: 120 }] });
-  const { commit, data } = await archiveAfter(addPlan(plan));
+  const { commit, data } = await databaseAfter(addPlan(plan));
   const currents = [];
   for (const change of [
     editSystem("s", { voltage: 24 }),
@@ -78,13 +90,72 @@ test("a duplicate keeps its blocks and feeds, under ids of its own", () => {
   expect(JSON.stringify([system, loads, chargers])).not.toMatch(/"s(-\w+)?"/);
 });
 
-test("a system that format 1 stored with 21 chargers gets a deleted one back, and no new one", () => {
-  const withChargers = (count) =>
-    dataOf(planOf({ chargers: Array(count).fill({}) }));
-  expect(
-    upholdRules(withChargers(20), withChargers(21), true).chargers,
-  ).toHaveLength(21);
-  expect(() => upholdRules(withChargers(20), withChargers(21))).toThrow(
-    "tooManyChargers",
+test("a system that format 1 stored with 21 chargers gets a deleted one back with Undo", async () => {
+  const { commit, data } = await databaseAfter(
+    addPlan(planWith("chargers", 21)),
   );
+  const { before, after } = await commit(deleteRow("chargers", "s-c0"));
+  await commit(undoing(before, after));
+  expect(data().chargers).toHaveLength(21);
+});
+
+test("Undo brings no 101st load, which no backup could hold", async () => {
+  const plan = planWith("loads", 100);
+  const { commit } = await databaseAfter(addPlan(plan));
+  const { before, after } = await commit(deleteRow("loads", "s-l0"));
+  await commit(saveRow("loads", { ...plan.loads[0], id: "new" }));
+  expect(await reasonOf(commit(undoing(before, after)))).toBe("tooManyLoads");
+});
+
+test("120 W behind a converter is 10 A at 12 V, 5 A once that gives 24 V, and 2.5 A without it on 48 V", async () => {
+  const { commit, data } = await databaseAfter(addPlan(TWO_VOLTAGES));
+  const [converter, block] = TWO_VOLTAGES.system.blocks;
+  const currents = [data().loads[0].currentA];
+  for (const changed of [{ ...converter.converter, outputV: 24 }, null]) {
+    const blocks = [{ ...converter, converter: changed }, block];
+    await commit(editSystem("s", { blocks }));
+    currents.push(data().loads[0].currentA);
+  }
+  expect(currents).toEqual([10, 5, 2.5]);
+});
+
+test("a charger with 2 × 3 panels of 200 W has 1,200 W, whatever the change says", async () => {
+  const { data } = await databaseAfter(addPlan(TWO_VOLTAGES));
+  expect(data().chargers[0].panelW).toBe(1200);
+});
+
+test("a duplicate keeps a block behind its converter, and the array", () => {
+  const { system, loads, chargers } = copyOfPlan(TWO_VOLTAGES, "Copy");
+  const [converter, block] = system.blocks;
+  expect([block.feed, loads[0].feed]).toEqual([converter.id, block.id]);
+  expect(converter.converter.outputV).toBe(12);
+  expect(chargers[0].array).toEqual(TWO_VOLTAGES.chargers[0].array);
+});
+
+test.each([
+  ["a load", saveRow("loads", { ...VAN.loads[0], powerW: 1 })],
+  ["a battery", deleteRow("batteries", "s-b0")],
+  ["a charger", saveRow("chargers", { ...VAN.chargers[0], enabled: false })],
+  ["the system", editSystem("s", { name: "Bus" })],
+])(
+  "an edit of %s dates its system alone, also after a restart",
+  async (_what, change) => {
+    const boat = planOf({ system: { id: "boat", updatedAt: LONG_AGO } });
+    const { commit, storage } = await databaseAfter(
+      addPlan(VAN),
+      addPlan(boat),
+    );
+    const start = new Date().toISOString();
+    await commit(change);
+    const [van, other] = (await afterRestart(storage)).data.systems;
+    expect([van.updatedAt >= start, other.updatedAt]).toEqual([true, LONG_AGO]);
+  },
+);
+
+test("saving a load as it was leaves the date", async () => {
+  const { data } = await databaseAfter(
+    addPlan(VAN),
+    saveRow("loads", { ...VAN.loads[0] }),
+  );
+  expect(data().systems[0].updatedAt).toBe(LONG_AGO);
 });

@@ -1,6 +1,6 @@
 import { getLocales } from "expo-localization";
 import { Platform } from "react-native";
-import { SYSTEM_DEFAULTS } from "sizing";
+import { getOrCompute, SYSTEM_DEFAULTS } from "sizing";
 import type { Change, Data, Settings } from "./data";
 
 const METRIC: Settings = {
@@ -22,10 +22,7 @@ const unsetFor = new WeakMap<Data["settings"], Settings>();
 
 /** Until the user changes one, the settings follow the device, which is asked once for each reading of the store. */
 export function settingsOf({ settings }: Data): Settings {
-  if (settings[0]) return settings[0];
-  const unset = unsetFor.get(settings) ?? settingsOfDevice();
-  unsetFor.set(settings, unset);
-  return unset;
+  return settings[0] ?? getOrCompute(unsetFor, settings, settingsOfDevice);
 }
 
 export function editSettings(edits: Partial<Settings>): Change {

@@ -1,4 +1,5 @@
-import { archiveAfter, reasonOf } from "testing/archives";
+import { withoutBlock } from "sizing";
+import { databaseAfter, reasonOf, TWO_VOLTAGES } from "testing/databases";
 import { planOf } from "testing/plans";
 import { deleteRow, saveRow } from "testing/changes";
 import { addPlan, changePlan, deleteSystem, editSystem } from "./changes";
@@ -17,7 +18,7 @@ const idsOf = (records) => records.map(({ id }) => id);
 
 /** Makes a change and the later ones, and then undoes the first. */
 async function undoneAfter(change, ...later) {
-  const { commit, data } = await archiveAfter(addPlan(VAN), addPlan(BOAT));
+  const { commit, data } = await databaseAfter(addPlan(VAN), addPlan(BOAT));
   const before = data();
   await commit(change);
   const undo = undoing(before, data());
@@ -108,6 +109,44 @@ test("undoing a new system is refused once a row has been added to it", async ()
     "changedSince",
     "added",
   ]);
+});
+
+test("undoing a new block is refused once a load has been put on it", async () => {
+  const blocks = [...VAN.system.blocks, { ...VAN.system.blocks[0], id: "new" }];
+  const { outcome } = await undoneAfter(
+    editSystem("s", { blocks }),
+    saveRow("loads", { ...VAN.loads[0], feed: "new" }),
+  );
+  expect(outcome).toBe("changedSince");
+});
+
+test("an Undo that would make two blocks feed each other is refused", async () => {
+  const { commit } = await databaseAfter(addPlan(TWO_VOLTAGES));
+  const [first, second] = TWO_VOLTAGES.system.blocks;
+  const fedFrom = (feed) =>
+    editSystem("s", {
+      blocks: [
+        { ...first, feed },
+        { ...second, feed: "bus" },
+      ],
+    });
+  const { before, after } = await commit(fedFrom("bus"));
+  await commit(fedFrom(second.id));
+  expect(await reasonOf(commit(undoing(before, after)))).toBe("feedsInCircle");
+});
+
+test("a deleted converter and array come back, and the load behind has its 10 A again", async () => {
+  const { commit, data } = await databaseAfter(addPlan(TWO_VOLTAGES));
+  const { before, after } = await commit(
+    changePlan("s", (plan) => ({
+      ...withoutBlock(plan, "s-k0"),
+      chargers: [],
+    })),
+  );
+  expect(after.loads[0].currentA).toBe(2.5);
+  await commit(undoing(before, after));
+  expect(data()).toEqual(before);
+  expect(data().loads[0].currentA).toBe(10);
 });
 
 test("a current that the store refreshed is no later edit", async () => {

@@ -1,38 +1,27 @@
+import type { Plan } from "sizing";
 import { ROW_COLLECTIONS, type Change, type Data, type Settings } from "./data";
 import { areEqual, hasFields } from "./equal";
+import { byId, withReturned, type Identified } from "./lists";
+import { plansIn } from "./plans";
 import { Refusal } from "./refusal";
-import { upholdRules } from "./rules";
 
-type Listed = { id: string };
-
-const isListOfRecords = (value: unknown): value is readonly Listed[] =>
+const isListOfRecords = (value: unknown): value is readonly Identified[] =>
   Array.isArray(value) && value.every((item) => hasFields(item) && item.id);
 
-const byId = (list: readonly Listed[]): Map<string, Listed> =>
-  new Map(list.map((record) => [record.id, record]));
-
 function revertedList(
-  before: readonly Listed[],
-  after: readonly Listed[],
-  now: readonly Listed[],
-): Listed[] {
-  const [was, became, is] = [byId(before), byId(after), byId(now)];
+  before: readonly Identified[],
+  after: readonly Identified[],
+  now: readonly Identified[],
+): Identified[] {
+  const [was, became] = [byId(before), byId(after)];
   const list = now.flatMap((record) => {
     const [old, changed] = [was.get(record.id), became.get(record.id)];
     if (!changed) return [record];
-    if (old) return [reverted(old, changed, record) as Listed];
+    if (old) return [reverted(old, changed, record) as Identified];
     if (!areEqual(changed, record)) throw new Refusal("changedSince");
     return [];
   });
-  // A deleted record returns behind the nearest one that stood before it.
-  let previous: string | undefined;
-  for (const record of before) {
-    const returns = !became.has(record.id) && !is.has(record.id);
-    if (returns)
-      list.splice(list.findIndex(({ id }) => id === previous) + 1, 0, record);
-    if (returns || is.has(record.id)) previous = record.id;
-  }
-  return list;
+  return withReturned(list, before, ({ id }) => !became.has(id));
 }
 
 /** Field by field: what the change set goes back, unless it has been set again since. */
@@ -50,6 +39,16 @@ function reverted(before: unknown, after: unknown, now: unknown): unknown {
     : Object.fromEntries(fields);
 }
 
+/** Whether a block or an inverter would go, and leave behind what has been put on it since. */
+function removesFeedInUse(now: Plan, undone: Plan): boolean {
+  const feedsIn = ({ system, loads }: Plan): Map<string, Identified> =>
+    byId<Identified>([...system.blocks, ...loads]);
+  const [had, has] = [feedsIn(now), feedsIn(undone)];
+  return [...undone.system.blocks, ...undone.loads, ...undone.chargers].some(
+    ({ feed }) => had.has(feed) && !has.has(feed),
+  );
+}
+
 /**
  * Takes back the change from `before` to `after`, and keeps whatever was changed since.
  * `inForce` are the settings that applied before, for a change that was the first to store any.
@@ -61,19 +60,18 @@ export function undoing(before: Data, after: Data, inForce?: Settings): Change {
       after.settings.length > 0 &&
       !areEqual(after.settings, now.settings);
     const start = needsFields ? { ...before, settings: [inForce] } : before;
-    const data = reverted(start, upholdRules(before, after, true), now) as Data;
-    const systemIds = new Set(data.systems.map(({ id }) => id));
-    const presentIds = new Set(now.systems.map(({ id }) => id));
-    const isOrphan = (row: { systemId: string }): boolean =>
-      !systemIds.has(row.systemId);
+    const data = reverted(start, after, now) as Data;
+    const [present, undone] = [plansIn(now), plansIn(data)];
     // A row cannot return to a system that is gone, nor leave with an imported one that it was added to later.
-    const orphan = ROW_COLLECTIONS.flatMap(
-      (name): readonly { systemId: string }[] => data[name],
-    ).find(isOrphan);
-    if (orphan)
-      throw new Refusal(
-        presentIds.has(orphan.systemId) ? "changedSince" : "systemGone",
-      );
+    for (const name of ROW_COLLECTIONS)
+      for (const { systemId } of data[name])
+        if (!undone.has(systemId))
+          throw new Refusal(
+            present.has(systemId) ? "changedSince" : "systemGone",
+          );
+    for (const [id, plan] of undone)
+      if (removesFeedInUse(present.get(id) ?? plan, plan))
+        throw new Refusal("changedSince");
     return data;
   };
 }

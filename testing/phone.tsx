@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
-import { hideToast } from "components/page/toast";
+import { hideToast, hideUndo } from "components/page/toast";
+import { undoSteps } from "screens/editing/save";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
 import { addPlan, database } from "store";
 import { keyOf } from "store/persistence/format";
@@ -15,6 +16,8 @@ const startsWith = (name) => new RegExp(`^${name}`);
 
 async function launch() {
   hideToast();
+  hideUndo();
+  undoSteps.length = 0;
   hideKeyboard();
   await database.open();
   render(<App />);

@@ -32,24 +32,35 @@ export function freeName(
 }
 
 /** A number in brackets counts copies only if it follows another of its series. Otherwise it is a year or a size. */
-function withoutCopyNumber(
-  name: string,
-  taken: readonly { name: string }[],
-): string {
+function withoutCopyNumber(name: string, taken: ReadonlySet<string>): string {
   const [, stem, number] = COPY_NUMBER.exec(name) ?? [];
   const before = number === "2" ? stem : `${stem} (${Number(number) - 1})`;
-  return stem && taken.some((other) => other.name === before) ? stem : name;
+  return stem && before && taken.has(before) ? stem : name;
 }
 
-/** "Pump" becomes "Pump (2)", shortened where the number would not fit. */
-export function copyName(
+/** Names one copy after another, each in constant time. "Pump" becomes "Pump (2)", shortened where the number would not fit. */
+export function copyNamer(
+  taken: readonly { name: string }[],
+): (name: string) => string {
+  const names = new Set(taken.map(({ name }) => name));
+  const lastNumbers = new Map<string, number>();
+  return (name) => {
+    const stem = [...withoutCopyNumber(name, names)];
+    const numbered = (number: number): string => {
+      const suffix = ` (${number})`;
+      return stem.slice(0, MAX_NAME_LENGTH - suffix.length).join("") + suffix;
+    };
+    // Stems that differ only where a long number cuts them off share one count.
+    const series = numbered(99_999);
+    let number = lastNumbers.get(series) ?? 2;
+    while (names.has(numbered(number))) number++;
+    lastNumbers.set(series, number);
+    names.add(numbered(number));
+    return numbered(number);
+  };
+}
+
+export const copyName = (
   name: string,
   taken: readonly { name: string }[],
-): string {
-  const stem = [...withoutCopyNumber(name, taken)];
-  const numbered = (number: number): string => {
-    const suffix = ` (${number})`;
-    return stem.slice(0, MAX_NAME_LENGTH - suffix.length).join("") + suffix;
-  };
-  return freeName(taken, numbered, 2);
-}
+): string => copyNamer(taken)(name);

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { IconButton, ActionButton } from "components/buttons";
 import { Icon } from "components/Icon";
@@ -6,7 +6,7 @@ import { Line } from "components/layout";
 import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { CORNERS, GUTTER, PaletteContext, PALETTES } from "utils/theme";
-import { hideToast, useToast, type Toast } from "./toast";
+import { hideToast, hideUndo, useToast, type Toast } from "./toast";
 
 const SHOWN_MS = 8000;
 const SHOWN_WITH_ACTION_MS = 12_000;
@@ -20,28 +20,35 @@ async function waitsForScreenReader({ action }: Toast): Promise<boolean> {
   );
 }
 
-async function expire(toast: Toast): Promise<void> {
-  const waits = await waitsForScreenReader(toast);
-  if (!waits && useToast.getState() === toast) hideToast();
-}
-
-function Shown({ toast }: { toast: Toast }): ReactElement {
+function Shown({
+  toast,
+  hide,
+}: {
+  toast: Toast;
+  hide: () => void;
+}): ReactElement {
   const { t } = useWords();
   const { text, isError, action } = toast;
   const [hasFocus, setFocus] = useState(false);
   useEffect(() => {
     if (hasFocus) return undefined;
+    let isShown = true;
     const timer = setTimeout(
-      () => void expire(toast),
+      () =>
+        void waitsForScreenReader(toast).then(
+          (waits) => !waits && isShown && hide(),
+        ),
       toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
     );
-    return () => clearTimeout(timer);
-  }, [toast, hasFocus]);
+    return () => {
+      isShown = false;
+      clearTimeout(timer);
+    };
+  }, [toast, hide, hasFocus]);
 
   return (
     <PaletteContext value={PALETTES.dark}>
       <View
-        role="alert"
         style={styles.toast}
         onFocus={() => setFocus(true)}
         onBlur={() => setFocus(false)}
@@ -65,11 +72,7 @@ function Shown({ toast }: { toast: Toast }): ReactElement {
               onPress={action.run}
             />
           )}
-          <IconButton
-            icon="close"
-            label={t("common.close")}
-            onPress={hideToast}
-          />
+          <IconButton icon="close" label={t("common.close")} onPress={hide} />
         </Line>
       </View>
     </PaletteContext>
@@ -77,8 +80,16 @@ function Shown({ toast }: { toast: Toast }): ReactElement {
 }
 
 export function ToastView(): ReactElement | null {
-  const toast = useToast();
-  return toast && <Shown toast={toast} />;
+  const words = useWords();
+  const { message, undo } = useToast();
+  const offer = useMemo(() => undo?.(words), [undo, words]);
+  if (!message && !offer) return null;
+  return (
+    <View role="alert">
+      {message && <Shown toast={message} hide={hideToast} />}
+      {offer && <Shown toast={offer} hide={hideUndo} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { Message } from "./Message";
 export function LockedScreen({
   phase,
 }: {
-  phase: "unreadable" | "newer";
+  phase: "unreadable" | "needsRestart" | "newer";
 }): ReactElement {
   const { t } = useWords();
   return (

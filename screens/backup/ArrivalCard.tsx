@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
-import { Card, Divider } from "components/layout";
+import { Card, Divider, Hint, Stack } from "components/layout";
 import { Row } from "components/Row";
-import { Choice } from "components/Segments";
+import { Segments } from "components/Segments";
 import { ThemedText } from "components/ThemedText";
 import { facts, systemText, useWords, type Words } from "i18n";
 import type { Plan } from "sizing";
-import type { Arrival } from "store/importing";
+import { differencesBetween } from "store/backup/comparing";
+import type { Arrival } from "store/backup/importing";
+import { subjectsText } from "./subjectsText";
 
 interface ArrivalCardProps {
   arrival: Arrival;
@@ -13,27 +15,67 @@ interface ArrivalCardProps {
   onChoose: (replaces: boolean) => void;
 }
 
-const contentsOf = (words: Words, { system, loads }: Plan): string =>
-  facts(
+const TONES = {
+  new: "accent",
+  identical: "muted",
+  differs: "warning",
+} as const;
+
+function contentsOf(words: Words, { system, loads }: Plan): string {
+  const { t, language } = words;
+  const changed = new Date(system.updatedAt);
+  return facts(
     systemText(words, system),
-    words.t("systems.loads", { count: loads.length }),
-    system.incomplete && words.t("backup.incomplete"),
+    t("systems.loads", { count: loads.length }),
+    system.incomplete && t("backup.incomplete"),
+    !Number.isNaN(changed.getTime()) &&
+      t("backup.changedAt", {
+        time: changed.toLocaleString(language, {
+          dateStyle: "medium",
+          timeStyle: "short",
+        }),
+      }),
   );
+}
+
+/** What "Replace it" would do, row by row. */
+function Replacement({
+  stored,
+  plan,
+}: Record<"stored" | "plan", Plan>): ReactElement {
+  const words = useWords();
+  const { added, changed, removed } = differencesBetween(stored, plan);
+  const lines = [
+    [
+      "renames",
+      stored.system.name === plan.system.name ? "" : plan.system.name,
+    ],
+    ["adds", subjectsText(words, plan, added)],
+    ["changes", subjectsText(words, plan, changed)],
+    ["removes", subjectsText(words, stored, removed)],
+  ] as const;
+  return (
+    <Stack gap={2}>
+      {lines.map(([verb, names]) =>
+        names ? (
+          <ThemedText key={verb} look="small">
+            {words.t(`backup.replacing.${verb}`, { names })}
+          </ThemedText>
+        ) : null,
+      )}
+    </Stack>
+  );
+}
 
 /** One system of a file, and what the import will do with it. */
 export function ArrivalCard({
-  arrival,
+  arrival: { plan, standing, stored, copy },
   replaces,
   onChoose,
 }: ArrivalCardProps): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { plan, standing } = arrival;
-  const tones = {
-    new: "accent",
-    identical: "muted",
-    differs: "warning",
-  } as const;
+  const onDevice = t("backup.onDevice", { name: stored?.system.name });
   return (
     <Card>
       <Row
@@ -41,16 +83,18 @@ export function ArrivalCard({
         title={plan.system.name}
         detail={contentsOf(words, plan)}
       >
-        <ThemedText look="label" tone={tones[standing]}>
+        <ThemedText look="label" tone={TONES[standing]}>
           {t(`backup.standings.${standing}`)}
         </ThemedText>
+        {copy && <Hint>{t("backup.keptAs", { name: copy.system.name })}</Hint>}
       </Row>
-      {arrival.standing === "differs" && (
+      {stored && standing === "differs" && (
         <>
           <Divider />
-          <Choice
-            label={t("backup.onDevice", { name: arrival.stored.system.name })}
-            detail={contentsOf(words, arrival.stored)}
+          <Row title={onDevice} detail={contentsOf(words, stored)} />
+          <Replacement stored={stored} plan={plan} />
+          <Segments
+            label={onDevice}
             options={["keepBoth", "replace"] as const}
             labelOf={(option) => t(`backup.${option}`)}
             value={replaces ? "replace" : "keepBoth"}

@@ -4,8 +4,8 @@ import { Stack } from "components/layout";
 import { Notice } from "components/Notice";
 import { confirm } from "components/page/messages";
 import { sentences, useWords } from "i18n";
-import { reportOn, save, showRefusal } from "screens/editing/save";
-import { acceptAsComplete, database, useStore } from "store";
+import { reportOn, save } from "screens/editing/save";
+import { acceptAsComplete, database, isDamaged, useStore } from "store";
 import { useOpenFile } from "./openFile";
 import { datedName, handOver } from "./saveFile";
 
@@ -29,13 +29,18 @@ function Damage(): ReactElement {
       ),
     };
     if (!(await confirm(discardLabel, question))) return;
-    if (await reportOn(words, database.discardUnreadable()))
+    if ((await reportOn(words, database.discardUnreadable())) !== null)
       await save(words, acceptAsComplete);
   }
 
   async function saveText(): Promise<void> {
-    const text = await database.unreadableText().catch(() => null);
-    if (text === null) return showRefusal(words, "locked");
+    const losses = await reportOn(words, database.losses());
+    if (!losses) return;
+    const text = losses
+      .flatMap((loss) =>
+        loss.text === null ? [] : `${loss.key}\n${loss.text}\n`,
+      )
+      .join("\n");
     const name = datedName(t("damage.fileName"), "txt");
     if (await handOver(words, { name, mimeType: "text/plain", text }))
       await discard(t("damage.checkFile"));
@@ -74,9 +79,5 @@ function Damage(): ReactElement {
 
 /** Stays until the user restores a backup or discards what could not be read. */
 export function DamageNotice(): ReactElement | null {
-  const isDamaged = useStore(
-    ({ damaged, data }) =>
-      damaged.length > 0 || data.systems.some(({ incomplete }) => incomplete),
-  );
-  return isDamaged ? <Damage /> : null;
+  return useStore(isDamaged) ? <Damage /> : null;
 }

@@ -1,50 +1,33 @@
-import { useEffect, useMemo, useState, type ReactElement } from "react";
-import { FlatList } from "react-native";
-import { ActionButton } from "components/buttons";
-import { Hint, Stack } from "components/layout";
-import { Page, pageStyles } from "components/page/Page";
+import { useMemo, useState, type ReactElement } from "react";
+import { showToast } from "components/page/toast";
+import { Choice } from "components/Segments";
 import { Toggle } from "components/Toggle";
-import { ThemedText } from "components/ThemedText";
-import { facts, useWords } from "i18n";
-import { reportOn, saveUndoably } from "screens/editing/save";
-import { database, useStore, type Data } from "store";
+import { useWords } from "i18n";
+import { offerUndo, reportOn } from "screens/editing/save";
+import { database, useStore } from "store";
+import { arrivalsIn, importing } from "store/backup/importing";
 import { areEqual } from "store/equal";
-import { arrivalsIn, importing, type Arrival } from "store/importing";
-import { isCoveredBy } from "store/persistence/covered";
+import { plansChanged } from "store/plans";
 import { ArrivalCard } from "./ArrivalCard";
+import { PreviewPage, type PreviewProps } from "./PreviewPage";
 
-interface ImportPreviewProps {
-  fileName: string;
-  data: Data;
-  savedAt: Date | null;
-  isRestoring: boolean;
-  onClose: () => void;
-  onImported: () => void;
-}
-
-/** What a file holds. Nothing is stored until "Import". */
-export function ImportPreview({
-  fileName,
-  data: file,
-  savedAt,
-  isRestoring,
-  onClose,
-  onImported,
-}: ImportPreviewProps): ReactElement {
+/** What a file would add or replace. */
+export function ImportPreview(props: PreviewProps): ReactElement {
+  const file = props.data;
   const words = useWords();
   const { t } = words;
   // Fixed, so that the choices stay as shown. The import itself looks at the store again.
-  const [{ data, damaged }] = useState(useStore.getState);
+  const [{ data }] = useState(useStore.getState);
   const arrivals = useMemo(() => arrivalsIn(file, data), [file, data]);
+  const differing = arrivals
+    .filter(({ standing }) => standing === "differs")
+    .map(({ plan }) => plan.system.id);
 
-  const [choices, setChoices] = useState(new Map<string, boolean>());
-  const replaces = (arrival: Arrival): boolean =>
-    arrival.standing === "differs" &&
-    (choices.get(arrival.plan.system.id) ??
-      (isRestoring && arrival.stored.system.incomplete));
-  const replaced = new Set(
-    arrivals.filter(replaces).map(({ plan }) => plan.system.id),
-  );
+  const [replaced, setReplaced] = useState<ReadonlySet<string>>(new Set());
+  function choose(id: string, replaces: boolean): void {
+    const others = [...replaced].filter((each) => each !== id);
+    setReplaced(new Set(replaces ? [...others, id] : others));
+  }
 
   const offersSettings =
     file.settings.length > 0 && !areEqual(file.settings, data.settings);
@@ -52,45 +35,40 @@ export function ImportPreview({
     offersSettings && data.settings.length === 0,
   );
 
-  const restoresAll = data.systems.every(
-    ({ id, incomplete }) => !incomplete || replaced.has(id),
-  );
-  const offersDiscard = isRestoring && restoresAll && damaged.length > 0;
-  // By itself the app discards only text that holds nothing beyond this file. Lost systems carry no mark to tell by.
-  const [isCovered, setCovered] = useState(false);
-  useEffect(() => {
-    if (isRestoring && !damaged.includes("systems"))
-      database.unreadableText().then(
-        (text) => setCovered(isCoveredBy(text, file)),
-        () => setCovered(false),
-      );
-  }, [isRestoring, damaged, file]);
-  const [chosenDiscard, setDiscards] = useState<boolean | null>(null);
-  const discards = chosenDiscard ?? (replaced.size > 0 && isCovered);
-
-  const count = arrivals.filter((each) => each.standing !== "identical").length;
-
   async function run(): Promise<void> {
     const change = importing(file, { replaced, takesSettings });
-    const done =
-      count > 0 ? t("backup.imported", { count }) : t("backup.settingsTaken");
-    if (!(await saveUndoably(words, change, done))) return;
-    if (offersDiscard && discards)
-      await reportOn(words, database.discardUnreadable());
-    onImported();
+    const commit = await reportOn(words, database.commit(change));
+    if (!commit) return;
+    const { before, after } = commit;
+    const count = plansChanged(before, after).length;
+    if (count > 0) offerUndo(words, commit, t("backup.imported", { count }));
+    else if (!areEqual(before.settings, after.settings))
+      offerUndo(words, commit, t("backup.settingsTaken"));
+    else showToast(t("backup.nothingImported"), false);
+    props.onImported();
   }
 
-  const header = (
-    <Stack>
-      <Stack gap={2}>
-        <ThemedText look="strong">{fileName}</ThemedText>
-        <Hint>
-          {facts(
-            t("backup.systems", { count: arrivals.length }),
-            savedAt?.toLocaleDateString(words.language, { dateStyle: "long" }),
-          )}
-        </Hint>
-      </Stack>
+  const hasNews =
+    takesSettings ||
+    replaced.size > 0 ||
+    arrivals.some(({ standing, copy }) => standing !== "identical" && !copy);
+  const forAll =
+    replaced.size === 0
+      ? "keepBoth"
+      : replaced.size === differing.length && "replace";
+  return (
+    <PreviewPage
+      {...props}
+      items={arrivals}
+      onImport={hasNews ? run : null}
+      renderItem={(arrival) => (
+        <ArrivalCard
+          arrival={arrival}
+          replaces={replaced.has(arrival.plan.system.id)}
+          onChoose={(replaces) => choose(arrival.plan.system.id, replaces)}
+        />
+      )}
+    >
       {offersSettings && (
         <Toggle
           label={t("backup.takeSettings")}
@@ -99,50 +77,19 @@ export function ImportPreview({
           onChange={setTakesSettings}
         />
       )}
-      {offersDiscard && (
-        <Toggle
-          label={t("backup.discardAfter")}
-          detail={t("backup.discardAfterHint")}
-          value={discards}
-          onChange={setDiscards}
+      {differing.length > 1 && (
+        <Choice<string>
+          label={t("backup.forAll", { total: differing.length })}
+          options={["keepBoth", "replace"]}
+          labelOf={(option) =>
+            t(option === "replace" ? "backup.replaceAll" : "backup.keepAll")
+          }
+          value={forAll || "mixed"}
+          onChange={(option) =>
+            setReplaced(new Set(option === "replace" ? differing : []))
+          }
         />
       )}
-    </Stack>
-  );
-
-  return (
-    <Page
-      title={t("backup.open")}
-      onClose={onClose}
-      footer={
-        count > 0 || takesSettings ? (
-          <ActionButton label={t("backup.import")} onPress={run} />
-        ) : (
-          <ActionButton
-            look="quiet"
-            label={t("backup.nothingNew")}
-            onPress={onClose}
-          />
-        )
-      }
-    >
-      <FlatList
-        tabIndex={0}
-        contentContainerStyle={pageStyles.content}
-        data={arrivals}
-        extraData={choices}
-        keyExtractor={({ plan }) => plan.system.id}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <ArrivalCard
-            arrival={item}
-            replaces={replaces(item)}
-            onChoose={(choice) =>
-              setChoices(new Map(choices).set(item.plan.system.id, choice))
-            }
-          />
-        )}
-      />
-    </Page>
+    </PreviewPage>
   );
 }

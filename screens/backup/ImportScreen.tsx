@@ -6,26 +6,47 @@ import { Page } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
 import type { PickedFile } from "files/pickFile";
 import { useWords } from "i18n";
-import { readBackup, type Reading } from "store/persistence/readBackup";
+import { database } from "store";
+import { readBackup, type Reading } from "store/backup/readBackup";
+import { salvage, type Salvage } from "store/backup/salvage";
 import type { ScreenProps } from "types";
 import { faultText } from "./faultText";
 import { ImportPreview } from "./ImportPreview";
 import { useOpened, useOpenFile } from "./openFile";
+import { RestorePreview } from "./RestorePreview";
+
+interface Read {
+  file: PickedFile;
+  reading: Reading;
+  /** For a restore. */
+  salvaged: Salvage | null;
+}
+
+async function read(file: PickedFile, isRestoring: boolean): Promise<Read> {
+  try {
+    const salvaged = isRestoring ? salvage(await database.losses()) : null;
+    return { file, reading: await readBackup(file), salvaged };
+  } catch {
+    return {
+      file,
+      reading: { fault: { code: "storeUnreadable" } },
+      salvaged: null,
+    };
+  }
+}
 
 /** Null until this very file has been read. */
-function useReading(file: PickedFile | null): Reading | null {
-  const [last, setLast] = useState<{ file: PickedFile; reading: Reading }>();
+function useRead(file: PickedFile | null, isRestoring: boolean): Read | null {
+  const [last, setLast] = useState<Read | null>(null);
   useEffect(() => {
     let isWanted = true;
     if (file)
-      void readBackup(file).then(
-        (reading) => isWanted && setLast({ file, reading }),
-      );
+      void read(file, isRestoring).then((done) => isWanted && setLast(done));
     return () => {
       isWanted = false;
     };
-  }, [file]);
-  return last?.file === file ? last.reading : null;
+  }, [file, isRestoring]);
+  return last?.file === file ? last : null;
 }
 
 export function ImportScreen({
@@ -35,18 +56,21 @@ export function ImportScreen({
   const { t } = words;
   const { file, isRestoring } = useOpened();
   const openFile = useOpenFile(isRestoring);
-  const reading = useReading(file);
+  const { reading, salvaged } = useRead(file, isRestoring) ?? {};
 
-  if (file && reading && !reading.fault)
-    return (
-      <ImportPreview
-        {...reading}
-        fileName={file.name}
-        isRestoring={isRestoring}
-        onClose={navigation.goBack}
-        onImported={navigation.popToTop}
-      />
+  if (file && reading && !reading.fault) {
+    const props = {
+      ...reading,
+      fileName: file.name,
+      onClose: navigation.goBack,
+      onImported: navigation.popToTop,
+    };
+    return salvaged ? (
+      <RestorePreview {...props} salvage={salvaged} />
+    ) : (
+      <ImportPreview {...props} />
     );
+  }
 
   const isReading = file && !reading;
   return (

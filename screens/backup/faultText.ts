@@ -1,8 +1,8 @@
 import { facts, type Words } from "i18n/words";
 import { MAX_NAME_LENGTH } from "sizing";
 import { hasFields } from "store/equal";
-import type { Fault, Place } from "store/persistence/backupFaults";
-import { MAX_BACKUP_BYTES } from "store/persistence/readBackup";
+import type { Fault, Place } from "store/backup/faults";
+import { MAX_BACKUP_BYTES } from "store/backup/readBackup";
 
 /** A refused file can hold a text of any length. */
 const shortened = (text: string): string =>

@@ -5,7 +5,7 @@ import printer from "expo-print/build/ExponentPrint";
 import sheet from "expo-sharing/build/SharingNativeModule";
 import { Platform } from "react-native";
 import fileSystem from "../../node_modules/expo-file-system/src/ExpoFileSystem";
-import { backupText } from "store/persistence/backup";
+import { backupText } from "store/backup/backupText";
 import { dataOf } from "store/plans";
 import {
   control,

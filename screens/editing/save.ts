@@ -3,10 +3,10 @@ import { Platform } from "react-native";
 import { confirm } from "components/page/messages";
 import {
   hideToast,
-  offerInToast,
+  hideUndo,
   showToast,
+  showUndo,
   useToast,
-  type Toast,
 } from "components/page/toast";
 import type { Words } from "i18n";
 import {
@@ -15,85 +15,115 @@ import {
   settingsOf,
   undoing,
   type Change,
+  type Commit,
   type Refusal,
 } from "store";
+import { areEqual } from "store/equal";
 
-export function showRefusal({ t }: Words, reason: Refusal["reason"]): void {
+type Reason = Refusal["reason"];
+
+export function showRefusal({ t }: Words, reason: Reason): void {
   if (Platform.OS !== "web")
     void notificationAsync(NotificationFeedbackType.Error);
-  const limits: Partial<Record<typeof reason, number>> = MOST_IN_A_SYSTEM;
+  const limits: Partial<Record<Reason, number>> = MOST_IN_A_SYSTEM;
   showToast(t(`storage.${reason}`, { max: limits[reason] }));
 }
 
-/** Says whether the store did it, and tells the user why not. */
-export function reportOn(words: Words, task: Promise<void>): Promise<boolean> {
+/** The task's result, or null once the user has been told why the store refused. */
+export function reportOn<Result>(
+  words: Words,
+  task: Promise<Result>,
+): Promise<Result | null> {
   return task.then(
-    () => {
-      // An earlier change can still be undone after this one.
-      if (!useToast.getState()?.action) hideToast();
-      return true;
+    (result) => {
+      hideToast();
+      return result;
     },
     (refusal: Refusal) => {
       showRefusal(words, refusal.reason);
-      return false;
+      return null;
     },
   );
 }
 
-export function save(words: Words, change: Change): Promise<boolean> {
-  return reportOn(words, database.commit(change));
+export async function save(words: Words, change: Change): Promise<boolean> {
+  return (await reportOn(words, database.commit(change))) !== null;
 }
 
-/** What the Undo on screen takes back, the latest step first. */
-let offer: { toast: Toast | null; run?: string; steps: Change[] } | undefined;
+interface UndoStep extends Commit {
+  /** What was done, in the language of that moment. */
+  done: string;
+  language: Words["language"];
+  run?: string;
+}
 
-function offerUndo(
+/** This visit's changes that can still be undone, the latest last. */
+export const undoSteps: UndoStep[] = [];
+
+/** Trying again cannot mend these. */
+const FINAL: Reason[] = ["changedSince", "systemGone", "feedsInCircle"];
+
+function offerLastStep(words: Words, followsUndo: boolean): void {
+  const step = undoSteps.at(-1);
+  if (!step)
+    return followsUndo ? showToast(words.t("undo.done"), false) : undefined;
+  showUndo(words, (now) => {
+    const { t, language } = now;
+    const done = language === step.language ? step.done : t("undo.earlier");
+    return {
+      text: followsUndo ? t("undo.next", { done }) : done,
+      isError: false,
+      action: { label: t("undo.action"), run: () => undo(now, step) },
+    };
+  });
+}
+
+async function undo(words: Words, step: UndoStep): Promise<void> {
+  const { before, after } = step;
+  hideUndo();
+  hideToast();
+  const reason = await database
+    .commit(undoing(before, after, settingsOf(before)))
+    .then(
+      () => null,
+      (refusal: Refusal) => refusal.reason,
+    );
+  if (!reason || FINAL.includes(reason))
+    undoSteps.splice(undoSteps.indexOf(step), 1);
+  if (reason === "writeFailed") showToast(words.t("undo.failed"));
+  else if (reason) showRefusal(words, reason);
+  offerLastStep(words, !reason);
+}
+
+/** Says what a stored change did, and offers Undo. Steps of one `run` that follow each other undo as one. */
+export function offerUndo(
   words: Words,
-  text: string,
-  steps: Change[],
+  { before, after }: Commit,
+  done: string,
   run?: string,
 ): void {
-  const { t } = words;
-  async function undo(): Promise<void> {
-    hideToast();
-    const change: Change = (data) =>
-      steps.reduce((result, step) => step(result), data);
-    change.restores = true;
-    try {
-      await database.commit(change);
-      showToast(t("undo.done"), false);
-    } catch (error) {
-      const { reason } = error as Refusal;
-      // The toast holds the only way back, so a failed write must not end the offer.
-      if (reason === "writeFailed") offerUndo(words, t("undo.failed"), steps);
-      else showRefusal(words, reason);
-    }
-  }
-  offerInToast(text, { label: t("undo.action"), run: undo });
-  offer = { toast: useToast.getState(), run, steps };
+  if (areEqual(before, after)) return;
+  const last = undoSteps.at(-1);
+  const continues =
+    run &&
+    last?.run === run &&
+    last.after === before &&
+    useToast.getState().undo;
+  const start = continues ? undoSteps.pop()?.before : null;
+  const { language } = words;
+  undoSteps.push({ before: start ?? before, after, done, language, run });
+  offerLastStep(words, false);
 }
 
-/** As `save`, with a toast that says what was done and offers Undo. Steps of the same `run` undo as one. */
 export async function saveUndoably(
   words: Words,
   change: Change,
   done: string,
   run?: string,
 ): Promise<boolean> {
-  let step: Change = (data) => data;
-  const recorded: Change = (before) => {
-    const after = change(before);
-    step = undoing(before, after, settingsOf(before));
-    return after;
-  };
-  recorded.restores = change.restores;
-  if (!(await save(words, recorded))) return false;
-  const earlier =
-    run && offer?.run === run && offer.toast === useToast.getState()
-      ? offer.steps
-      : [];
-  offerUndo(words, done, [step, ...earlier], run);
-  return true;
+  const commit = await reportOn(words, database.commit(change));
+  if (commit) offerUndo(words, commit, done, run);
+  return commit !== null;
 }
 
 export function confirmDelete(

@@ -2,6 +2,7 @@ import { useDeferredValue, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AddCard } from "components/buttons";
 import { Wrap } from "components/layout";
+import { Reveal, useNewRowId } from "components/page/Reveal";
 import { useWords } from "i18n";
 import type { System } from "sizing";
 import { SystemCard } from "./SystemCard";
@@ -28,12 +29,15 @@ export function SystemList({
     Infinity,
     columns * Math.floor(height / LEAST_ROW_HEIGHT),
   );
+  const newId = useNewRowId(systems);
   const cell = { width: columns > 1 ? "49%" : "100%" } as const;
   return (
     <Wrap gap={0} style={{ rowGap: 12 }}>
       {systems.slice(0, drawn).map(({ id }) => (
         <View key={id} style={cell}>
-          <SystemCard systemId={id} onOpen={onOpen} />
+          <Reveal isNew={id === newId}>
+            <SystemCard systemId={id} onOpen={onOpen} />
+          </Reveal>
         </View>
       ))}
       <View style={cell}>

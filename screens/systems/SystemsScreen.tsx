@@ -5,9 +5,11 @@ import { EmptyState } from "components/EmptyState";
 import { Line, Stack } from "components/layout";
 import { Page } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
+import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
 import { DamageNotice } from "screens/backup/DamageNotice";
 import { useOpenFile } from "screens/backup/openFile";
+import { SecondCopyNotice } from "screens/backup/SecondCopyNotice";
 import { save } from "screens/editing/save";
 import { addPlan, exampleVan, useSettings, useStore } from "store";
 import type { ScreenProps } from "types";
@@ -58,6 +60,11 @@ export function SystemsScreen({
       onPress={() => navigation.navigate("QuickCheck")}
     />
   );
+  const fileHint = (
+    <ThemedText look="caption" tone="muted" centred>
+      {t("backup.saveFirst")}
+    </ThemedText>
+  );
   const start = (
     <>
       <Stack gap={8}>
@@ -68,6 +75,7 @@ export function SystemsScreen({
         <QuietLink label={t("systems.example")} onPress={openExample} />
         <QuietLink label={t("backup.open")} onPress={openFile} />
       </Line>
+      {fileHint}
     </>
   );
 
@@ -78,9 +86,14 @@ export function SystemsScreen({
       footer={systems.length > 0 ? quickCheck : start}
     >
       <Scroll>
+        <SecondCopyNotice />
         <DamageNotice />
         {systems.length > 0 ? (
-          <SystemList systems={systems} onAdd={create} onOpen={openSystem} />
+          <>
+            <SystemList systems={systems} onAdd={create} onOpen={openSystem} />
+            <QuietLink label={t("backup.open")} onPress={openFile} />
+            {fileHint}
+          </>
         ) : (
           <EmptyState
             icon="bolt"

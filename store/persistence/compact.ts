@@ -1,3 +1,4 @@
+import { getOrCompute } from "sizing";
 import type { Collection, Records } from "store/data";
 import { hasFields, type Fields } from "store/equal";
 import { SCHEMAS } from "./schemas";
@@ -34,9 +35,7 @@ export function compactText<Name extends Collection>(
   collection: Name,
   record: Records[Name],
 ): string {
-  const text =
-    texts.get(record) ??
-    JSON.stringify(compactValue(SCHEMAS[collection] as Shape, record));
-  texts.set(record, text);
-  return text;
+  return getOrCompute(texts, record, () =>
+    JSON.stringify(compactValue(SCHEMAS[collection] as Shape, record)),
+  );
 }

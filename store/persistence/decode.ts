@@ -1,6 +1,5 @@
 import { safeParse, type BaseIssue } from "valibot";
 import { mapCollections, type Collection, type Data } from "store/data";
-import { expanderOf } from "./expand";
 import { idOf } from "./format";
 import { migrate, type Envelopes } from "./migrations";
 import { SCHEMAS } from "./schemas";
@@ -19,30 +18,18 @@ export interface Decoded {
 const FIRST_ISSUE_ONLY = { abortEarly: true };
 
 /** Migrates and checks a store or a backup. Unknown fields are dropped, and those left out are filled in. */
-export function decode(
-  stored: Envelopes,
-  { stopsAtFirst = false } = {},
-): Decoded {
+export function decode(stored: Envelopes): Decoded {
   const migrated = migrate(stored);
   const rejects = mapCollections((): Reject[] => []);
   const data = mapCollections((name) => {
-    // An empty store starts without the schemas.
-    if (migrated[name].records.length === 0) return [];
-    const expand = expanderOf(SCHEMAS[name]);
-    const ids = new Set<unknown>();
-    const records: unknown[] = [];
+    const byId = new Map<unknown, unknown>();
     migrated[name].records.forEach((record, index) => {
-      if (stopsAtFirst && rejects[name].length > 0) return;
-      const output = expand(record);
-      if (!output || ids.has(idOf(output))) {
-        const { issues } = safeParse(SCHEMAS[name], record, FIRST_ISSUE_ONLY);
-        rejects[name].push({ index, issue: issues?.[0] });
-        return;
-      }
-      ids.add(idOf(output));
-      records.push(output);
+      const read = safeParse(SCHEMAS[name], record, FIRST_ISSUE_ONLY);
+      const id = idOf(read.output);
+      if (read.success && !byId.has(id)) byId.set(id, read.output);
+      else rejects[name].push({ index, issue: read.issues?.[0] });
     });
-    return records;
+    return [...byId.values()];
   });
   return { data: data as Data, rejects };
 }

@@ -1,13 +1,19 @@
 import fc from "fast-check";
 import { deleteRow, saveRow } from "testing/changes";
 import { addPlan, changePlan, deleteSystem, editSystem } from "store/changes";
-import { importing } from "store/importing";
+import { importing } from "store/backup/importing";
 import { copyOfPlan } from "store/newRecords";
 import { dataOf, planIn, plansIn } from "store/plans";
 import { upholdRules } from "store/rules";
 import { undoing } from "store/undo";
 import { SEEDED } from "testing/arbitraries";
-import { afterRestart, FORMAT_1, openArchive } from "testing/archives";
+import {
+  afterRestart,
+  entriesOf,
+  FORMAT_1,
+  openDatabase,
+} from "testing/databases";
+import formatTwo from "testing/fixtures/store-v2.json";
 import { createMemoryStorage } from "testing/memoryStorage";
 import { planOf } from "testing/plans";
 
@@ -68,7 +74,7 @@ const STEPS = {
 };
 
 const sequences = fc.record({
-  start: fc.constantFrom([], FORMAT_1),
+  start: fc.constantFrom([], FORMAT_1, entriesOf(formatTwo)),
   steps: fc.array(
     fc.tuple(
       fc.constantFrom(...Object.keys(STEPS), "anyShape", "undo"),
@@ -79,7 +85,7 @@ const sequences = fc.record({
 });
 
 /** The order of rows matters within a system only. */
-const essence = (data) =>
+const summaryOf = (data) =>
   JSON.stringify([[...plansIn(data).values()], data.settings], FIELDS);
 const FIELDS = [
   ...["system", "loads", "batteries", "chargers", "id", "name", "voltage"],
@@ -103,12 +109,12 @@ async function run({ start, steps }, fault, faultyWrite) {
   const storage = createMemoryStorage(start);
   let writes = 0;
   storage.failWrite = () => FAULTS[fault](writes++ - faultyWrite);
-  const archive = await openArchive(storage);
+  const database = await openDatabase(storage);
 
-  let last = { before: archive.state().data, after: archive.state().data };
-  let allowed = [essence(last.after)];
+  let last = { before: database.state().data, after: database.state().data };
+  let allowed = [summaryOf(last.after)];
   for (const [n, [name, shape]] of steps.entries()) {
-    const before = archive.state().data;
+    const before = database.state().data;
     const plan = planIn(
       before,
       before.systems[shape % before.systems.length]?.id,
@@ -120,25 +126,30 @@ async function run({ start, steps }, fault, faultyWrite) {
       last,
     );
     const wanted = change(before);
-    const refusal = await archive.commit(() => wanted).catch((error) => error);
-    const after = archive.state().data;
+    const refusal = await database
+      .commit(() => wanted)
+      .then(
+        () => null,
+        (error) => error,
+      );
+    const after = database.state().data;
     if (!refusal) {
       last = { before, after };
-      allowed = [essence(after)];
+      allowed = [summaryOf(after)];
     } else if (refusal.reason !== "writeFailed" || after !== before)
       throw new Error(`${name} was refused as ${refusal.reason}`);
     // A write that was reported as failed and landed anyway may show its change, but only whole.
     else if (fault.startsWith("landedThen"))
-      allowed.push(essence(upholdRules(before, wanted)));
+      allowed.push(summaryOf(upholdRules(before, wanted)));
   }
 
   const restarted = await afterRestart(storage);
   if (
-    !allowed.includes(essence(restarted.data)) ||
+    !allowed.includes(summaryOf(restarted.data)) ||
     restarted.damaged.length > 0
   )
     throw new Error(
-      `${fault} at write ${faultyWrite}:\n${essence(restarted.data)}\n${allowed.join("\n")}`,
+      `${fault} at write ${faultyWrite}:\n${summaryOf(restarted.data)}\n${allowed.join("\n")}`,
     );
   return writes;
 }

@@ -1,17 +1,36 @@
 import { is } from "valibot";
-import type { Collection, Records, RowCollection } from "store/data";
+import {
+  COLLECTIONS,
+  ROW_COLLECTIONS,
+  type Collection,
+  type Records,
+  type RowCollection,
+} from "store/data";
 import { hasFields } from "store/equal";
 import { Refusal } from "store/refusal";
 import { compactText } from "./compact";
 import { SCHEMAS } from "./schemas";
 
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 /** Android accepts a value over 2 MiB and then cannot read it back. */
-export const MAX_READABLE_BYTES = 2_090_000;
-/** Adding stops earlier, which leaves room to edit what is there. */
-export const MAX_VALUE_BYTES = 2_000_000;
+export const MAX_VALUE_BYTES = 2_090_000;
+
+/** The systems are written last, because they say which row keys must exist. */
+export const ROWS_FIRST = [...ROW_COLLECTIONS, "settings", "systems"] as const;
 
 export const keyOf = (name: Collection | "journal"): string => `wiring.${name}`;
+
+/** Ends the set-aside key of a collection whose own key was missing. */
+export const MISSING = "missing";
+
+export const setAsideKeyOf = (
+  name: Collection,
+  ending: string | number,
+): string => `wiring.setAside.${name}.${ending}`;
+
+/** Undefined for any other key. */
+export const collectionOfSetAside = (key: string): Collection | undefined =>
+  COLLECTIONS.find((name) => key.startsWith(setAsideKeyOf(name, "")));
 
 /** One key's text, before its records are migrated and checked. */
 export interface Envelope {
@@ -20,6 +39,11 @@ export interface Envelope {
   /** On the systems: the row keys that were not there yet, and so are not lost. */
   without?: unknown;
 }
+
+export const EMPTY_ENVELOPE: Envelope = {
+  version: FORMAT_VERSION,
+  records: [],
+};
 
 export function parseJson(text: string): unknown {
   try {
@@ -44,7 +68,7 @@ export function envelopeIn(
   const { version, records, without } = found;
   if (isNewer(version)) return "newer";
   return isKnownVersion(version) && Array.isArray(records)
-    ? { version, records, without }
+    ? { version, without, records }
     : "broken";
 }
 
@@ -57,9 +81,9 @@ export const isUpToDate = (text: string | null): boolean =>
 export const bytesIn = (text: string): number =>
   new TextEncoder().encode(text).length;
 
-export function checkSize(text: string, mostBytes: number): void {
+export function checkSize(text: string): void {
   // A code unit takes three bytes at most, so most texts need no counting.
-  if (text.length * 3 > mostBytes && bytesIn(text) > mostBytes)
+  if (text.length * 3 > MAX_VALUE_BYTES && bytesIn(text) > MAX_VALUE_BYTES)
     throw new Refusal("storeFull");
 }
 
@@ -69,7 +93,6 @@ export function encode<Name extends Collection>(
   records: readonly Records[Name][],
   before: readonly Records[Name][],
   without: readonly RowCollection[] = [],
-  restores = false,
 ): string {
   const known = new Set(before);
   const ids = new Set(records.map(idOf));
@@ -83,9 +106,7 @@ export function encode<Name extends Collection>(
     without.length > 0 ? `"without":${JSON.stringify(without)},` : "";
   const list = records.map((record) => compactText(collection, record));
   const text = `${OPENING}${excuse}"records":[${list.join()}]}`;
-  // An empty store takes back whatever a full one held.
-  const adds = !restores && before.length > 0 && records.length > before.length;
-  checkSize(text, adds ? MAX_VALUE_BYTES : MAX_READABLE_BYTES);
+  checkSize(text);
   return text;
 }
 

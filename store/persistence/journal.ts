@@ -1,36 +1,44 @@
-import { safeParse } from "valibot";
+import {
+  array,
+  number,
+  object,
+  picklist,
+  safeParse,
+  string,
+  tuple,
+  unknown,
+} from "valibot";
+import { groupBy } from "sizing";
 import { COLLECTIONS, type Collection, type Data } from "store/data";
 import { hasFields, holdSame } from "store/equal";
-import { groupBy } from "sizing";
 import { compactText } from "./compact";
 import { envelopeIn, FORMAT_VERSION, isNewer, parseJson } from "./format";
-import { JOURNAL } from "./journalSchema";
-import type { Texts, Write } from "./ledger";
+import type { Texts, Write } from "./keyWriter";
 
 /** The system that a record is or belongs to. The settings have none. */
-const ownerOf = (record: unknown): string =>
+const systemOf = (record: unknown): string =>
   hasFields(record) ? String(record.systemId ?? record.id ?? "") : "";
 
-/** The systems whose records differ between two states of a collection. */
-export function touchedOwners(
+/** The ids of the systems whose records differ between two states of a collection. */
+export function touchedSystems(
   before: readonly object[],
   after: readonly object[],
 ): string[] {
   if (before === after) return [];
-  const [was, is] = [groupBy(before, ownerOf), groupBy(after, ownerOf)];
+  const [was, is] = [groupBy(before, systemOf), groupBy(after, systemOf)];
   return [...new Set([...was.keys(), ...is.keys()])].filter(
-    (owner) => !holdSame(was.get(owner) ?? [], is.get(owner) ?? []),
+    (id) => !holdSame(was.get(id) ?? [], is.get(id) ?? []),
   );
 }
 
-/** What it takes to get from `after` back to `before`. Its size follows the change, not the store. */
+/** For each key that a change writes: the systems it touches there, and their old records with their places. */
 export function journalText(before: Data, after: Data): string {
   const entries = COLLECTIONS.flatMap((collection: Collection) => {
-    const owners = touchedOwners(before[collection], after[collection]);
+    const owners = touchedSystems(before[collection], after[collection]);
     if (owners.length === 0) return [];
     const touched = new Set(owners);
     const old = before[collection].flatMap((record, place) =>
-      touched.has(ownerOf(record))
+      touched.has(systemOf(record))
         ? [[place, parseJson(compactText(collection, record))]]
         : [],
     );
@@ -39,27 +47,32 @@ export function journalText(before: Data, after: Data): string {
   return JSON.stringify({ version: FORMAT_VERSION, entries });
 }
 
-/** The writes that take back a change that was cut off. They are right for a key whether or not it was written. */
-export function rollbackIn(
-  texts: Texts,
-): Write[] | "none" | "broken" | "newer" {
+/** The writes that revert a change that was cut off. They are right for a key whether or not it was written. */
+export function revertsIn(texts: Texts): Write[] | "none" | "broken" | "newer" {
   if (!texts.journal?.trim()) return "none";
   const found = parseJson(texts.journal);
   if (hasFields(found) && isNewer(found.version)) return "newer";
-  const journal = safeParse(JOURNAL, found);
+  const entry = object({
+    collection: picklist(COLLECTIONS),
+    owners: array(string()),
+    old: array(tuple([number(), unknown()])),
+  });
+  const journal = safeParse(
+    object({ version: picklist([2, FORMAT_VERSION]), entries: array(entry) }),
+    found,
+  );
   if (!journal.success) return "broken";
 
-  return journal.output.entries.flatMap(({ collection, owners, old }) => {
+  const { version, entries } = journal.output;
+  return entries.flatMap(({ collection, owners, old }) => {
     const envelope = envelopeIn(texts[collection]);
-    // A key that is absent, or still in an older format, was not reached.
-    if (typeof envelope === "string" || envelope.version !== FORMAT_VERSION)
-      return [];
+    // A key that is absent, or in an older format than the journal, was not reached.
+    if (typeof envelope === "string" || envelope.version !== version) return [];
     const touched = new Set(owners);
     const records = envelope.records.filter(
-      (record) => !touched.has(ownerOf(record)),
+      (record) => !touched.has(systemOf(record)),
     );
     for (const [place, record] of old) records.splice(place, 0, record);
-    const { version, without } = envelope;
-    return [[collection, JSON.stringify({ version, without, records })]];
+    return [[collection, JSON.stringify({ ...envelope, records })]];
   });
 }

@@ -8,13 +8,13 @@ import {
   entriesOf,
   fillUp,
   FORMAT_1,
-  openArchive,
-} from "testing/archives";
+  openDatabase,
+} from "testing/databases";
 import formatOne from "testing/fixtures/store-v1.json";
 import formatTwo from "testing/fixtures/store-v2.json";
 import formatTwoOpened from "testing/fixtures/store-v2-opened.json";
 import { createMemoryStorage } from "testing/memoryStorage";
-import { keyOf, MAX_VALUE_BYTES } from "./format";
+import { keyOf } from "./format";
 
 const recordsOf = (name) => formatOne[keyOf(name)].records;
 const withRecords = (lists) =>
@@ -32,7 +32,7 @@ const versionsIn = (storage) =>
 
 test("a store of format 1 opens whole, with every value it had", async () => {
   const storage = createMemoryStorage(FORMAT_1);
-  const { phase, damaged, data } = (await openArchive(storage)).state();
+  const { phase, damaged, data } = (await openDatabase(storage)).state();
   expect({ phase, damaged }).toEqual({ phase: "ready", damaged: [] });
   for (const name of COLLECTIONS)
     expect(data[name]).toMatchObject(
@@ -52,7 +52,7 @@ test("a store of format 1 opens whole, with every value it had", async () => {
     evaluate(planIn(data, "boat")).circuits["boat-l0"].chosenSize.label,
   ).toBe("4 AWG");
 
-  expect(versionsIn(storage)).toEqual([2, 2, 2, 2, 2]);
+  expect(versionsIn(storage)).toEqual([3, 3, 3, 3, 3]);
   expect((await afterRestart(storage)).data).toEqual(data);
 });
 
@@ -72,13 +72,59 @@ test("chargers of format 1 stay on the battery with no length", async () => {
   ]);
 });
 
-test("a store of format 2 opens as it did on the day of its release, and is written back unchanged", async () => {
+test("a store of format 2 opens as it did on the day of its release, and only loads with a maker's fuse gain their voltage", async () => {
   const storage = createMemoryStorage(entriesOf(formatTwo));
-  const { state, commit } = await openArchive(storage);
+  const { state } = await openDatabase(storage);
   expect(state()).toMatchObject({ damaged: [], data: formatTwoOpened });
-  await commit((data) => JSON.parse(JSON.stringify(data)));
-  for (const [key, value] of Object.entries(formatTwo))
-    expect(JSON.parse(storage.values.get(key)).records).toEqual(value.records);
+  const { voltage } = formatTwoOpened.systems[0];
+  for (const [key, { records }] of Object.entries(formatTwo))
+    expect(JSON.parse(storage.values.get(key))).toEqual({
+      version: 3,
+      records: records.map((record) =>
+        key === keyOf("loads") && record.makerFuseA
+          ? { ...record, madeForV: voltage }
+          : record,
+      ),
+    });
+  expect(state().data.loads.map((load) => load.madeForV)).toContain(voltage);
+});
+
+test("a maker's fuse takes its own system's voltage, and one whose system is unreadable marks no other", async () => {
+  const [system] = recordsOf("systems");
+  const voltages = [12, 48, 13];
+  const { data } = await afterRestart(
+    withRecords({
+      systems: voltages.map((voltage) => ({
+        ...system,
+        id: `s${voltage}`,
+        voltage,
+      })),
+      loads: voltages.map((voltage) => ({
+        ...recordsOf("loads")[0],
+        id: `l${voltage}`,
+        systemId: `s${voltage}`,
+        makerFuseA: 15,
+      })),
+    }),
+  );
+  expect(data.loads.map((load) => load.madeForV)).toEqual([12, 48]);
+  expect(data.systems.map((each) => each.incomplete)).toEqual([false, false]);
+});
+
+test("a change that 1.1.0 left cut off is reverted by its format 2 journal", async () => {
+  const whole = await afterRestart(createMemoryStorage(entriesOf(formatTwo)));
+  const { records } = formatTwo[keyOf("loads")];
+  const owners = [...new Set(records.map((load) => load.systemId))];
+  const old = records.map((load, place) => [place, load]);
+  const cutOff = entriesOf({
+    ...formatTwo,
+    [keyOf("loads")]: { version: 2, records: records.slice(1) },
+    [keyOf("journal")]: {
+      version: 2,
+      entries: [{ collection: "loads", owners, old }],
+    },
+  });
+  expect(await afterRestart(createMemoryStorage(cutOff))).toEqual(whole);
 });
 
 test.each([
@@ -96,10 +142,10 @@ test.each([
         const storage = createMemoryStorage(entries);
         let writes = 0;
         storage.failWrite = () => fails(writes++) && "before";
-        expect((await openArchive(storage)).state()).toEqual(whole);
+        expect((await openDatabase(storage)).state()).toEqual(whole);
         storage.failWrite = () => false;
-        expect((await openArchive(storage)).state()).toEqual(whole);
-        expect(versionsIn(storage)).toEqual([2, 2, 2, 2, 2]);
+        expect((await openDatabase(storage)).state()).toEqual(whole);
+        expect(versionsIn(storage)).toEqual([3, 3, 3, 3, 3]);
       }
     }
   },
@@ -114,14 +160,14 @@ test("a key whose migration does not fit stays in format 1, blocks nothing, and 
   }));
   const storage = withRecords({ chargers });
   fillUp(storage);
-  const { commit, state } = await openArchive(storage);
+  const { commit, state } = await openDatabase(storage);
   await commit(deleteRow("batteries", "boat-b0"));
-  expect(versionsIn(storage)).toEqual([2, 2, 2, 1, 2]);
+  expect(versionsIn(storage)).toEqual([3, 3, 3, 1, 3]);
   expect((await afterRestart(storage)).data).toEqual(state().data);
 
   storage.capacity = Infinity;
   await commit(deleteRow("loads", "boat-l0"));
-  expect(versionsIn(storage)).toEqual([2, 2, 2, 2, 2]);
+  expect(versionsIn(storage)).toEqual([3, 3, 3, 3, 3]);
 });
 
 test("a format 1 store at its limit of 4,100 loads opens whole on a full device, and can be edited and deleted from", async () => {
@@ -140,12 +186,10 @@ test("a format 1 store at its limit of 4,100 loads opens whole on a full device,
     lengthOneWayM: 10 / 3,
   }));
   const storage = withRecords({ systems, loads, batteries: [], chargers: [] });
-  expect(storage.values.get(keyOf("loads")).length).toBeGreaterThan(
-    0.95 * MAX_VALUE_BYTES,
-  );
+  expect(storage.values.get(keyOf("loads")).length).toBeGreaterThan(1_900_000);
   fillUp(storage);
 
-  const { commit, state } = await openArchive(storage);
+  const { commit, state } = await openDatabase(storage);
   expect(state().data.loads).toHaveLength(4100);
   await commit(saveRow("loads", { ...state().data.loads[7], peakW: 900 }));
   await commit(editSystem(idOf(3), { voltage: 24 }));

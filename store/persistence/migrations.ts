@@ -4,10 +4,7 @@ import { FORMAT_VERSION, type Envelope } from "./format";
 
 export type Envelopes = Record<Collection, Envelope>;
 
-/** Brings the records of one format to the next. `all` is for a step that needs another collection. */
-type Step = Partial<
-  Record<Collection, (record: Fields, all: Envelopes) => Fields>
->;
+type Step = (record: Fields) => Fields;
 
 const FEEDS = new Map<unknown, string>([
   [true, "battery"],
@@ -15,8 +12,11 @@ const FEEDS = new Map<unknown, string>([
 ]);
 
 /** By the format they start from. They spell out their values, so that today's defaults cannot alter old data. */
-const STEPS: Record<number, Step> = {
-  1: {
+const STEPS: Record<
+  number,
+  (all: Envelopes) => Partial<Record<Collection, Step>>
+> = {
+  1: () => ({
     systems: (system) => ({ ...system, blocks: [] }),
     loads: (load) => ({ ...load, feed: FEEDS.get(load.ownFeed) ?? null }),
     // Format 1 showed every charger on the battery, with no length.
@@ -29,6 +29,23 @@ const STEPS: Record<number, Step> = {
       }),
       ...(charger.type === "dcdc" && { supply: { voltage: 12 } }),
     }),
+  }),
+  // A maker's fuse holds for one voltage only. A system that cannot be read has none to give.
+  2: ({ systems }) => {
+    const voltages = new Map(
+      systems.records
+        .filter(hasFields)
+        .map(({ id, voltage }) => [
+          id,
+          [12, 24, 48].find((each) => each === voltage),
+        ]),
+    );
+    return {
+      loads: (load) =>
+        load.makerFuseA && load.kind !== "appliance"
+          ? { madeForV: voltages.get(load.systemId) ?? null, ...load }
+          : load,
+    };
   },
 };
 
@@ -36,12 +53,12 @@ const STEPS: Record<number, Step> = {
 export function migrate(stored: Envelopes): Envelopes {
   let all = stored;
   for (let version = 1; version < FORMAT_VERSION; version++) {
-    const earlier = all;
+    const steps = STEPS[version]?.(all);
     for (const name of COLLECTIONS) {
-      if (earlier[name].version !== version) continue;
-      const step = STEPS[version]?.[name];
-      const records = earlier[name].records.map((record) =>
-        step && hasFields(record) ? step(record, earlier) : record,
+      if (all[name].version !== version) continue;
+      const step = steps?.[name];
+      const records = all[name].records.map((record) =>
+        step && hasFields(record) ? step(record) : record,
       );
       all = { ...all, [name]: { version: version + 1, records } };
     }

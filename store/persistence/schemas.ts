@@ -2,6 +2,7 @@ import {
   type GenericSchema,
   array,
   boolean,
+  check,
   custom,
   maxLength,
   nullable,
@@ -22,6 +23,7 @@ import {
   LENGTH_UNITS,
   LOAD_KINDS,
   MAX_NOTE_LENGTH,
+  panelFaultOf,
   RANGES,
   ROUTINGS,
   SUPPLY_VOLTAGES,
@@ -40,7 +42,7 @@ const within = (range: Range): GenericSchema<number> =>
 
 /*
  * A field with a default here is left out of the stored text when it has that value. These
- * defaults are part of format 2, whatever new records start with: changing one needs a migration.
+ * defaults are part of the format, whatever new records start with: changing one needs a migration.
  */
 const orNull = <Value>(
   schema: GenericSchema<unknown, Value>,
@@ -155,18 +157,21 @@ export const SCHEMAS: {
     ...hours,
     panelW: orNull(within(RANGES.powerW)),
     array: orNull(
-      object({
-        ...cable,
-        unitW: within(RANGES.powerW),
-        vocV: within(RANGES.panelV),
-        iscA: within(RANGES.panelA),
-        seriesFuseA: orNull(within(RANGES.currentA)),
-        series: within(RANGES.count),
-        strings: within(RANGES.count),
-        coldestC: within(RANGES.arrayColdestC),
-        maxInputV: within(RANGES.controllerV),
-        maxInputA: orNull(within(RANGES.currentA)),
-      }),
+      pipe(
+        object({
+          ...cable,
+          unitW: within(RANGES.powerW),
+          vocV: within(RANGES.panelV),
+          iscA: within(RANGES.panelA),
+          seriesFuseA: orNull(within(RANGES.currentA)),
+          series: within(RANGES.count),
+          strings: within(RANGES.count),
+          coldestC: within(RANGES.arrayColdestC),
+          maxInputV: within(RANGES.controllerV),
+          maxInputA: orNull(within(RANGES.currentA)),
+        }),
+        check((panel) => panelFaultOf(panel) === null),
+      ),
     ),
     limited: flag,
     feed: optional(string(), "bus"),

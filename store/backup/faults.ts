@@ -2,9 +2,9 @@ import { getDotPath } from "valibot";
 import type { Collection } from "store/data";
 import { hasFields, type Fields } from "store/equal";
 import type { Limit } from "store/rules";
-import { BACKUP_MARK } from "./backup";
-import type { Reject } from "./decode";
-import type { Envelopes } from "./migrations";
+import { BACKUP_MARK } from "./backupText";
+import type { Reject } from "store/persistence/decode";
+import type { Envelopes } from "store/persistence/migrations";
 
 /** Which record of a file, as far as it can be told. */
 export interface Place {
@@ -19,6 +19,7 @@ export type Fault =
   | {
       code:
         | "unreadable"
+        | "storeUnreadable"
         | "tooLarge"
         | "empty"
         | "pdf"
@@ -31,15 +32,26 @@ export type Fault =
     }
   | { code: "missing"; field: string; place?: Place }
   | { code: "badValue"; field: string; value: unknown; place?: Place }
-  | { code: "notARecord" | "repeated" | "noSystem"; place: Place }
+  | {
+      code:
+        | "notARecord"
+        | "repeated"
+        | "noSystem"
+        | "feedsInCircle"
+        | "notOnePanel";
+      place: Place;
+    }
   | { code: Limit; count: number; max: number; place: Place };
+
+/** An RTF letter opens with a brace too, but not with a quoted key. */
+const OPENS_AN_OBJECT = /^\{\s*("|$)/;
 
 export function whyNotJson(text: string): Fault {
   if (text === "") return { code: "empty" };
   if (text.startsWith("%PDF")) return { code: "pdf" };
   // UTF-16, read as UTF-8.
   if (text.includes([...BACKUP_MARK].join("\0"))) return { code: "encoding" };
-  return { code: text.startsWith("{") ? "cutOff" : "otherFile" };
+  return { code: OPENS_AN_OBJECT.test(text) ? "cutOff" : "otherFile" };
 }
 
 export const faultIn = (field: string, value: unknown, place?: Place): Fault =>
@@ -47,17 +59,17 @@ export const faultIn = (field: string, value: unknown, place?: Place): Fault =>
     ? { code: "missing", field, place }
     : { code: "badValue", field, value, place };
 
+export const fieldsOf = (record: unknown): Fields =>
+  hasFields(record) ? record : {};
+
+export const textOf = (value: unknown): string | undefined =>
+  typeof value === "string" ? value : undefined;
+
 export function placeOf(
   stored: Envelopes,
   collection: Collection,
   index: number,
 ): Place {
-  const fieldsOf = (record: unknown): Fields =>
-    hasFields(record) ? record : {};
-  const nameOf = (record: unknown): string | undefined => {
-    const { name } = fieldsOf(record);
-    return typeof name === "string" ? name : undefined;
-  };
   const record = stored[collection].records[index];
   const { systemId } = fieldsOf(record);
   const system = stored.systems.records.find(
@@ -66,14 +78,16 @@ export function placeOf(
   return {
     collection,
     number: index + 1,
-    name: nameOf(record),
-    systemName: nameOf(system),
+    name: textOf(fieldsOf(record).name),
+    systemName: textOf(fieldsOf(system).name),
   };
 }
 
 export function faultOf({ issue }: Reject, place: Place): Fault {
   if (!issue) return { code: "repeated", place };
   const field = getDotPath(issue);
+  if (field === "array" && issue.type === "check")
+    return { code: "notOnePanel", place };
   return field
     ? faultIn(field, issue.input, place)
     : { code: "notARecord", place };

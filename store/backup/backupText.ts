@@ -1,6 +1,6 @@
 import { COLLECTIONS, type Collection, type Data } from "store/data";
-import { compactText } from "./compact";
-import { FORMAT_VERSION } from "./format";
+import { compactText } from "store/persistence/compact";
+import { FORMAT_VERSION } from "store/persistence/format";
 
 /** Tells a backup from any other JSON. */
 export const BACKUP_MARK = "low-voltage-wiring-calculator";

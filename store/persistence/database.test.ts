@@ -4,12 +4,12 @@ import { COLLECTIONS } from "store/data";
 import { planIn } from "store/plans";
 import {
   afterRestart,
-  archiveAfter,
+  databaseAfter,
   fillUp,
   FORMAT_1,
-  openArchive,
+  openDatabase,
   reasonOf,
-} from "testing/archives";
+} from "testing/databases";
 import { createMemoryStorage } from "testing/memoryStorage";
 import { planOf } from "testing/plans";
 import { keyOf, MAX_VALUE_BYTES } from "./format";
@@ -29,26 +29,29 @@ const deleteBatteries = (systemId) =>
   }));
 
 test("a failed write is refused and changes no state", async () => {
-  const { commit, data, storage } = await archiveAfter();
+  const { commit, data, storage } = await databaseAfter();
   storage.failWrite = () => "before";
   expect(await reasonOf(commit(addPlan(VAN)))).toBe("writeFailed");
   expect(data().systems).toEqual([]);
 });
 
-test("opening an empty or a tidy store writes nothing, and a change to one collection writes once", async () => {
-  const { storage, commit } = await archiveAfter();
+test("opening an empty or a tidy store writes nothing, and deleting a load writes the loads and then the date, with no journal", async () => {
+  const { storage, commit } = await databaseAfter();
   expect(storage.values.size).toBe(0);
   await commit(addPlan(VAN));
   storage.failWrite = jest.fn(() => false);
-  const reopened = await openArchive(storage);
+  const reopened = await openDatabase(storage);
   await reopened.commit(deleteRow("loads", "s-l0"));
-  expect(storage.failWrite.mock.calls).toEqual([["wiring.loads"]]);
+  expect(storage.failWrite.mock.calls).toEqual([
+    ["wiring.loads"],
+    ["wiring.systems"],
+  ]);
 });
 
 test.each(["loads", "chargers"])(
   "deleting a load and a charger while the %s cannot be written is refused, and both stay",
   async (name) => {
-    const { commit, storage } = await archiveAfter(addPlan(VAN));
+    const { commit, storage } = await databaseAfter(addPlan(VAN));
     storage.failWrite = (key) => key === keyOf(name) && "before";
     const change = changePlan("s", (plan) => ({
       ...plan,
@@ -60,25 +63,56 @@ test.each(["loads", "chargers"])(
   },
 );
 
+test("a load is saved even where its system's date cannot be, which follows with the next change", async () => {
+  const { commit, storage, data } = await databaseAfter(addPlan(VAN));
+  storage.failWrite = (key) => key === keyOf("systems") && "before";
+  await commit(deleteRow("loads", "s-l0"));
+  expect((await afterRestart(storage)).data.loads).toHaveLength(1);
+  storage.failWrite = () => false;
+  await commit((same) => same);
+  expect((await afterRestart(storage)).data).toEqual(data());
+});
+
+test("adding a load and renaming the system, refused while the loads are still in format 1, leaves no load behind", async () => {
+  const storage = createMemoryStorage(FORMAT_1);
+  storage.failWrite = () => "before";
+  const { commit, state } = await openDatabase(storage);
+  const before = state().data;
+  // The first write of the loads is the only one that works.
+  let isFirst = true;
+  storage.failWrite = (key) => {
+    const works = isFirst && key === keyOf("loads");
+    if (works) isFirst = false;
+    return !works && "before";
+  };
+  const change = changePlan("boat", (plan) => ({
+    ...plan,
+    system: { ...plan.system, name: "x".repeat(60) },
+    loads: [...plan.loads, { ...plan.loads[0], id: "added" }],
+  }));
+  expect(await reasonOf(commit(change))).toBe("writeFailed");
+  expect((await afterRestart(storage)).data).toEqual(before);
+});
+
 test("a deleted system leaves none of its rows in storage", async () => {
   const storage = createMemoryStorage(FORMAT_1);
-  await (await openArchive(storage)).commit(deleteSystem("boat"));
+  await (await openDatabase(storage)).commit(deleteSystem("boat"));
   expect(everythingIn(storage)).not.toContain('"boat');
 });
 
 describe("rows left by a cut-off delete", () => {
   async function cutOff() {
-    const archive = await archiveAfter(addPlan(VAN));
-    archive.storage.failWrite = (key) => key !== keyOf("systems") && "before";
-    await archive.commit(deleteSystem("s"));
-    archive.storage.failWrite = () => false;
-    expect(everythingIn(archive.storage)).toContain("s-l0");
-    return archive;
+    const database = await databaseAfter(addPlan(VAN));
+    database.storage.failWrite = (key) => key !== keyOf("systems") && "before";
+    await database.commit(deleteSystem("s"));
+    database.storage.failWrite = () => false;
+    expect(everythingIn(database.storage)).toContain("s-l0");
+    return database;
   }
 
   test("are swept at the next start", async () => {
     const { storage } = await cutOff();
-    expect((await openArchive(storage)).state().damaged).toEqual([]);
+    expect((await openDatabase(storage)).state().damaged).toEqual([]);
     expect(everythingIn(storage)).not.toContain("s-l0");
   });
 
@@ -95,7 +129,7 @@ describe("rows left by a cut-off delete", () => {
 });
 
 test("two saves at once both land, and the same save twice lands once", async () => {
-  const { commit, storage } = await archiveAfter();
+  const { commit, storage } = await databaseAfter();
   const [a, b] = ["a", "b"].map((id) =>
     saveRow("loads", { ...VAN.loads[0], id }),
   );
@@ -109,8 +143,8 @@ test("two copies of the app on one storage keep each other's changes", async () 
   const storage = createMemoryStorage(FORMAT_1);
   storage.shared = { exclusively: (task) => task(), onOutsideWrite: () => {} };
   const [first, second] = [
-    await openArchive(storage),
-    await openArchive(storage),
+    await openDatabase(storage),
+    await openDatabase(storage),
   ];
   await first.commit(addPlan(VAN));
   await second.commit(deleteSystem("boat"));
@@ -132,13 +166,13 @@ test.each([
 ])(
   "%s, which could not be read back, is never written",
   async (_what, change) => {
-    const { commit } = await archiveAfter(addPlan(VAN));
+    const { commit } = await databaseAfter(addPlan(VAN));
     expect(await reasonOf(commit(change))).toBe("invalid");
   },
 );
 
 test("the store holds 3,000 of the longest loads, then refuses more, and editing and deleting still work", async () => {
-  const { commit, data, storage } = await archiveAfter();
+  const { commit, data, storage } = await databaseAfter();
   storage.capacity = 6_000_000;
   const load = {
     name: "ü".repeat(60),
@@ -195,7 +229,7 @@ describe("on a full device", () => {
       })),
     ],
   ])("deleting %s works", async (_what, change) => {
-    const { commit, data, storage } = await archiveAfter(addPlan(crowded));
+    const { commit, data, storage } = await databaseAfter(addPlan(crowded));
     const before = data();
     fillUp(storage);
     await commit(change);
@@ -204,10 +238,10 @@ describe("on a full device", () => {
   });
 
   test("deleting the last battery works where there has never been room for the reserve", async () => {
-    const { storage } = await archiveAfter(addPlan(VAN));
+    const { storage } = await databaseAfter(addPlan(VAN));
     storage.values.delete(keyOf("journal"));
     fillUp(storage);
-    await (await openArchive(storage)).commit(deleteBatteries("s"));
+    await (await openDatabase(storage)).commit(deleteBatteries("s"));
     expect((await afterRestart(storage)).data).toMatchObject({
       systems: [{ bankPlan: { chemistry: "lifepo4" } }],
       batteries: [],
@@ -215,7 +249,7 @@ describe("on a full device", () => {
   });
 
   test("a new system that half fits is refused, leaves nothing, and blocks no deletion", async () => {
-    const { commit, storage } = await archiveAfter(addPlan(VAN));
+    const { commit, storage } = await databaseAfter(addPlan(VAN));
     const before = new Map(storage.values);
     storage.capacity = storage.used() + 1000;
     const other = planOf({
@@ -235,10 +269,10 @@ describe.each([...COLLECTIONS, "journal"])("the %s key", (name) => {
   test("from a newer version stops every write", async () => {
     const storage = createMemoryStorage([
       ...FORMAT_1,
-      [key, '{"version":3,"rows":{}}'],
+      [key, '{"version":4,"rows":{}}'],
     ]);
     const before = [...storage.values];
-    const { state, commit } = await openArchive(storage);
+    const { state, commit } = await openDatabase(storage);
     expect(state().phase).toBe("newer");
     expect(await reasonOf(commit(addPlan(VAN)))).toBe("locked");
     expect([...storage.values]).toEqual(before);
@@ -247,7 +281,7 @@ describe.each([...COLLECTIONS, "journal"])("the %s key", (name) => {
   test("failing to read stops every write until a second try succeeds", async () => {
     const storage = createMemoryStorage(FORMAT_1);
     storage.failRead = (read) => read === key;
-    const { state, commit, open } = await openArchive(storage);
+    const { state, commit, open } = await openDatabase(storage);
     expect(state().phase).toBe("unreadable");
     expect(await reasonOf(commit(addPlan(VAN)))).toBe("locked");
     expect([...storage.values]).toEqual(FORMAT_1);

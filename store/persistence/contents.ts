@@ -8,28 +8,26 @@ import {
 } from "store/data";
 import { hasFields } from "store/equal";
 import { decode } from "./decode";
-import { envelopeIn, FORMAT_VERSION, type Envelope } from "./format";
-import type { Texts } from "./ledger";
+import { EMPTY_ENVELOPE, envelopeIn, type Envelope } from "./format";
+import type { Texts } from "./keyWriter";
 
 /** What the stored texts hold. */
-export interface Snapshot {
+export interface Contents {
   data: Data;
   /** Keys that are lost, or that hold something which `data` lacks. Writing one would hide that. */
-  atRisk: Set<Collection>;
-  /** What those keys hold beyond `data`. */
-  unreadable: Map<Collection, string>;
-  /** Keys holding rows of a system that was deleted or never finished. */
-  toSweep: Set<Collection>;
+  damagedKeys: Set<Collection>;
+  /** What those keys hold beyond `data`. Null for a key that is missing. */
+  unreadable: Map<Collection, string | null>;
+  /** Keys that lag behind `data` without harm: they hold a deleted system's rows, or a system's older date. */
+  staleKeys: Set<Collection>;
 }
 
-/** What is known beside the collections' own texts. */
-export interface Doubts {
+/** What the journal and the set-aside keys tell. */
+export interface OtherKeys {
   /** A change may have been cut off, and cannot be taken back. */
   hasBrokenJournal: boolean;
   hasRowsSetAside: boolean;
 }
-
-const EMPTY: Envelope = { version: FORMAT_VERSION, records: [] };
 
 const systemIdOf = (row: unknown): unknown =>
   hasFields(row) ? row.systemId : undefined;
@@ -42,11 +40,11 @@ const expects = (
   version > 1 && !(Array.isArray(without) && without.includes(name));
 
 /** Null where a newer version has written. */
-export function snapshotOf(texts: Texts, doubts: Doubts): Snapshot | null {
+export function contentsOf(texts: Texts, others: OtherKeys): Contents | null {
   const found = mapCollections((name) => envelopeIn(texts[name]));
   if (Object.values(found).includes("newer")) return null;
   const stored = mapCollections((name) =>
-    typeof found[name] === "string" ? EMPTY : found[name],
+    typeof found[name] === "string" ? EMPTY_ENVELOPE : found[name],
   );
   const { data, rejects } = decode(stored);
 
@@ -56,22 +54,23 @@ export function snapshotOf(texts: Texts, doubts: Doubts): Snapshot | null {
   const systemIds = new Set<unknown>(data.systems.map(({ id }) => id));
   const isOwned = (row: unknown): boolean => systemIds.has(systemIdOf(row));
   const knowsAllSystems =
-    stored.systems !== EMPTY && rejects.systems.length === 0;
-  const atRisk = new Set<Collection>();
-  const toSweep = new Set<Collection>();
+    stored.systems !== EMPTY_ENVELOPE && rejects.systems.length === 0;
+  const damagedKeys = new Set<Collection>();
+  const staleKeys = new Set<Collection>();
+  const unreadable: Contents["unreadable"] = new Map();
   const affected = new Set<unknown>();
   // Format 1 set rows aside without recording whose they were.
   let affectsAll =
-    doubts.hasBrokenJournal ||
-    (doubts.hasRowsSetAside && stored.systems.version === 1);
-  if (affectsAll) atRisk.add("systems");
+    others.hasBrokenJournal ||
+    (others.hasRowsSetAside && stored.systems.version === 1);
+  if (affectsAll) damagedKeys.add("systems");
 
   for (const name of ROW_COLLECTIONS) {
     const isLost =
       found[name] === "absent" &&
       systemIds.size > 0 &&
       expects(stored.systems, name);
-    if (isLost) atRisk.add(name);
+    if (isLost) unreadable.set(name, null);
     // A bad row that names no known system could be anyone's.
     if (isLost || found[name] === "broken" || !leftOut[name].every(isOwned))
       affectsAll = true;
@@ -81,23 +80,22 @@ export function snapshotOf(texts: Texts, doubts: Doubts): Snapshot | null {
     if (rows.every(isOwned)) continue;
     Object.assign(data, { [name]: rows.filter(isOwned) });
     // An orphan is rubbish only if every system was read. Otherwise its system may be the unreadable one.
-    if (knowsAllSystems) toSweep.add(name);
+    if (knowsAllSystems) staleKeys.add(name);
     else {
       const bad = new Set(leftOut[name]);
       leftOut[name] = stored[name].records.filter(
         (row) => bad.has(row) || !isOwned(row),
       );
-      atRisk.add("systems");
+      if (found.systems === "absent") unreadable.set("systems", null);
     }
   }
 
-  const unreadable = new Map<Collection, string>();
   for (const name of COLLECTIONS) {
     const records = leftOut[name];
     if (found[name] === "broken") unreadable.set(name, texts[name] ?? "");
     if (records.length > 0)
       unreadable.set(name, JSON.stringify({ ...stored[name], records }));
-    if (unreadable.has(name)) atRisk.add(name);
+    if (unreadable.has(name)) damagedKeys.add(name);
   }
 
   const systems = data.systems.map((system) =>
@@ -105,5 +103,5 @@ export function snapshotOf(texts: Texts, doubts: Doubts): Snapshot | null {
       ? { ...system, incomplete: true }
       : system,
   );
-  return { data: { ...data, systems }, atRisk, unreadable, toSweep };
+  return { data: { ...data, systems }, damagedKeys, unreadable, staleKeys };
 }

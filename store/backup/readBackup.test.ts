@@ -4,15 +4,20 @@ import { evaluate } from "sizing";
 import { faultText } from "screens/backup/faultText";
 import { addPlan } from "store/changes";
 import { COLLECTIONS, NO_DATA } from "store/data";
-import { importing } from "store/importing";
+import { importing } from "store/backup/importing";
 import { dataOf, plansIn } from "store/plans";
 import { plansWithComponents, SEEDED } from "testing/arbitraries";
-import { afterRestart, archiveAfter, FORMAT_1 } from "testing/archives";
+import {
+  afterRestart,
+  databaseAfter,
+  FORMAT_1,
+  TWO_VOLTAGES,
+} from "testing/databases";
 import formatOne from "testing/fixtures/store-v1.json";
 import { createMemoryStorage } from "testing/memoryStorage";
 import { planOf } from "testing/plans";
 import { wordsIn } from "testing/words";
-import { BACKUP_MARK, backupText } from "./backup";
+import { BACKUP_MARK, backupText } from "./backupText";
 import { readBackup, readBackupText } from "./readBackup";
 
 jest.mock("expo-crypto", () => ({}));
@@ -61,7 +66,7 @@ test("any plan comes back from its file as it was", () => {
 
 test("a format 1 store survives a backup, a wipe and a restore", async () => {
   const { data } = await afterRestart(createMemoryStorage(FORMAT_1));
-  const { storage } = await archiveAfter(
+  const { storage } = await databaseAfter(
     importing(readBackupText(textOf(data)).data, EVERYTHING),
   );
   expect((await afterRestart(storage)).data).toEqual(data);
@@ -101,6 +106,7 @@ test.each([
   ["a JSON list", "[]", "This JSON file was not made by this app"],
   ["a PDF", "%PDF-1.7\n\ufffd\ufffd", "This is a PDF"],
   ["a picture", "\ufffdPNG\r\n", "This is another kind of file"],
+  ["an RTF letter", "{\\rtf1\\ansi Dear Sam}", "This is another kind of file"],
   ["nothing", " \n", "The file is empty"],
   ["a cut-off file", TEXT.slice(0, -3), "The file is cut off"],
   [
@@ -111,7 +117,7 @@ test.each([
   ["Windows-1252", Buffer.from(TEXT, "latin1").toString(), "Save it as UTF-8"],
   [
     "a newer version",
-    edited((file) => (file.version = 3)),
+    edited((file) => (file.version = 4)),
     "saved by a newer version",
   ],
   [
@@ -174,8 +180,55 @@ test.each([
     textOf(dataOf(planOf({ system: { blocks: Array(13).fill({}) } }))),
     "It has 13 fuse blocks, and a system holds 12",
   ],
+  [
+    "100,000 empty blocks",
+    edited((file) => (file.systems[0].blocks = Array(100_000).fill({}))),
+    "It has 100000 fuse blocks",
+  ],
+  [
+    "two million empty blocks",
+    TEXT.replace('"blocks":[', `"blocks":[${"{},".repeat(2e6)}`),
+    "more than the app can store",
+  ],
+  [
+    "a million numbers for loads",
+    edited((file) => (file.loads = Array(1e6).fill(0))),
+    "more than the app can store",
+  ],
+  [
+    "two blocks that feed each other",
+    textOf(
+      dataOf(
+        planOf({ system: { blocks: [{ feed: "s-k1" }, { feed: "s-k0" }] } }),
+      ),
+    ),
+    "System 1 · Van: Its fuse blocks or converters feed each other in a circle",
+  ],
+  [
+    "a block that feeds itself",
+    edited((file) => (file.systems[0].blocks[0].feed = "s-k0")),
+    "in a circle",
+  ],
+  [
+    "an array with the watts of all six panels",
+    textOf(dataOf(TWO_VOLTAGES)).replace('"unitW":200', '"unitW":1200'),
+    "Charger 1 · Van: Its watts, Voc and Isc cannot belong to one panel",
+  ],
+  [
+    "an array with Voc and Isc swapped",
+    textOf(dataOf(TWO_VOLTAGES)).replace(
+      '"vocV":43,"iscA":6',
+      '"vocV":6,"iscA":43',
+    ),
+    "cannot belong to one panel",
+  ],
 ])("%s is refused with the cause", (_what, text, message) => {
   expect(messageOf(readBackupText(text))).toContain(message);
+});
+
+test("a converter, a block behind it and an array come back from their file", () => {
+  const data = dataOf(TWO_VOLTAGES);
+  expect(readBackupText(textOf(data)).data).toEqual(data);
 });
 
 test("25 chargers, which format 1 allowed, come back", () => {
@@ -264,7 +317,7 @@ describe("fuzzed", () => {
             );
             return;
           }
-          const { storage, data } = await archiveAfter(
+          const { storage, data } = await databaseAfter(
             importing(reading.data, EVERYTHING),
           );
           const reopened = await afterRestart(storage);
