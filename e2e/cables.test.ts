@@ -138,7 +138,12 @@ test("the second day's hours and a solar charger's panels set what a day gives a
   await app.tab("Chargers");
   await app.tap("Add charger");
   await app.choose("Solar");
-  await app.fill({ "Output current": 30, "Panel power": 200, Winter: 1 });
+  await app.fill({
+    "Output current": 30,
+    "Panel power": 200,
+    Summer: 4,
+    Winter: 1,
+  });
   await expect(app.answer()).toContainText("Summer: 50 Ah · Winter: 12.5 Ah");
 });
 

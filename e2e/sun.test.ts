@@ -110,7 +110,7 @@ test("a bank that needs weeks to refill only just holds on every screen, until i
     vanOf({ chargers: [{ type: "solar", outputA: 20, panelW: 220 }] }),
   );
   await expectEverywhere(app, "The bank only just holds");
-  await app.tap("Raise “Solar MPPT” to 260 W");
+  await app.tap("Raise “Solar MPPT” to 250 W");
   await expectEverywhere(app, "The bank holds");
 });
 

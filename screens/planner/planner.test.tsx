@@ -21,6 +21,7 @@ test("a second day is kept in its form while the device is full, and then decide
   await startApp(VAN);
   await open("Overview", { systemId: "s" });
   await tap("Batteries", "tab");
+  await tap("Conditions");
   await tap("Add a second kind of day");
   type("Heater · Winter", "10");
   disk.isFull = true;
