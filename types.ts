@@ -15,14 +15,15 @@ export type Routes = {
   /** `values` are those of a quick check. */
   LoadEditor: RowParams & { values?: Partial<LoadValues> };
   BatteryEditor: RowParams;
-  ChargerEditor: RowParams;
+  /** A wire or a fuse is for its lead, unless `cable` names another. */
+  ChargerEditor: RowParams & { cable?: "supply" };
   QuickCheck: undefined;
-  BlockEditor: { systemId: string; id?: string };
+  BlockEditor: RowParams;
   /** Chooses the loads that a block feeds. */
   BlockLoads: { systemId: string; id: string };
   DayHours: { systemId: string };
   Import: undefined;
-  MainCable: { systemId: string };
+  MainCable: Omit<RowParams, "id">;
   Preview: { systemId: string; kind: "diagram" | "parts" };
   Library: { systemId: string } | undefined;
   Settings: undefined;

@@ -33,13 +33,19 @@ const MAIN: RowKind<MainValues> = {
   fieldsOf: cableFieldsOf,
 };
 
-function MainCableEditor({ plan }: { plan: Plan }): ReactElement {
+function MainCableEditor({
+  plan,
+  componentId,
+}: {
+  plan: Plan;
+  componentId?: string;
+}): ReactElement {
   const words = useWords();
   const { t } = words;
-  const editor = useRowEditor(MAIN, plan, {}, () => mainOf(plan));
-  const { form } = editor;
+  const editor = useRowEditor(MAIN, plan, { componentId }, () => mainOf(plan));
+  const { form, offered } = editor;
   const circuit = editor.answer(({ main }) => main);
-  const cable = { draft: editor, fields: form, circuit };
+  const cable = { draft: editor, fields: form, circuit, offered };
   const reason = t(form.isValid() ? "mainCable.none" : "input.checkFields");
 
   return (
@@ -61,7 +67,9 @@ export function MainCableScreen({
 }: ScreenProps<"MainCable">): ReactElement {
   return (
     <WithPlan systemId={route.params.systemId}>
-      {(plan) => <MainCableEditor plan={plan} />}
+      {(plan) => (
+        <MainCableEditor plan={plan} componentId={route.params.componentId} />
+      )}
     </WithPlan>
   );
 }

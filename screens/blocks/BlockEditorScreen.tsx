@@ -56,13 +56,13 @@ function BlockEditor({
       t("blockEditor.defaultName", { number }),
     ),
   }));
-  const { form, isNew } = editor;
+  const { form, isNew, offered } = editor;
   const { id, feed } = form.values;
   const stored = BLOCK.find(plan, id);
   const wired = plan.loads.filter(hasCircuit);
   const count = wired.filter((load) => load.feed === id).length;
   const circuit = editor.answer(({ feeders }) => feeders[id] ?? null);
-  const cable = { draft: editor, fields: form, circuit };
+  const cable = { draft: editor, fields: form, circuit, offered };
   const reason = t(count > 0 ? "input.checkFields" : "blockEditor.noLoads");
 
   function save(): Promise<void> {

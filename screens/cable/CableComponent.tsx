@@ -11,6 +11,12 @@ const SLOTS = {
 
 export type Slot = keyof typeof SLOTS;
 
+/** The slot that comes forward from under More. */
+export function offeredSlotOf({ offered }: CableForm): Slot | null {
+  if (!offered) return null;
+  return offered.category === "wire" ? "wire" : "fuse";
+}
+
 /** A cable's wire or fuse from the library. */
 export function CableComponent({
   cable: { draft, fields },

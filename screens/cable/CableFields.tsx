@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { HintGroup } from "components/form/hints";
 import { FieldPair, NumberField } from "components/form/NumberField";
+import { Reveal } from "components/page/Reveal";
 import { useWords } from "i18n";
+import { CableComponent, offeredSlotOf } from "./CableComponent";
 import type { CableForm } from "./cableForm";
 
 interface CableFieldsProps {
@@ -14,24 +16,33 @@ interface CableFieldsProps {
 
 /** What every cable shows. Its other fields are in `CableMore`. */
 export function CableFields({
-  cable: { fields },
+  cable,
   hint,
   labels,
 }: CableFieldsProps): ReactElement {
   const { t } = useWords();
+  const { fields } = cable;
+  const slot = offeredSlotOf(cable);
   return (
-    <HintGroup hint={hint}>
-      <FieldPair>
-        <NumberField
-          label={labels?.length ?? t("cable.length")}
-          {...fields.number("lengthOneWayM")}
-        />
-        <NumberField
-          label={labels?.dropLimit ?? t("loadEditor.dropLimit")}
-          placeholder={t("loadEditor.dropDefault")}
-          {...fields.number("dropLimitPct")}
-        />
-      </FieldPair>
-    </HintGroup>
+    <>
+      {slot && (
+        <Reveal isNew>
+          <CableComponent cable={cable} slot={slot} />
+        </Reveal>
+      )}
+      <HintGroup hint={hint}>
+        <FieldPair>
+          <NumberField
+            label={labels?.length ?? t("cable.length")}
+            {...fields.number("lengthOneWayM")}
+          />
+          <NumberField
+            label={labels?.dropLimit ?? t("loadEditor.dropLimit")}
+            placeholder={t("loadEditor.dropDefault")}
+            {...fields.number("dropLimitPct")}
+          />
+        </FieldPair>
+      </HintGroup>
+    </>
   );
 }

@@ -7,7 +7,7 @@ import { Toggle } from "components/Toggle";
 import { facts, surroundingsText, useWords } from "i18n";
 import { InsulationChoice, insulationLabel } from "screens/editing/choices";
 import { RANGES, ROUTINGS } from "sizing";
-import { CableComponent, type Slot } from "./CableComponent";
+import { CableComponent, offeredSlotOf } from "./CableComponent";
 import type { CableForm } from "./cableForm";
 
 const COUNTS = Array.from({ length: RANGES.cables.max }, (_, at) => at + 1);
@@ -18,8 +18,6 @@ interface CableMoreProps {
   title?: string;
   /** Whose word a given fuse is. Left out where the editor shows that field itself. */
   fuse?: "makerFuse" | "ownFuse";
-  /** The library field that the editor shows itself. */
-  shownSlot?: Slot;
   /** The editor's own rare fields, which come first, and what is set in them. */
   children?: ReactNode;
   summary?: string;
@@ -33,7 +31,6 @@ export function CableMore({
   cable,
   title,
   fuse,
-  shownSlot,
   children,
   summary,
   hint,
@@ -97,7 +94,7 @@ export function CableMore({
           {...fields.number("makerFuseA")}
         />
       )}
-      {SLOTS.filter((slot) => slot !== shownSlot).map((slot) => (
+      {SLOTS.filter((slot) => slot !== offeredSlotOf(cable)).map((slot) => (
         <CableComponent key={slot} cable={cable} slot={slot} />
       ))}
     </Fold>

@@ -15,6 +15,8 @@ export interface CableForm {
   fields: Fields<Cable>;
   /** Null until it can be sized. */
   circuit: CircuitResult | null;
+  /** The wire or fuse that "Use in system" brought for it. */
+  offered?: Component | null;
 }
 
 export function cableRules({ system }: Plan): Rules<Cable> & {

@@ -22,6 +22,7 @@ import {
   feedsFor,
   findingsAbout,
   hasLead,
+  type Component,
   type Plan,
 } from "sizing";
 import type { Routes, ScreenProps } from "types";
@@ -42,10 +43,13 @@ function ChargerEditor({
   const { form, isNew, offered, answer } = editor;
   const { id, type, enabled, outputA } = form.values;
   const { set } = form;
+  const isOffered = offered?.category === "charger";
+  const offeredTo = (cable?: "supply"): Component | null =>
+    !isOffered && params.cable === cable ? offered : null;
   const feed = feedOfCharger(plan, form.values);
   const circuit = answer(({ chargerLeads }) => chargerLeads[id] ?? null);
   const lead = hasLead(plan, form.values)
-    ? { draft: editor, fields: form, circuit }
+    ? { draft: editor, fields: form, circuit, offered: offeredTo() }
     : null;
   const charged = chargedText(words, editor);
   const reason = t(
@@ -69,7 +73,7 @@ function ChargerEditor({
       answer={<ChargerAnswer charged={charged} lead={lead} reason={reason} />}
       briefAnswer={lead ? briefText(words, circuit, reason) : charged}
     >
-      {offered && componentField}
+      {isOffered && componentField}
       <Choice
         label={t("chargerEditor.type")}
         options={CHARGER_TYPES}
@@ -125,9 +129,15 @@ function ChargerEditor({
         value={enabled}
         onChange={(isOn) => set({ enabled: isOn })}
       />
-      {!offered && componentField}
+      {!isOffered && componentField}
       {lead && <CableMore cable={lead} fuse="makerFuse" />}
-      {type === "dcdc" && <SupplyFields draft={editor} reason={reason} />}
+      {type === "dcdc" && (
+        <SupplyFields
+          draft={editor}
+          offered={offeredTo("supply")}
+          reason={reason}
+        />
+      )}
       {!isNew && (
         <QuietLink
           label={t("chargerEditor.delete")}

@@ -8,21 +8,28 @@ import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
 import { FindingsToFix } from "screens/editing/DraftFindings";
 import type { Draft } from "screens/editing/useDraft";
-import { SUPPLY_VOLTAGES, type Charger, type Supply } from "sizing";
+import {
+  SUPPLY_VOLTAGES,
+  type Charger,
+  type Component,
+  type Supply,
+} from "sizing";
 import type { ChargerValues } from "./chargerKind";
 
 /** A DC-DC charger's second cable, with an answer of its own. */
 export function SupplyFields({
   draft,
+  offered,
   reason,
 }: {
   draft: Draft<Charger, ChargerValues>;
+  offered: Component | null;
   reason: string;
 }): ReactElement {
   const { t, volts } = useWords();
   const fields = nestedFields<"supply", Supply>("supply", draft.form);
   const circuit = draft.answer(({ supplies }, { id }) => supplies[id] ?? null);
-  const cable = { draft, fields, circuit };
+  const cable = { draft, fields, circuit, offered };
   return (
     <Section title={t("chargerEditor.supply.title")}>
       <Stack gap={16}>

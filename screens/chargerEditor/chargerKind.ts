@@ -5,7 +5,7 @@ import {
   supplyFieldsOf,
 } from "catalog";
 import { nest, unnest, type Nested } from "components/form/nested";
-import { cableRules } from "screens/cable/cableForm";
+import { cableFieldsOf, cableRules } from "screens/cable/cableForm";
 import { hoursRules } from "screens/editing/HoursFields";
 import { placeIn, startsFor, type RowKind } from "screens/editing/rowKind";
 import { RULES } from "screens/editing/rules";
@@ -97,8 +97,14 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
       : starts;
   },
 
-  fieldsOf: (component, _values, { system }) => ({
-    ...chargerFieldsOf(component, system.voltage),
-    ...nest("supply", supplyFieldsOf(component)),
-  }),
+  fieldsOf(component, _values, { system }, cable) {
+    if (component.category !== "charger") {
+      const fields = cableFieldsOf(component);
+      return cable ? nest(cable, fields) : fields;
+    }
+    return {
+      ...chargerFieldsOf(component, system.voltage),
+      ...nest("supply", supplyFieldsOf(component)),
+    };
+  },
 };

@@ -19,7 +19,12 @@ export interface RowKind<Row, Values = Row> extends RowPlace<Row> {
   /** What follows from the other values until the user sets it. `stored` is missing for a new row. */
   startsOf?(values: Values, plan: Plan, stored?: Values): Partial<Values>;
   /** What attaching a library component fills in. */
-  fieldsOf(component: Component, values: Values, plan: Plan): Partial<Values>;
+  fieldsOf(
+    component: Component,
+    values: Values,
+    plan: Plan,
+    cable?: "supply",
+  ): Partial<Values>;
 }
 
 /** A stored row changes only in fields that still hold their default, or what its stored kind filled in. */

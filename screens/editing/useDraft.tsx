@@ -47,6 +47,8 @@ export interface DraftStart<Values> {
   /** Without it, or with one that names no row, the draft is a new row. */
   id?: string;
   componentId?: string;
+  /** Which of the row's cables that component is for. */
+  cable?: "supply";
   /** Filled in as if the user had. */
   values?: Partial<Values>;
 }
@@ -85,7 +87,7 @@ export function useDraft<Row, Values extends { id: string }>(
   const form = useForm(
     record,
     (values) => kind.rulesOf(values, plan),
-    offered ? kind.fieldsOf(offered, record, plan) : start.values,
+    offered ? kind.fieldsOf(offered, record, plan, start.cable) : start.values,
     (values) => kind.startsOf?.(values, plan, isNew ? undefined : record) ?? {},
   );
   const [pending, setPending] = useState<readonly PendingFix[]>([]);

@@ -13,6 +13,8 @@ import {
 } from "i18n";
 import type { Component } from "sizing";
 
+const FRONT_PAGE = /^https:\/\/[^/]+\/?$/;
+
 interface ComponentRowProps {
   component: Component;
   isOffline: boolean;
@@ -58,6 +60,9 @@ export function ComponentRow({
         )}
       >
         {component.note && <Hint>{t(`library.note.${component.note}`)}</Hint>}
+        {FRONT_PAGE.test(component.affiliateUrl) && (
+          <Hint>{t("library.frontPage")}</Hint>
+        )}
       </Row>
       <Wrap gap={8}>
         {/* Offline it only looks disabled, so that a tap can say why. */}

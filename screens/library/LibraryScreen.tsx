@@ -1,33 +1,49 @@
 import type { ReactElement } from "react";
-import { ask } from "components/page/messages";
+import { ask, type Answer } from "components/page/messages";
 import { Page } from "components/page/Page";
 import { showToast } from "components/page/toast";
-import { useWords } from "i18n";
-import { CATEGORIES, hasCircuit, type Component } from "sizing";
+import { subjectName, useWords, type Words } from "i18n";
+import { openEditor } from "screens/overview/openEditor";
+import {
+  CATEGORIES,
+  networkOf,
+  type CableSubject,
+  type Component,
+  type Plan,
+} from "sizing";
 import { useStore } from "store";
+import { planIn } from "store/plans";
 import type { ScreenProps } from "types";
 import { ComponentList } from "./ComponentList";
 
 /** Asks only where there is a choice. */
-async function chooseAmong(
-  records: readonly { id: string; name: string }[],
+async function chooseAmong<Value>(
+  answers: Answer<Value>[],
   title: string,
   none: string,
-): Promise<string | null> {
-  if (records.length === 0) showToast(none, false);
-  if (records.length <= 1) return records[0]?.id ?? null;
-  return ask({
-    title,
-    answers: records.map(({ id, name }) => ({ label: name, value: id })),
-  });
+): Promise<Value | null> {
+  if (answers.length === 0) showToast(none, false);
+  if (answers.length <= 1) return answers[0]?.value ?? null;
+  return ask({ title, answers });
+}
+
+/** An array's cable has no fuse, and is a solar cable, which the library lacks. */
+function cablesOf(words: Words, plan: Plan): Answer<CableSubject>[] {
+  return networkOf(plan)
+    .nodes.filter(({ hasCable, kind }) => hasCable && kind !== "array")
+    .map(({ subject, number }) => ({
+      label: `${number}. ${subjectName(words, plan, subject)}`,
+      value: subject,
+    }));
 }
 
 export function LibraryScreen({
   route,
   navigation,
 }: ScreenProps<"Library">): ReactElement {
-  const { t } = useWords();
-  const { systems, loads } = useStore((state) => state.data);
+  const words = useWords();
+  const { t } = words;
+  const data = useStore((state) => state.data);
 
   // The component opens in an editor, where its findings show before anything is saved.
   async function attach({
@@ -37,7 +53,7 @@ export function LibraryScreen({
     const systemId =
       route.params?.systemId ??
       (await chooseAmong(
-        systems,
+        data.systems.map(({ id, name }) => ({ label: name, value: id })),
         t("library.chooseSystem"),
         t("library.noSystem"),
       ));
@@ -47,15 +63,13 @@ export function LibraryScreen({
     if (category === "charger")
       return navigation.navigate("ChargerEditor", { systemId, componentId });
 
-    const wired = loads.filter(
-      (load) => load.systemId === systemId && hasCircuit(load),
-    );
-    const id = await chooseAmong(
-      wired,
-      t("library.chooseLoad"),
+    const plan = planIn(data, systemId);
+    const subject = await chooseAmong(
+      plan ? cablesOf(words, plan) : [],
+      t("library.chooseCable"),
       t("library.noLoad"),
     );
-    if (id) navigation.navigate("LoadEditor", { systemId, id, componentId });
+    if (subject) openEditor(navigation, systemId, subject, componentId);
   }
 
   return (

@@ -4,7 +4,6 @@ import { Field } from "components/form/Field";
 import { Stack } from "components/layout";
 import { useWords } from "i18n";
 import { answerOf } from "screens/cable/CableAnswer";
-import { CableComponent } from "screens/cable/CableComponent";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
 import { FeedChoice } from "screens/cable/FeedChoice";
@@ -57,11 +56,11 @@ function LoadEditor({
   const { id, kind, name } = form.values;
   const isWired = hasCircuit(form.values);
   const circuit = editor.answer(({ circuits }) => circuits[id] ?? null);
-  const cable = { draft: editor, fields: form, circuit };
+  const cable = { draft: editor, fields: form, circuit, offered };
   const findings = editor.answer((evaluation) =>
     findingsAbout(evaluation.findings, { kind: "load", id }),
   );
-  const offeredSlot = offered?.category === "wire" ? "wire" : "fuse";
+
   const hasCharger = plan.chargers.some(
     (each) => feedOfCharger(plan, each) === id,
   );
@@ -87,9 +86,6 @@ function LoadEditor({
         : applianceAnswerOf(words, editor))}
       title={t(isNew ? "loadEditor.newTitle" : "loadEditor.editTitle")}
     >
-      {isWired && offered && (
-        <CableComponent cable={cable} slot={offeredSlot} />
-      )}
       {isNew ? (
         <NameField draft={editor} plan={plan} />
       ) : (
@@ -110,7 +106,6 @@ function LoadEditor({
           <CircuitTypeChoice form={form} />
           <CableMore
             cable={cable}
-            shownSlot={offered ? offeredSlot : undefined}
             summary={isFeedRare && feed !== "bus" ? t("cable.onBattery") : ""}
           >
             {isFeedRare && feedChoice}

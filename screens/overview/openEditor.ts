@@ -7,7 +7,6 @@ const EDITOR_OF = {
   block: "BlockEditor",
   battery: "BatteryEditor",
   charger: "ChargerEditor",
-  supply: "ChargerEditor",
   array: "ChargerEditor",
 } as const;
 
@@ -15,8 +14,11 @@ export function openEditor(
   navigation: Pick<NavigationProp<Routes>, "navigate">,
   systemId: string,
   subject: CableSubject | { kind: "battery"; id: string },
+  componentId?: string,
 ): void {
-  if (subject.kind === "main") navigation.navigate("MainCable", { systemId });
-  else
-    navigation.navigate(EDITOR_OF[subject.kind], { systemId, id: subject.id });
+  const params = { systemId, id: subject.id, componentId };
+  if (subject.kind === "main") navigation.navigate("MainCable", params);
+  else if (subject.kind === "supply")
+    navigation.navigate("ChargerEditor", { ...params, cable: "supply" });
+  else navigation.navigate(EDITOR_OF[subject.kind], params);
 }
