@@ -27,8 +27,7 @@ export function ComponentList({
   useLabel,
   onUse,
 }: ComponentListProps): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   // The state starts empty, and that must not read as offline.
   const isOffline = useNetworkState().isConnected === false;
   const [category, setCategory] = useState<Category | "all">("all");
@@ -43,7 +42,6 @@ export function ComponentList({
   const found = searchComponents(
     components.filter((component) => shown.includes(component.category)),
     query,
-    words,
   );
 
   function type(typed: string): void {
