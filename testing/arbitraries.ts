@@ -150,3 +150,91 @@ export const plans = plansWith(plainCable);
 
 /** With the user's own wires, and wires and fuses from the library. */
 export const plansWithComponents = plansWith(pickedCable);
+
+const arraysWith = (cable) =>
+  fc
+    .record({
+      ...cable,
+      vocV: between(20, 50),
+      iscA: between(1, 15),
+      seriesFuseA: sometimes(oneOf([15, 20, 25])),
+      series: fc.integer({ min: 1, max: 5 }),
+      strings: fc.integer({ min: 1, max: 4 }),
+      coldestC: between(-50, 10),
+      maxInputV: oneOf([75, 100, 145, 250]),
+      maxInputA: sometimes(between(10, 60)),
+    })
+    .map((array) => ({ ...array, unitW: 0.75 * array.vocV * array.iscA }));
+
+const FEEDS = ["bus", "battery", "s-k0", "s-k1", "s-k2", "s-k3"];
+const merged = (arbitrary, fields) =>
+  fc.tuple(arbitrary, fc.record(fields)).map(([a, b]) => ({ ...a, ...b }));
+const converters = fc.record({
+  outputV: oneOf(VOLTAGES),
+  outputA: between(5, 70),
+  idleW: between(0, 5),
+});
+
+// Blocks may feed in a circle.
+const treesWith = (cable) =>
+  fc
+    .record({
+      system: merged(systemsWith(cable), {
+        blocks: fc.array(
+          fc.record({
+            ...cable,
+            feed: oneOf(FEEDS),
+            converter: sometimes(converters),
+          }),
+          { maxLength: 4, size: "max" },
+        ),
+      }),
+      loads: fc.array(
+        merged(loadsWith(cable), {
+          feed: oneOf(FEEDS),
+          madeForV: sometimes(sometimes(oneOf(VOLTAGES))),
+        }),
+        { maxLength: 7 },
+      ),
+      batteries: fc.array(batteries, { maxLength: 2 }),
+      chargers: fc.array(
+        merged(chargersWith(cable), {
+          array: sometimes(arraysWith(cable)),
+          limited: fc.boolean(),
+        }),
+        { maxLength: 3 },
+      ),
+    })
+    .map(({ chargers, ...fields }) =>
+      planOf({
+        ...fields,
+        chargers: chargers.map(({ type, panelW, ...row }) =>
+          row.array ? row : { ...row, type, panelW },
+        ),
+      }),
+    );
+
+const leastWire = sometimes(sometimes(oneOf(WIRE_LABELS)));
+
+/** Blocks behind blocks, converters and arrays, with the app in charge of every wire. */
+export const trees = treesWith({ ...plainCable, leastWire });
+
+/** The same with installed wires and fuses, and some from the library. */
+export const installedTrees = treesWith({
+  ...plainCable,
+  leastWire,
+  ownWire: fc.option(oneOf(WIRE_LABELS), { freq: 3 }),
+  ownFuseA: fc.option(
+    fc.oneof(oneOf([0, 5, 8, 16, 30, 63, 150]), between(1, 400)),
+    { freq: 3 },
+  ),
+  wireComponentId: sometimes(componentOf("wire")),
+  fuseComponentId: sometimes(componentOf("fuse", "breaker")),
+});
+
+export const anyPlan = fc.oneof(
+  plans,
+  plansWithComponents,
+  trees,
+  installedTrees,
+);

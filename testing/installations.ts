@@ -2,8 +2,7 @@ import { CHEMISTRY } from "sizing";
 import fixture from "./fixtures/installations.json";
 import { planOf } from "./plans";
 
-function planFrom({ name, system, loads, batteries, chargers }, index) {
-  const id = ["van", "boat", "cabin"][index];
+function planFrom({ name, system, loads, batteries, chargers }, id) {
   const ids = new Map([
     ...(system.blocks ?? []).map((block, at) => [block.name, `${id}-k${at}`]),
     ...loads.map((load, at) => [load.name, `${id}-l${at}`]),
@@ -11,7 +10,7 @@ function planFrom({ name, system, loads, batteries, chargers }, index) {
   const fed = (row) =>
     ids.has(row.feed) ? { ...row, feed: ids.get(row.feed) } : row;
   return planOf({
-    system: { ...system, id, name },
+    system: { ...system, id, name, blocks: system.blocks?.map(fed) },
     loads: loads.map(fed),
     batteries: batteries.map((row) => ({
       dodPct: CHEMISTRY[row.chemistry].defaultDodPct,
@@ -25,9 +24,15 @@ function planFrom({ name, system, loads, batteries, chargers }, index) {
 export const INSTALLATIONS = fixture.installations.map(
   (installation, index) => ({
     name: installation.name,
-    plan: planFrom(installation, index),
+    plan: planFrom(installation, ["van", "boat", "cabin"][index]),
     expect: installation.expect,
   }),
 );
 
 export const [VAN, BOAT, CABIN] = INSTALLATIONS.map(({ plan }) => plan);
+
+/** 48 V, with a converter and an array. */
+export const CAMPER = planFrom(fixture.camper, "camper");
+
+/** Installed wiring, with faults that are common on older boats. */
+export const SURVEYED_BOAT = planFrom(fixture.surveyedBoat, "survey");

@@ -17,6 +17,30 @@ function overriding(record, fields = {}) {
   return { ...record, ...fields };
 }
 
+/** Renogy's 100 W panel on a 100 V controller. */
+const ARRAY = {
+  ...CABLE_DEFAULTS,
+  unitW: 100,
+  vocV: 22.5,
+  iscA: 5.75,
+  seriesFuseA: null,
+  series: 1,
+  strings: 1,
+  coldestC: -20,
+  maxInputV: 100,
+  maxInputA: null,
+  lengthOneWayM: 4,
+};
+
+function solarFields(fields) {
+  const array = overriding(ARRAY, fields);
+  return {
+    type: "solar",
+    array,
+    panelW: array.unitW * array.series * array.strings,
+  };
+}
+
 /** A whole plan from the few fields that a test cares about. Ids are `<system>-l0`, `-b0`, `-c0`, and `-k0` for a block. */
 export function planOf(fields = {}) {
   const { system, loads, batteries, chargers } = overriding(
@@ -46,7 +70,12 @@ export function planOf(fields = {}) {
               name: `Block ${index + 1}`,
               lengthOneWayM: 3,
             },
-            block,
+            {
+              ...block,
+              converter: block.converter
+                ? { idleW: 1, ...block.converter }
+                : null,
+            },
           ),
         ),
       },
@@ -77,7 +106,7 @@ export function planOf(fields = {}) {
         row,
       ),
     ),
-    chargers: chargers.map(({ supply, ...row }, index) =>
+    chargers: chargers.map(({ supply, array, ...row }, index) =>
       overriding(
         {
           ...CHARGER_DEFAULTS,
@@ -87,6 +116,7 @@ export function planOf(fields = {}) {
           supply: supply
             ? overriding({ ...CABLE_DEFAULTS, voltage: 12 }, supply)
             : null,
+          ...(array && solarFields(array)),
         },
         row,
       ),
