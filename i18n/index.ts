@@ -41,7 +41,12 @@ export {
   partNumberText,
   ratingText,
 } from "./phrases/components";
-export { beyondFixText, fixStepsText, fixText } from "./phrases/fixes";
+export {
+  beyondFixText,
+  converterNames,
+  fixStepsText,
+  fixText,
+} from "./phrases/fixes";
 export { findingHeadline, findingText, findingTitle } from "./phrases/findings";
 export {
   conversionText,

@@ -96,6 +96,7 @@ export { advisedOutputA } from "./wiring/equipmentChecks";
 export { isInstalled } from "./model/cables";
 export { getOrCompute } from "./getOrCompute";
 export { groupBy } from "./groupBy";
+export { withConverterFor, type ConverterNames } from "./fixes/converters";
 export { fixesFor, type Fix } from "./fixes/fixes";
 export type { FixStep } from "./fixes/candidates";
 export {
@@ -140,6 +141,7 @@ export {
   BLOCK_DEFAULTS,
   CABLE_DEFAULTS,
   CHARGER_DEFAULTS,
+  CONVERTER_IDLE_W,
   LOAD_DEFAULTS,
   SYSTEM_DEFAULTS,
 } from "./model/defaults";

@@ -48,3 +48,23 @@ export function fieldsOfDevice(device: Device, voltage: Voltage): DeviceFields {
     dropLimitPct: device.dropLimitPct?.[voltage] ?? start.dropLimitPct,
   };
 }
+
+/** "It runs on 24 V". A typical device's figures follow where the user has left them, and a typed maker's fuse goes. */
+export function fieldsOnVoltage(
+  load: Pick<Load, "deviceId" | "madeForV" | "makerFuseA" | "dropLimitPct">,
+  voltage: Voltage,
+): Pick<Load, "madeForV" | "makerFuseA" | "dropLimitPct"> {
+  const device = DEVICES.find(({ id }) => id === load.deviceId);
+  const [was, now] = [load.madeForV ?? voltage, voltage].map(
+    (each) => device && fieldsOfDevice(device, each),
+  );
+  return {
+    madeForV: voltage,
+    makerFuseA:
+      now && load.makerFuseA === was?.makerFuseA ? now.makerFuseA : null,
+    dropLimitPct:
+      now && load.dropLimitPct === was?.dropLimitPct
+        ? now.dropLimitPct
+        : load.dropLimitPct,
+  };
+}

@@ -1,3 +1,8 @@
-export { deviceName, fieldsOfDevice, type Device } from "./device";
+export {
+  deviceName,
+  fieldsOfDevice,
+  fieldsOnVoltage,
+  type Device,
+} from "./device";
 export { isTypicalFor, searchDevices } from "./search";
 export { startUpOfferFor } from "./startUp";

@@ -1,14 +1,31 @@
+import { freeName } from "utils/names";
 import { facts, sentences, type Words } from "i18n/words";
 import {
   isAboutWiring,
   isCable,
   isSameSubject,
+  type ConverterNames,
   type Finding,
   type Fix,
   type FixStep,
+  type Plan,
+  type Voltage,
 } from "sizing";
 import { fuseRatingText, insulationText, wireText } from "./cables";
 import { subjectName } from "./records";
+
+/** "12 V converter" and "12 V fuse block", numbered where the plan has one of that name. */
+export function converterNames(
+  { t, volts }: Words,
+  { system }: Plan,
+  voltage: Voltage,
+): ConverterNames {
+  const free = (kind: keyof ConverterNames): string => {
+    const name = t(`fixes.names.${kind}`, { voltage: volts(voltage) });
+    return freeName(system.blocks, (n) => (n > 1 ? `${name} ${n}` : name), 1);
+  };
+  return { converter: free("converter"), block: free("block") };
+}
 
 function stepText(
   words: Words,

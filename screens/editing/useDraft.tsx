@@ -10,7 +10,10 @@ import type { RowKind } from "./rowKind";
 /** A fix that reaches beyond the form's own row. It waits for Save, like the rest. */
 export interface PendingFix {
   label: string;
+  /** It is repeated on every draft, so it must give the same plan each time. */
   edit: PlanEdit;
+  /** Puts back the form's own fields that the fix changed. */
+  takeBack(): void;
 }
 
 /** The part of a draft that does not depend on its kind of row. */
@@ -94,11 +97,15 @@ export function useDraft<Row, Values extends { id: string }>(
   const [sheet, cover] = useState<ReactElement | null>(null);
 
   function draftOf(source: Plan, values: Values): { row: Row; plan: Plan } {
-    const row = kind.rowOf(values, source);
-    // The row goes in again after each fix, since the form has the last word on it.
-    const withFix = (fixed: Plan, { edit }: PendingFix): Plan =>
-      kind.put(edit(fixed), row);
-    return { row, plan: pending.reduce(withFix, kind.put(source, row)) };
+    const putIn = (into: Plan): { row: Row; plan: Plan } => {
+      const row = kind.rowOf(values, into);
+      return { row, plan: kind.put(into, row) };
+    };
+    // The form has the last word on its row, which may hang on a block that a fix adds.
+    return pending.reduce(
+      (fixed, { edit }) => putIn(edit(fixed.plan)),
+      putIn(source),
+    );
   }
 
   const [firstCase, ...otherCases] = form.cases;
@@ -123,12 +130,17 @@ export function useDraft<Row, Values extends { id: string }>(
     fix(edit, label) {
       const fixed = edit(draft.plan);
       const row = kind.find(fixed, record.id) ?? draft.row;
-      form.set(differences(kind.valuesOf(draft.row), kind.valuesOf(row)));
+      const [before, after] = [kind.valuesOf(draft.row), kind.valuesOf(row)];
+      form.set(differences(before, after));
+      const takeBack = (): void => form.set(differences(after, before));
       if (!areEqual(kind.put(fixed, draft.row), draft.plan))
-        setPending([...pending, { label, edit }]);
+        setPending([...pending, { label, edit, takeBack }]);
       cover(null);
     },
-    dropFix: (dropped) => setPending(pending.filter((fix) => fix !== dropped)),
+    dropFix(dropped) {
+      dropped.takeBack();
+      setPending(pending.filter((fix) => fix !== dropped));
+    },
     sheet,
     cover,
     pick(categories, onPick) {

@@ -1,15 +1,23 @@
 import { groupBy } from "sizing/groupBy";
-import type { Cable, Load, Plan } from "./records";
+import type {
+  Block,
+  Cable,
+  Charger,
+  Load,
+  Plan,
+  SolarArray,
+  Supply,
+} from "./records";
 
 /** Names one cable of a plan. A supply and an array go by their charger's id. */
 export type CableSubject =
   | { kind: "load" | "block" | "charger" | "supply" | "array"; id: string }
   | { kind: "main"; id?: undefined };
 
-/** `feed` is for a load, a block or a charger, and `madeForV` for a load. */
+/** `changes` holds fields of the subject's own record. */
 export interface CableEdit {
   subject: CableSubject;
-  changes: Partial<Cable & Pick<Load, "feed" | "madeForV">>;
+  changes: Partial<Block & Load & Charger & Supply & SolarArray>;
 }
 
 export function isInstalled({
@@ -43,14 +51,14 @@ export function withEdits(plan: Plan, edits: readonly CableEdit[]): Plan {
     system: isSystemSame ? system : { ...system, main, blocks },
     loads: plan.loads.map((load) => edited(load, "load", load.id)),
     chargers: plan.chargers.map((charger) => {
-      const { id, supply, array } = charger;
-      return byId.has(id)
-        ? {
-            ...edited(charger, "charger", id),
-            supply: edited(supply, "supply", id),
-            array: edited(array, "array", id),
-          }
-        : charger;
+      const { id } = charger;
+      if (!byId.has(id)) return charger;
+      const own = edited(charger, "charger", id);
+      return {
+        ...own,
+        supply: edited(own.supply, "supply", id),
+        array: edited(own.array, "array", id),
+      };
     }),
   };
 }

@@ -48,6 +48,8 @@ export const BLOCK_DEFAULTS = {
   converter: null,
 } satisfies Partial<Block>;
 
+export const CONVERTER_IDLE_W = 1;
+
 export const LOAD_DEFAULTS = {
   ...CABLE_DEFAULTS,
   kind: "dc",

@@ -193,6 +193,11 @@ export function nodesAbove({ parent }: NetworkNode): NetworkNode[] {
   return parent ? [parent, ...nodesAbove(parent)] : [];
 }
 
+/** Whether the battery switch, which sits in the main cable, cuts it off. */
+export function isSwitched(node: NetworkNode): boolean {
+  return node.parent ? isSwitched(node.parent) : node.kind === "main";
+}
+
 export function nodesBelow({ children }: NetworkNode): NetworkNode[] {
   return children.flatMap((child) => [child, ...nodesBelow(child)]);
 }
