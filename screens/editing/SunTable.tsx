@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { Fold } from "components/Fold";
 import { Hint, Stack } from "components/layout";
 import { Segments } from "components/Segments";
@@ -14,8 +14,9 @@ import {
   type System,
 } from "sizing";
 import { CORNERS, usePalette } from "utils/theme";
+import { TableLine } from "./TableLine";
 
-const LEAST_WIDTH = { place: 130, cell: 58 };
+const WIDTHS = { head: 120, cell: 62 };
 const SEASON_OF_DAY = ["summer", "winter"] as const;
 
 export type HoursByDay = Partial<Record<DayIndex, number>>;
@@ -23,28 +24,6 @@ export type HoursByDay = Partial<Record<DayIndex, number>>;
 export function areSeasons({ t }: Words, names: System["dayNames"]): boolean {
   return SEASON_OF_DAY.every(
     (season, day) => names?.[day] === t(`days.${season}`),
-  );
-}
-
-/** The cells move under the place where it would be squeezed. */
-function TableLine({
-  place,
-  cells,
-}: {
-  place?: ReactNode;
-  cells: ReactElement[];
-}): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cellsWidth = cells.length * LEAST_WIDTH.cell * fontScale;
-  return (
-    <View style={styles.line}>
-      <View style={[styles.grow, { flexBasis: LEAST_WIDTH.place * fontScale }]}>
-        {place}
-      </View>
-      <View style={[styles.grow, styles.cells, { flexBasis: cellsWidth }]}>
-        {cells}
-      </View>
-    </View>
   );
 }
 
@@ -70,7 +49,7 @@ function Cell({
       aria-checked={isChosen}
       aria-label={facts(label, amount(hours, "h"))}
       onPress={onPress}
-      style={[styles.cell, styles.box, colors]}
+      style={[styles.box, colors]}
     >
       <ThemedText look="label" tone={isChosen ? "onAccent" : "ink"} centred>
         {number(hours)}
@@ -134,7 +113,8 @@ export function SunTable({
     return (
       <TableLine
         key={row.band}
-        place={
+        widths={WIDTHS}
+        head={
           isSeasonal ? <Touchable onPress={fillBoth}>{place}</Touchable> : place
         }
         cells={cells}
@@ -156,6 +136,7 @@ export function SunTable({
           />
         )}
         <TableLine
+          widths={WIDTHS}
           cells={seasons.map((season) => (
             <ThemedText
               key={season}
@@ -163,7 +144,6 @@ export function SunTable({
               tone="muted"
               centred
               aria-hidden
-              style={styles.cell}
             >
               {t(`days.${season}`)}
             </ThemedText>
@@ -176,15 +156,6 @@ export function SunTable({
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: 8,
-  },
-  grow: { flexGrow: 1, flexShrink: 1 },
-  cells: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
-  cell: { flex: 1 },
   box: {
     justifyContent: "center",
     borderWidth: 1,

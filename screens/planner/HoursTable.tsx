@@ -1,16 +1,16 @@
-import { memo, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { memo, type ReactElement } from "react";
 import { NumberField } from "components/form/NumberField";
 import { Section } from "components/layout";
 import { ThemedText } from "components/ThemedText";
 import { facts, problemText, useWords } from "i18n";
 import { RULES } from "screens/editing/rules";
+import { TableLine } from "screens/editing/TableLine";
 import { hoursOn, type DailyHours, type DayIndex } from "sizing";
 import { formatForField } from "utils/formatNumber";
 import { readNumber } from "utils/readNumber";
 
 const DAYS = [0, 1] as const;
-const LEAST_WIDTH = { name: 110, letter: 9.5, cells: 180 };
+const LEAST_WIDTH = { name: 110, letter: 9.5, cell: 90 };
 
 /** What was typed into a row's two cells. */
 export type TypedHours = Partial<Record<DayIndex, string>>;
@@ -19,35 +19,6 @@ interface CellProps {
   dayNames: readonly [string, string];
   refusals: number;
   onType: (id: string, day: DayIndex, text: string) => void;
-}
-
-/** A name and a cell for each day, which move under it where a word of the name would break. */
-function TableLine({
-  name,
-  nameWidth,
-  cell,
-}: {
-  name?: string;
-  nameWidth: number;
-  cell: (day: DayIndex) => ReactNode;
-}): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  return (
-    <View style={styles.line}>
-      <ThemedText style={[styles.grow, { flexBasis: nameWidth * fontScale }]}>
-        {name}
-      </ThemedText>
-      <View
-        style={[styles.cells, { flexBasis: LEAST_WIDTH.cells * fontScale }]}
-      >
-        {DAYS.map((day) => (
-          <View key={day} style={styles.cell}>
-            {cell(day)}
-          </View>
-        ))}
-      </View>
-    </View>
-  );
 }
 
 const HoursRow = memo(function HoursRow({
@@ -71,6 +42,7 @@ const HoursRow = memo(function HoursRow({
     const stored = hoursOn(row, day);
     return (
       <NumberField
+        key={day}
         hideLabel
         label={facts(name, dayNames[day])}
         rule={RULES.hours}
@@ -86,7 +58,13 @@ const HoursRow = memo(function HoursRow({
       />
     );
   }
-  return <TableLine name={name} nameWidth={nameWidth} cell={cell} />;
+  return (
+    <TableLine
+      head={<ThemedText>{name}</ThemedText>}
+      widths={{ head: nameWidth, cell: LEAST_WIDTH.cell }}
+      cells={DAYS.map(cell)}
+    />
+  );
 });
 
 export function HoursTable<Row extends DailyHours & { id: string }>({
@@ -102,7 +80,7 @@ export function HoursTable<Row extends DailyHours & { id: string }>({
   typed: Partial<Record<string, TypedHours>>;
 }): ReactElement | null {
   if (rows.length === 0) return null;
-  // One width for all rows keeps the cells under their headings.
+  // One width for all rows keeps the cells under their headings, and no word of a name breaks.
   const letters = rows.flatMap((row) =>
     nameOf(row)
       .split(" ")
@@ -115,12 +93,12 @@ export function HoursTable<Row extends DailyHours & { id: string }>({
   return (
     <Section title={title}>
       <TableLine
-        nameWidth={nameWidth}
-        cell={(day) => (
-          <ThemedText look="caps" tone="muted" aria-hidden>
+        widths={{ head: nameWidth, cell: LEAST_WIDTH.cell }}
+        cells={DAYS.map((day) => (
+          <ThemedText key={day} look="caps" tone="muted" aria-hidden>
             {cells.dayNames[day]}
           </ThemedText>
-        )}
+        ))}
       />
       {rows.map((row) => (
         <HoursRow
@@ -135,16 +113,3 @@ export function HoursTable<Row extends DailyHours & { id: string }>({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: 8,
-    rowGap: 4,
-  },
-  grow: { flexGrow: 3, flexShrink: 1 },
-  cells: { flexDirection: "row", flexGrow: 1, flexShrink: 1, gap: 8 },
-  cell: { flex: 1 },
-});

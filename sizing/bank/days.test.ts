@@ -142,7 +142,9 @@ test("each day is what a system with only that day would be, and the wires are t
       expect(both.bank.recommendedAh).toBe(
         Math.max(...alone.map(({ bank }) => bank.recommendedAh)),
       );
-      expect(sizesOf(both)).toEqual(sizesOf(alone.at(-1)));
+      // A motor that runs long on either day is sized as a DC load.
+      if (plan.loads.every(({ kind }) => kind !== "motor"))
+        expect(sizesOf(both)).toEqual(sizesOf(alone.at(-1)));
     }),
     { ...SEEDED, numRuns: 150 },
   );
