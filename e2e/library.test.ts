@@ -45,7 +45,7 @@ test("a wire from the library is checked on its load, and can be detached", asyn
   await expect(app.button("Use in system")).toHaveCount(1);
   await app.tap("Use in system");
   await app.confirm("Van");
-  await app.confirm("Load 1");
+  await app.confirm("2. Load 1");
   await expect(app.answer()).toContainText("can overheat");
   await expect(app.button("Detach")).toBeInViewport();
   await app.save();

@@ -37,7 +37,13 @@ async function publishNewVersion(folder) {
   const files = readdirSync(scripts).map((name) => path.join(scripts, name));
   for (const file of [...files, path.join(folder, "index.html")]) {
     const text = renamed(readFileSync(file, "utf8"));
-    writeFileSync(file, text.replace("No systems yet", "The new version"));
+    writeFileSync(
+      file,
+      text.replace(
+        /"(No systems yet|Add system|Update the app)"/g,
+        '"The new version"',
+      ),
+    );
     renameSync(file, renamed(file));
   }
   await writeServiceWorker(folder);
@@ -109,7 +115,7 @@ test("a new version leaves an open page working, and takes over at the next star
     )
     .toBe("installed");
   site.stop();
-  // A reload needs all of the old version's files again, and the server has none of them.
+  // A reload needs the old version's files again, and the server has none of them.
   await page.reload();
   await expect(app.text("No systems yet")).toBeVisible();
   await app.tap("Settings");
@@ -132,6 +138,50 @@ test("a new version leaves an open page working, and takes over at the next star
       await next.close();
     }
   }).toPass();
+});
+
+test("a newer build is offered on the systems list, and its button brings it with the data kept", async ({
+  page,
+  context,
+  site,
+}) => {
+  const [app, other] = [drive(page), drive(await context.newPage())];
+  await page.goto(site.url);
+  await app.createSystem({ Name: "Cabin" });
+  await app.tap("Back");
+  await isKept(page);
+  await expect(app.button("Update now")).toHaveCount(0);
+  await publishNewVersion(site.folder);
+
+  // The browser looks for a new worker when a page opens.
+  await other.page.goto(site.url);
+  await expect(other.button("Update now")).toBeVisible();
+  await expect(other.button("Add system")).toBeVisible();
+  site.stop();
+  for (const tab of [app, other]) {
+    await tab.tap("Update now");
+    await expect(tab.button("The new version")).toBeVisible();
+    await expect(tab.button("Cabin")).toBeVisible();
+    await expect(tab.button("Update now")).toHaveCount(0);
+  }
+});
+
+test("data of a newer version locks the app, and its button fetches the build that no page has seen yet", async ({
+  page,
+  site,
+}) => {
+  const app = drive(page);
+  await page.goto(site.url);
+  await isKept(page);
+  await page.evaluate(() =>
+    localStorage.setItem("wiring.systems", '{"version":99,"records":[]}'),
+  );
+  await page.reload();
+  await expect(app.text("Update the app")).toBeVisible();
+
+  await publishNewVersion(site.folder);
+  await app.tap("Update now");
+  await expect(app.text("The new version")).toBeVisible();
 });
 
 test("the browser can put the app on a home screen, and is asked to keep the first system", async ({

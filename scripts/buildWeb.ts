@@ -1,7 +1,7 @@
-import { runExpo } from "./runExpo";
+import { exportWeb } from "./exportWeb";
 import { writeServiceWorker } from "./serviceWorker";
 
 const FOLDER = "dist/web";
 
-runExpo(["export", "--platform", "web", "--output-dir", FOLDER]);
+exportWeb(FOLDER);
 void writeServiceWorker(FOLDER);

@@ -1,11 +1,10 @@
 import { runExpo } from "./runExpo";
 
-/** They change the order in which modules run. The journeys try that in a browser and nothing does on a phone, so phones go without. */
-const FASTER_START = {
-  EXPO_UNSTABLE_LIVE_BINDINGS: "false",
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
-  EXPO_UNSTABLE_TREE_SHAKING: "1",
-};
+/**
+ * It changes the order in which modules run, which the journeys try in a browser and nothing tries on a phone.
+ * Expo's tree shaking is left off: it runs every screen at the start, which costs what the smaller file saves.
+ */
+const FASTER_START = { EXPO_UNSTABLE_LIVE_BINDINGS: "false" };
 
 /** The release web build of the project in `cwd`. */
 export function exportWeb(

@@ -9,7 +9,7 @@ import { usePalette } from "utils/theme";
 interface MessageProps {
   title: string;
   text: string;
-  action?: ComponentProps<typeof ActionButton>;
+  action: ComponentProps<typeof ActionButton> | null;
 }
 
 /** A whole screen that needs no navigator. */

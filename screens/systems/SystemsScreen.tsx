@@ -7,6 +7,7 @@ import { Page } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
 import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
+import { UpdateNotice } from "screens/app/UpdateNotice";
 import { DamageNotice } from "screens/backup/DamageNotice";
 import { useOpenFile } from "screens/backup/openFile";
 import { SecondCopyNotice } from "screens/backup/SecondCopyNotice";
@@ -87,6 +88,7 @@ export function SystemsScreen({
     >
       <Scroll>
         <SecondCopyNotice />
+        <UpdateNotice />
         <DamageNotice />
         {systems.length > 0 ? (
           <>
