@@ -1,4 +1,6 @@
 import { readFile } from "node:fs/promises";
+import { backupText } from "../store/backup/backupText";
+import { dataOfAll } from "../store/plans";
 import formatOne from "../testing/fixtures/store-v1.json";
 import { planOf } from "../testing/plans";
 import { expect, test } from "./app";
@@ -43,13 +45,14 @@ async function restartAfter(page, edit, argument) {
 }
 
 const wipe = (page) => restartAfter(page, () => localStorage.clear());
-const breakLoads = (page) =>
-  restartAfter(page, () =>
-    localStorage.setItem(
-      "wiring.loads",
-      localStorage.getItem("wiring.loads").slice(0, -1),
-    ),
+const cutOff = (page, name, count) =>
+  restartAfter(
+    page,
+    ([key, end]) =>
+      localStorage.setItem(key, localStorage.getItem(key).slice(0, end)),
+    [`wiring.${name}`, -count],
   );
+const breakLoads = (page) => cutOff(page, "loads", 1);
 
 async function shareVan(app) {
   await app.seed([VAN]);
@@ -107,8 +110,8 @@ test("a shared system is skipped when identical, kept beside one that differs, o
   await app.tap("Undo");
   await expect(app.button("Van (2)")).toHaveCount(0);
 
-  await app.tap("Settings");
   await pick(app, "Open a file", changed);
+  await expect(app.text("Replacing changes: Freezer")).toBeVisible();
   await app.choose("Replace it");
   await app.tap("Import");
   await expect.poll(names).toEqual(["Freezer", "Load 2"]);
@@ -165,28 +168,98 @@ test("broken loads keep a system from showing OK until a backup restores them", 
 
   await pick(app, "Restore from a backup", file);
   await app.tap("Import");
-  await expect(app.button("Van")).toContainText(/2 loads.*OK/);
+  await expect(app.button("Van")).toContainText(/3 loads.*OK/);
   await expect(app.text(NOTICE)).toHaveCount(0);
   expect(
     await page.evaluate(() => Object.keys(localStorage).join()),
   ).not.toContain("setAside");
 });
 
-test("restoring an older file keeps unreadable text that holds a newer load", async ({
+test("a restore of cut-off chargers keeps the load that was added after the backup", async ({
   app,
   page,
 }) => {
   const file = await shareVan(app);
   await app.tap("Van");
   await app.addLoad({ Name: "Later pump", Current: 1, "One-way length": 1 });
-  await breakLoads(page);
+  await cutOff(page, "chargers", 30);
   await pick(app, "Restore from a backup", file);
+  await expect(app.text(/^Puts back: Shore/)).toBeVisible();
+  await expect(app.text("You changed it after this backup")).toBeVisible();
+  await app.toggle("Then discard");
   await app.tap("Import");
-  await expect(app.button("Van")).toContainText("2 loads");
+  await expect(app.button("Van")).toContainText(/3 loads.*OK/);
+  await expect(app.text(NOTICE)).toHaveCount(0);
+  expect(await app.stored("chargers")).toEqual(VAN.chargers);
+});
+
+test("a later load that the backup lacks and the damage cut in half keeps the warning and its text", async ({
+  app,
+  page,
+}) => {
+  const file = await shareVan(app);
+  await app.tap("Van");
+  await app.addLoad({ Name: "Later pump", Current: 1, "One-way length": 1 });
+  await cutOff(page, "loads", 5);
+  await pick(app, "Restore from a backup", file);
+  await expect(app.text("it keeps its warning")).toBeVisible();
+  await app.tap("Import");
+  await expect(app.button("Van")).toContainText(/2 loads.*Warning/);
   await expect(app.text(NOTICE)).toBeVisible();
   expect(
     await page.evaluate(() => Object.values(localStorage).join()),
   ).toContain("Later pump");
+});
+
+test("a backup of damaged data says so, also in its name", async ({
+  app,
+  page,
+}) => {
+  await app.seed([VAN]);
+  await breakLoads(page);
+  await app.tap("Settings");
+  const { name } = await download(app, "Save a backup");
+  expect(name).toMatch(/^Wiring backup - [\d-]{10} INCOMPLETE\.json$/);
+  await expect(page.getByRole("alert")).toContainText(
+    "keep your older backups",
+  );
+});
+
+test("two corrected systems show their dates and rows, and one choice replaces both, also after Keep all", async ({
+  app,
+}) => {
+  const sent = (updatedAt, loads) =>
+    ["Van", "Boat"].map((name) =>
+      planOf({ system: { id: name, name, createdAt: name, updatedAt }, loads }),
+    );
+  const first = sent("2026-03-01T12:00:00Z", [
+    { name: "Fridge" },
+    { name: "Fan" },
+  ]);
+  const second = sent("2026-03-08T12:00:00Z", [{ name: "Fridge", amps: 4 }]);
+  const file = { text: backupText(dataOfAll(second), new Date()) };
+  await app.seed(first);
+  await pick(app, "Open a file", file);
+  for (const text of [
+    /changed Mar 1, 2026/,
+    /changed Mar 8, 2026/,
+    "Replacing changes: Fridge",
+    "Replacing removes: Fan",
+  ])
+    await expect(app.text(text)).toHaveCount(2);
+  await app.tap("Import");
+  await expect(app.button("Boat (2)")).toBeVisible();
+
+  await pick(app, "Open a file", file);
+  await expect(app.text("You have it as “Van (2)”")).toBeVisible();
+  await expect(app.button("Nothing new")).toBeVisible();
+  await app.choose("Replace all");
+  await app.tap("Import");
+  await expect(app.text("Imported 2 systems")).toBeVisible();
+  expect((await app.stored("systems")).slice(0, 2)).toEqual(
+    second.map(({ system }) => system),
+  );
+  expect(await app.stored("loads")).toHaveLength(4);
 });
 
 test("unreadable text is saved as a file, and then discarded for good", async ({

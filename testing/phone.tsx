@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Paths } from "expo-file-system";
 import { DeviceEventEmitter } from "react-native";
 import { hideToast, hideUndo } from "components/page/toast";
 import { undoSteps } from "screens/editing/save";
@@ -28,6 +29,8 @@ async function launch() {
 export async function startApp(...plans) {
   jest.useFakeTimers();
   disk.wipe();
+  if (Paths.document.exists)
+    for (const each of Paths.document.list()) each.delete();
   await database.open();
   for (const plan of plans) await database.commit(addPlan(plan));
   await launch();

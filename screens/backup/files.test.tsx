@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import picker from "expo-document-picker/build/ExpoDocumentPicker";
 import { Directory, File, Paths } from "expo-file-system";
 import printer from "expo-print/build/ExponentPrint";
 import sheet from "expo-sharing/build/SharingNativeModule";
 import { Platform } from "react-native";
 import fileSystem from "../../node_modules/expo-file-system/src/ExpoFileSystem";
+import { addPlan, database } from "store";
 import { backupText } from "store/backup/backupText";
 import { dataOf } from "store/plans";
 import {
@@ -84,8 +85,9 @@ test("a backup goes through the share sheet, and restores a wiped phone", async 
   expect(decodeURI(uri)).toMatch(/Wiring backup - [\d-]{10}\.json$/);
   expect(options).toEqual({ mimeType: "application/json" });
 
-  disk.wipe();
-  await restartApp();
+  screen.unmount();
+  await startApp();
+  shows(/Save it on this device first/);
   willPick(uri);
   await tap("Open a file");
   expect(picker.getDocumentAsync).toHaveBeenLastCalledWith(
@@ -120,10 +122,16 @@ onAndroid("saving in a folder", () => {
     };
   });
   beforeEach(async () => {
-    if (folder.exists) folder.delete();
+    await startApp(VAN);
     folder.create();
     fileSystem.pickDirectoryAsync.mockResolvedValue({ uri: folder.uri });
-    await startApp(VAN);
+  });
+
+  test("says which folders Android allows before the picker opens", async () => {
+    await open("Settings");
+    shows(/Save it on this device first/);
+    await tap("Save a backup");
+    shows(/such as Documents. Android does not allow Downloads/);
   });
 
   test("makes a new file there", async () => {
@@ -154,6 +162,16 @@ onAndroid("saving in a folder", () => {
 
 describe("opening a file", () => {
   beforeEach(() => startApp());
+
+  test("that another import has just added says that nothing was imported, with no Undo", async () => {
+    willPick(fileWith(VAN_FILE, Paths.document, "van").uri);
+    await tap("Open a file");
+    await act(() => database.commit(addPlan(VAN)));
+    await tap("Import");
+    shows(/Nothing was imported/);
+    expect(control("Actions for")).toBeOnTheScreen();
+    expect(screen.queryByText("Undo")).toBeNull();
+  });
 
   test("can be cancelled without a word", async () => {
     picker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });

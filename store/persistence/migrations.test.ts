@@ -13,6 +13,8 @@ import {
 import formatOne from "testing/fixtures/store-v1.json";
 import formatTwo from "testing/fixtures/store-v2.json";
 import formatTwoOpened from "testing/fixtures/store-v2-opened.json";
+import formatThree from "testing/fixtures/store-v3.json";
+import formatThreeOpened from "testing/fixtures/store-v3-opened.json";
 import { createMemoryStorage } from "testing/memoryStorage";
 import { keyOf } from "./format";
 
@@ -87,6 +89,15 @@ test("a store of format 2 opens as it did on the day of its release, and only lo
       ),
     });
   expect(state().data.loads.map((load) => load.madeForV)).toContain(voltage);
+});
+
+test("a store of format 3 opens as it did on the day of its release, and is written back unchanged", async () => {
+  const storage = createMemoryStorage(entriesOf(formatThree));
+  const { state, commit } = await openDatabase(storage);
+  expect(state()).toMatchObject({ damaged: [], data: formatThreeOpened });
+  await commit((data) => JSON.parse(JSON.stringify(data)));
+  for (const [key, value] of Object.entries(formatThree))
+    expect(JSON.parse(storage.values.get(key))).toEqual(value);
 });
 
 test("a maker's fuse takes its own system's voltage, and one whose system is unreadable marks no other", async () => {
