@@ -109,6 +109,7 @@ test("the number in Settings follows the language, undoes its steps as one, and 
     (await app.stored("settings"))[0]?.defaultDropPct ?? 3;
   for (const value of [4, 5.5]) {
     await limit.fill(String(value));
+    await limit.blur();
     await expect.poll(storedLimit).toBe(value);
   }
   await app.choose("Deutsch");
@@ -126,6 +127,7 @@ test("the number in Settings follows the language, undoes its steps as one, and 
     };
   });
   await limit.fill("7");
+  await limit.blur();
   await expect(page.getByRole("alert")).toContainText("Could not save");
   await expect(limit).toHaveValue("3");
 });

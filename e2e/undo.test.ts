@@ -20,9 +20,10 @@ test("Undo takes back the autonomy, and then the battery that was deleted before
   await app.tap(/123 Ah/);
   await app.tap("Delete battery");
   await app.confirm("Delete");
-  await page.getByRole("slider").first().press("ArrowRight");
+  await app.fill({ Autonomy: 3 });
+  await app.field("Autonomy").blur();
   const days = async () => (await app.stored("systems"))[0].autonomyDays;
-  await expect.poll(days).toBeGreaterThan(2);
+  await expect.poll(days).toBe(3);
 
   await app.tap("Undo");
   await expect(page.getByRole("alert")).toContainText(
