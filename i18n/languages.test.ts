@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { components } from "catalog";
 import { evaluate } from "sizing";
-import { plans, plansWithComponents, SEEDED } from "testing/arbitraries";
+import { anyPlan, SEEDED } from "testing/arbitraries";
 import { wordsIn } from "testing/words";
 import { LANGUAGES } from "utils/languages";
 import { findingText, findingTitle } from "./phrases/findings";
@@ -45,7 +45,7 @@ describe.each(LANGUAGES)("%s", (language) => {
   test("puts every finding and working into whole sentences", () => {
     const words = wordsIn(language);
     fc.assert(
-      fc.property(fc.oneof(plans, plansWithComponents), (plan) => {
+      fc.property(anyPlan, (plan) => {
         const { findings, runs } = evaluate(plan, components);
         const texts = [
           ...findings.flatMap((found) => [

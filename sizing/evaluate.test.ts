@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { components } from "catalog";
-import { plans, plansWithComponents, SEEDED } from "testing/arbitraries";
+import { anyPlan, SEEDED } from "testing/arbitraries";
 import examples from "testing/fixtures/examples.json";
 import { countedOf, planOf } from "testing/plans";
 import { evaluate, planBank } from "./index";
@@ -41,7 +41,7 @@ function badNumbersIn(plan) {
 
 test("no plan gives NaN or Infinity", () => {
   fc.assert(
-    fc.property(fc.oneof(plans, plansWithComponents), (plan) => {
+    fc.property(anyPlan, (plan) => {
       expect(badNumbersIn(plan)).toEqual([]);
     }),
     { ...SEEDED, numRuns: 200 },

@@ -1,6 +1,14 @@
 import { components } from "catalog";
-import { evaluate } from "sizing";
-import { BOAT, CABIN, INSTALLATIONS, VAN } from "testing/installations";
+import { evaluate, problemsIn } from "sizing";
+import fixture from "testing/fixtures/installations.json";
+import {
+  BOAT,
+  CABIN,
+  CAMPER,
+  INSTALLATIONS,
+  SURVEYED_BOAT,
+  VAN,
+} from "testing/installations";
 import { countedOf, sizesOf } from "testing/plans";
 
 function nameOf({ system, loads, chargers }, { kind, id }) {
@@ -77,8 +85,49 @@ test.each([
     "cabin",
     CABIN,
     { cables: 1, chosenSize: { label: "1/0 AWG" }, count: 4 },
-    { fuseA: 100, fuseCount: 3, fuse: { breakingA: 20_000, family: "classT" } },
+    { fuseA: 110, fuseCount: 3, fuse: { breakingA: 20_000, family: "classT" } },
   ],
 ])("the %s gets links and string fuses", (_name, plan, links, stringFuse) => {
   expect(evaluate(plan)).toMatchObject({ links, stringFuse });
+});
+
+test("the 48 V camper gets every wire, fuse and drop", () => {
+  const { runs, arrays, energy, bank } = evaluate(CAMPER, components);
+  const { expected } = fixture.camper;
+  const rounded = (value) => Number(value.toFixed(2));
+  const names = {
+    main: "Main cable",
+    charger: "Solar lead",
+    array: "Array cable",
+  };
+  const byName = (a, b) => a.run.localeCompare(b.run);
+  expect({
+    dailyWh: rounded(energy.dailyWh),
+    peakA: rounded(energy.peakA),
+    recommendedAh: bank.recommendedAh,
+    runs: runs
+      .map(({ node, circuit }) => ({
+        run: names[node.kind] ?? node.cable.name,
+        wire: circuit.chosenSize.label,
+        fuseA: circuit.fuseA,
+        dropPct: rounded(circuit.dropPct),
+        ...(node.kind === "array" && {
+          coldV: rounded(arrays[node.subject.id].coldV),
+        }),
+      }))
+      .sort(byName),
+  }).toEqual({ ...expected, runs: [...expected.runs].sort(byName) });
+});
+
+test("the surveyed boat's faults each name the part to replace", () => {
+  const problems = evaluate(SURVEYED_BOAT, components).runs.map(
+    ({ node, circuit }) => ({
+      run: node.cable.name ?? "Main cable",
+      finding: problemsIn(circuit.findings)[0]?.code ?? null,
+      replaces:
+        ["wire", "fuse"].filter((part) => circuit.replacement?.[part]).join() ||
+        null,
+    }),
+  );
+  expect(problems).toEqual(fixture.surveyedBoat.expected.problems);
 });

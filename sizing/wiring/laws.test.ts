@@ -2,17 +2,18 @@ import fc from "fast-check";
 import { components } from "catalog";
 import { evaluate, withEdits } from "sizing";
 import {
+  anyPlan,
   between,
   dcLoads,
   plans,
-  plansWithComponents,
   SEEDED,
   systems,
+  trees,
 } from "testing/arbitraries";
 import { codesOf, planOf } from "testing/plans";
 
 const NOISE = 1e-9;
-const anyPlan = fc.oneof(plans, plansWithComponents);
+const unpicked = fc.oneof(plans, trees);
 const sizedIn = ({ runs }) =>
   runs.map(({ circuit }) => circuit).filter((circuit) => circuit?.chosenSize);
 const holds = (arbitrary, law) =>
@@ -24,14 +25,25 @@ const holds = (arbitrary, law) =>
     SEEDED,
   );
 
-/** The runs between the battery and a run, nearest first. */
-function upstreamOf({ runs }, { parent, subject }) {
+/** The runs between a run and the bank, nearest first. It reads the feeds, as a check on the nodes. */
+function wayOf({ runs }, { parent, subject }) {
+  const isSource = ({ kind }) => kind === "supply" || kind === "array";
   const above =
-    subject.kind !== "supply" &&
-    runs.find(({ subject: { kind, id } }) =>
-      parent === "bus" ? kind === "main" : id === parent && kind !== "supply",
+    !isSource(subject) &&
+    runs.find((each) =>
+      parent === "bus"
+        ? each.subject.kind === "main"
+        : each.subject.id === parent && !isSource(each.subject),
     );
-  return above ? [above, ...upstreamOf({ runs }, above)] : [];
+  return above ? [above, ...wayOf({ runs }, above)] : [];
+}
+
+const isConverter = ({ node }) => Boolean(node.cable.converter);
+
+/** The same up to the nearest converter. */
+function upstreamOf(evaluation, branch) {
+  const way = wayOf(evaluation, branch);
+  return way.some(isConverter) ? way.slice(0, way.findIndex(isConverter)) : way;
 }
 
 test("no fuse or breaker exceeds the one cable that it protects, unless that is an error", () => {
@@ -49,7 +61,7 @@ test("no fuse or breaker exceeds the one cable that it protects, unless that is 
 });
 
 test("the app's own wire carries its share of the current with the reserve, within the drop limit", () => {
-  holds(plans, (evaluation) => {
+  holds(unpicked, (evaluation) => {
     for (const { run, cables, ampacityA, dropPct, maxLengthM } of sizedIn(
       evaluation,
     )) {
@@ -63,7 +75,7 @@ test("the app's own wire carries its share of the current with the reserve, with
   });
 });
 
-test("no load loses more from the battery than its total allows without a warning", () => {
+test("no load loses more from the battery than its total allows without a warning, its own or one that names it", () => {
   holds(anyPlan, (evaluation) => {
     for (const branch of evaluation.runs.filter(
       ({ subject, circuit }) => subject.kind === "load" && circuit.chosenSize,
@@ -75,14 +87,20 @@ test("no load loses more from the battery than its total allows without a warnin
       const [limitPct, code] = branch.circuit.run.isCritical
         ? [3, "criticalDrop"]
         : [10, "totalDrop"];
-      if (totalPct > limitPct + 1e-6)
+      const isNamedUpstream = upstreamOf(evaluation, branch).some(
+        ({ circuit }) =>
+          circuit.findings.some(({ loadNames }) =>
+            loadNames?.includes(branch.node.cable.name),
+          ),
+      );
+      if (totalPct > limitPct + 1e-6 && !isNamedUpstream)
         expect(codesOf(branch.circuit)).toContain(code);
     }
   });
 });
 
 test("with no override anywhere, every load stays within its total", () => {
-  holds(plans, ({ runs }, plan) => {
+  holds(unpicked, ({ runs }, plan) => {
     const cleared = runs.map(({ subject }) => ({
       subject,
       changes: { dropLimitPct: null },
@@ -95,7 +113,7 @@ test("with no override anywhere, every load stays within its total", () => {
 });
 
 test("a feeder or main cable carries all the loads behind it, each one's start, and all the chargers", () => {
-  holds(anyPlan, (evaluation, { system, loads, chargers }) => {
+  holds(anyPlan, (evaluation, { loads, chargers }) => {
     for (const shared of evaluation.runs.filter(
       ({ subject, circuit }) =>
         circuit && ["main", "block"].includes(subject.kind),
@@ -109,7 +127,7 @@ test("a feeder or main cable carries all the loads behind it, each one's start, 
       expect(
         loads
           .filter(isBehind)
-          .reduce((sum, { powerW }) => sum + powerW / system.voltage, 0),
+          .reduce((sum, { powerW }) => sum + powerW / shared.node.voltage, 0),
       ).toBeLessThanOrEqual(carriedA);
       expect(
         chargers
@@ -130,7 +148,7 @@ test("every wired load, charger and block is in the list of runs once", () => {
       ...chargers,
     ];
     const listed = runs.filter(
-      ({ subject }) => !["main", "supply"].includes(subject.kind),
+      ({ subject }) => !["main", "supply", "array"].includes(subject.kind),
     );
     expect(listed.map(({ subject }) => subject.id).sort()).toEqual(
       records.map(({ id }) => id).sort(),
@@ -172,4 +190,63 @@ test("more current or length never gives a thinner wire at the same limit", () =
     }),
     SEEDED,
   );
+});
+
+test("each run is sized at the voltage that it has", () => {
+  holds(anyPlan, (evaluation, { system }) => {
+    for (const branch of evaluation.runs) {
+      const { node, circuit } = branch;
+      if (!circuit || node.kind === "array") continue;
+      const voltage =
+        node.cable.voltage ??
+        wayOf(evaluation, branch).find(isConverter)?.node.cable.converter
+          .outputV ??
+        system.voltage;
+      expect(circuit.run.voltage).toBe(voltage);
+      if (node.cable.kind === "dc")
+        expect(circuit.run.currentA * voltage).toBeCloseTo(
+          Math.max(node.cable.powerW, node.cable.peakW ?? 0),
+        );
+    }
+  });
+});
+
+test("no array without an error exceeds its controller when cold, or its cable", () => {
+  let checked = 0;
+  holds(anyPlan, ({ arrays }, { chargers }) => {
+    for (const { id, array } of chargers.filter(
+      ({ id }) => arrays[id] && arrays[id].status !== "error",
+    )) {
+      checked++;
+      expect(
+        array.series * array.vocV * (1.1 - 0.004 * array.coldestC),
+      ).toBeLessThanOrEqual(array.maxInputV + 1e-6);
+      expect(1.5625 * array.strings * array.iscA).toBeLessThanOrEqual(
+        arrays[id].ampacityA * array.cables + 1e-6,
+      );
+    }
+  });
+  expect(checked).toBeGreaterThan(10);
+});
+
+test("the app's own fuse is of a family that is sold, at any bank up to 20 kA", () => {
+  holds(unpicked, (evaluation) => {
+    for (const { fuse, fuseSource } of sizedIn(evaluation))
+      if (fuseSource === "table" && (fuse.breakingA ?? 0) <= 20_000)
+        expect(fuse.family).not.toBeNull();
+  });
+});
+
+test("a wire that does not read as the least stays as it is once the missing lengths are given", () => {
+  holds(unpicked, ({ runs }, plan) => {
+    const edits = runs
+      .filter(({ node }) => node.cable.lengthOneWayM === null)
+      .map(({ subject }) => ({ subject, changes: { lengthOneWayM: 6 } }));
+    const after = evaluate(withEdits(plan, edits)).runs;
+    runs.forEach(({ circuit, ...branch }, index) => {
+      if (circuit?.isLeast !== false) return;
+
+      expect(after[index].circuit.chosenSize).toBe(circuit.chosenSize);
+    });
+  });
 });

@@ -96,3 +96,56 @@ test("the fridge gets its maker's wire in every row", () => {
     ),
   ).toEqual(new Set([1]));
 });
+
+test.each(makers.trollingMotors.rows)(
+  "a trolling motor of $amps A at $oneWayM m gets at least its maker's $wire",
+  ({ amps, oneWayM, wire }) => {
+    const load = {
+      kind: "motor",
+      ...LOAD_STARTS.motor,
+      amps,
+      hoursPerDay: 3,
+      lengthOneWayM: oneWayM,
+    };
+    const system = {
+      vesselType: "boat",
+      wireStandard: "awg",
+      insulation: "marine",
+    };
+    const { chosenSize } = answerTo(planOf({ system, loads: [load] }));
+    expect(chosenSize.areaMm2).toBeGreaterThanOrEqual(
+      sizeByLabel(wire, "marine").areaMm2,
+    );
+  },
+);
+
+test.each(makers.converters.rows)(
+  "the input of $model is close to its maker's figures",
+  ({ inputV, outputV, outputA, makerInputA, inputFuseA, inputWireUnder3M }) => {
+    const block = {
+      converter: { outputV, outputA },
+      makerFuseA: inputFuseA ?? null,
+    };
+    const circuit = answerTo(
+      planOf({ system: { voltage: inputV, blocks: [block] } }),
+    );
+    if (makerInputA)
+      expect(Math.abs(circuit.run.currentA / makerInputA - 1)).toBeLessThan(
+        0.11,
+      );
+    else {
+      expect(circuit).toMatchObject({ fuseA: inputFuseA, status: "ok" });
+      expect(circuit.chosenSize.areaMm2).toBeGreaterThan(
+        0.6 * sizeByLabel(inputWireUnder3M, "standard").areaMm2,
+      );
+    }
+  },
+);
+
+test("every inverter on 24 V gets at least its maker's copper", () => {
+  const inverters = rows.filter(
+    ({ kind, name }) => kind === "inverter" && name.includes(", 24 V"),
+  );
+  expect(inverters).toHaveLength(3);
+  expect(inverters.filter(({ areaRatio }) => areaRatio < 1)).toEqual([]);
+});
