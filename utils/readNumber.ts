@@ -17,7 +17,9 @@ export type Problem =
       /** Given where it is not the field's own. */
       typedUnit?: string;
     }
-  | { cause: "wrongUnit"; typed: string };
+  | { cause: "wrongUnit"; typed: string }
+  /** With another field of its form. */
+  | { cause: "conflict"; text: string };
 
 export type Reading =
   | { value: number | null; problem: null; isConverted?: true }

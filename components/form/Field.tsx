@@ -35,7 +35,11 @@ export interface FieldProps
     FieldState,
     Pick<
       TextInputProps,
-      "keyboardType" | "placeholder" | "autoCapitalize" | "maxLength"
+      | "keyboardType"
+      | "placeholder"
+      | "autoCapitalize"
+      | "maxLength"
+      | "multiline"
     > {
   label: string;
   /** For a table's cell: only screen readers get the label. */
@@ -76,6 +80,7 @@ export function Field({
   placeholder,
   autoCapitalize,
   maxLength,
+  multiline,
 }: FieldProps): ReactElement {
   const { t } = useWords();
   const palette = usePalette();
@@ -90,7 +95,7 @@ export function Field({
   const help = useFieldHint(hint, shownError !== null);
   const changeText = useStableCallback(onChangeText);
   const focus = useStableCallback(() => {
-    if (input.current) selectAll(input.current, text);
+    if (input.current && !multiline) selectAll(input.current, text);
     help.show();
     setFocused(true);
   });
@@ -130,6 +135,7 @@ export function Field({
         placeholder={placeholder}
         autoCapitalize={autoCapitalize}
         maxLength={maxLength}
+        multiline={multiline}
         ref={input}
         value={text}
         {...nameProps({ id: captionId, label, unit })}
@@ -139,8 +145,8 @@ export function Field({
         autoComplete="off"
         // On its side, Android would put a bare text box over the form and its answer.
         disableFullscreenUI
-        selectTextOnFocus={Platform.OS !== "web"}
-        returnKeyType={order ? "next" : "done"}
+        selectTextOnFocus={Platform.OS !== "web" && !multiline}
+        returnKeyType={multiline ? "default" : order ? "next" : "done"}
         inputAccessoryViewButtonLabel={t("common.next")}
         // React Native Web reads only the older prop.
         blurOnSubmit={!order}
@@ -153,6 +159,7 @@ export function Field({
         style={[
           styles.input,
           !isInline && styles.filling,
+          multiline && styles.lines,
           { color: palette.ink, width: LEAST_INPUT_WIDTH * fontScale },
         ]}
       />
@@ -223,6 +230,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
+  lines: { height: 110, paddingVertical: 10, textAlignVertical: "top" },
   unit: { flexShrink: 0, paddingRight: 12 },
   inline: { flexWrap: "wrap" },
 });

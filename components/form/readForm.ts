@@ -1,3 +1,4 @@
+import type { Words } from "i18n";
 import type { Range } from "sizing";
 import { readNumber, type NumberRule, type Problem } from "utils/readNumber";
 import type { Unit } from "utils/units";
@@ -7,7 +8,12 @@ export type NumberKey<Values> = {
 }[keyof Values] &
   string;
 
-export type Rules<Values> = Partial<Record<NumberKey<Values>, NumberRule>>;
+interface Rule<Values> extends NumberRule {
+  /** Why a number that is good by itself cannot go with the other values. */
+  check?: (values: Values, words: Words) => string | null;
+}
+
+export type Rules<Values> = Partial<Record<NumberKey<Values>, Rule<Values>>>;
 
 export interface Edits<Values> {
   chosen: Partial<Values>;
@@ -32,13 +38,14 @@ export function omit<Shape extends object>(
 
 const entriesOf = <Values>(
   rules: Rules<Values>,
-): [NumberKey<Values>, NumberRule][] =>
-  Object.entries(rules) as [NumberKey<Values>, NumberRule][];
+): [NumberKey<Values>, Rule<Values>][] =>
+  Object.entries(rules) as [NumberKey<Values>, Rule<Values>][];
 
 export function readForm<Values extends object>(
   record: Values,
   { chosen, typed }: Edits<Values>,
   rulesOf: (values: Values) => Rules<Values>,
+  words: Words,
 ): FormReading<Values> {
   const untyped = { ...record, ...chosen };
   const rules: Rules<Values> = {};
@@ -52,7 +59,12 @@ export function readForm<Values extends object>(
     if (reading?.problem) problems[key] = reading.problem;
     else if (reading) read[key] = reading.value;
   }
-  return { values: { ...untyped, ...read }, rules, problems };
+  const values = { ...untyped, ...read };
+  for (const [key, { check }] of entriesOf(rules)) {
+    const text = !problems[key] && check?.(values, words);
+    if (text) problems[key] = { cause: "conflict", text };
+  }
+  return { values, rules, problems };
 }
 
 const leastOf = ({ min, aboveMin }: Range): number =>

@@ -79,9 +79,9 @@ export function useForm<Values extends object>(
   const { typed } = edits;
 
   const base = startsOf
-    ? { ...record, ...startsOf(readForm(record, edits, rulesOf).values) }
+    ? { ...record, ...startsOf(readForm(record, edits, rulesOf, words).values) }
     : record;
-  const reading = readForm(base, edits, rulesOf);
+  const reading = readForm(base, edits, rulesOf, words);
   const { values, rules, problems } = reading;
   const name = "name" in values ? String(values.name) : null;
   const nameError = name === null ? null : nameProblemText(words, name);
@@ -138,7 +138,8 @@ export function useForm<Values extends object>(
             : formatForField(value / scaleOf(rule.unit), words.decimalMark)),
         // An empty field that was never touched is not yet a mistake.
         error:
-          problem && (refusals > 0 || typed[key])
+          problem &&
+          (refusals > 0 || typed[key] || problem.cause === "conflict")
             ? problemText(words, problem, rule)
             : null,
         onChangeText: (text) => type(key, text, rule.unit),

@@ -40,6 +40,8 @@ export function problemText(
         decimal: typeable + typedUnit,
       });
     }
+    case "conflict":
+      return problem.text;
     case "wrongUnit":
       return label
         ? t("input.wrongUnit", { unit: label, typed: problem.typed })

@@ -13,8 +13,12 @@ interface RemoveOptions {
 }
 
 export interface EditorActions {
-  /** Checks the form, stores the change and leaves. A refusal keeps the form. */
-  submit(change: Change | null, leave?: () => void): Promise<void>;
+  /** Checks the form, stores the change and leaves. A refusal keeps the form. With `done` it says that, and offers Undo. */
+  submit(
+    change: Change | null,
+    leave?: () => void,
+    done?: string,
+  ): Promise<void>;
   remove(name: string, change: Change, options?: RemoveOptions): Promise<void>;
 }
 
@@ -50,9 +54,13 @@ export function useEditor(
   }
 
   return {
-    async submit(change, leave) {
+    async submit(change, leave, done) {
       if (form.validate() && change)
-        await finish(() => save(words, change), leave);
+        await finish(
+          () =>
+            done ? saveUndoably(words, change, done) : save(words, change),
+          leave,
+        );
     },
     async remove(name, change, { text, leave } = {}) {
       if (!(await confirmDelete(words, name, text))) return;

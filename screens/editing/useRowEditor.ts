@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import type { Plan, PlanEdit } from "sizing";
-import { changePlan } from "store";
+import { changePlan, type Change } from "store";
 import type { RowKind } from "./rowKind";
 import { useDraft, type Draft, type DraftStart } from "./useDraft";
 import { useEditor } from "./useEditor";
@@ -14,7 +14,11 @@ export interface RowEditor<Row, Values = Row> extends Draft<Row, Values> {
     onSave: () => Promise<void>;
   };
   /** Save, with more in the same change or with somewhere else to go. */
-  save(options: { also?: PlanEdit; leave?: () => void }): Promise<void>;
+  save(options: {
+    first?: Change;
+    also?: PlanEdit;
+    leave?: () => void;
+  }): Promise<void>;
   /** Asks first, and offers Undo. */
   remove(name: string, text?: string): Promise<void>;
 }
@@ -32,14 +36,13 @@ export function useRowEditor<Row, Values extends { id: string }>(
   const editor = useEditor({ isDirty, validate: form.validate });
   const systemId = plan.system.id;
 
-  const save: RowEditor<Row>["save"] = ({ also, leave }) =>
-    editor.submit(
-      changePlan(systemId, (latest) => {
-        const saved = applyTo(latest);
-        return also?.(saved) ?? saved;
-      }),
-      leave,
-    );
+  const save: RowEditor<Row>["save"] = ({ first, also, leave }) => {
+    const change = changePlan(systemId, (latest) => {
+      const saved = applyTo(latest);
+      return also?.(saved) ?? saved;
+    });
+    return editor.submit((data) => change(first?.(data) ?? data), leave);
+  };
 
   return {
     ...draft,
