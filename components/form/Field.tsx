@@ -8,7 +8,6 @@ import {
   type ReactNode,
 } from "react";
 import {
-  PixelRatio,
   Platform,
   StyleSheet,
   TextInput,
@@ -84,7 +83,9 @@ export function Field({
 }: FieldProps): ReactElement {
   const { t } = useWords();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, scale } = useWindowDimensions();
+  // A fraction of a pixel is rounded anew whenever the field moves, and Android selects the text again at a new height.
+  const minHeight = Math.ceil(TOUCH_SIZE * scale) / scale;
   const order = useContext(FieldOrderContext);
   const input = useRef<TextInput>(null);
   const captionId = useId();
@@ -159,8 +160,12 @@ export function Field({
         style={[
           styles.input,
           !isInline && styles.filling,
+          {
+            color: palette.ink,
+            minHeight,
+            width: LEAST_INPUT_WIDTH * fontScale,
+          },
           multiline && styles.lines,
-          { color: palette.ink, width: LEAST_INPUT_WIDTH * fontScale },
         ]}
       />
       {unit ? (
@@ -220,8 +225,6 @@ const styles = StyleSheet.create({
   input: {
     flexShrink: 1,
     minWidth: 0,
-    // At a fraction of a pixel the height is rounded anew whenever the field moves, and Android then selects its text again.
-    minHeight: PixelRatio.roundToNearestPixel(TOUCH_SIZE),
     paddingLeft: 12,
     paddingRight: 4,
     fontFamily: FONTS.regular,
