@@ -241,8 +241,8 @@ test("two corrected systems show their dates and rows, and one choice replaces b
   await app.seed(first);
   await pick(app, "Open a file", file);
   for (const text of [
-    /changed Mar 1, 2026/,
-    /changed Mar 8, 2026/,
+    /Changed Mar 1, 2026/,
+    /Changed Mar 8, 2026/,
     "Replacing changes: Fridge",
     "Replacing removes: Fan",
   ])

@@ -24,18 +24,18 @@ const TONES = {
 function contentsOf(words: Words, { system, loads }: Plan): string {
   const { t, language } = words;
   const changed = new Date(system.updatedAt);
-  return facts(
+  const time =
+    !Number.isNaN(changed.getTime()) &&
+    changed.toLocaleString(language, {
+      dateStyle: "medium",
+      timeStyle: "short",
+    });
+  const contents = facts(
     systemText(words, system),
     t("systems.loads", { count: loads.length }),
     system.incomplete && t("backup.incomplete"),
-    !Number.isNaN(changed.getTime()) &&
-      t("backup.changedAt", {
-        time: changed.toLocaleString(language, {
-          dateStyle: "medium",
-          timeStyle: "short",
-        }),
-      }),
   );
+  return time ? `${contents}\n${t("backup.changedAt", { time })}` : contents;
 }
 
 /** What "Replace it" would do, row by row. */

@@ -11,7 +11,7 @@ import { database, useStore } from "store";
 import { differencesBetween } from "store/backup/comparing";
 import { holdsAllOf, restoring } from "store/backup/restoring";
 import type { Salvage } from "store/backup/salvage";
-import { planIn, plansChanged } from "store/plans";
+import { planIn, plansChanged, plansIn } from "store/plans";
 import { PreviewPage, type PreviewProps } from "./PreviewPage";
 import { subjectsText } from "./subjectsText";
 
@@ -33,7 +33,13 @@ function RestoredCard({
     stored && subjectsText(words, plan, differencesBetween(stored, plan).added);
   const outcome = names
     ? t("damage.putsBack", { names })
-    : t(stored ? "damage.lacksNothing" : "damage.comesBack");
+    : t(
+        !stored
+          ? "damage.comesBack"
+          : inFile
+            ? "damage.lacksNothing"
+            : "damage.systemNotInFile",
+      );
   const isOutdated = system.updatedAt !== inFile?.system.updatedAt;
   return (
     <Card>
@@ -58,9 +64,12 @@ export function RestorePreview(
   const [{ data, damaged }] = useState(useStore.getState);
   const change = useMemo(() => restoring(file, salvage), [file, salvage]);
   const after = useMemo(() => change(data), [change, data]);
-  const items = plansChanged(data, after).map((plan) => ({ plan }));
+  const changed = new Set(plansChanged(data, after));
+  const items = [...plansIn(after).values()]
+    .filter((plan) => changed.has(plan) || plan.system.incomplete)
+    .map((plan) => ({ plan }));
   const hasNews =
-    items.length > 0 || after.settings.length > data.settings.length;
+    changed.size > 0 || after.settings.length > data.settings.length;
 
   const hasText = damaged.length > 0;
   const restoresAll = !after.systems.some(({ incomplete }) => incomplete);
