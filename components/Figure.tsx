@@ -3,6 +3,8 @@ import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { ThemedText, type Tone } from "./ThemedText";
 
 const LEAST_CAPTION_WIDTH = 110;
+/** Above this font scale a label's longest word needs more than half a phone's width. */
+const LARGE_TEXT = 1.3;
 
 interface FigureProps {
   label: string;
@@ -16,6 +18,8 @@ interface FigureProps {
   share?: `${number}%`;
   /** Takes the rest of its row, and with it enough room for a caption's longest word. */
   grows?: boolean;
+  /** One of two columns, which only a value that is too wide for it leaves. Its label wraps. */
+  half?: boolean;
 }
 
 /** A small capital label over a large value. */
@@ -28,6 +32,7 @@ export function Figure({
   tone,
   share,
   grows,
+  half,
 }: FigureProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [before, after] = stressed ? value.split(stressed) : [];
@@ -37,11 +42,14 @@ export function Figure({
         styles.figure,
         share ? { minWidth: share } : styles.growing,
         grows && { minWidth: LEAST_CAPTION_WIDTH * fontScale },
+        half && [styles.half, fontScale > LARGE_TEXT && styles.whole],
       ]}
     >
-      <ThemedText look="caps" tone="muted">
-        {label}
-      </ThemedText>
+      <View style={styles.captionRow}>
+        <ThemedText look="caps" tone="muted" style={half && styles.caption}>
+          {label}
+        </ThemedText>
+      </View>
       <ThemedText look={size} tone={tone}>
         {before ? <Text style={styles.beside}>{before}</Text> : null}
         {stressed ?? value}
@@ -63,6 +71,8 @@ const styles = StyleSheet.create({
   // No line height of its own: iOS would take it for the whole line, and cut the top off the large part.
   beside: { fontSize: 13 },
   growing: { flexGrow: 1 },
+  half: { minWidth: "50%", paddingRight: 8 },
+  whole: { minWidth: "100%" },
   // The caption wraps to the figure's width instead of widening it.
   captionRow: { flexDirection: "row" },
   caption: { width: 0, flexGrow: 1 },

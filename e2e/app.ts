@@ -31,6 +31,13 @@ export function drive(page) {
         .getByRole("button", { name, exact: true })
         .click(),
 
+    /** A run's row shows these figures, from the start of "4 mm², 15 A, 2.2%". */
+    async shows(name, figures) {
+      const cells = app.button(name).first().getByTestId("figure");
+      await expect
+        .poll(async () => (await cells.allTextContents()).join(", "))
+        .toMatch(startsWith(figures));
+    },
     async fill(fields) {
       for (const [name, value] of Object.entries(fields))
         await app.field(name).fill(String(value));

@@ -24,7 +24,7 @@ test("a fridge that was saved as a motor gets its own wire back as a DC load", a
   const [before] = await app.stored("loads");
   await app.add("Fridge", {}, "Motor");
   await app.add("Fridge", {}, "DC load");
-  await expect(app.button("Fridge")).toContainText("Wire4 mm²");
+  await app.shows("Fridge", "4 mm²");
   expect(await app.stored("loads")).toEqual([before]);
 });
 
@@ -34,7 +34,7 @@ test("a charger on an inverter gets a cable of its own as an alternator", async 
   await app.open(WITH_INVERTER);
   await app.tab("Chargers");
   await app.add("Add charger", { "Output current": 80 }, "Multi", "Alternator");
-  await expect(app.button("Alternator")).toContainText("Wire35 mm²Fuse100 A");
+  await app.shows("Alternator", "35 mm², 100 A");
 });
 
 test("deleting an inverter says where its charger goes, which then asks for a length", async ({
@@ -49,7 +49,7 @@ test("deleting an inverter says where its charger goes, which then asks for a le
   await expect(app.text("moves to the bus")).toBeVisible();
   await app.confirm("Delete");
   await app.tab("Chargers");
-  await expect(app.button("Shore")).toContainText("Wireat least");
+  await app.shows("Shore", "at least");
 });
 
 test("removing the second day keeps what was just typed for the first", async ({

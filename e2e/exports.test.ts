@@ -13,8 +13,8 @@ test("check 8: in AWG every gauge is an AWG label, in the exported parts list to
   await app.tap("Edit system");
   await app.choose("AWG");
   await app.save();
-  await expect(app.button("Load 1")).toContainText("Wire10 AWG");
-  await expect(app.button("Load 2")).toContainText("Wire16 AWG");
+  await app.shows("Load 1", "10 AWG");
+  await app.shows("Load 2", "16 AWG");
   await expect(page.getByRole("main")).not.toContainText("mm²");
 
   await app.tab("Summary");

@@ -100,15 +100,15 @@ for (const { name, plan, expect: expected } of INSTALLATIONS) {
     app,
   }) => {
     await enter(app, plan);
-    const shows = (card, key) =>
-      expect(app.button(card).first()).toContainText(
-        expected[key].replace(/(.*), (.*)/, "Wire$1Fuse$2"),
-      );
+    const shows = (card, key) => app.shows(card, expected[key]);
 
     for (const { type } of plan.chargers)
-      for (const cable of ["lead", "supply"])
+      for (const [cable, row] of [
+        ["lead", ""],
+        ["supply", ", from the starter"],
+      ])
         if (expected[`${type} ${cable}`])
-          await shows(en.chargerType[type], `${type} ${cable}`);
+          await shows(en.chargerType[type] + row, `${type} ${cable}`);
 
     await app.tab("Loads");
     await shows("Main fuse and cable", "main");

@@ -20,7 +20,7 @@ test("several loads move to a new block at once, and back to the bus when it is 
     /^Load 2/,
   ]);
   await app.save();
-  await expect(app.button("Galley")).toContainText("Wire2.5 mm²Fuse7.5 A");
+  await app.shows("Galley", "2.5 mm², 7.5 A");
   const [{ blocks }] = await app.stored("systems");
   expect(await feedsIn(app)).toEqual([blocks[0].id, blocks[0].id, "bus"]);
 
@@ -37,14 +37,13 @@ test("a size with no length reads 'at least', and the Summary leads to its edito
   app,
 }) => {
   await app.open(planOf({ loads: [{}] }));
-  await expect(app.button("Main fuse and cable")).toContainText(
-    "Wireat least 2.5 mm²",
-  );
+  await app.shows("Main fuse and cable", "at least 2.5 mm²");
   await app.tab("Summary");
   await expect(app.text("Lengths still missing")).toBeVisible();
   await app.add("Main cable", { "One-way length": 3 });
   await expect(app.text("Lengths still missing")).toHaveCount(0);
-  await expect(app.button("Main fuse and cable")).toContainText("Wire4 mm²");
+  await app.tab("Loads");
+  await app.shows("Main fuse and cable", "4 mm²");
 });
 
 test("a fix on the Summary is stored at once, and Undo takes it back", async ({

@@ -67,7 +67,7 @@ test("with no system yet, adding it makes one of its voltage", async ({
   await app.tap("Thicker wire");
   await app.tap("Add to a system");
   await app.save();
-  await expect(app.button("Load 1")).toContainText("Wire4 mm²");
+  await app.shows("Load 1", "4 mm²");
   expect(await app.stored("systems")).toMatchObject([{ voltage: 24 }]);
   await app.page.goBack();
   await expect(app.button("System 1")).toContainText("1 load");

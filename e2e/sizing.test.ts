@@ -27,9 +27,7 @@ test("check 2: five actions size 10 A over 5 m, and it is all there after a rest
 
   await page.reload();
   await app.tap("System 1");
-  await expect(app.button("Load 1")).toContainText(
-    /Wire6 mm²Fuse15 A.*Drop2\.4%/,
-  );
+  await app.shows("Load 1", "6 mm², 15 A, 2.4%");
 });
 
 test("check 3: 24 V halves the current and thins the wire", async ({ app }) => {
@@ -52,7 +50,7 @@ test("check 4: a 10% override lowers one load's minimum area and no other's", as
   await app.fill({ "Drop limit": 10 });
   await expect(app.answer()).toContainText("min. 1.43 mm²");
   await app.save();
-  await expect(app.button("Load 1")).toContainText("Wire2.5 mm²");
+  await app.shows("Load 1", "2.5 mm²");
   await app.tap("Load 2");
   await expect(app.answer()).toContainText("min. 4.78 mm²");
   await expect(app.answer()).toContainText("limit 3%");
@@ -73,7 +71,7 @@ test("the published van is typed in and uses 1610 Wh a day", async ({
     });
   }
   await expect(app.answer()).toContainText("1610 Wh");
-  await expect(app.button("Downlights")).toContainText("Wire2.5 mm²Fuse7.5 A");
+  await app.shows("Downlights", "2.5 mm², 7.5 A");
   await expect(app.button("Main fuse")).toContainText("at least");
 });
 
@@ -110,17 +108,15 @@ test("a boat in feet and AWG: navigation lights, a bilge pump, a windlass and th
     await app.fill(fields);
     await app.save();
   }
-  await expect(app.button("Navigation lights")).toContainText(
-    /Wire12 AWGFuse3 A.*Drop2\.2%/,
-  );
-  await expect(app.button("Bilge pump")).toContainText("Wire12 AWGFuse10 A");
-  await expect(app.button("Windlass")).toContainText("Wire4 AWGFuse125 A");
+  await app.shows("Navigation lights", "12 AWG, 3 A, 2.2%");
+  await app.shows("Bilge pump", "12 AWG, 10 A");
+  await app.shows("Windlass", "4 AWG, 125 A");
 
   await app.tap("Main fuse");
   await app.fill({ "One-way length": 10 });
   await expect(app.answer()).toContainText("limit 1.5%");
   await app.save();
-  await expect(app.button("Navigation lights")).toContainText("Wire10 AWG");
+  await app.shows("Navigation lights", "10 AWG");
 });
 
 test("a run that nothing fits says why, shows no size, and marks the system", async ({

@@ -24,7 +24,7 @@ test("a store of format 1 opens in its own language", async ({ app, page }) => {
     ),
   );
   await app.tap("Sea Otter");
-  await expect(app.button("Windlass")).toContainText(/4 AWGZekering125 A/);
+  await app.shows("Windlass", "4 AWG, 125 A");
 });
 
 test("a failed write shows a toast and keeps the form", async ({

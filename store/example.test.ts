@@ -14,13 +14,17 @@ const vanIn = (defaultStandard) =>
   });
 
 test.each(["metric", "awg"])(
-  "the example van has no warning and no missing length in %s",
+  "the example van has its panels, a bank that holds, no warning and no missing length in %s",
   (standard) => {
     const evaluation = evaluate(vanIn(standard), components);
     expect(countedOf(evaluation)).toEqual([]);
     expect(
       evaluation.runs.filter(({ circuit }) => circuit.dropPct === null),
     ).toEqual([]);
+    expect(Object.values(evaluation.arrays)).toMatchObject([
+      { coldV: expect.closeTo(57.3, 1) },
+    ]);
+    expect(evaluation.charging.verdict.kind).toBe("holds");
   },
 );
 

@@ -1,8 +1,8 @@
 import {
   BATTERY_DEFAULTS,
   BLOCK_DEFAULTS,
+  CABLE_DEFAULTS,
   CHARGER_DEFAULTS,
-  CHARGER_STARTS,
   currentOf,
   LOAD_DEFAULTS,
   LOAD_STARTS,
@@ -16,6 +16,8 @@ import { newRow, newSystem } from "./newRecords";
 // A compressor fridge and a diesel heater start at several times their running power, and their makers name the fuse.
 const LOADS = {
   fridge: {
+    deviceId: "fridge",
+    madeForV: 12,
     powerW: 45,
     peakW: 125,
     makerFuseA: 15,
@@ -24,6 +26,8 @@ const LOADS = {
     lengthOneWayM: 3,
   },
   heater: {
+    deviceId: "diesel-heater",
+    madeForV: 12,
     powerW: 22,
     peakW: 100,
     makerFuseA: 15,
@@ -31,8 +35,22 @@ const LOADS = {
     lengthOneWayM: 2.5,
   },
   lights: { powerW: 24, hoursPerDay: 4, lengthOneWayM: 4 },
-  fan: { powerW: 12, peakW: 48, hoursPerDay: 6, lengthOneWayM: 3 },
-  pump: { powerW: 60, peakW: 90, hoursPerDay: 0.3, lengthOneWayM: 2.5 },
+  fan: {
+    deviceId: "roof-fan",
+    madeForV: 12,
+    powerW: 12,
+    peakW: 60,
+    hoursPerDay: 6,
+    lengthOneWayM: 3,
+  },
+  pump: {
+    deviceId: "water-pump",
+    madeForV: 12,
+    powerW: 60,
+    peakW: 90,
+    hoursPerDay: 0.3,
+    lengthOneWayM: 2.5,
+  },
   usb: { powerW: 36, hoursPerDay: 3, lengthOneWayM: 4 },
   inverter: {
     ...LOAD_STARTS.inverter,
@@ -46,8 +64,39 @@ const LOADS = {
 } satisfies Record<string, Partial<Load>>;
 
 const CHARGERS = [
-  { type: "solar", outputA: 30, panelW: 400, hoursPerDay: 4 },
-  { type: "dcdc", outputA: 30 },
+  {
+    type: "solar",
+    outputA: 30,
+    lengthOneWayM: 1.5,
+    // A summer in Britain or Germany.
+    hoursPerDay: 4.7,
+    panelW: 400,
+    array: {
+      ...CABLE_DEFAULTS,
+      unitW: 200,
+      vocV: 24.3,
+      iscA: 10.5,
+      seriesFuseA: 20,
+      series: 2,
+      strings: 1,
+      coldestC: -20,
+      maxInputV: 100,
+      maxInputA: 35,
+      lengthOneWayM: 5,
+    },
+  },
+  {
+    type: "dcdc",
+    outputA: 30,
+    lengthOneWayM: 2,
+    hoursPerDay: 1,
+    supply: {
+      ...CABLE_DEFAULTS,
+      voltage: 12,
+      lengthOneWayM: 5,
+      dropLimitPct: 5,
+    },
+  },
 ] satisfies Partial<Charger>[];
 
 export type ExampleName = "system" | "block" | keyof typeof LOADS;
@@ -94,7 +143,6 @@ export function exampleVan(
     chargers: CHARGERS.map((charger) =>
       newRow(id, {
         ...CHARGER_DEFAULTS,
-        ...CHARGER_STARTS[charger.type],
         ...charger,
         outputV: voltage,
       }),

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { FindingNotice } from "components/Notice";
-import { worstFirst, type Finding } from "sizing";
+import { subjectName, useWords } from "i18n";
+import { findingsAbout, worstFirst, type Finding } from "sizing";
 import { FixButtons, type FixProps } from "./FixButtons";
 
 /** One thin wire can cause all of these, and their buttons would repeat each other. */
@@ -9,16 +10,29 @@ const isTooThin = ({ code }: Finding): boolean =>
     code,
   );
 
+interface FixableFindingsProps extends FixProps {
+  findings: readonly Finding[];
+  /** For findings of several subjects: each then names its own, and leads to it. */
+  onOpen?: (finding: Finding) => void;
+}
+
 /** Findings in full, the worst first, each with its fixes. */
 export function FixableFindings({
   findings,
+  onOpen,
   ...fixing
-}: FixProps & { findings: readonly Finding[] }): ReactElement[] {
+}: FixableFindingsProps): ReactElement[] {
+  const words = useWords();
   const sorted = worstFirst(findings);
-  const [firstThin] = sorted.filter(isTooThin);
+  const thin = sorted.filter(isTooThin);
   return sorted.map((finding, index) => (
-    <FindingNotice key={`${index} ${finding.code}`} finding={finding}>
-      {(finding === firstThin || !isTooThin(finding)) && (
+    <FindingNotice
+      key={`${index} ${finding.code}`}
+      finding={finding}
+      about={onOpen && subjectName(words, fixing.plan, finding.subject)}
+      onPress={onOpen && (() => onOpen(finding))}
+    >
+      {findingsAbout(thin, finding.subject).indexOf(finding) < 1 && (
         <FixButtons finding={finding} {...fixing} />
       )}
     </FindingNotice>

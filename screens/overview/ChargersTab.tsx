@@ -1,16 +1,21 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "components/EmptyState";
-import { Reveal, useNewRowId } from "components/page/Reveal";
+import { useNewRowId } from "components/page/Reveal";
 import { Scroll } from "components/page/Scroll";
 import { useWords } from "i18n";
 import { FixableFindings } from "screens/fixes/FixableFindings";
+import { useShownDay } from "screens/planner/shownDay";
 import { findingsAbout, type Plan } from "sizing";
 import { evaluationOf } from "store";
 import { ChargeCard } from "./ChargeCard";
-import { ChargerCard } from "./ChargerCard";
+import { chargerGroupsOf } from "./rows";
+import { RunList } from "./RunList";
 
 export function ChargersTab({ plan }: { plan: Plan }): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
+  const evaluation = evaluationOf(plan);
+  const day = useShownDay(plan);
   const newId = useNewRowId(plan.chargers);
   if (plan.chargers.length === 0) {
     return (
@@ -29,15 +34,15 @@ export function ChargersTab({ plan }: { plan: Plan }): ReactElement {
       <ChargeCard plan={plan} />
       <FixableFindings
         plan={plan}
-        findings={findingsAbout(evaluationOf(plan).findings, {
+        findings={findingsAbout(evaluation.findings, {
           kind: "charging",
         })}
       />
-      {plan.chargers.map((charger) => (
-        <Reveal key={charger.id} isNew={charger.id === newId}>
-          <ChargerCard plan={plan} charger={charger} />
-        </Reveal>
-      ))}
+      <RunList
+        systemId={plan.system.id}
+        groups={chargerGroupsOf({ words, plan, evaluation, day })}
+        newId={newId}
+      />
     </Scroll>
   );
 }

@@ -18,48 +18,15 @@ function RefillFigure({ day }: { day: Day }): ReactElement {
   const refill = refillOf(day);
   return (
     <Figure
-      share="47%"
+      half
       label={facts(t("summary.refill"), day.name)}
       value={refill ? days(refill.days) : t("summary.never")}
       tone={refill ? "ink" : "warning"}
       caption={
-        refill
-          ? t("summary.refillTo", { share: percent(refill.share * 100, 0) })
-          : t("summary.refillHint")
+        refill &&
+        t("summary.refillShare", { share: percent(refill.share * 100, 0) })
       }
     />
-  );
-}
-
-/** `missing` says what the times lack, where there are none. */
-function ChargeFigures({
-  evaluation: { charging, days },
-  missing,
-}: {
-  evaluation: Evaluation;
-  missing: string;
-}): ReactElement {
-  const { t, hours } = useWords();
-  const { recharge } = charging;
-  const usedDays = days.filter(({ energy }) => energy.dailyAh > 0);
-  return (
-    <>
-      <Wrap>
-        <Figure
-          share="47%"
-          label={t("summary.chargeTime")}
-          value={hours(charging.chargeTimeH)}
-          caption={recharge ? t("summary.bestCase") : missing}
-        />
-      </Wrap>
-      {recharge && usedDays.length > 0 && (
-        <Wrap>
-          {usedDays.map((day) => (
-            <RefillFigure key={day.index} day={day} />
-          ))}
-        </Wrap>
-      )}
-    </>
   );
 }
 
@@ -71,13 +38,17 @@ export function SummaryFigures({
   plan: Plan;
 }): ReactElement {
   const words = useWords();
-  const { t, amount, amps, ampHours, days, volts } = words;
-  const { energy, bank, decidingDay, findings } = evaluation;
+  const { t, amount, amps, ampHours, days, hours, volts } = words;
+  const { energy, bank, charging, decidingDay, findings } = evaluation;
   const hasBank = bank.installedAh > 0;
   const noBank = bank.governing
     ? t("planner.noMatch", { voltage: volts(plan.system.voltage) })
     : t("summary.needsBattery");
+  const noTime = hasBank ? t("summary.needsCharger") : noBank;
   const needsBms = findings.some(({ code }) => code === "externalBms");
+  const refilledDays = evaluation.days.filter(
+    (day) => charging.recharge && day.energy.dailyAh > 0,
+  );
 
   const badge = (severity: "error" | "warning"): ReactElement => {
     const count = countOf(findings, severity);
@@ -91,23 +62,21 @@ export function SummaryFigures({
 
   return (
     <AnswerCard>
-      <Wrap>
+      <Wrap gap={0} style={styles.figures}>
         <Figure
-          share="47%"
+          half
           label={t("loads.dailyUse")}
           value={amount(energy.dailyWh, "Wh", 0)}
           caption={facts(ampHours(energy.dailyAh), decidingDay.name)}
         />
         <Figure
-          share="47%"
+          half
           label={t("summary.peak")}
           value={amps(energy.peakA)}
           caption={t("summary.peakHint")}
         />
-      </Wrap>
-      <Wrap>
         <Figure
-          share="47%"
+          half
           label={t("planner.recommended")}
           value={ampHours(bank.recommendedAh)}
           tone="accent"
@@ -117,7 +86,7 @@ export function SummaryFigures({
           )}
         />
         <Figure
-          share="47%"
+          half
           label={t("planner.installed")}
           value={ampHours(hasBank ? bank.installedAh : null)}
           caption={facts(
@@ -127,13 +96,18 @@ export function SummaryFigures({
             needsBms && t("planner.needsBms"),
           )}
         />
+        <Figure
+          half
+          label={t("summary.chargeTime")}
+          value={hours(charging.chargeTimeH)}
+          caption={charging.recharge ? t("summary.bestCase") : noTime}
+        />
+        {refilledDays.map((day) => (
+          <RefillFigure key={day.index} day={day} />
+        ))}
       </Wrap>
-      <ChargeFigures
-        evaluation={evaluation}
-        missing={hasBank ? t("summary.needsCharger") : noBank}
-      />
-      <Verdicts plan={plan} />
       <Divider />
+      <Verdicts plan={plan} />
       <Wrap gap={8} style={styles.badges}>
         {badge("error")}
         {badge("warning")}
@@ -142,4 +116,7 @@ export function SummaryFigures({
   );
 }
 
-const styles = StyleSheet.create({ badges: { justifyContent: "flex-start" } });
+const styles = StyleSheet.create({
+  figures: { rowGap: 12 },
+  badges: { justifyContent: "flex-start" },
+});

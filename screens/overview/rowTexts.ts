@@ -1,0 +1,184 @@
+import { findComponent } from "catalog";
+import {
+  componentName,
+  facts,
+  feedName,
+  fuseLabel,
+  fuseNameText,
+  fuseRatingText,
+  raisedHoursText,
+  wireText,
+  type Words,
+} from "i18n";
+import {
+  chargedAhOf,
+  isSlow,
+  panelsIn,
+  type Charger,
+  type CircuitResult,
+  type DayIndex,
+  type LoadUse,
+  type NetworkNode,
+  type Plan,
+} from "sizing";
+
+/** A figure, and the few words after it. */
+export interface Cell {
+  value: string;
+  note?: string;
+}
+
+export interface Sizes {
+  wire: Cell | null;
+  fuse: Cell | null;
+  drop: Cell | null;
+}
+
+/** Empty for the usual blade fuse, and where `longFuseName` names it. An installed fuse's type is not known. */
+function fuseType(words: Words, circuit: CircuitResult): string {
+  const { run, fuse, fuseComponent } = circuit;
+  if (fuseComponent?.category === "breaker") return fuseLabel(words, circuit);
+  if (!fuse?.family || fuse.family === "blade" || fuseComponent) return "";
+  return run.ownFuseA === null || isSlow(fuse)
+    ? words.t(`row.type.${fuse.family}`)
+    : "";
+}
+
+/** A picked product, or what a fuse of no listed type must withstand. */
+function longFuseName(words: Words, circuit: CircuitResult | null): string {
+  if (!circuit?.fuse) return "";
+  const { run, fuse, fuseComponent } = circuit;
+  return fuseComponent || (!fuse.family && run.ownFuseA === null)
+    ? fuseNameText(words, circuit)
+    : "";
+}
+
+function fuseCell(words: Words, circuit: CircuitResult): Cell {
+  const { t } = words;
+  const { basis, isInstalled, ownFuseA } = circuit.run;
+  if (basis.kind !== "array") {
+    const isNew = isInstalled && ownFuseA === null;
+    return {
+      value: fuseRatingText(words, circuit),
+      note: facts(fuseType(words, circuit), isNew && t("row.new")),
+    };
+  }
+  const { needsStringFuses, stringFuseA: fuseA } = basis.figures;
+  if (!needsStringFuses) return { value: t("row.noFuseNeeded") };
+  const fuseCount = fuseA === null ? null : basis.array.strings;
+  return {
+    value: fuseRatingText(words, { fuseA, fuseCount }),
+    note: t("row.type.solar"),
+  };
+}
+
+export function sizesOf(words: Words, circuit: CircuitResult): Sizes {
+  const { run, dropPct } = circuit;
+  const isNew = run.isInstalled && !run.givenWire?.isInstalled;
+  return {
+    wire: {
+      value: wireText(words, circuit),
+      note: isNew ? words.t("row.new") : "",
+    },
+    fuse: fuseCell(words, circuit),
+    drop: { value: words.percent(dropPct) },
+  };
+}
+
+/** Only the parts that take the place of those at fault. */
+export function replacementOf(
+  words: Words,
+  { replacement }: CircuitResult,
+): Sizes | null {
+  if (!replacement?.circuit.chosenSize) return null;
+  const { wire, fuse, circuit } = replacement;
+  const value = fuseRatingText(words, circuit);
+  return {
+    wire: wire ? { value: wireText(words, circuit) } : null,
+    fuse: fuse ? { value, note: fuseType(words, circuit) } : null,
+    drop: wire ? { value: words.percent(circuit.dropPct) } : null,
+  };
+}
+
+function chargeText(
+  words: Words,
+  { system }: Plan,
+  charger: Charger,
+  day: DayIndex,
+): string {
+  const { t, amps, volts, ampHours } = words;
+  const amount = ampHours(chargedAhOf(charger, system.voltage, day));
+  return facts(
+    amps(charger.outputA),
+    charger.outputV !== system.voltage && volts(charger.outputV),
+    charger.enabled ? t("units.perDay", { amount }) : t("chargers.off"),
+  );
+}
+
+/** What the run carries, with the voltage where that is not the system's. */
+function carriedText(
+  words: Words,
+  plan: Plan,
+  node: NetworkNode,
+  circuit: CircuitResult | null,
+): string {
+  const { t, amps, volts, amount } = words;
+  if (node.kind === "array")
+    return `${panelsIn(node.cable)} × ${amount(node.cable.unitW, "W")}`;
+  if (node.kind === "block" && node.cable.converter) {
+    const { outputV, outputA } = node.cable.converter;
+    return facts(`${node.voltage} → ${volts(outputV)}`, amps(outputA));
+  }
+  const current = circuit && amps(circuit.run.currentA);
+  return facts(
+    node.voltage !== plan.system.voltage && volts(node.voltage),
+    circuit?.run.basis.kind === "startUp"
+      ? t("row.most", { current })
+      : current,
+  );
+}
+
+/** What stands beside a run's name. */
+export function detailText(
+  words: Words,
+  plan: Plan,
+  node: NetworkNode,
+  circuit: CircuitResult | null,
+  day: DayIndex,
+): string {
+  const { lengthOneWayM } = node.cable;
+  const isCharger = node.kind === "charger";
+  return facts(
+    isCharger
+      ? chargeText(words, plan, node.cable, day)
+      : carriedText(words, plan, node, circuit),
+    circuit?.run.isCritical && words.t("loadEditor.circuitOption.critical"),
+    circuit?.run.isInstalled
+      ? words.t("row.installed")
+      : !isCharger &&
+          lengthOneWayM !== null &&
+          words.length(lengthOneWayM, plan.system.lengthUnit),
+  );
+}
+
+/** A line of its own, which most runs do without. */
+export function remarkText(
+  words: Words,
+  plan: Plan,
+  node: NetworkNode,
+  circuit: CircuitResult | null,
+  use: LoadUse | undefined,
+): string {
+  const { t } = words;
+  const isCharger = node.kind === "charger";
+  const product = isCharger && findComponent(node.cable.componentId);
+  return facts(
+    product && componentName(product),
+    !circuit &&
+      (isCharger
+        ? t("chargers.sharesCable", { name: feedName(words, plan, node.feed) })
+        : t("loads.emptyBlock")),
+    longFuseName(words, circuit),
+    raisedHoursText(words, use),
+  );
+}
