@@ -1,5 +1,5 @@
 import { sentences, type Words } from "i18n/words";
-import { BRIEF_MOTOR_HOURS, isSharedCable, type WiringFinding } from "sizing";
+import { BRIEF_MOTOR_HOURS, type WiringFinding } from "sizing";
 import { coldVoltageText } from "./cables";
 
 const MOST_NAMES = 3;
@@ -85,13 +85,10 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
         },
       );
     case "fuseTooSmall":
-      return t(
-        `findings.fuseTooSmall.${found.isMakers && !isSharedCable(found.subject) ? "maker" : "text"}`,
-        {
-          fuse: amps(found.fuseA),
-          needed: amps(found.neededA),
-        },
-      );
+      return t(`findings.fuseTooSmall.${found.isMakers ? "maker" : "text"}`, {
+        fuse: amps(found.fuseA),
+        needed: amps(found.neededA),
+      });
     case "dropExceeded":
       return sentences(
         t("findings.dropExceeded.text", drop(found)),

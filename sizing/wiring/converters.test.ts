@@ -73,3 +73,17 @@ test("deleting a converter flags the loads behind it, however deep", () => {
     Array(2).fill("error:deviceVoltage"),
   );
 });
+
+test("a converter's maker's 10 A is advised, and an installed 30 A is above it", () => {
+  const converter = { outputV: 12, outputA: 20 };
+  const { feeders } = evaluate(
+    planOf({
+      system: {
+        voltage: 48,
+        blocks: [{ converter, makerFuseA: 10, ownWire: "6 mm²", ownFuseA: 30 }],
+      },
+    }),
+  );
+  expect(feeders["s-k0"].findings).toMatchObject([{ code: "fuseAboveMaker" }]);
+  expect(feeders["s-k0"].replacement.circuit.fuseA).toBe(10);
+});

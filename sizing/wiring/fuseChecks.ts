@@ -1,9 +1,9 @@
 import { exceeds } from "sizing/arithmetic";
-import { finding, isSharedCable, type Finding } from "sizing/findings";
+import { finding, type Finding } from "sizing/findings";
 import { isSlow, SLOW_FUSE_BREAKS_A } from "./fuseChoice";
 import { LEAST_BREAKING_A } from "./fuseRequirements";
 import { SLOW_FUSE_SHARE } from "./protection";
-import { totalFuseA, type FusedCircuit } from "./run";
+import { hasChosenFuse, totalFuseA, type FusedCircuit } from "./run";
 
 /** 16 V on 12 V. On 48 V the requirement's own figure counts, which follows the charging voltage. */
 const LEAST_RATED_SHARE = 4 / 3;
@@ -64,7 +64,7 @@ function checkSize(circuit: FusedCircuit, findings: Finding[]): void {
       : (run.pickedFuse?.ratingA ?? makerFuseA);
   // On a shared cable that figure is the user's own, which the installed fuse overrules.
   const makersA =
-    fuseSource === "installed" && isSharedCable(subject) ? null : makerFuseA;
+    fuseSource === "installed" && hasChosenFuse(run) ? null : makerFuseA;
   if (givenA !== null && makersA !== null && exceeds(givenA, makersA))
     findings.push(
       finding("fuseAboveMaker", subject, {
@@ -82,7 +82,11 @@ function checkSize(circuit: FusedCircuit, findings: Finding[]): void {
   const fuseA = totalFuseA(circuit);
   if (exceeds(neededA, fuseA))
     findings.push(
-      finding("fuseTooSmall", subject, { fuseA, neededA, isMakers }),
+      finding("fuseTooSmall", subject, {
+        fuseA,
+        neededA,
+        isMakers: isMakers && !hasChosenFuse(run),
+      }),
     );
 }
 

@@ -1,4 +1,3 @@
-import { isSharedCable } from "sizing/findings";
 import { soldRating } from "./fuseChoice";
 import {
   BREAKER_RATINGS_A,
@@ -7,7 +6,7 @@ import {
   SLOW_FUSE_SHARE,
   smallestRating,
 } from "./protection";
-import type { FuseSource, Run } from "./run";
+import { hasChosenFuse, type FuseSource, type Run } from "./run";
 import { ampacityOf } from "./wires";
 
 export interface Ratings {
@@ -82,7 +81,7 @@ export function givenRatings(
 
 /** With none of the user's own choices: the device maker's fuse, else the app's. */
 export function advisedRatings(run: Run, designA: number): Ratings {
-  return run.makerFuseA === null || isSharedCable(run.subject)
+  return run.makerFuseA === null || hasChosenFuse(run)
     ? appRatings(run, designA)
     : givenRatings(run, run.makerFuseA, "maker");
 }
@@ -91,7 +90,7 @@ export function advisedRatings(run: Run, designA: number): Ratings {
 export function plannedRatings(run: Run, designA: number): Ratings {
   if (run.pickedFuse)
     return givenRatings(run, run.pickedFuse.ratingA, "picked");
-  return run.makerFuseA !== null && isSharedCable(run.subject)
+  return run.makerFuseA !== null && hasChosenFuse(run)
     ? givenRatings(run, run.makerFuseA, "chosen")
     : advisedRatings(run, designA);
 }

@@ -1,7 +1,13 @@
 import { exceeds } from "sizing/arithmetic";
-import { isSharedCable, type FindingCode } from "sizing/findings";
+import type { FindingCode } from "sizing/findings";
 import type { Cable } from "sizing/model/records";
-import { totalAreaMm2, type CircuitResult, type Parts, type Run } from "./run";
+import {
+  hasChosenFuse,
+  totalAreaMm2,
+  type CircuitResult,
+  type Parts,
+  type Run,
+} from "./run";
 import { sizeRun } from "./sizeRun";
 
 const WIRE_FAULTS: readonly FindingCode[] = [
@@ -21,25 +27,26 @@ const FUSE_FAULTS: readonly FindingCode[] = [
   "partBreaking",
 ];
 
-function sizeReplaced(run: Run, { wire, fuse }: Parts): CircuitResult {
-  return sizeRun({
+/** The run with these parts left to the app. */
+export function withoutParts(run: Run, { wire, fuse }: Parts): Run {
+  return {
     ...run,
     ...(wire && { givenWire: null }),
     ...(fuse && { ownFuseA: null, pickedFuse: null }),
-    ...(fuse && isSharedCable(run.subject) && { makerFuseA: null }),
-  });
+    ...(fuse && hasChosenFuse(run) && { makerFuseA: null }),
+  };
 }
 
 /** What leaves these parts of a run to the app, and so to be bought. The rest stays installed. */
 export function replacementChanges(
-  { subject, isInstalled }: Run,
+  run: Run,
   { wire, fuse }: Parts,
 ): Partial<Cable> {
   return {
-    ...(isInstalled && { installed: true }),
+    ...(run.isInstalled && { installed: true }),
     ...(wire && { ownWire: null, wireComponentId: null }),
     ...(fuse && { ownFuseA: null, ownBreakingA: null, fuseComponentId: null }),
-    ...(fuse && isSharedCable(subject) && { makerFuseA: null }),
+    ...(fuse && hasChosenFuse(run) && { makerFuseA: null }),
   };
 }
 
@@ -66,11 +73,11 @@ export function withAdvice(circuit: CircuitResult): CircuitResult {
   const { run } = circuit;
   if (!run.givenWire && !run.pickedFuse && run.ownFuseA === null)
     return circuit;
-  const advised = sizeReplaced(run, { wire: true, fuse: true });
+  const advised = sizeRun(withoutParts(run, { wire: true, fuse: true }));
   const parts = faultyParts(circuit, advised);
   if (!parts.wire && !parts.fuse) return { ...circuit, advised };
   // A larger fuse can be too much for the wire that stays.
-  const mended = sizeReplaced(run, parts);
+  const mended = sizeRun(withoutParts(run, parts));
   const more = faultyParts(mended, advised);
   const needsBoth = (more.wire && !parts.wire) || (more.fuse && !parts.fuse);
   return {

@@ -1,4 +1,4 @@
-import type { Finding, Status } from "sizing/findings";
+import { isSharedCable, type Finding, type Status } from "sizing/findings";
 import type { CableSubject } from "sizing/model/cables";
 import type { Component } from "sizing/model/component";
 import type { Current } from "./currents";
@@ -74,6 +74,13 @@ export interface Run extends WireConditions, Current, Limit {
 
 export function isAlternator({ basis }: Run): boolean {
   return basis.kind === "charger" && basis.type === "alternator";
+}
+
+/** On a main cable or a feeder, `makerFuseA` is the user's own choice. A converter has a maker. */
+export function hasChosenFuse({ subject, basis, makerFuseA }: Run): boolean {
+  return (
+    makerFuseA !== null && isSharedCable(subject) && basis.kind !== "converter"
+  );
 }
 
 export type DecidedBy =
