@@ -32,16 +32,16 @@ export function ChargersTab({ plan }: { plan: Plan }): ReactElement {
   return (
     <Scroll>
       <ChargeCard plan={plan} />
+      <RunList
+        systemId={plan.system.id}
+        groups={chargerGroupsOf({ words, plan, evaluation, day })}
+        newId={newId}
+      />
       <FixableFindings
         plan={plan}
         findings={findingsAbout(evaluation.findings, {
           kind: "charging",
         })}
-      />
-      <RunList
-        systemId={plan.system.id}
-        groups={chargerGroupsOf({ words, plan, evaluation, day })}
-        newId={newId}
       />
     </Scroll>
   );

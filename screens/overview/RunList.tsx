@@ -53,7 +53,7 @@ export function RunList({
         </View>
       )}
       {all.slice(0, drawn).map(({ row, heading }) => (
-        <Fragment key={row.key}>
+        <Fragment key={`${row.subject.kind} ${row.subject.id}`}>
           {heading && (
             <ThemedText
               look="label"

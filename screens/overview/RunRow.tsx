@@ -11,7 +11,7 @@ import type { RunRowData } from "./rows";
 import type { Sizes } from "./rowTexts";
 import { MARK, TreeLines } from "./TreeLines";
 
-export const COLUMNS = ["wire", "fuse", "drop"] as const;
+const COLUMNS = ["wire", "fuse", "drop"] as const;
 export const GUTTER_GAP = 8;
 
 type Column = (typeof COLUMNS)[number];
@@ -67,7 +67,7 @@ function Figures({
 
 /** The columns' headings stand once above the list, so a screen reader gets them with each figure. */
 function spokenText({ t }: Words, row: RunRowData): string {
-  const { name, number, sizes, replacement, problem, isOk } = row;
+  const { name, number, sizes, replacement, problem, isChecked } = row;
   const spoken = (cells: Sizes): string =>
     COLUMNS.flatMap((column) => {
       const cell = cells[column];
@@ -77,7 +77,7 @@ function spokenText({ t }: Words, row: RunRowData): string {
     }).join(", ");
   return [
     name,
-    problem?.headline ?? (isOk && t("status.ok")),
+    problem?.headline ?? (isChecked && t("status.ok")),
     sizes && spoken(sizes),
     replacement && t("row.replace", { parts: spoken(replacement) }),
     row.detail,
@@ -130,7 +130,7 @@ export const RunRow = memo(function RunRow({
       <View style={styles.texts}>
         <View style={styles.head}>
           <View style={styles.titles}>
-            <ThemedText look={isShared ? "strong" : "body"}>
+            <ThemedText look={isShared ? "strong" : "body"} tone={row.isOff ? "muted" : "ink"}>
               {row.title}
             </ThemedText>
             <ThemedText look="caption" tone="muted">
@@ -138,8 +138,7 @@ export const RunRow = memo(function RunRow({
             </ThemedText>
           </View>
           <View style={styles.status}>
-            {row.isOk && <Icon name="ok" size={16} tone="accent" />}
-            {problem && <Icon name={alarm} size={16} tone={alarm} />}
+            {problem ? <Icon name={alarm} size={16} tone={alarm} /> : row.isChecked && <Icon name="ok" size={16} tone="accent" />}
           </View>
         </View>
         {sizes && <Figures sizes={sizes} />}

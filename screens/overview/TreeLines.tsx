@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePalette } from "utils/theme";
 
 /** A row's number stands in a mark of this size, this far below the row's top. */
-export const MARK = { size: 22, top: 7 } as const;
+export const MARK = { size: 22, top: 6 } as const;
 
 const THICKNESS = 1.5;
 const MIDDLE = MARK.top + MARK.size / 2;

@@ -16,8 +16,8 @@ import {
   panelsIn,
   type Charger,
   type CircuitResult,
+  type Day,
   type DayIndex,
-  type LoadUse,
   type NetworkNode,
   type Plan,
 } from "sizing";
@@ -110,6 +110,7 @@ function chargeText(
   const amount = ampHours(chargedAhOf(charger, system.voltage, day));
   return facts(
     amps(charger.outputA),
+    charger.type === "solar" && !charger.array && charger.panelW !== null && words.amount(charger.panelW, "W"),
     charger.outputV !== system.voltage && volts(charger.outputV),
     charger.enabled ? t("units.perDay", { amount }) : t("chargers.off"),
   );
@@ -167,7 +168,7 @@ export function remarkText(
   plan: Plan,
   node: NetworkNode,
   circuit: CircuitResult | null,
-  use: LoadUse | undefined,
+  { energy }: Day,
 ): string {
   const { t } = words;
   const isCharger = node.kind === "charger";
@@ -179,6 +180,6 @@ export function remarkText(
         ? t("chargers.sharesCable", { name: feedName(words, plan, node.feed) })
         : t("loads.emptyBlock")),
     longFuseName(words, circuit),
-    raisedHoursText(words, use),
+    raisedHoursText(words, energy.uses.find(({ id }) => id === node.subject.id)),
   );
 }

@@ -7,13 +7,14 @@ import {
 } from "i18n";
 import {
   circuitOf,
-  groupBy,
+  findingsAbout,
   hasCircuit,
   networkOf,
   problemsIn,
   type CableSubject,
   type Day,
   type Evaluation,
+  type Load,
   type NetworkNode,
   type Plan,
   type Severity,
@@ -31,7 +32,6 @@ export const CLEAR_DEPTH = 4;
 
 /** All that a row shows, as plain data. */
 export interface RunRowData {
-  key: string;
   subject: CableSubject;
   number: number | null;
   name: string;
@@ -42,8 +42,9 @@ export interface RunRowData {
   sizes: Sizes | null;
   replacement: Sizes | null;
   problem: { severity: Severity; headline: string } | null;
-  /** Nothing is wrong, and no missing length can change the size. */
-  isOk: boolean;
+  /** False while a size or a length is missing, so that the row cannot read OK. */
+  isChecked: boolean;
+  isOff: boolean;
   /** For each level above it, whether that line of the tree goes on below. */
   lines: boolean[];
   hasChildren: boolean;
@@ -61,8 +62,16 @@ interface Source {
   day: Day;
 }
 
-const keyOf = ({ kind, id }: { kind: string; id?: string }): string =>
-  `${kind} ${id}`;
+const isCharger = ({ kind }: NetworkNode): boolean => kind === "charger";
+
+function problemOf(
+  { words, evaluation }: Source,
+  subject: CableSubject,
+): RunRowData["problem"] {
+  const [worst] = problemsIn(findingsAbout(evaluation.findings, subject));
+  if (!worst) return null;
+  return { severity: worst.severity, headline: findingHeadline(words, worst) };
+}
 
 function namesOf(
   { words, plan }: Source,
@@ -77,114 +86,95 @@ function namesOf(
   return { name, title: kind === "array" ? t("row.panels") : name };
 }
 
-function rowMaker(source: Source): {
-  tree(
-    nodes: readonly NetworkNode[],
-    shows: (node: NetworkNode) => boolean,
-  ): RunRowData[];
-  appliances(): RunRowData[];
-} {
+/** A node and all behind it, but for the chargers, which have their own tab. */
+function branchRows(
+  source: Source,
+  node: NetworkNode,
+  lines: boolean[] = [],
+): RunRowData[] {
   const { words, plan, evaluation, day } = source;
-  const { t } = words;
-  const uses = new Map(day.energy.uses.map((use) => [use.id, use]));
-  const problems = groupBy(problemsIn(evaluation.findings), ({ subject }) =>
-    keyOf(subject),
-  );
+  const { subject } = node;
+  const circuit = circuitOf(evaluation, subject);
+  const children = node.children.filter((child) => !isCharger(child));
+  const isDeep = node.kind === "block" && lines.length > CLEAR_DEPTH;
+  const row = {
+    subject,
+    number: node.number,
+    ...namesOf(source, node),
+    detail: detailText(words, plan, node, circuit, day.index),
+    remark: facts(
+      isDeep && words.t("row.on", { name: feedName(words, plan, node.feed) }),
+      remarkText(words, plan, node, circuit, day),
+    ),
+    sizes: circuit && sizesOf(words, circuit),
+    replacement: circuit && replacementOf(words, circuit),
+    problem: problemOf(source, subject),
+    isChecked: circuit
+      ? circuit.dropPct !== null && !circuit.isLeast
+      : isCharger(node),
+    isOff: node.kind === "charger" && !node.cable.enabled,
+    lines,
+    hasChildren: children.length > 0,
+  };
+  return [
+    row,
+    ...children.flatMap((child) =>
+      branchRows(source, child, [...lines, child !== children.at(-1)]),
+    ),
+  ];
+}
 
-  function statusOf(
-    subject: CableSubject,
-  ): Pick<RunRowData, "key" | "subject" | "problem"> {
-    const key = keyOf(subject);
-    const worst = problems.get(key)?.[0];
-    const problem = worst && {
-      severity: worst.severity,
-      headline: findingHeadline(words, worst),
-    };
-    return { key, subject, problem: problem ?? null };
-  }
-
-  function branch(
-    node: NetworkNode,
-    shows: (node: NetworkNode) => boolean,
-    lines: boolean[],
-  ): RunRowData[] {
-    const { subject } = node;
-    const circuit = circuitOf(evaluation, subject);
-    const children = node.children.filter(shows);
-    const status = statusOf(subject);
-    const isDeep = node.kind === "block" && lines.length > CLEAR_DEPTH;
-    const row = {
-      ...status,
-      ...namesOf(source, node),
-      number: node.number,
-      detail: detailText(words, plan, node, circuit, day.index),
-      remark: facts(
-        isDeep && t("row.on", { name: feedName(words, plan, node.feed) }),
-        remarkText(words, plan, node, circuit, uses.get(subject.id ?? "")),
-      ),
-      sizes: circuit && sizesOf(words, circuit),
-      replacement: circuit && replacementOf(words, circuit),
-      isOk: !status.problem && circuit?.isLeast === false,
-      lines,
-      hasChildren: children.length > 0,
-    };
-    return [
-      row,
-      ...children.flatMap((child) =>
-        branch(child, shows, [...lines, child !== children.at(-1)]),
-      ),
-    ];
-  }
-
+function applianceRow(source: Source, { id, name, powerW }: Load): RunRowData {
+  const { t, amount } = source.words;
+  const subject = { kind: "load", id } as const;
+  const use = source.day.energy.uses.find((each) => each.id === id);
   return {
-    tree: (nodes, shows) => nodes.flatMap((node) => branch(node, shows, [])),
-    appliances: () =>
-      plan.loads
-        .filter((load) => !hasCircuit(load))
-        .map(({ id, name, powerW }) => {
-          const status = statusOf({ kind: "load", id });
-          const amount = words.amount(uses.get(id)?.dailyWh ?? null, "Wh", 0);
-          return {
-            ...status,
-            name,
-            title: name,
-            number: null,
-            detail: facts(
-              words.amount(powerW, "W"),
-              t("units.perDay", { amount }),
-            ),
-            remark: "",
-            sizes: null,
-            replacement: null,
-            isOk: !status.problem,
-            lines: [],
-            hasChildren: false,
-          };
-        }),
+    subject,
+    number: null,
+    name,
+    title: name,
+    detail: facts(
+      amount(powerW, "W"),
+      t("units.perDay", { amount: amount(use?.dailyWh ?? null, "Wh", 0) }),
+    ),
+    remark: "",
+    sizes: null,
+    replacement: null,
+    problem: problemOf(source, subject),
+    isChecked: true,
+    isOff: false,
+    lines: [],
+    hasChildren: false,
   };
 }
 
-const isCharger = ({ kind }: NetworkNode): boolean => kind === "charger";
-const isOnLoadSide = (node: NetworkNode): boolean => !isCharger(node);
-
-/** The main cable with all behind it, what hangs on the battery, and the mains appliances. */
-export function loadGroupsOf(source: Source): RowGroup[] {
-  const { tree, appliances } = rowMaker(source);
-  const roots = networkOf(source.plan).roots.filter(isOnLoadSide);
-  const main = roots.filter(
-    ({ kind, children }) => kind === "main" && children.length > 0,
-  );
-  const direct = roots.filter(({ kind }) => kind !== "main");
-  const groups: RowGroup[] = [
-    { heading: null, rows: tree(main, isOnLoadSide) },
-    { heading: "battery", rows: tree(direct, isOnLoadSide) },
-    { heading: "mains", rows: appliances() },
-  ];
-  return groups.filter(({ rows }) => rows.length > 0);
+/** What has its own fuse at the battery comes last, under a heading. */
+function groupsOf(source: Source, nodes: readonly NetworkNode[]): RowGroup[] {
+  const isDirect = ({ kind, parent }: NetworkNode): boolean =>
+    !parent && kind !== "main";
+  return ([null, "battery"] as const).map((heading) => ({
+    heading,
+    rows: nodes
+      .filter((node) => isDirect(node) === (heading === "battery"))
+      .flatMap((node) => branchRows(source, node)),
+  }));
 }
 
-/** Each charger's lead, with its supply or its panels. */
+export function loadGroupsOf(source: Source): RowGroup[] {
+  const { plan } = source;
+  const roots = networkOf(plan).roots.filter((node) =>
+    node.kind === "main" ? node.children.length > 0 : !isCharger(node),
+  );
+  const appliances = plan.loads.filter((load) => !hasCircuit(load));
+  return [
+    ...groupsOf(source, roots),
+    {
+      heading: "mains",
+      rows: appliances.map((load) => applianceRow(source, load)),
+    },
+  ];
+}
+
 export function chargerGroupsOf(source: Source): RowGroup[] {
-  const chargers = networkOf(source.plan).nodes.filter(isCharger);
-  return [{ heading: null, rows: rowMaker(source).tree(chargers, () => true) }];
+  return groupsOf(source, networkOf(source.plan).nodes.filter(isCharger));
 }
