@@ -15,7 +15,7 @@ export function ChargeCard({ plan }: { plan: Plan }): ReactElement {
   return (
     <AnswerCard gap={8}>
       <DaySwitch plan={plan} />
-      <Wrap gap={0}>
+      <Wrap gap={0} style={{ alignItems: "flex-end" }}>
         <Figure
           half
           label={t("chargers.charged")}
@@ -28,7 +28,12 @@ export function ChargeCard({ plan }: { plan: Plan }): ReactElement {
           value={ampHours(energy.dailyAh)}
         />
       </Wrap>
-      <Shares parts={plan.chargers.map((charger) => ({ name: chargerName(words, plan, charger.id) ?? "", amount: chargedAhOf(charger, plan.system.voltage, index) }))} />
+      <Shares
+        parts={plan.chargers.map((charger) => ({
+          name: chargerName(words, plan, charger.id) ?? "",
+          amount: chargedAhOf(charger, plan.system.voltage, index),
+        }))}
+      />
       <Verdicts plan={plan} />
     </AnswerCard>
   );

@@ -13,7 +13,7 @@ export function EnergyCard({ plan }: { plan: Plan }): ReactElement {
   return (
     <AnswerCard gap={8}>
       <DaySwitch plan={plan} />
-      <Wrap gap={0}>
+      <Wrap gap={0} style={{ alignItems: "flex-end" }}>
         <Figure
           half
           label={t("loads.dailyUse")}
@@ -27,7 +27,10 @@ export function EnergyCard({ plan }: { plan: Plan }): ReactElement {
         />
       </Wrap>
       <Shares
-        parts={energy.uses.map(({ name, dailyWh }) => ({ name, amount: dailyWh }))}
+        parts={energy.uses.map(({ name, dailyWh }) => ({
+          name,
+          amount: dailyWh,
+        }))}
       />
     </AnswerCard>
   );

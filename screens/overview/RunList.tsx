@@ -45,7 +45,7 @@ export function RunList({
         <View aria-hidden style={{ marginLeft: gutter + GUTTER_GAP }}>
           <Columns
             cell={(column) => (
-              <ThemedText look="caps" tone="muted">
+              <ThemedText look="caps" tone="muted" style={styles.column}>
                 {t(`circuit.${column}`)}
               </ThemedText>
             )}
@@ -75,5 +75,6 @@ export function RunList({
 }
 
 const styles = StyleSheet.create({
+  column: { letterSpacing: 0 },
   heading: { marginTop: 12, marginBottom: 2 },
 });

@@ -130,7 +130,10 @@ export const RunRow = memo(function RunRow({
       <View style={styles.texts}>
         <View style={styles.head}>
           <View style={styles.titles}>
-            <ThemedText look={isShared ? "strong" : "body"} tone={row.isOff ? "muted" : "ink"}>
+            <ThemedText
+              look={isShared ? "strong" : "body"}
+              tone={row.isOff ? "muted" : "ink"}
+            >
               {row.title}
             </ThemedText>
             <ThemedText look="caption" tone="muted">
@@ -138,7 +141,11 @@ export const RunRow = memo(function RunRow({
             </ThemedText>
           </View>
           <View style={styles.status}>
-            {problem ? <Icon name={alarm} size={16} tone={alarm} /> : row.isChecked && <Icon name="ok" size={16} tone="accent" />}
+            {problem ? (
+              <Icon name={alarm} size={16} tone={alarm} />
+            ) : (
+              row.isChecked && <Icon name="ok" size={16} tone="accent" />
+            )}
           </View>
         </View>
         {sizes && <Figures sizes={sizes} />}
@@ -191,6 +198,6 @@ const styles = StyleSheet.create({
     columnGap: 4,
   },
   wire: { minWidth: "37%" },
-  fuse: { flexGrow: 1 },
-  drop: {},
+  fuse: {},
+  drop: { marginLeft: "auto" },
 });

@@ -48,7 +48,12 @@ export function Shares({
         {shares.map(({ name, share, color }) => (
           <Line key={color} gap={5}>
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <ThemedText look="caption">{`${name} ${percent(share * 100, 0)}`}</ThemedText>
+            <ThemedText look="caption">
+              {`${name} `}
+              <ThemedText look="caption" tone="muted">
+                {percent(share * 100, 0)}
+              </ThemedText>
+            </ThemedText>
           </Line>
         ))}
       </Wrap>

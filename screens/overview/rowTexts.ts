@@ -110,7 +110,10 @@ function chargeText(
   const amount = ampHours(chargedAhOf(charger, system.voltage, day));
   return facts(
     amps(charger.outputA),
-    charger.type === "solar" && !charger.array && charger.panelW !== null && words.amount(charger.panelW, "W"),
+    charger.type === "solar" &&
+      !charger.array &&
+      charger.panelW !== null &&
+      words.amount(charger.panelW, "W"),
     charger.outputV !== system.voltage && volts(charger.outputV),
     charger.enabled ? t("units.perDay", { amount }) : t("chargers.off"),
   );
@@ -139,6 +142,19 @@ function carriedText(
   );
 }
 
+/** A charger's row has no room for a length that is known. */
+function stateText(
+  { t, length }: Words,
+  { system }: Plan,
+  { run }: CircuitResult,
+): string {
+  if (run.isInstalled) return t("row.installed");
+  if (run.lengthOneWayM === null) return t("row.noLength");
+  return run.subject.kind === "charger"
+    ? ""
+    : length(run.lengthOneWayM, system.lengthUnit);
+}
+
 /** What stands beside a run's name. */
 export function detailText(
   words: Words,
@@ -147,18 +163,12 @@ export function detailText(
   circuit: CircuitResult | null,
   day: DayIndex,
 ): string {
-  const { lengthOneWayM } = node.cable;
-  const isCharger = node.kind === "charger";
   return facts(
-    isCharger
+    node.kind === "charger"
       ? chargeText(words, plan, node.cable, day)
       : carriedText(words, plan, node, circuit),
     circuit?.run.isCritical && words.t("loadEditor.circuitOption.critical"),
-    circuit?.run.isInstalled
-      ? words.t("row.installed")
-      : !isCharger &&
-          lengthOneWayM !== null &&
-          words.length(lengthOneWayM, plan.system.lengthUnit),
+    circuit && stateText(words, plan, circuit),
   );
 }
 
@@ -180,6 +190,9 @@ export function remarkText(
         ? t("chargers.sharesCable", { name: feedName(words, plan, node.feed) })
         : t("loads.emptyBlock")),
     longFuseName(words, circuit),
-    raisedHoursText(words, energy.uses.find(({ id }) => id === node.subject.id)),
+    raisedHoursText(
+      words,
+      energy.uses.find(({ id }) => id === node.subject.id),
+    ),
   );
 }
