@@ -4,20 +4,19 @@ import { AddCard } from "components/buttons";
 import { Wrap } from "components/layout";
 import { Reveal, useNewRowId } from "components/page/Reveal";
 import { useWords } from "i18n";
-import type { System } from "sizing";
 import { SystemCard } from "./SystemCard";
 
 const TWO_COLUMNS_FROM = 600;
 const LEAST_ROW_HEIGHT = 108;
 
 interface SystemListProps {
-  systems: readonly System[];
+  systemIds: readonly string[];
   onAdd: () => void;
   onOpen: (systemId: string) => void;
 }
 
 export function SystemList({
-  systems,
+  systemIds,
   onAdd,
   onOpen,
 }: SystemListProps): ReactElement {
@@ -29,11 +28,11 @@ export function SystemList({
     Infinity,
     columns * Math.floor(height / LEAST_ROW_HEIGHT),
   );
-  const newId = useNewRowId(systems);
+  const newId = useNewRowId(systemIds.map((id) => ({ id })));
   const cell = { width: columns > 1 ? "49%" : "100%" } as const;
   return (
     <Wrap gap={0} style={{ rowGap: 12 }}>
-      {systems.slice(0, drawn).map(({ id }) => (
+      {systemIds.slice(0, drawn).map((id) => (
         <View key={id} style={cell}>
           <Reveal isNew={id === newId}>
             <SystemCard systemId={id} onOpen={onOpen} />

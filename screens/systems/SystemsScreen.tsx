@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { IconButton, ActionButton, QuietLink } from "components/buttons";
 import { EmptyState } from "components/EmptyState";
 import { Line, Stack } from "components/layout";
@@ -26,7 +27,10 @@ export function SystemsScreen({
   const { t } = words;
   const { height } = useWindowDimensions();
   const settings = useSettings();
-  const systems = useStore((state) => state.data.systems);
+  // Only the ids, since every edit gives its system a new date.
+  const systemIds = useStore(
+    useShallow(({ data }) => data.systems.map(({ id }) => id)),
+  );
   const openFile = useOpenFile();
   const openSystem = useStableCallback((systemId: string) =>
     navigation.navigate("Overview", { systemId }),
@@ -84,15 +88,19 @@ export function SystemsScreen({
     <Page
       title={t("systems.title")}
       actions={actions}
-      footer={systems.length > 0 ? quickCheck : start}
+      footer={systemIds.length > 0 ? quickCheck : start}
     >
       <Scroll>
         <SecondCopyNotice />
         <UpdateNotice />
         <DamageNotice />
-        {systems.length > 0 ? (
+        {systemIds.length > 0 ? (
           <>
-            <SystemList systems={systems} onAdd={create} onOpen={openSystem} />
+            <SystemList
+              systemIds={systemIds}
+              onAdd={create}
+              onOpen={openSystem}
+            />
             <QuietLink label={t("backup.open")} onPress={openFile} />
             {fileHint}
           </>
