@@ -17,8 +17,11 @@ import type { Strip } from "./shapes";
 import { textStrip, type Paragraph } from "./typeset";
 
 export interface DocumentRequest extends Source {
-  kind: "diagram" | "parts";
+  /** The report is the one file for a client: the planning, then both of the others. */
+  kind: "diagram" | "parts" | "report";
   date: Date;
+  /** The device's, which sets the paper and the order of a date. */
+  region: string | null;
 }
 
 export function titleOf({ kind, plan, words }: DocumentRequest): string {
@@ -26,14 +29,17 @@ export function titleOf({ kind, plan, words }: DocumentRequest): string {
 }
 
 function heading(
-  { kind, plan: { system }, words, date }: DocumentRequest,
+  { kind, plan: { system }, words, date, region }: DocumentRequest,
   width: number,
 ): Strip {
-  const day = date.toLocaleDateString(words.language, {
-    year: "numeric",
-    month: "long",
-    day: "numeric",
-  });
+  const day = date.toLocaleDateString(
+    region ? `${words.language}-${region}` : words.language,
+    {
+      year: "numeric",
+      month: "long",
+      day: "numeric",
+    },
+  );
   return textStrip(
     [
       ["title", system.name],
@@ -54,11 +60,15 @@ function assumptions(
 ): Strip {
   const { t } = words;
   const texts = [
-    t(`documents.${kind}Key`),
+    t(kind === "diagram" ? "documents.diagramKey" : "documents.partsKey"),
     kind === "parts" ? t("documents.breakerKey") : "",
     t("documents.notIncluded"),
     ...assumptionTexts(words, system.wireStandard, system.insulation),
-    t(`documents.${kind}Routing`),
+    t(
+      kind === "diagram"
+        ? "documents.diagramRouting"
+        : "documents.partsRouting",
+    ),
     ...batteryFuseTexts(words, system, true),
   ];
   return textStrip(

@@ -13,6 +13,7 @@ export const requestFor = (plan, kind = "diagram", words = ENGLISH) => ({
   plan,
   evaluation: evaluate(plan, components),
   words,
+  region: null,
   date: new Date(2027, 0, 6),
 });
 

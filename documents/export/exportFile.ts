@@ -1,5 +1,4 @@
 import { File } from "expo-file-system";
-import { getLocales } from "expo-localization";
 import { printToFileAsync } from "expo-print";
 import type { DocumentRequest } from "documents/compose";
 import { htmlOf } from "documents/markup";
@@ -26,7 +25,7 @@ async function render(
   tools: PhoneTools,
 ): Promise<File> {
   if (format === "pdf") {
-    const paper = paperFor(getLocales()[0].regionCode);
+    const paper = paperFor(request.region);
     return new File(
       (await printToFileAsync({ html: htmlOf(request, paper), ...paper })).uri,
     );

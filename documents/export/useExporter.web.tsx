@@ -1,4 +1,3 @@
-import { getLocales } from "expo-localization";
 import type { DocumentRequest } from "documents/compose";
 import { htmlOf, svgOf } from "documents/markup";
 import { paperFor, poster } from "documents/pages";
@@ -18,7 +17,7 @@ async function print(request: DocumentRequest): Promise<Outcome> {
     ariaHidden: "true",
   });
   frame.style.cssText = "position:fixed;width:0;height:0;border:0";
-  frame.srcdoc = htmlOf(request, paperFor(getLocales()[0].regionCode));
+  frame.srcdoc = htmlOf(request, paperFor(request.region));
   await new Promise((resolve) => {
     frame.onload = resolve;
     document.body.append(frame);

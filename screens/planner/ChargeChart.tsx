@@ -27,8 +27,9 @@ import {
   type Plan,
 } from "sizing";
 import { bankEvaluationOf } from "store";
+import { UNCHARGED_DASHES } from "utils/chargeChart";
 import { usePalette } from "utils/theme";
-import { ChargePlot, UNCHARGED_DASHES } from "./ChargePlot";
+import { ChargePlot } from "./ChargePlot";
 import { DaySwitch, useShownDay } from "./shownDay";
 import { VerdictLine } from "./Verdicts";
 

@@ -3,30 +3,15 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
-import { STEPS_PER_DAY, type ChargeForecast } from "sizing";
+import type { ChargeForecast } from "sizing";
+import {
+  chartGeometry,
+  LABELLED_SHARES,
+  UNCHARGED_DASHES,
+} from "utils/chargeChart";
 import { usePalette } from "utils/theme";
 
 const HEIGHT = 150;
-const INSET = 8;
-const MOST_POINTS = 200;
-const MOST_DAY_LABELS = 8;
-
-export const UNCHARGED_DASHES = "5 5";
-
-const yOf = (share: number): number =>
-  INSET + (1 - share) * (HEIGHT - 2 * INSET);
-
-function curvePath(curve: readonly number[], width: number): string {
-  const last = curve.length - 1;
-  // Whole days divide by each of these strides, so the curve always ends on its last point.
-  const stride =
-    [1, 2, 4, 8].find((steps) => last / steps <= MOST_POINTS) ?? 12;
-  let path = "";
-  for (let step = 0; step <= last; step += stride) {
-    path += `${step === 0 ? "M" : "L"}${Math.round((10 * step * width) / last) / 10} ${Math.round(10 * yOf(curve[step] ?? 0)) / 10}`;
-  }
-  return path;
-}
 
 export function ChargePlot({
   forecast,
@@ -36,25 +21,19 @@ export function ChargePlot({
   const { t, percent } = useWords();
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const { charged, uncharged, floor } = forecast;
-  const days = Array.from(
-    { length: (uncharged.length - 1) / STEPS_PER_DAY },
-    (_, index) => index + 1,
+  const { yOf, grid, floor, uncharged, charged, dayLabels } = chartGeometry(
+    forecast,
+    width,
+    HEIGHT,
   );
-  const labelEvery = Math.ceil(days.length / MOST_DAY_LABELS);
-  const grid =
-    [0, 0.5, 1].map((share) => `M0 ${yOf(share)}H${width}`).join("") +
-    days
-      .map((day) => `M${((day - 1) * width) / days.length} ${yOf(1)}V${yOf(0)}`)
-      .join("");
 
   return (
     <View aria-hidden style={styles.row}>
       <View>
         <View style={styles.shares}>
-          {[100, 50, 0].map((share) => (
+          {LABELLED_SHARES.map((share) => (
             <ThemedText key={share} look="caption" tone="muted">
-              {percent(share)}
+              {percent(100 * share)}
             </ThemedText>
           ))}
         </View>
@@ -69,19 +48,15 @@ export function ChargePlot({
         <Svg width="100%" height={HEIGHT}>
           <Rect
             x={0}
-            y={yOf(floor)}
+            y={yOf(forecast.floor)}
             width={width}
-            height={yOf(0) - yOf(floor)}
+            height={yOf(0) - yOf(forecast.floor)}
             fill={palette.errorWash}
           />
           <Path d={grid} stroke={palette.line} fill="none" />
+          <Path d={floor} stroke={palette.error} strokeWidth={1.5} />
           <Path
-            d={`M0 ${yOf(floor)}H${width}`}
-            stroke={palette.error}
-            strokeWidth={1.5}
-          />
-          <Path
-            d={curvePath(uncharged, width)}
+            d={uncharged}
             stroke={palette.muted}
             strokeWidth={2}
             strokeDasharray={UNCHARGED_DASHES}
@@ -89,7 +64,7 @@ export function ChargePlot({
           />
           {charged && (
             <Path
-              d={curvePath(charged, width)}
+              d={charged}
               stroke={palette.accent}
               strokeWidth={3}
               strokeLinejoin="round"
@@ -98,22 +73,20 @@ export function ChargePlot({
           )}
         </Svg>
         <View style={styles.days}>
-          {days
-            .filter((day) => (day - 1) % labelEvery === 0)
-            .map((day) => (
-              <ThemedText
-                key={day}
-                look="caption"
-                tone="muted"
-                centred={labelEvery === 1}
-                style={{
-                  flexGrow: Math.min(labelEvery, days.length - day + 1),
-                  flexBasis: 0,
-                }}
-              >
-                {day}
-              </ThemedText>
-            ))}
+          {dayLabels.map(({ day, span }) => (
+            <ThemedText
+              key={day}
+              look="caption"
+              tone="muted"
+              centred={dayLabels[0]?.span === 1}
+              style={{
+                flexGrow: span,
+                flexBasis: 0,
+              }}
+            >
+              {day}
+            </ThemedText>
+          ))}
         </View>
       </View>
     </View>

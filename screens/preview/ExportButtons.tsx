@@ -8,15 +8,16 @@ import type { DocumentRequest } from "documents/compose";
 import type { Format } from "documents/export/fileName";
 import { useExporter } from "documents/export/useExporter";
 import { useWords } from "i18n";
-import { evaluationOf } from "store";
 import { afterPaint } from "utils/afterPaint";
 import { usePalette } from "utils/theme";
+import { requestOf } from "./requestOf";
 
 /** One export at a time in the whole app: Android throws on a second share sheet. */
 const useRunning = create<{ kind: DocumentRequest["kind"] | null }>(() => ({
   kind: null,
 }));
 
+/** A preview has PDF and PNG. The report has one main button. */
 export function ExportButtons({
   plan,
   kind,
@@ -24,6 +25,7 @@ export function ExportButtons({
   const words = useWords();
   const { t } = words;
   const { accent } = usePalette();
+  const isReport = kind === "report";
   const exporter = useExporter();
   const isRunning = useRunning((running) => running.kind === kind);
 
@@ -32,10 +34,7 @@ export function ExportButtons({
     useRunning.setState({ kind });
     await afterPaint();
     const outcome = await exporter
-      .run(
-        { kind, plan, evaluation: evaluationOf(plan), words, date: new Date() },
-        format,
-      )
+      .run(requestOf(plan, kind, words), format)
       .catch(() => "failed" as const);
     useRunning.setState({ kind: null });
     showToast(
@@ -46,11 +45,11 @@ export function ExportButtons({
 
   const button = (format: Format, label: string): ReactElement => (
     <ActionButton
-      compact
+      compact={!isReport}
       grow
-      look={isRunning ? "unavailable" : "outlined"}
+      look={isRunning ? "unavailable" : isReport ? "filled" : "outlined"}
       label={label}
-      fullLabel={`${label}: ${t(`documents.${kind}`)}`}
+      fullLabel={isReport ? label : `${label}: ${t(`documents.${kind}`)}`}
       onPress={() => run(format)}
     />
   );
@@ -68,7 +67,7 @@ export function ExportButtons({
       )}
       <Wrap gap={8}>
         {button("pdf", t("documents.exportPdf"))}
-        {button("png", t("documents.exportPng"))}
+        {!isReport && button("png", t("documents.exportPng"))}
       </Wrap>
       {exporter.stage}
     </View>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import {
   FlatList,
   ScrollView,
@@ -12,11 +12,11 @@ import { compose, type DocumentRequest } from "documents/compose";
 import { Drawing } from "documents/Drawing";
 import { textOf } from "documents/shapes";
 import { useWords } from "i18n";
-import { evaluationOf } from "store";
+import { WithPlan } from "screens/editing/WithPlan";
 import type { ScreenProps } from "types";
 import { CORNERS, MAX_CONTENT_WIDTH, PAPER } from "utils/theme";
 import { ExportButtons } from "./ExportButtons";
-import { WithPlan } from "screens/editing/WithPlan";
+import { requestOf } from "./requestOf";
 
 const MARGIN = 6;
 const PADDING = 12;
@@ -28,17 +28,13 @@ function Paper({
   kind,
 }: Pick<DocumentRequest, "plan" | "kind">): ReactElement {
   const words = useWords();
-  const [date] = useState(() => new Date());
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const room =
     Math.min(windowWidth - left - right, MAX_CONTENT_WIDTH) -
     2 * (MARGIN + PADDING + 1);
   const width = Math.max(LEAST_WIDTH, Math.floor(room / fontScale));
-  const strips = compose(
-    { kind, plan, evaluation: evaluationOf(plan), words, date },
-    width,
-  );
+  const strips = compose(requestOf(plan, kind, words), width);
 
   return (
     <ScrollView horizontal style={styles.paper}>
