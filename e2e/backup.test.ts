@@ -190,6 +190,7 @@ test("a restore of cut-off chargers keeps the load that was added after the back
   await app.tap("Import");
   await expect(app.button("Van")).toContainText(/3 loads.*OK/);
   await expect(app.text(NOTICE)).toHaveCount(0);
+  await expect(app.button("Undo")).toHaveCount(0);
   expect(await app.stored("chargers")).toEqual(VAN.chargers);
 });
 

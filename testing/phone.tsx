@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Paths } from "expo-file-system";
 import { DeviceEventEmitter } from "react-native";
-import { hideToast, hideUndo } from "components/page/toast";
-import { undoSteps } from "screens/editing/save";
+import { hideToast } from "components/page/toast";
+import { forgetUndoSteps } from "screens/editing/save";
 import { SystemsScreen } from "screens/systems/SystemsScreen";
 import { addPlan, database } from "store";
 import { keyOf } from "store/persistence/format";
@@ -17,8 +17,7 @@ const startsWith = (name) => new RegExp(`^${name}`);
 
 async function launch() {
   hideToast();
-  hideUndo();
-  undoSteps.length = 0;
+  forgetUndoSteps();
   hideKeyboard();
   await database.open();
   render(<App />);

@@ -6,6 +6,7 @@ import { confirm } from "components/page/messages";
 import { sentences, useWords } from "i18n";
 import { reportOn, save } from "screens/editing/save";
 import { acceptAsComplete, database, isDamaged, useStore } from "store";
+import { discardUnreadable } from "./discardUnreadable";
 import { useOpenFile } from "./openFile";
 import { datedName, handOver } from "./saveFile";
 
@@ -29,8 +30,7 @@ function Damage(): ReactElement {
       ),
     };
     if (!(await confirm(discardLabel, question))) return;
-    if ((await reportOn(words, database.discardUnreadable())) !== null)
-      await save(words, acceptAsComplete);
+    if (await discardUnreadable(words)) await save(words, acceptAsComplete);
   }
 
   async function saveText(): Promise<void> {

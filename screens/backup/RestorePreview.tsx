@@ -12,6 +12,7 @@ import { differencesBetween } from "store/backup/comparing";
 import { holdsAllOf, restoring } from "store/backup/restoring";
 import type { Salvage } from "store/backup/salvage";
 import { planIn, plansChanged, plansIn } from "store/plans";
+import { discardUnreadable } from "./discardUnreadable";
 import { PreviewPage, type PreviewProps } from "./PreviewPage";
 import { subjectsText } from "./subjectsText";
 
@@ -81,12 +82,9 @@ export function RestorePreview(
     const commit = await reportOn(words, database.commit(change));
     if (!commit) return;
     const done = t("damage.restored");
-    // Once the text is gone, an Undo would remove the only copy of what was read from it.
-    if (!discards || !hasText) offerUndo(words, commit, done);
-    const isDiscarded =
-      discards &&
-      (await reportOn(words, database.discardUnreadable())) !== null;
-    if (isDiscarded && hasText) showToast(done, false);
+    offerUndo(words, commit, done);
+    if (discards && (await discardUnreadable(words)) && hasText)
+      showToast(done, false);
     props.onImported();
   }
 

@@ -58,7 +58,12 @@ interface UndoStep extends Commit {
 }
 
 /** This visit's changes that can still be undone, the latest last. */
-export const undoSteps: UndoStep[] = [];
+const undoSteps: UndoStep[] = [];
+
+export function forgetUndoSteps(): void {
+  undoSteps.length = 0;
+  hideUndo();
+}
 
 /** Trying again cannot mend these. */
 const FINAL: Reason[] = ["changedSince", "systemGone", "feedsInCircle"];
