@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { LoadValues } from "screens/loadEditor/loadKind";
+import type { LoadValues } from "screens/loadEditor/loadValues";
+import type { System } from "sizing";
 
 /** Without `id` the editor makes a new row. `componentId` attaches a library component to it. */
 interface RowParams {
@@ -12,8 +13,8 @@ export type Routes = {
   Systems: undefined;
   SystemEditor: { systemId: string } | undefined;
   Overview: { systemId: string };
-  /** `values` are those of a quick check. */
-  LoadEditor: RowParams & { values?: Partial<LoadValues> };
+  /** `values` are those of a quick check, and `checkedIn` its scratch system. If `systemId` names that, Save stores it. */
+  LoadEditor: RowParams & { values?: Partial<LoadValues>; checkedIn?: System };
   BatteryEditor: RowParams;
   /** A wire or a fuse is for its lead, unless `cable` names another. */
   ChargerEditor: RowParams & { cable?: "supply" };

@@ -15,6 +15,13 @@ const startsWith = (text) =>
 export function drive(page) {
   const control = (role) => (name) =>
     page.getByRole(role, { name: startsWith(name) });
+  /** Opens More for a control that waits under it. */
+  async function reach(target) {
+    const more = page.getByRole("button", { name: /^More/, expanded: false });
+    await target.or(more).first().waitFor();
+    if ((await target.count()) === 0) await more.first().click();
+    return target;
+  }
   const app = {
     page,
     button: control("button"),
@@ -22,7 +29,7 @@ export function drive(page) {
     text: (text) => page.getByText(text).filter({ visible: true }),
     answer: () => page.getByTestId("answer").filter({ visible: true }),
     tap: (name) => app.button(name).first().click(),
-    choose: (name) => control("radio")(name).click(),
+    choose: async (name) => (await reach(control("radio")(name))).click(),
     toggle: (name) => control("switch")(name).click(),
     tab: (name) => control("tab")(name).click(),
     confirm: (name) =>
@@ -40,7 +47,7 @@ export function drive(page) {
     },
     async fill(fields) {
       for (const [name, value] of Object.entries(fields))
-        await app.field(name).fill(String(value));
+        await (await reach(app.field(name))).fill(String(value));
     },
     async save() {
       await app.tap("Save");

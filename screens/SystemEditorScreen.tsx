@@ -8,9 +8,9 @@ import { useForm, type Rules } from "components/form/useForm";
 import { Notice } from "components/Notice";
 import { Fact } from "components/Row";
 import { Choice } from "components/Segments";
-import { useWords } from "i18n";
-import { VESSEL_TYPES, type System } from "sizing";
-import { addPlan, deleteSystem, editSystem } from "store";
+import { facts, useWords } from "i18n";
+import { MAX_NOTE_LENGTH, VESSEL_TYPES, type Plan, type System } from "sizing";
+import { addPlan, changePlan, deleteSystem, editSystem } from "store";
 import type { ScreenProps } from "types";
 import {
   InsulationChoice,
@@ -24,6 +24,8 @@ import { RULES } from "./editing/rules";
 import { useEditor } from "./editing/useEditor";
 import { WithPlan } from "./editing/WithPlan";
 import { useNewSystem } from "./editing/useNewSystem";
+import { emptyPlan } from "./loadEditor/loadValues";
+import { askAboutVoltage } from "./loadEditor/voltageQuestion";
 
 const rules = (): Rules<System> => ({
   defaultDropPct: RULES.dropPct,
@@ -33,26 +35,44 @@ const rules = (): Rules<System> => ({
 type Props = ScreenProps<"SystemEditor">;
 
 function SystemEditor({
-  stored,
+  plan,
   navigation,
-}: Pick<Props, "navigation"> & { stored?: System }): ReactElement {
+}: Pick<Props, "navigation"> & { plan?: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const isNew = !stored;
+  const isNew = !plan;
   const [blank] = useNewSystem();
-  const system = stored ?? blank;
+  const system = plan?.system ?? blank;
   const form = useForm(system, rules);
   const editor = useEditor(form);
   const { values } = form;
 
-  function submit(): Promise<void> {
-    const { name, ...others } = form.changes;
-    const changes = name ? { ...others, name: name.trim() } : others;
-    if (!isNew) return editor.submit(editSystem(system.id, changes));
-    const created = { ...system, ...changes };
-    return editor.submit(
-      addPlan({ system: created, loads: [], batteries: [], chargers: [] }),
-      () => navigation.replace("Overview", { systemId: system.id }),
+  const length = values.note.trim().length;
+  const noteError =
+    length > MAX_NOTE_LENGTH
+      ? t("systemEditor.noteTooLong", { max: MAX_NOTE_LENGTH, length })
+      : null;
+
+  async function submit(): Promise<void> {
+    if (!form.validate(noteError)) return;
+    const changes = { ...form.changes };
+    for (const key of ["name", "note"] as const)
+      if (key in changes) changes[key] = values[key].trim();
+    if (!plan)
+      return editor.submit(addPlan(emptyPlan({ ...system, ...changes })), () =>
+        navigation.replace("Overview", { systemId: system.id }),
+      );
+
+    const { voltage } = changes;
+    if (!voltage) return editor.submit(editSystem(system.id, changes));
+    const answer = await askAboutVoltage(words, plan, voltage);
+    if (!answer) return;
+    await editor.submit(
+      changePlan(system.id, (latest) =>
+        answer({ ...latest, system: { ...latest.system, ...changes } }),
+      ),
+      undefined,
+      t("systemEditor.nowOn", { voltage: words.volts(voltage) }),
     );
   }
 
@@ -113,16 +133,27 @@ function SystemEditor({
       />
       <Fold
         title={t("common.more")}
-        summary={
+        summary={facts(
           values.insulation === "marine"
             ? insulationLabel(words, values.wireStandard, "marine")
-            : t("systemEditor.insulation")
-        }
+            : t("systemEditor.insulation"),
+          t("systemEditor.note"),
+        )}
+        mustOpen={noteError !== null}
       >
         <InsulationChoice
           standard={values.wireStandard}
           value={values.insulation}
           onChange={(insulation) => form.set({ insulation })}
+        />
+        <Field
+          multiline
+          label={t("systemEditor.note")}
+          hint={t("systemEditor.noteHint")}
+          text={values.note}
+          error={noteError}
+          refusals={form.refusals}
+          onChangeText={(note) => form.set({ note })}
         />
       </Fold>
       {!isNew && (
@@ -139,7 +170,7 @@ export function SystemEditorScreen({
   if (!params) return <SystemEditor navigation={navigation} />;
   return (
     <WithPlan systemId={params.systemId}>
-      {({ system }) => <SystemEditor stored={system} navigation={navigation} />}
+      {(plan) => <SystemEditor plan={plan} navigation={navigation} />}
     </WithPlan>
   );
 }

@@ -128,12 +128,8 @@ export {
   voltageAt,
   type NetworkNode,
 } from "./network/network";
-export {
-  CHARGER_STARTS,
-  LOAD_STARTS,
-  startingFeed,
-  suitsBlock,
-} from "./model/starts";
+export { CHARGER_STARTS, LOAD_STARTS, suitsBlock } from "./model/starts";
+export { startingFeed } from "./network/startingFeed";
 export { CHEMISTRY } from "./model/chemistry";
 export { CATEGORIES, type Category, type Component } from "./model/component";
 export {

@@ -9,9 +9,17 @@ export interface DeviceFigures
     Partial<
       Pick<
         Load,
-        "kind" | "peakW" | "idleW" | "dutyPct" | "circuitType" | "feed"
+        | "kind"
+        | "peakW"
+        | "idleW"
+        | "dutyPct"
+        | "circuitType"
+        | "feed"
+        | "leastWire"
       >
     > {
+  /** Without it `peakW` is a motor's start, which grows with the motor. */
+  peakIs?: "ignition" | "highestDraw";
   makerFuseA?: ByVoltage;
   dropLimitPct?: ByVoltage;
   /** Without it, the device is found in every kind of system. */
@@ -32,7 +40,7 @@ export const FIGURES = {
     source:
       "https://secop.com/fileadmin/user_upload/SEPS/datasheets/en/bd50f_101z1220_r134a_12-24vdc_09-2024_desd100e702.pdf",
   },
-  "cool-box": { powerW: 50, peakW: 100, hoursPerDay: 24, dutyPct: 25 },
+  "cool-box": { powerW: 50, peakW: 100, hoursPerDay: 24, dutyPct: 41 },
   freezer: {
     powerW: 45,
     peakW: 125,
@@ -58,7 +66,7 @@ export const FIGURES = {
   },
   "roof-fan": {
     powerW: 12,
-    peakW: 48,
+    peakW: 60,
     hoursPerDay: 8,
     onlyFor: ["rv", "campervan"],
   },
@@ -67,6 +75,7 @@ export const FIGURES = {
   "diesel-heater": {
     powerW: 22,
     peakW: 100,
+    peakIs: "ignition",
     hoursPerDay: 10,
     makerFuseA: { "12": 15 },
     source:
@@ -75,6 +84,7 @@ export const FIGURES = {
   "gas-heater": {
     powerW: 14,
     peakW: 78,
+    peakIs: "ignition",
     hoursPerDay: 10,
     onlyFor: ["rv", "campervan"],
   },
@@ -86,15 +96,31 @@ export const FIGURES = {
     source:
       "https://manualshive.com/en/manual/jayco/2016-melbourne/3495251?page=81",
   },
-  "usb-sockets": { powerW: 15, peakW: 30, hoursPerDay: 3 },
-  "usb-c-laptop": { powerW: 40, peakW: 110, hoursPerDay: 6 },
-  "accessory-socket": { powerW: 30, peakW: 120, hoursPerDay: 1 },
-  tv: { powerW: 25, peakW: 36, hoursPerDay: 3 },
-  stereo: { powerW: 15, peakW: 120, hoursPerDay: 3 },
-  router: { powerW: 6, peakW: 16, hoursPerDay: 24 },
+  "usb-sockets": {
+    powerW: 15,
+    peakW: 30,
+    peakIs: "highestDraw",
+    hoursPerDay: 3,
+  },
+  "usb-c-laptop": {
+    powerW: 40,
+    peakW: 110,
+    peakIs: "highestDraw",
+    hoursPerDay: 6,
+  },
+  "accessory-socket": {
+    powerW: 30,
+    peakW: 120,
+    peakIs: "highestDraw",
+    hoursPerDay: 1,
+  },
+  tv: { powerW: 25, peakW: 36, peakIs: "highestDraw", hoursPerDay: 3 },
+  stereo: { powerW: 15, peakW: 120, peakIs: "highestDraw", hoursPerDay: 3 },
+  router: { powerW: 6, peakW: 16, peakIs: "highestDraw", hoursPerDay: 24 },
   "starlink-mini": {
     powerW: 30,
     peakW: 60,
+    peakIs: "highestDraw",
     hoursPerDay: 8,
     source:
       "https://lifirstpower.com/blogs/starlink-mini-insights/deep-dive-into-starlink-mini-s-power-architecture-voltage-requirements-energy-efficiency-and-field-optimization",
@@ -102,12 +128,14 @@ export const FIGURES = {
   "starlink-standard": {
     powerW: 90,
     peakW: 200,
+    peakIs: "highestDraw",
     hoursPerDay: 8,
     source: "https://starlinkrefer.com/guides/starlink-mini-power-consumption",
   },
   cpap: {
     powerW: 40,
     peakW: 90,
+    peakIs: "highestDraw",
     hoursPerDay: 8,
     circuitType: "critical",
     source:
@@ -125,12 +153,14 @@ export const FIGURES = {
   "air-conditioner": {
     powerW: 280,
     peakW: 700,
+    peakIs: "highestDraw",
     hoursPerDay: 8,
     onlyFor: ["rv", "campervan"],
   },
   "gas-alarm": {
     powerW: 0.3,
     peakW: 1.3,
+    peakIs: "highestDraw",
     hoursPerDay: 24,
     circuitType: "critical",
     source:
@@ -162,6 +192,7 @@ export const FIGURES = {
   vhf: {
     powerW: 7,
     peakW: 72,
+    peakIs: "highestDraw",
     hoursPerDay: 8,
     circuitType: "critical",
     onlyFor: ["boat"],
@@ -170,6 +201,7 @@ export const FIGURES = {
   ais: {
     powerW: 2,
     peakW: 24,
+    peakIs: "highestDraw",
     hoursPerDay: 24,
     circuitType: "critical",
     onlyFor: ["boat"],
@@ -178,6 +210,7 @@ export const FIGURES = {
   "chart-plotter": {
     powerW: 18,
     peakW: 40,
+    peakIs: "highestDraw",
     hoursPerDay: 8,
     circuitType: "critical",
     onlyFor: ["boat"],
@@ -185,6 +218,7 @@ export const FIGURES = {
   instruments: {
     powerW: 6,
     peakW: 12,
+    peakIs: "highestDraw",
     hoursPerDay: 8,
     circuitType: "critical",
     onlyFor: ["boat"],
@@ -193,6 +227,8 @@ export const FIGURES = {
   autopilot: {
     powerW: 60,
     peakW: 84,
+    peakIs: "highestDraw",
+    makerFuseA: { "12": 15 },
     hoursPerDay: 8,
     dutyPct: 30,
     circuitType: "critical",
@@ -202,6 +238,9 @@ export const FIGURES = {
   radar: {
     powerW: 17,
     peakW: 20,
+    peakIs: "highestDraw",
+    makerFuseA: { "12": 5 },
+    leastWire: "14 AWG",
     hoursPerDay: 4,
     circuitType: "critical",
     onlyFor: ["boat"],
@@ -237,6 +276,14 @@ export const FIGURES = {
     source:
       "https://manualslib.es/manual/584597/Vetus-Bow-Thruster-55Kgf.html?page=18",
   },
+  "trolling-motor": {
+    kind: "motor",
+    powerW: 360,
+    hoursPerDay: 3,
+    makerFuseA: { "12": 50 },
+    onlyFor: ["boat"],
+    source: "https://marinedeal.com/category_s/5307.htm",
+  },
   "inverter-1000": {
     kind: "inverter",
     powerW: 1000,
@@ -260,6 +307,27 @@ export const FIGURES = {
     hoursPerDay: 4,
     source:
       "https://manualshive.com/ru/manual/victron-energy/phoenix-inverter-smart/1014893?page=7",
+  },
+  "mains-fridge": {
+    kind: "appliance",
+    powerW: 100,
+    peakW: 600,
+    hoursPerDay: 24,
+    dutyPct: 35,
+  },
+  "mains-pump": {
+    kind: "appliance",
+    powerW: 750,
+    peakW: 4500,
+    hoursPerDay: 0.5,
+    onlyFor: ["offGrid"],
+  },
+  "mains-air-conditioner": {
+    kind: "appliance",
+    powerW: 1300,
+    peakW: 4500,
+    hoursPerDay: 4,
+    dutyPct: 70,
   },
   kettle: {
     kind: "appliance",

@@ -2,7 +2,11 @@ export {
   deviceName,
   fieldsOfDevice,
   fieldsOnVoltage,
+  findDevice,
+  peakOfDevice,
+  startsUp,
+  voltageOfDevice,
   type Device,
 } from "./device";
-export { isTypicalFor, searchDevices } from "./search";
-export { startUpOfferFor } from "./startUp";
+export { isNamedLikeMotor, startUpOfferFor } from "./namedLike";
+export { isSearchFor, isTypicalFor, searchDevices } from "./search";

@@ -319,6 +319,18 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     fr: ["Propulseur d’étrave"],
     nl: ["Boegschroef"],
   },
+  "trolling-motor": {
+    en: ["Trolling motor", "electric outboard"],
+    de: [
+      "Elektro-Außenborder",
+      "Angelmotor",
+      "Elektromotor",
+      "Flautenschieber",
+    ],
+    es: ["Motor eléctrico de pesca", "fueraborda"],
+    fr: ["Moteur électrique de pêche", "hors-bord"],
+    nl: ["Fluistermotor", "elektromotor", "buitenboordmotor"],
+  },
   "inverter-1000": {
     en: ["Inverter 1000 W"],
     de: ["Wechselrichter 1000 W", "Spannungswandler"],
@@ -339,6 +351,27 @@ export const NAMES: Record<DeviceId, Record<Language, Names>> = {
     es: ["Inversor 3000 W"],
     fr: ["Convertisseur 3000 W", "onduleur"],
     nl: ["Omvormer 3000 W"],
+  },
+  "mains-fridge": {
+    en: ["Mains fridge", "refrigerator", "household"],
+    de: ["Haushaltskühlschrank (AC)"],
+    es: ["Nevera doméstica (AC)", "frigorífico"],
+    fr: ["Réfrigérateur ménager (AC)", "frigo", "secteur"],
+    nl: ["Huishoudkoelkast (AC)", "ijskast"],
+  },
+  "mains-pump": {
+    en: ["Mains pump", "well"],
+    de: ["Hauswasserpumpe (AC)", "Brunnenpumpe", "Hauswasserwerk"],
+    es: ["Bomba de pozo (AC)"],
+    fr: ["Pompe de puits (AC)", "surpresseur", "secteur"],
+    nl: ["Bronpomp (AC)"],
+  },
+  "mains-air-conditioner": {
+    en: ["Mains air conditioner", "aircon", "air conditioning"],
+    de: ["Klimaanlage (AC)"],
+    es: ["Aire acondicionado (AC)"],
+    fr: ["Climatiseur (AC)", "climatisation", "secteur"],
+    nl: ["Airco (AC)", "airconditioning"],
   },
   kettle: {
     en: ["Kettle"],

@@ -34,7 +34,11 @@ function distanceOf(term: string, { shown, others }: Entry): number {
   const matches = (word: string): boolean => matchesWord(term, word);
   if (shown[0]?.startsWith(term)) return 0;
   if (shown.some(matches)) return 1;
-  return others.some(matches) ? 2 : Infinity;
+  if (others.some(matches)) return 2;
+  // The end of a compound says what it is: "Küchenlicht".
+  const ends = (word: string): boolean =>
+    word.length > 3 && term.endsWith(word);
+  return shown.some(ends) || others.some(ends) ? 3 : Infinity;
 }
 
 export function isTypicalFor(
@@ -44,7 +48,29 @@ export function isTypicalFor(
   return onlyFor?.includes(vesselType) ?? true;
 }
 
-/** Those that match every word, and all for an empty query. Those for this kind of system come first, then the closest. */
+/** Numbers, units and the little words of five languages, which say nothing by themselves. */
+const FILLER = /^([\d.]+|.|d[eu]|del|a[cmu]|o[np]|mit|met|con|with|avec)$/;
+
+/** Two letters start too many words, unless they are all that was typed. */
+const tellsApart = (term: string, { shown, others }: Entry): boolean =>
+  !FILLER.test(term) &&
+  (term.length > 2 || [...shown, ...others].includes(term));
+
+function matchOf(
+  terms: readonly string[],
+  entry: Entry,
+): { words: number; distance: number } | null {
+  const matched = terms.filter((term) => distanceOf(term, entry) < Infinity);
+  const isWhole = matched.length === terms.length;
+  const telling = isWhole
+    ? terms
+    : matched.filter((term) => tellsApart(term, entry));
+  if (!isWhole && telling.length === 0) return null;
+  const distances = telling.map((term) => distanceOf(term, entry));
+  return { words: telling.length, distance: Math.max(0, ...distances) };
+}
+
+/** Those that match the most words, and all for an empty query. Those for this kind of system come first, then the closest. */
 export function searchDevices(
   query: string,
   language: Language,
@@ -52,13 +78,31 @@ export function searchDevices(
 ): Device[] {
   const terms = termsOf(query);
   if (terms.length === 0 && query.trim() !== "") return [];
-  return indexIn(language)
-    .map((entry) => ({
-      device: entry.device,
-      foreign: Number(!isTypicalFor(entry.device, vesselType)),
-      distance: Math.max(0, ...terms.map((term) => distanceOf(term, entry))),
-    }))
-    .filter(({ distance }) => distance < Infinity)
+  const matches = indexIn(language).flatMap((entry) => {
+    const { device } = entry;
+    const match = matchOf(terms, entry);
+    const foreign = Number(!isTypicalFor(device, vesselType));
+    return match ? { ...match, device, foreign } : [];
+  });
+  const most = Math.max(...matches.map(({ words }) => words));
+  return matches
+    .filter(({ words }) => words === most)
     .sort((a, b) => a.foreign - b.foreign || a.distance - b.distance)
     .map(({ device }) => device);
+}
+
+/** True of "fri" for the fridge. "Galley fridge" says more, and so is a name of the user's own. */
+export function isSearchFor(
+  text: string,
+  device: Device,
+  language: Language,
+): boolean {
+  const entry = indexIn(language).find((each) => each.device.id === device.id);
+  if (!entry) return false;
+  const words = [...entry.shown, ...entry.others];
+  const terms = termsOf(text);
+  return (
+    terms.length > 0 &&
+    terms.every((term) => words.some((word) => matchesWord(term, word)))
+  );
 }

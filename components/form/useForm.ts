@@ -55,8 +55,8 @@ export interface Form<Values> extends Fields<Values> {
   /** Drops the edits of these fields, which then follow the record again. */
   forget(...keys: (keyof Values)[]): void;
   name(): FieldState;
-  /** Shows every error, and says whether there is none. */
-  validate(): boolean;
+  /** Shows every error, and says whether there is none. `otherError` is that of a field which the form does not read. */
+  validate(otherError?: string | null): boolean;
 }
 
 /**
@@ -139,7 +139,9 @@ export function useForm<Values extends object>(
         // An empty field that was never touched is not yet a mistake.
         error:
           problem &&
-          (refusals > 0 || typed[key] || problem.cause === "conflict")
+          (refusals > 0 ||
+            typed[key] ||
+            (problem.cause === "conflict" && value !== null))
             ? problemText(words, problem, rule)
             : null,
         onChangeText: (text) => type(key, text, rule.unit),
@@ -151,9 +153,10 @@ export function useForm<Values extends object>(
       refusals,
       onChangeText: (text) => set({ name: text } as object),
     }),
-    validate() {
-      if (!isValid()) setRefusals(refusals + 1);
-      return isValid();
+    validate(otherError) {
+      const isGood = isValid() && !otherError;
+      if (!isGood) setRefusals(refusals + 1);
+      return isGood;
     },
   };
 }

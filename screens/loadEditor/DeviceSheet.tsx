@@ -1,52 +1,114 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import {
   deviceName,
   isTypicalFor,
   searchDevices,
   type Device,
 } from "catalog/devices";
-import { Card, Section, Stack } from "components/layout";
+import { ActionButton } from "components/buttons";
+import { Icon } from "components/Icon";
+import { Fill, Hint, Section, Stack } from "components/layout";
 import { Sheet } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
-import { Fact } from "components/Row";
+import { ThemedText } from "components/ThemedText";
+import { Touchable } from "components/Touchable";
 import { useWords } from "i18n";
 import type { VesselType } from "sizing";
 
+interface DeviceRowProps {
+  device: Device;
+  isTicked: boolean;
+  onToggle: (device: Device) => void;
+}
+
+function DeviceRow({
+  device,
+  isTicked,
+  onToggle,
+}: DeviceRowProps): ReactElement {
+  const { language, amount } = useWords();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isTicked}
+      onPress={() => onToggle(device)}
+      style={styles.row}
+    >
+      <Icon
+        name={isTicked ? "checked" : "unchecked"}
+        tone={isTicked ? "accent" : "muted"}
+      />
+      <Fill>
+        <ThemedText>{deviceName(device, language)}</ThemedText>
+      </Fill>
+      <Hint>{amount(device.powerW, "W")}</Hint>
+    </Touchable>
+  );
+}
+
 interface DeviceSheetProps {
   vesselType: VesselType;
-  onChoose: (device: Device) => void;
+  ticked?: readonly Device[];
+  onChoose: (devices: [Device, ...Device[]]) => unknown;
   onClose: () => void;
 }
 
-/** Every typical device, with those for this kind of system first. */
+/** Every typical device to tick, with those for this kind of system first. */
 export function DeviceSheet({
   vesselType,
+  ticked: startWith = [],
   onChoose,
   onClose,
 }: DeviceSheetProps): ReactElement {
-  const { t, language, amount } = useWords();
+  const { t, language } = useWords();
+  const [ticked, setTicked] = useState(startWith);
+  const [first, ...rest] = ticked;
   const devices = searchDevices("", language, vesselType);
   const isTypical = (device: Device): boolean =>
     isTypicalFor(device, vesselType);
   const others = devices.filter((device) => !isTypical(device));
+  const toggle = (device: Device): void =>
+    setTicked((before) =>
+      before.includes(device)
+        ? before.filter((each) => each !== device)
+        : [...before, device],
+    );
   const rowOf = (device: Device): ReactElement => (
-    <Card key={device.id} onPress={() => onChoose(device)}>
-      <Fact
-        label={deviceName(device, language)}
-        value={amount(device.powerW, "W")}
-      />
-    </Card>
+    <DeviceRow
+      key={device.id}
+      device={device}
+      isTicked={ticked.includes(device)}
+      onToggle={toggle}
+    />
   );
   return (
-    <Sheet title={t("devices.title")} onClose={onClose}>
+    <Sheet
+      title={t("devices.title")}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          label={
+            first ? `${t("common.next")} (${ticked.length})` : t("common.next")
+          }
+          look={first ? "filled" : "unavailable"}
+          onPress={() => first && onChoose([first, ...rest])}
+        />
+      }
+    >
       <Scroll>
-        <Stack gap={6}>{devices.filter(isTypical).map(rowOf)}</Stack>
+        <Hint>{t("devices.tickHint")}</Hint>
+        <Stack gap={0}>{devices.filter(isTypical).map(rowOf)}</Stack>
         {others.length > 0 && (
           <Section title={t("devices.others")}>
-            <Stack gap={6}>{others.map(rowOf)}</Stack>
+            <Stack gap={0}>{others.map(rowOf)}</Stack>
           </Section>
         )}
       </Scroll>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 12 },
+});

@@ -1,12 +1,13 @@
-import type { ReactElement } from "react";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import type { Device } from "catalog/devices";
 import { QuietLink } from "components/buttons";
-import { Field } from "components/form/Field";
 import { Stack } from "components/layout";
-import { useWords } from "i18n";
+import { confirm } from "components/page/messages";
+import { feedName, useWords } from "i18n";
 import { answerOf } from "screens/cable/CableAnswer";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
-import { FeedChoice } from "screens/cable/FeedChoice";
 import { DraftFindings } from "screens/editing/DraftFindings";
 import { EditorPage } from "screens/editing/EditorPage";
 import { useRowEditor } from "screens/editing/useRowEditor";
@@ -14,103 +15,132 @@ import { WithPlan } from "screens/editing/WithPlan";
 import {
   feedOfCharger,
   feedOfLoad,
-  feedsFor,
   findingsAbout,
   hasCircuit,
-  LOAD_KINDS,
+  type Finding,
   type Plan,
 } from "sizing";
+import { addPlan } from "store";
 import type { Routes, ScreenProps } from "types";
 import { freeName } from "utils/names";
-import { AmountFields } from "./AmountFields";
 import { applianceAnswerOf } from "./applianceAnswer";
-import {
-  CircuitTypeChoice,
-  KindChoice,
-  reasonText,
-  StartUpFields,
-} from "./loadFields";
-import { LOAD, newLoad } from "./loadKind";
+import { CheckDifferences } from "./CheckDifferences";
+import { AmountFields } from "./DrawFields";
+import { reasonText } from "./loadFields";
+import { keepingPower, LOAD, type LoadDraft } from "./loadKind";
+import { emptyPlan, newLoad } from "./loadValues";
 import { NameField } from "./NameField";
-import { StartUpOffer } from "./StartUpOffer";
+import { NameOffer } from "./NameOffer";
+import { useRareFields } from "./RareFields";
+import { SeveralDevices } from "./SeveralDevices";
 import { useDuplicate } from "./useDuplicate";
 import { UseFields } from "./UseFields";
+
+const RARE_FIELDS = ["kind", "feed", "peak", "dutyPct", "makerFuseA"] as const;
+
+/** A wrong voltage shows before there is a length, which must be measured from the converter's block. */
+function findingsOf({ form, answer }: LoadDraft): Finding[] | null {
+  const where = (isShown: (finding: Finding) => boolean): Finding[] | null =>
+    answer(({ findings }) =>
+      findingsAbout(findings, { kind: "load", id: form.values.id }).filter(
+        isShown,
+      ),
+    );
+  return where(() => true) ?? where(({ code }) => code === "deviceVoltage");
+}
+
+interface LoadEditorProps {
+  plan: Plan;
+  params: Routes["LoadEditor"];
+  onSeveral?: (devices: readonly Device[]) => void;
+}
 
 function LoadEditor({
   plan,
   params,
-}: {
-  plan: Plan;
-  params: Routes["LoadEditor"];
-}): ReactElement {
+  onSeveral,
+}: LoadEditorProps): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { blocks } = plan.system;
-  const editor = useRowEditor(LOAD, plan, params, () =>
-    newLoad(
-      plan,
-      freeName(plan.loads, (number) => t("loadEditor.defaultName", { number })),
+  const navigation = useNavigation();
+  const { systemId, checkedIn } = params;
+  const editor = keepingPower(
+    useRowEditor(LOAD, plan, params, () =>
+      newLoad(
+        plan,
+        freeName(plan.loads, (number) =>
+          t("loadEditor.defaultName", { number }),
+        ),
+      ),
     ),
   );
   const { form, isNew, offered } = editor;
-  const { id, kind, name } = form.values;
+  const { id, name } = form.values;
   const isWired = hasCircuit(form.values);
   const circuit = editor.answer(({ circuits }) => circuits[id] ?? null);
   const cable = { draft: editor, fields: form, circuit, offered };
-  const findings = editor.answer((evaluation) =>
-    findingsAbout(evaluation.findings, { kind: "load", id }),
-  );
-
+  const rare = useRareFields({ draft: editor, fields: RARE_FIELDS });
+  const feed = feedOfLoad(editor.plan, form.values);
   const hasCharger = plan.chargers.some(
     (each) => feedOfCharger(plan, each) === id,
   );
   const duplicate = useDuplicate(editor, plan);
 
-  // With no block, a small load has little reason to leave the bus.
-  const isFeedRare = kind === "dc" && blocks.length === 0;
-  const feed = feedOfLoad(plan, form.values);
-  const feedChoice = (
-    <FeedChoice
-      plan={plan}
-      feeds={feedsFor(plan, form.values, feedOfLoad)}
-      value={feed}
-      onChange={(chosen) => form.set({ feed: chosen })}
-    />
-  );
+  const saveWithSystem = (): Promise<void> =>
+    editor.save({
+      first: addPlan(plan),
+      leave: () =>
+        navigation.dispatch(StackActions.replace("Overview", { systemId })),
+    });
+
+  async function startSeveral(devices: readonly Device[]): Promise<void> {
+    const question = {
+      title: t("common.discardTitle"),
+      text: t("common.discardText"),
+      dismissLabel: t("common.keepEditing"),
+    };
+    const hasTyped = form.isTyped("amount") || form.isTyped("lengthOneWayM");
+    if (!hasTyped || (await confirm(t("common.discard"), question)))
+      onSeveral?.(devices);
+  }
 
   return (
     <EditorPage
       {...editor.page}
+      {...(checkedIn?.id === systemId && { onSave: saveWithSystem })}
       {...(isWired
         ? answerOf(words, cable, reasonText(words, form.values))
         : applianceAnswerOf(words, editor))}
       title={t(isNew ? "loadEditor.newTitle" : "loadEditor.editTitle")}
     >
-      {isNew ? (
-        <NameField draft={editor} plan={plan} />
-      ) : (
-        <Field label={t("common.name")} {...form.name()} />
-      )}
+      {checkedIn && <CheckDifferences draft={editor} checkedIn={checkedIn} />}
+      <NameField
+        draft={editor}
+        plan={plan}
+        onSeveral={checkedIn ? undefined : startSeveral}
+      />
       <AmountFields draft={editor} />
       {isWired && (
         <CableFields cable={cable} hint={t("loadEditor.lengthHint")} />
       )}
-      <DraftFindings draft={editor} findings={findings} />
-      <StartUpOffer draft={editor} />
-      <KindChoice form={form} kinds={LOAD_KINDS} />
-      {isWired && !isFeedRare && feedChoice}
+      <DraftFindings draft={editor} findings={findingsOf(editor)} />
+      <NameOffer draft={editor} />
       <UseFields draft={editor} />
+      {rare.forward}
       {isWired && (
-        <>
-          <StartUpFields form={form} />
-          <CircuitTypeChoice form={form} />
-          <CableMore
-            cable={cable}
-            summary={isFeedRare && feed !== "bus" ? t("cable.onBattery") : ""}
-          >
-            {isFeedRare && feedChoice}
-          </CableMore>
-        </>
+        <CableMore
+          cable={cable}
+          hint={t("loadEditor.moreHint")}
+          summary={
+            rare.isFolded("feed") && feed !== "bus"
+              ? t("loadEditor.fedFrom", {
+                  name: feedName(words, editor.plan, feed),
+                })
+              : ""
+          }
+        >
+          {rare.folded}
+        </CableMore>
       )}
       {!isNew && (
         <Stack gap={0}>
@@ -133,9 +163,19 @@ function LoadEditor({
 export function LoadEditorScreen({
   route: { params },
 }: ScreenProps<"LoadEditor">): ReactElement {
+  const { systemId, checkedIn } = params;
+  const [several, setSeveral] = useState<readonly Device[] | null>(null);
+  if (checkedIn?.id === systemId)
+    return <LoadEditor params={params} plan={emptyPlan(checkedIn)} />;
   return (
-    <WithPlan systemId={params.systemId}>
-      {(plan) => <LoadEditor params={params} plan={plan} />}
+    <WithPlan systemId={systemId}>
+      {(plan) =>
+        several ? (
+          <SeveralDevices plan={plan} ticked={several} />
+        ) : (
+          <LoadEditor params={params} plan={plan} onSeveral={setSeveral} />
+        )
+      }
     </WithPlan>
   );
 }

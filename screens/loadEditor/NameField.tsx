@@ -1,6 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet } from "react-native";
-import { deviceName, searchDevices, type Device } from "catalog/devices";
+import {
+  deviceName,
+  findDevice,
+  isSearchFor,
+  searchDevices,
+  type Device,
+} from "catalog/devices";
 import { ActionButton } from "components/buttons";
 import { Field } from "components/form/Field";
 import { Icon } from "components/Icon";
@@ -8,12 +14,12 @@ import { Hint, Line, Stack } from "components/layout";
 import { Touchable } from "components/Touchable";
 import { ThemedText } from "components/ThemedText";
 import { facts, useWords } from "i18n";
-import type { Draft } from "screens/editing/useDraft";
-import type { Load, Plan } from "sizing";
+import type { Plan } from "sizing";
 import { useStableCallback } from "utils/useStableCallback";
+import { nameOfDevice } from "./deviceLoads";
 import { DeviceSheet } from "./DeviceSheet";
-import { valuesOfDevice } from "./deviceValues";
-import type { LoadValues } from "./loadKind";
+import type { LoadDraft } from "./loadKind";
+import { drawsDirectly } from "./loadValues";
 
 const MOST_OFFERS = 3;
 
@@ -30,73 +36,99 @@ function ListLink({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 interface NameFieldProps {
-  draft: Draft<Load, LoadValues>;
+  draft: LoadDraft;
   /** As it is stored, without this load. */
   plan: Plan;
+  /** Takes over when more than one device is ticked. Without it there is no list to tick. */
+  onSeveral?: (devices: readonly Device[]) => unknown;
 }
 
-/** A new load's name, with the typical devices that it matches. */
+/** A load's name. A new one is offered the typical devices that it matches. */
 export function NameField({
-  draft: { form, cover },
+  draft: { form, cover, isNew },
   plan,
+  onSeveral,
 }: NameFieldProps): ReactElement {
   const words = useWords();
   const { t, language, amount } = words;
   const { vesselType } = plan.system;
-  const [query, setQuery] = useState("");
-  const [filled, setFilled] = useState<Partial<LoadValues> | null>(null);
+  const { values } = form;
+  const [typed, setTyped] = useState({ text: "", isSearch: false });
   const name = form.name();
-  const offers = query.trim()
-    ? searchDevices(query, language, vesselType).slice(0, MOST_OFFERS)
-    : [];
+  const offers =
+    isNew && typed.isSearch && typed.text.trim()
+      ? searchDevices(typed.text, language, vesselType).slice(0, MOST_OFFERS)
+      : [];
+  const isTypical =
+    values.amountUnit === "W" &&
+    values.amount === findDevice(values.deviceId)?.powerW;
 
+  // Its figures follow from `deviceId`, wherever the user has typed none.
   const choose = useStableCallback((device: Device) => {
-    const values = valuesOfDevice(device, plan, words);
-    const earlier = Object.keys(filled ?? {}) as (keyof LoadValues)[];
-    form.forget(...earlier.filter((key) => form.values[key] === filled?.[key]));
-    form.set(values);
-    setFilled(values);
-    setQuery("");
+    const isOwnName =
+      typed.text.trim() !== "" && !isSearchFor(typed.text, device, language);
+    // An inverter is chosen by its rating, and a DC current says nothing of a mains appliance.
+    const replacesAmount =
+      !form.isValid("amount") ||
+      device.kind === "inverter" ||
+      (!drawsDirectly(device) && values.amountUnit === "A");
+    if (replacesAmount) form.forget("amount", "amountUnit");
+    if (values.deviceId) form.forget("madeForV");
+    form.set({
+      deviceId: device.id,
+      kind: device.kind,
+      ...(!isOwnName && { name: nameOfDevice(device, plan, words) }),
+    });
+    setTyped({ text: isOwnName ? typed.text : "", isSearch: false });
     cover(null);
     Keyboard.dismiss();
   });
+  const chooseTicked = useStableCallback((devices: [Device, ...Device[]]) =>
+    devices.length > 1 ? onSeveral?.(devices) : choose(devices[0]),
+  );
   const showAll = useStableCallback(() =>
     cover(
       <DeviceSheet
         vesselType={vesselType}
-        onChoose={choose}
+        onChoose={chooseTicked}
         onClose={() => cover(null)}
       />,
     ),
   );
+  const hasList = isNew && onSeveral;
 
   return (
-    <Stack gap={offers.length > 0 ? 8 : 0} style={styles.field}>
+    <Stack
+      gap={hasList && offers.length === 0 ? 0 : 8}
+      style={hasList && styles.field}
+    >
       <Field
         {...name}
         label={t("common.name")}
         onChangeText={(text) => {
           name.onChangeText(text);
-          setQuery(text);
+          setTyped({ text, isSearch: true });
         }}
       />
-      <Line gap={6} style={styles.offers}>
-        {offers.map((device) => (
-          <ActionButton
-            key={device.id}
-            compact
-            look="outlined"
-            label={facts(
-              deviceName(device, language),
-              amount(device.powerW, "W"),
-            )}
-            onPress={() => choose(device)}
-          />
-        ))}
-        <ListLink onPress={showAll} />
-      </Line>
-      {filled && filled.amount === form.values.amount && (
-        <Line gap={6} style={styles.typical}>
+      {(hasList || offers.length > 0) && (
+        <Line gap={6} style={styles.offers}>
+          {offers.map((device) => (
+            <ActionButton
+              key={device.id}
+              compact
+              look="outlined"
+              label={facts(
+                deviceName(device, language),
+                amount(device.powerW, "W"),
+              )}
+              onPress={() => choose(device)}
+            />
+          ))}
+          {hasList && <ListLink onPress={showAll} />}
+        </Line>
+      )}
+      {isTypical && (
+        <Line gap={6} style={[styles.typical, hasList && styles.underLink]}>
           <Icon name="note" size={18} tone="muted" />
           <Hint>{t("devices.typical")}</Hint>
         </Line>
@@ -110,5 +142,6 @@ const styles = StyleSheet.create({
   field: { marginBottom: -10 },
   offers: { flexWrap: "wrap" },
   link: { flexDirection: "row", alignItems: "center", gap: 6, paddingRight: 6 },
-  typical: { alignItems: "flex-start", marginBottom: 10 },
+  typical: { alignItems: "flex-start" },
+  underLink: { marginBottom: 10 },
 });

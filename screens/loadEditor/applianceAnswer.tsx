@@ -2,14 +2,12 @@ import type { ReactElement } from "react";
 import { Figure } from "components/Figure";
 import { AnswerCard, Hint, Wrap } from "components/layout";
 import { facts, type Words } from "i18n";
-import type { Draft } from "screens/editing/useDraft";
-import type { Load } from "sizing";
-import type { LoadValues } from "./loadKind";
+import type { LoadDraft } from "./loadKind";
 
 /** For `EditorPage`. An appliance has no circuit, so its answer is what it takes, on the first kind of day. */
 export function applianceAnswerOf(
   { t, amount, amps }: Words,
-  { form, plan, answer }: Draft<Load, LoadValues>,
+  { form, plan, answer }: LoadDraft,
 ): { answer: ReactElement; briefAnswer: string } {
   const use = answer(({ days }, { id }) =>
     days[0]?.energy.uses.find((each) => each.id === id),

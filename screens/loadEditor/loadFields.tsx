@@ -1,17 +1,12 @@
 import type { ReactElement } from "react";
-import { FieldPair, NumberField } from "components/form/NumberField";
 import type { Form } from "components/form/useForm";
-import { Hint, Stack } from "components/layout";
 import { Choice } from "components/Segments";
 import { useWords, type Words } from "i18n";
-import { CIRCUIT_TYPES, type LoadKind } from "sizing";
-import type { LoadValues } from "./loadKind";
+import { CIRCUIT_TYPES, hasCircuit, LOAD_KINDS } from "sizing";
+import type { LoadDraft } from "./loadKind";
+import { drawsDirectly, inWatts, type LoadValues } from "./loadValues";
 
 // The fields that the load editor and the quick check share.
-
-interface FormProps {
-  form: Form<LoadValues>;
-}
 
 /** Why a load has no wire yet. */
 export function reasonText({ t }: Words, values: LoadValues): string {
@@ -26,58 +21,36 @@ export function reasonText({ t }: Words, values: LoadValues): string {
 }
 
 export function KindChoice({
-  form: { values, set },
-  kinds,
-}: FormProps & { kinds: readonly LoadKind[] }): ReactElement {
+  draft: { form, plan },
+  onlyWired,
+}: {
+  draft: LoadDraft;
+  onlyWired?: boolean;
+}): ReactElement {
   const { t } = useWords();
-  const { kind } = values;
+  const { values } = form;
   return (
     <Choice
       label={t("loadEditor.kind")}
-      hint={kind === "motor" ? t("loadEditor.motorHint") : undefined}
-      options={kinds}
+      hint={values.kind === "motor" ? t("loadEditor.motorHint") : undefined}
+      options={LOAD_KINDS.filter((kind) => !onlyWired || hasCircuit({ kind }))}
       labelOf={(option) => t(`loadEditor.kindOption.${option}`)}
-      value={kind}
-      onChange={(option) => set({ kind: option })}
+      value={values.kind}
+      onChange={(kind) =>
+        form.set({
+          kind,
+          ...(!drawsDirectly({ kind }) && inWatts(values, plan)),
+        })
+      }
     />
-  );
-}
-
-/** What a device's manual adds to its running power. A motor's figure is already its highest. */
-export function StartUpFields({ form }: FormProps): ReactElement {
-  const { t } = useWords();
-  const { kind, peakW } = form.values;
-  const hasPeak =
-    kind === "dc" ||
-    (kind === "motor" && (peakW !== null || form.isTyped("peakW")));
-  return (
-    <Stack gap={6}>
-      <FieldPair>
-        {hasPeak && (
-          <NumberField
-            label={t("loadEditor.startUp")}
-            placeholder={t("editing.optional")}
-            {...form.number("peakW")}
-          />
-        )}
-        <NumberField
-          label={t("loadEditor.makerFuse")}
-          placeholder={t("editing.optional")}
-          {...form.number("makerFuseA")}
-        />
-      </FieldPair>
-      <Hint>
-        {t(
-          kind === "dc" ? "loadEditor.startUpHint" : "loadEditor.makerFuseHint",
-        )}
-      </Hint>
-    </Stack>
   );
 }
 
 export function CircuitTypeChoice({
   form: { values, set },
-}: FormProps): ReactElement {
+}: {
+  form: Form<LoadValues>;
+}): ReactElement {
   const { t } = useWords();
   return (
     <Choice

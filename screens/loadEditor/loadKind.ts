@@ -1,93 +1,98 @@
+import { sentences, type Words } from "i18n";
 import { cableFieldsOf, cableRules } from "screens/cable/cableForm";
 import { hoursRules } from "screens/editing/HoursFields";
-import { placeIn, startsFor, type RowKind } from "screens/editing/rowKind";
+import { placeIn, type RowKind } from "screens/editing/rowKind";
 import { RULES } from "screens/editing/rules";
+import type { Draft } from "screens/editing/useDraft";
 import {
-  CABLE_DEFAULTS,
   currentOf,
   hasCircuit,
-  LOAD_DEFAULTS,
-  LOAD_STARTS,
-  powerOf,
   RANGES,
-  startingFeed,
+  roundDown,
   type Load,
   type Plan,
 } from "sizing";
-import { newRow } from "store";
+import { madeForOf, startsOfNew, startsOfStored } from "./loadStarts";
+import {
+  drawsDirectly,
+  feedVoltageOf,
+  inWatts,
+  voltageOf,
+  wattsOf,
+  type LoadValues,
+} from "./loadValues";
 
-/** A load in its form: one amount stands for power and current, in the unit that was typed last. */
-export interface LoadValues extends Omit<Load, "powerW" | "currentA"> {
-  amount: number | null;
-  amountUnit: "A" | "W";
+export type LoadDraft = Draft<Load, LoadValues>;
+
+export const DRAW_RULES = { A: RULES.amps, W: RULES.watts };
+
+function peakProblem(
+  values: LoadValues,
+  plan: Plan,
+  { t, amps, amount }: Words,
+): string | null {
+  const powerW = wattsOf(values, plan);
+  const peakW = wattsOf(values, plan, "peak");
+  if (powerW === null || peakW === null || roundDown(peakW / powerW) >= 1)
+    return null;
+  const isInWatts = values.peakUnit === "W";
+  const running = isInWatts
+    ? amount(powerW, "W")
+    : amps(currentOf({ kind: "dc", powerW }, voltageOf(values, plan)));
+  return sentences(
+    t("loadEditor.peakBelow", { running }),
+    isInWatts && drawsDirectly(values) && t("loadEditor.peakInAmps"),
+  );
 }
-
-export const AMOUNT_RULES = { A: RULES.amps, W: RULES.watts };
-
-export function newLoad({ system }: Plan, name: string): LoadValues {
-  return newRow(system.id, {
-    ...LOAD_DEFAULTS,
-    name,
-    amount: null,
-    amountUnit: "A" as const,
-  });
-}
-
-/** A typed current is always a DC load's, so that it means the same watts under every kind. */
-export function powerIn(
-  { amount, amountUnit }: LoadValues,
-  { system }: Plan,
-): number | null {
-  return amount === null || amountUnit === "W"
-    ? amount
-    : powerOf({ kind: "dc", currentA: amount }, system.voltage);
-}
-
-export const drawsDirectly = ({ kind }: Pick<Load, "kind">): boolean =>
-  kind === "dc" || kind === "motor";
-
-/** What each kind has no use for. The form keeps it, in case the kind is changed back. */
-const UNUSED: Record<Load["kind"], Partial<Load>> = {
-  dc: {},
-  motor: {},
-  inverter: { peakW: null },
-  appliance: { ...CABLE_DEFAULTS, peakW: null, feed: "bus" },
-};
 
 export const LOAD: RowKind<Load, LoadValues> = {
   ...placeIn("loads"),
   fieldsOf: cableFieldsOf,
 
-  valuesOf: ({ powerW, currentA: _currentA, ...load }) => ({
+  valuesOf: ({ powerW, peakW, currentA: _currentA, ...load }) => ({
     ...load,
     amount: powerW,
     amountUnit: "W",
+    peak: peakW,
+    peakUnit: "W",
   }),
 
+  // A mains appliance keeps its cable's fields, in case its kind is changed back.
   rowOf(values, plan) {
-    const { amount: _amount, amountUnit: _amountUnit, ...fields } = values;
+    const {
+      amount: _amount,
+      amountUnit: _amountUnit,
+      peak: _peak,
+      peakUnit: _peakUnit,
+      ...fields
+    } = values;
     const { kind, name } = fields;
-    const powerW = powerIn(values, plan) ?? 0;
+    const powerW = wattsOf(values, plan) ?? 0;
     return {
       ...fields,
-      ...UNUSED[kind],
       name: name.trim(),
       powerW,
-      currentA: currentOf({ kind, powerW }, plan.system.voltage),
+      currentA: currentOf({ kind, powerW }, feedVoltageOf(values, plan)),
+      peakW: kind === "inverter" ? null : wattsOf(values, plan, "peak"),
+      madeForV: madeForOf(values, plan),
     };
   },
 
   rulesOf(values, plan) {
     const cable = cableRules(plan);
     return {
-      amount: AMOUNT_RULES[values.amountUnit],
+      amount: DRAW_RULES[values.amountUnit],
       ...hoursRules(plan),
       ...(values.kind === "inverter"
         ? { idleW: { range: RANGES.idleW, unit: "W" } }
-        : { dutyPct: { range: RANGES.dutyPct, unit: "%" } }),
-      ...(drawsDirectly(values) && {
-        peakW: { ...RULES.watts, optional: true },
-      }),
+        : {
+            dutyPct: { range: RANGES.dutyPct, unit: "%" },
+            peak: {
+              ...DRAW_RULES[values.peakUnit],
+              optional: true,
+              check: (read, words) => peakProblem(read, plan, words),
+            },
+          }),
       ...(hasCircuit(values) && {
         ...cable,
         lengthOneWayM: { ...cable.lengthOneWayM, optional: false },
@@ -95,16 +100,18 @@ export const LOAD: RowKind<Load, LoadValues> = {
     };
   },
 
-  startsOf(values, plan, stored) {
-    if (stored?.kind === values.kind) return {};
-    const starts = startsFor<LoadValues>(
-      LOAD_STARTS[values.kind],
-      LOAD_DEFAULTS,
-      stored && { values: stored, starts: LOAD_STARTS[stored.kind] },
-    );
-    const powerW = powerIn(values, plan);
-    return stored
-      ? starts
-      : { ...starts, feed: startingFeed(plan, { ...values, powerW }) };
-  },
+  startsOf: (values, plan, stored) =>
+    stored ? startsOfStored(values, plan, stored) : startsOfNew(values, plan),
 };
+
+/** A fix states its result for the load's power, so typed amps must not follow the voltage that it brings. */
+export function keepingPower<Editor extends LoadDraft>(draft: Editor): Editor {
+  const { form, plan } = draft;
+  return {
+    ...draft,
+    fix(edit, label) {
+      form.set(inWatts(form.values, plan));
+      draft.fix(edit, label);
+    },
+  };
+}

@@ -3,10 +3,19 @@ import { ask } from "components/page/messages";
 import { showToast } from "components/page/toast";
 import { useWords } from "i18n";
 import type { RowEditor } from "screens/editing/useRowEditor";
-import type { Load, Plan } from "sizing";
+import { CABLE_DEFAULTS, isInstalled, type Load, type Plan } from "sizing";
 import { newRow } from "store";
 import { copyName } from "utils/names";
-import { LOAD, type LoadValues } from "./loadKind";
+import { LOAD } from "./loadKind";
+import type { LoadValues } from "./loadValues";
+
+/** A copy is a new cable: it takes a number of its own, and nothing of it is there yet. */
+function asNewCable(load: Load): Load {
+  const { ownWire, ownFuseA, ownBreakingA, installed, number } = CABLE_DEFAULTS;
+  return isInstalled(load)
+    ? { ...load, ownWire, ownFuseA, ownBreakingA, installed, number }
+    : { ...load, number };
+}
 
 /** Stores a copy of the load and opens it. Where the form has changes, it asks which of the two they are for. */
 export function useDuplicate(
@@ -41,7 +50,9 @@ export function useDuplicate(
     await editor.save({
       also(saved) {
         const load = LOAD.find(saved, id);
-        const both = load ? LOAD.put(saved, { ...load, ...copy }) : saved;
+        const both = load
+          ? LOAD.put(saved, { ...asNewCable(load), ...copy })
+          : saved;
         return original ? LOAD.put(both, original) : both;
       },
       leave() {

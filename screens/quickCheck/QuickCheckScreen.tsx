@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Hint } from "components/layout";
-import { facts, useWords } from "i18n";
+import { useWords } from "i18n";
 import { answerOf } from "screens/cable/CableAnswer";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
@@ -9,24 +9,20 @@ import { DraftFindings } from "screens/editing/DraftFindings";
 import { EditorPage } from "screens/editing/EditorPage";
 import type { RowKind } from "screens/editing/rowKind";
 import { useDraft } from "screens/editing/useDraft";
-import { AmountFields } from "screens/loadEditor/AmountFields";
-import {
-  CircuitTypeChoice,
-  KindChoice,
-  reasonText,
-  StartUpFields,
-} from "screens/loadEditor/loadFields";
-import {
-  LOAD,
-  newLoad,
-  powerIn,
-  type LoadValues,
-} from "screens/loadEditor/loadKind";
-import type { CircuitResult, Load, Plan } from "sizing";
-import { useAddToSystem } from "./useAddToSystem";
 import { useNewSystem } from "screens/editing/useNewSystem";
+import { AmountFields } from "screens/loadEditor/DrawFields";
+import { reasonText } from "screens/loadEditor/loadFields";
+import { LOAD } from "screens/loadEditor/loadKind";
+import {
+  emptyPlan,
+  newLoad,
+  type LoadValues,
+} from "screens/loadEditor/loadValues";
+import { useRareFields } from "screens/loadEditor/RareFields";
+import type { CircuitResult, Load } from "sizing";
+import { useAddToSystem } from "./useAddToSystem";
 
-const KINDS = ["dc", "motor", "inverter"] as const;
+const RARE_FIELDS = ["kind", "peak", "makerFuseA", "circuitType"] as const;
 
 /** With no bank to say what a fuse at the battery must break, the wire hangs on the bus. */
 const LONE_LOAD: RowKind<Load, LoadValues> = {
@@ -47,15 +43,19 @@ export function QuickCheckScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const [system, setSystem] = useNewSystem();
-  const plan: Plan = { system, loads: [], batteries: [], chargers: [] };
+  // No cable comes before this one, so no length is still to be given.
+  const plan = emptyPlan({
+    ...system,
+    main: { ...system.main, lengthOneWayM: 0 },
+  });
   const draft = useDraft(LONE_LOAD, plan, {}, () =>
     newLoad(plan, t("systems.quickCheck")),
   );
-  const addToSystem = useAddToSystem(plan);
+  const addToSystem = useAddToSystem(system);
+  const rare = useRareFields({ draft, fields: RARE_FIELDS, onlyWired: true });
 
   const { form } = draft;
-  const { id, kind, circuitType, peakW, makerFuseA, amountUnit } = form.values;
-  const sized = draft.answer(({ circuits }) => circuits[id]);
+  const sized = draft.answer(({ circuits }) => circuits[form.values.id]);
   const circuit = sized ? withoutMainCable(sized) : null;
   const cable = { draft, fields: form, circuit };
 
@@ -69,7 +69,7 @@ export function QuickCheckScreen(): ReactElement {
       saveLook="outlined"
       onSave={() =>
         form.validate() &&
-        addToSystem({ ...form.changes, amountUnit }, powerIn(form.values, plan))
+        addToSystem({ ...form.changes, amountUnit: form.values.amountUnit })
       }
     >
       <VoltageChoice
@@ -79,23 +79,9 @@ export function QuickCheckScreen(): ReactElement {
       <AmountFields draft={draft} />
       <CableFields cable={cable} hint={t("loadEditor.lengthHint")} />
       <DraftFindings draft={draft} findings={circuit?.findings ?? null} />
-      <CableMore
-        cable={cable}
-        hint={t("quickCheck.moreHint")}
-        mustOpen={!form.isValid("peakW", "makerFuseA")}
-        summary={facts(
-          kind !== "dc" && t(`loadEditor.kindOption.${kind}`),
-          kind !== "inverter" &&
-            peakW !== null &&
-            `${t("loadEditor.startUp")} ${words.amount(peakW, "W")}`,
-          makerFuseA !== null &&
-            `${t("loadEditor.makerFuse")} ${words.amps(makerFuseA)}`,
-          circuitType === "critical" && t("loadEditor.circuitOption.critical"),
-        )}
-      >
-        <KindChoice form={form} kinds={KINDS} />
-        <StartUpFields form={form} />
-        <CircuitTypeChoice form={form} />
+      {rare.forward}
+      <CableMore cable={cable} hint={t("quickCheck.moreHint")}>
+        {rare.folded}
         <StandardChoice
           value={system.wireStandard}
           onChange={(wireStandard) => setSystem({ ...system, wireStandard })}

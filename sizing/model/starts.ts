@@ -1,13 +1,6 @@
 import { CABLE_DEFAULTS, CHARGER_DEFAULTS } from "./defaults";
 import { BLOCK_CIRCUIT_A } from "./limits";
-import type {
-  Charger,
-  ChargerType,
-  Load,
-  LoadKind,
-  Plan,
-  Voltage,
-} from "./records";
+import type { Charger, ChargerType, Load, LoadKind, Voltage } from "./records";
 
 // What an editor fills in for a new record or a newly chosen kind, where the user has set nothing.
 
@@ -45,7 +38,7 @@ export const CHARGER_STARTS: Record<ChargerType, Partial<Charger>> = {
 /** With its 25% reserve, 24 A is the most that a blade block's fuse allows. */
 const MOST_ON_BLOCK_A = BLOCK_CIRCUIT_A / 1.25;
 
-type Draw = Pick<Load, "kind" | "peakW"> & { powerW: number | null };
+export type Draw = Pick<Load, "kind" | "peakW"> & { powerW: number | null };
 
 export function suitsBlock(
   { kind, powerW, peakW }: Draw,
@@ -55,13 +48,4 @@ export function suitsBlock(
     kind === "dc" &&
     Math.max(powerW ?? 0, peakW ?? 0) / voltage <= MOST_ON_BLOCK_A
   );
-}
-
-/** A small DC load starts on the block that was used last, or else on the newest. */
-export function startingFeed({ system, loads }: Plan, load: Draw): string {
-  if (!suitsBlock(load, system.voltage))
-    return LOAD_STARTS[load.kind].feed ?? "bus";
-  const blockIds = system.blocks.map(({ id }) => id);
-  const used = loads.filter(({ feed }) => blockIds.includes(feed));
-  return used.at(-1)?.feed ?? blockIds.at(-1) ?? "bus";
 }
