@@ -42,7 +42,13 @@ export function drive(page) {
     async shows(name, figures) {
       const cells = app.button(name).first().getByTestId("figure");
       await expect
-        .poll(async () => (await cells.allTextContents()).join(", "))
+        .poll(() =>
+          cells.evaluateAll((all) =>
+            all
+              .flatMap((cell) => cell.firstChild?.textContent ?? [])
+              .join(", "),
+          ),
+        )
         .toMatch(startsWith(figures));
     },
     async fill(fields) {

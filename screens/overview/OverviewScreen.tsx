@@ -11,6 +11,7 @@ import { findingsAbout, MAX_CHARGERS, MAX_LOADS, type Plan } from "sizing";
 import { evaluationOf } from "store";
 import type { ScreenProps } from "types";
 import { BatteriesTab } from "screens/planner/BatteriesTab";
+import { ExportButtons } from "screens/preview/ExportButtons";
 import { ChargersTab } from "./ChargersTab";
 import { LoadsTab } from "./LoadsTab";
 import { SummaryTab } from "./SummaryTab";
@@ -58,7 +59,8 @@ function Overview({
     )) ||
     (tab === "chargers" && (
       <ActionButton label={t("chargers.add")} onPress={addCharger} />
-    ));
+    )) ||
+    (tab === "summary" && <ExportButtons plan={plan} kind="report" />);
 
   return (
     <Page

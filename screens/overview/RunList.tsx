@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Fragment, useDeferredValue, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Reveal } from "components/page/Reveal";
 import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
@@ -8,12 +8,14 @@ import type { CableSubject } from "sizing";
 import { useStableCallback } from "utils/useStableCallback";
 import { openEditor } from "./openEditor";
 import { CLEAR_DEPTH, type RowGroup } from "./rows";
-import { Columns, GUTTER_GAP, RunRow } from "./RunRow";
+import { Figures, RunRow } from "./RunRow";
 import { MARK } from "./TreeLines";
 
 /** Fills a screen. The rest follows at once, where a virtual list would wait for idle time. */
 const FIRST_ROWS = 12;
 const INDENT = 16;
+/** On a narrower screen, and with larger text, the tree gives way to the names. */
+const ROOMY_WIDTH = 375;
 
 interface RunListProps {
   systemId: string;
@@ -28,6 +30,7 @@ export function RunList({
   newId,
 }: RunListProps): ReactElement {
   const { t } = useWords();
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const open = useStableCallback((subject: CableSubject) =>
     openEditor(navigation, systemId, subject),
@@ -37,19 +40,19 @@ export function RunList({
     rows.map((row, index) => ({ row, heading: index === 0 && heading })),
   );
   const depth = Math.max(0, ...all.map(({ row }) => row.lines.length));
-  const indent = INDENT * Math.min(1, CLEAR_DEPTH / depth);
-  const gutter = depth * indent + MARK.size;
+  const indent =
+    INDENT * Math.min(1, CLEAR_DEPTH / depth, width / fontScale / ROOMY_WIDTH);
+  const textLeft = depth * indent + MARK.size + 8;
+  const headings = {
+    wire: { value: t("circuit.wire") },
+    fuse: { value: t("circuit.fuse") },
+    drop: { value: t("circuit.drop") },
+  };
   return (
     <View>
       {all.some(({ row }) => row.sizes) && (
-        <View aria-hidden style={{ marginLeft: gutter + GUTTER_GAP }}>
-          <Columns
-            cell={(column) => (
-              <ThemedText look="caps" tone="muted" style={styles.column}>
-                {t(`circuit.${column}`)}
-              </ThemedText>
-            )}
-          />
+        <View aria-hidden style={{ marginLeft: textLeft }}>
+          <Figures sizes={headings} look="caps" tone="muted" />
         </View>
       )}
       {all.slice(0, drawn).map(({ row, heading }) => (
@@ -66,7 +69,12 @@ export function RunList({
             </ThemedText>
           )}
           <Reveal isNew={row.subject.id === newId}>
-            <RunRow row={row} indent={indent} gutter={gutter} onOpen={open} />
+            <RunRow
+              row={row}
+              indent={indent}
+              textLeft={textLeft}
+              onOpen={open}
+            />
           </Reveal>
         </Fragment>
       ))}
@@ -75,6 +83,5 @@ export function RunList({
 }
 
 const styles = StyleSheet.create({
-  column: { letterSpacing: 0 },
   heading: { marginTop: 12, marginBottom: 2 },
 });

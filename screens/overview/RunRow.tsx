@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "components/Icon";
 import { ThemedText, type Tone } from "components/ThemedText";
@@ -12,56 +12,39 @@ import type { Sizes } from "./rowTexts";
 import { MARK, TreeLines } from "./TreeLines";
 
 const COLUMNS = ["wire", "fuse", "drop"] as const;
-export const GUTTER_GAP = 8;
-
-type Column = (typeof COLUMNS)[number];
 
 /** Wire, fuse and drop, each under that of the row above for as long as there is room. */
-export function Columns({
-  cell,
-}: {
-  cell: (column: Column) => ReactNode;
-}): ReactElement {
-  return (
-    <View style={styles.columns}>
-      {COLUMNS.map((column) => (
-        <View key={column} style={[styles.cell, styles[column]]}>
-          {cell(column)}
-        </View>
-      ))}
-    </View>
-  );
-}
-
-function Figures({
+export function Figures({
   sizes,
+  look = "label",
   tone,
-  isChange,
+  prefix = "",
 }: {
   sizes: Sizes;
+  look?: "label" | "caps";
   tone?: Tone;
-  isChange?: boolean;
+  prefix?: string;
 }): ReactElement {
   return (
-    <Columns
-      cell={(column) => {
+    <View style={styles.wrap}>
+      {COLUMNS.map((column) => {
         const { value, note } = sizes[column] ?? {};
         return (
-          value && (
-            <>
-              <ThemedText look="label" tone={tone} testID="figure">
-                {isChange ? `→ ${value}` : value}
-              </ThemedText>
-              {note ? (
-                <ThemedText look="caption" tone="muted">
-                  {note}
-                </ThemedText>
-              ) : null}
-            </>
-          )
+          <ThemedText
+            key={column}
+            look={look}
+            tone={tone}
+            testID="figure"
+            style={[styles.tight, styles[column]]}
+          >
+            {value && prefix + value}
+            {note ? (
+              <ThemedText look="small" tone="muted">{` ${note}`}</ThemedText>
+            ) : null}
+          </ThemedText>
         );
-      }}
-    />
+      })}
+    </View>
   );
 }
 
@@ -92,8 +75,8 @@ interface RunRowProps {
   row: RunRowData;
   /** Of each level of the tree. */
   indent: number;
-  /** The width of the tree, up to where every row's text starts. */
-  gutter: number;
+  /** Where every row's text starts, to the right of the tree. */
+  textLeft: number;
   onOpen: (subject: CableSubject) => void;
 }
 
@@ -101,7 +84,7 @@ interface RunRowProps {
 export const RunRow = memo(function RunRow({
   row,
   indent,
-  gutter,
+  textLeft,
   onOpen,
 }: RunRowProps): ReactElement {
   const words = useWords();
@@ -109,7 +92,10 @@ export const RunRow = memo(function RunRow({
   const { subject, number, sizes, replacement, problem, lines } = row;
   const isShared = subject.kind === "main" || subject.kind === "block";
   const alarm = problem?.severity === "error" ? "error" : "warning";
+  const inset = lines.length * indent;
   const mark = {
+    marginLeft: inset,
+    marginRight: textLeft - inset - MARK.size,
     backgroundColor: isShared ? palette.line : palette.page,
     borderColor: problem ? palette[alarm] : palette.outline,
   };
@@ -120,27 +106,25 @@ export const RunRow = memo(function RunRow({
       style={styles.row}
     >
       <TreeLines lines={lines} hasChildren={row.hasChildren} indent={indent} />
-      <View style={{ minWidth: gutter, paddingLeft: lines.length * indent }}>
-        <View style={[styles.mark, isShared && styles.square, mark]}>
-          <ThemedText look="caps" style={styles.number}>
-            {number ?? (subject.kind === "load" ? "~" : "")}
-          </ThemedText>
-        </View>
-      </View>
+      <ThemedText
+        look="caps"
+        centred
+        style={[styles.tight, styles.mark, isShared && styles.square, mark]}
+      >
+        {number ?? (subject.kind === "load" ? "~" : "")}
+      </ThemedText>
       <View style={styles.texts}>
-        <View style={styles.head}>
-          <View style={styles.titles}>
-            <ThemedText
-              look={isShared ? "strong" : "body"}
-              tone={row.isOff ? "muted" : "ink"}
-            >
-              {row.title}
-            </ThemedText>
+        <View style={styles.wrap}>
+          <ThemedText
+            look={isShared ? "strong" : "body"}
+            tone={row.isOff ? "muted" : "ink"}
+          >
+            {row.title}
+          </ThemedText>
+          <View style={styles.status}>
             <ThemedText look="caption" tone="muted">
               {row.detail}
             </ThemedText>
-          </View>
-          <View style={styles.status}>
             {problem ? (
               <Icon name={alarm} size={16} tone={alarm} />
             ) : (
@@ -149,7 +133,9 @@ export const RunRow = memo(function RunRow({
           </View>
         </View>
         {sizes && <Figures sizes={sizes} />}
-        {replacement && <Figures sizes={replacement} tone="accent" isChange />}
+        {replacement && (
+          <Figures sizes={replacement} tone="accent" prefix="→ " />
+        )}
         {problem && (
           <ThemedText look="small" tone={alarm}>
             {problem.headline}
@@ -166,38 +152,36 @@ export const RunRow = memo(function RunRow({
 }, areEqual);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: GUTTER_GAP, paddingVertical: MARK.top },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    paddingVertical: MARK.top,
+  },
   mark: {
-    alignSelf: "flex-start",
+    flexShrink: 0,
     minWidth: MARK.size,
     minHeight: MARK.size,
-    borderWidth: 1.5,
-    borderRadius: MARK.size,
-    alignItems: "center",
-    justifyContent: "center",
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: MARK.size / 2,
   },
   square: { borderRadius: 6 },
-  number: { letterSpacing: 0 },
+  tight: { letterSpacing: 0 },
   texts: { flex: 1 },
-  head: { flexDirection: "row", gap: 6 },
-  titles: {
-    flex: 1,
+  wrap: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
+    alignItems: "center",
     columnGap: 8,
   },
-  status: { width: 16, paddingTop: 3 },
-  columns: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-  cell: {
-    maxWidth: "100%",
+  status: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    columnGap: 4,
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    marginLeft: "auto",
   },
-  wire: { minWidth: "37%" },
+  wire: { minWidth: "36%" },
   fuse: {},
   drop: { marginLeft: "auto" },
 });

@@ -4,7 +4,6 @@ import { Card, Hint } from "components/layout";
 import { Scroll } from "components/page/Scroll";
 import { Row } from "components/Row";
 import { cablesText, facts, fuseFamilyText, useWords } from "i18n";
-import { ExportButtons } from "screens/preview/ExportButtons";
 import type { Plan } from "sizing";
 import { evaluationOf } from "store";
 import { Notes, Problems } from "./Findings";
@@ -63,9 +62,6 @@ export function SummaryTab({
         ))}
         <BetweenBatteries plan={plan} />
       </Card>
-      {(["diagram", "parts"] as const).map((kind) => (
-        <ExportButtons key={kind} plan={plan} kind={kind} />
-      ))}
       <Notes plan={plan} onOpenTab={onOpenTab} />
       <MarkAsBuilt plan={plan} />
       <Hint>{t("app.disclaimer")}</Hint>
