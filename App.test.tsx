@@ -3,6 +3,7 @@ import { shareAsync } from "expo-sharing";
 import { captureRef } from "react-native-view-shot";
 import {
   control,
+  field,
   restartApp,
   routeInFront,
   settle,
@@ -63,14 +64,18 @@ test("the example's planner, editors and previews open, and its PNG reaches the 
   expect(screen.getByTestId("answer")).toHaveTextContent(
     /Recommended bank119 Ah/,
   );
-  // The toast that offers Undo.
+  // Leaving the field stores it, and a toast offers Undo.
+  fireEvent(field("Autonomy"), "blur");
+  await settle();
   await tap("Close");
   await tap("Add battery");
   expect(screen.getByDisplayValue("12.8")).toBeOnTheScreen();
   await tap("Close");
   await tap("Chargers", "tab");
   await tap("Solar");
-  expect(screen.getByText(/full-sun hours/)).toBeOnTheScreen();
+  expect(
+    screen.getAllByLabelText(/Full-sun hours per day/)[0],
+  ).toBeOnTheScreen();
   await tap("Close");
 
   await tap("Summary", "tab");
