@@ -77,6 +77,20 @@ export function problemsIn(findings: readonly Finding[]): Finding[] {
   return worstFirst(findings).filter(({ severity }) => severity !== "note");
 }
 
+export function isSameFinding(a: Finding, b: Finding): boolean {
+  return a.code === b.code && isSameSubject(a.subject, b.subject);
+}
+
+/** The errors and warnings that are new. */
+export function gainedProblems(
+  before: readonly Finding[],
+  after: readonly Finding[],
+): Finding[] {
+  return problemsIn(after).filter(
+    (found) => !before.some((old) => isSameFinding(old, found)),
+  );
+}
+
 export function findingsAbout(
   findings: readonly Finding[],
   subject: Subject,

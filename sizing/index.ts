@@ -97,8 +97,14 @@ export { isInstalled } from "./model/cables";
 export { getOrCompute } from "./getOrCompute";
 export { groupBy } from "./groupBy";
 export { withConverterFor, type ConverterNames } from "./fixes/converters";
-export { fixesFor, type Fix } from "./fixes/fixes";
-export type { FixStep } from "./fixes/candidates";
+export {
+  droppedFuseA,
+  fixesFor,
+  isBeyondFix,
+  isTooThin,
+  type Fix,
+} from "./fixes/fixes";
+export type { FixStep } from "./fixes/steps";
 export {
   distributionOf,
   type BusBar,

@@ -1,5 +1,5 @@
 import { facts, type Words } from "i18n/words";
-import { unitsOf, type BankFix } from "sizing";
+import { unitsOf, type BankFix, type Finding } from "sizing";
 import { arrangementText, toBuyText } from "./bank";
 import { chargerLabelText, onDay, solarCase } from "./bankCharging";
 import { findingTitle } from "./findings";
@@ -49,14 +49,18 @@ function changeText(words: Words, fix: BankFix): string {
 }
 
 /** What a fix does, for which day, and the problems that it brings. */
+/** The warnings that come with a fix. Empty with none. */
+export function bringsText(words: Words, brings: readonly Finding[]): string {
+  const titles = new Set(brings.map((found) => findingTitle(words, found)));
+  return titles.size > 0
+    ? words.t("planner.fix.brings", { findings: [...titles].join("; ") })
+    : "";
+}
+
 export function bankFixText(words: Words, fix: BankFix): string {
-  const brought = new Set(
-    fix.brings.map((found) => findingTitle(words, found)),
-  );
   return facts(
     onDay(words, ("day" in fix && fix.day) || null, changeText(words, fix)),
     "toBuy" in fix && toBuyText(words, fix.toBuy),
-    brought.size > 0 &&
-      words.t("planner.fix.brings", { findings: [...brought].join("; ") }),
+    bringsText(words, fix.brings),
   );
 }

@@ -1,17 +1,28 @@
-import { freeName } from "utils/names";
 import { facts, sentences, type Words } from "i18n/words";
 import {
-  isAboutWiring,
-  isCable,
+  currentOf,
+  droppedFuseA,
+  groupBy,
   isSameSubject,
+  type CircuitResult,
   type ConverterNames,
   type Finding,
   type Fix,
   type FixStep,
   type Plan,
+  type Subject,
   type Voltage,
 } from "sizing";
-import { fuseRatingText, insulationText, wireText } from "./cables";
+import { freeName } from "utils/names";
+import { bringsText } from "./bankFixes";
+import {
+  coldVoltageText,
+  feedName,
+  fuseNameText,
+  fuseRatingText,
+  insulationText,
+  wireText,
+} from "./cables";
 import { subjectName } from "./records";
 
 /** "12 V converter" and "12 V fuse block", numbered where the plan has one of that name. */
@@ -27,65 +38,177 @@ export function converterNames(
   return { converter: free("converter"), block: free("block") };
 }
 
-function stepText(
+/** `name` is that of the run, where it is not the finding's own. */
+function feedText(
   words: Words,
-  fix: Fix,
-  found: Finding,
-  { kind, subject, changes }: FixStep,
+  plan: Plan,
+  { feed = "bus", lengthOneWayM }: FixStep["changes"],
+  name: string | undefined,
 ): string {
   const { t } = words;
-  const name = isSameSubject(subject, found.subject)
-    ? undefined
-    : subjectName(words, fix.plan, subject);
-  const plain = t(`fixes.${kind}`, {
-    cables: changes.cables,
-    limit: words.percent(changes.dropLimitPct ?? null),
+  const fix = name
+    ? t("fixes.feedOther", { name })
+    : feed === "bus" || feed === "battery"
+      ? t(`fixes.${feed}Feed`)
+      : t("fixes.placeFeed", { place: feedName(words, plan, feed) });
+  if (!lengthOneWayM) return fix;
+  const length = words.length(lengthOneWayM, plan.system.lengthUnit);
+  return t("fixes.overLength", { fix, length });
+}
+
+function stepText(
+  words: Words,
+  plan: Plan,
+  { kind, subject, changes, also, productName }: FixStep,
+  name: string | undefined,
+): string {
+  const { t, amps, volts } = words;
+  switch (kind) {
+    case "feed":
+      return feedText(words, plan, changes, name);
+    case "newConverter": {
+      const [{ converter = null } = {}, block] = also?.blocks ?? [];
+      const fix = t("fixes.newConverter", {
+        voltage: volts(converter && converter.outputV),
+        current: amps(converter && converter.outputA),
+      });
+      return block ? t("fixes.withBlock", { fix }) : fix;
+    }
+    case "runsOn": {
+      const load = plan.loads.find(({ id }) => id === subject.id);
+      const { madeForV = null } = changes;
+      return t("fixes.runsOn", {
+        voltage: volts(madeForV),
+        current: amps(load && madeForV ? currentOf(load, madeForV) : null),
+      });
+    }
+    case "breaks":
+      return t("fixes.breaks", {
+        current: words.amount((changes.ownBreakingA ?? 0) / 1000, "kA"),
+      });
+    default:
+      return t(
+        `fixes.${changes.cables === 1 && kind === "cables" ? "oneCable" : kind}`,
+        {
+          cables: changes.cables,
+          series: changes.series,
+          strings: changes.strings,
+          product: productName,
+          limit: words.percent(changes.dropLimitPct ?? null),
+          voltage: volts(changes.voltage ?? null),
+          current: amps(changes.converter?.outputA ?? changes.outputA ?? null),
+          length: words.length(
+            changes.lengthOneWayM ?? null,
+            plan.system.lengthUnit,
+          ),
+        },
+      );
+  }
+}
+
+/** What is to buy for a run: "2 × 50 mm², 2 × 200 A". Empty where it has no size. */
+function resultText(
+  words: Words,
+  was: CircuitResult | null,
+  now: CircuitResult | null,
+): string {
+  if (!now?.chosenSize) return "";
+  const { basis, givenWire, ownFuseA } = now.run;
+  const { standard, insulation } = now.chosenSize;
+  // The app's wire can be the same size as the user's, and better only by its insulation.
+  const isBetter =
+    insulation === "marine" &&
+    was?.run.givenWire?.size.insulation === "standard" &&
+    was.run.insulation === insulation;
+  const wire =
+    !givenWire?.isInstalled &&
+    sentences(
+      wireText(words, now),
+      isBetter && `(${insulationText(words, standard, insulation)})`,
+    );
+  const parts =
+    basis.kind === "array"
+      ? [
+          words.t("fixes.whenCold", {
+            voltage: coldVoltageText(words, basis.figures),
+          }),
+          wire,
+          basis.figures.stringFuseA &&
+            words.t("fixes.stringFuses", {
+              fuses: fuseRatingText(words, {
+                fuseA: basis.figures.stringFuseA,
+                fuseCount: basis.array.strings,
+              }),
+            }),
+        ]
+      : [
+          wire,
+          ownFuseA === null && fuseRatingText(words, now),
+          // A new fuse can have the old one's rating, and be better only by its type.
+          ownFuseA === null && !wire && fuseNameText(words, now),
+        ];
+  return parts.filter(Boolean).join(", ");
+}
+
+/** For each run that a fix changes, its steps. Another run than the finding's is named. */
+function stepsByRun(
+  words: Words,
+  { steps, plan }: Fix,
+  found: Finding,
+): { subject: Subject; text: string }[] {
+  const groups = groupBy(steps, ({ subject }) => subject.kind + subject.id);
+  return [...groups.values()].map((own) => {
+    const [{ subject, kind }] = own;
+    const name = isSameSubject(subject, found.subject)
+      ? undefined
+      : subjectName(words, plan, subject);
+    const text = facts(...own.map((step) => stepText(words, plan, step, name)));
+    return {
+      subject,
+      text: name && kind !== "feed" ? `${text} (${name})` : text,
+    };
   });
-  const text = !name
-    ? plain
-    : kind === "batteryFeed"
-      ? t("fixes.feedOther", { name })
-      : `${plain} (${name})`;
-  return changes.lengthOneWayM
-    ? t("fixes.overLength", {
-        fix: text,
-        length: words.length(changes.lengthOneWayM, fix.plan.system.lengthUnit),
-      })
-    : text;
 }
 
 export function fixStepsText(words: Words, fix: Fix, found: Finding): string {
-  return facts(...fix.edits.map((step) => stepText(words, fix, found, step)));
+  return facts(...stepsByRun(words, fix, found).map(({ text }) => text));
 }
 
-/** With its result: "Split into 2 cables: 2 × 50 mm², 2 × 200 A". */
+/** A line for each run, with its own result: "Split into 2 cables: 2 × 50 mm², 2 × 200 A". */
 export function fixText(words: Words, fix: Fix, found: Finding): string {
-  const steps = fixStepsText(words, fix, found);
-  const { circuit } = fix;
-  if (!circuit?.chosenSize) return steps;
-  // The app's wire can be the same size as the user's, and better only by its insulation.
-  const { standard, insulation } = circuit.chosenSize;
-  const saysInsulation =
-    insulation === "marine" && fix.edits.some(({ kind }) => kind === "appWire");
-  const wire = sentences(
-    wireText(words, circuit),
-    saysInsulation && `(${insulationText(words, standard, insulation)})`,
+  const { t } = words;
+  const runOf = (subject: Subject): Fix["runs"][number] | undefined =>
+    fix.runs.find(({ now }) => now && isSameSubject(now.run.subject, subject));
+  const line = (text: string | undefined, subject: Subject): string => {
+    const { was = null, now = null } = runOf(subject) ?? {};
+    const result = resultText(words, was, now);
+    return result && t("fixes.withResult", { fix: text, result });
+  };
+  const changed = stepsByRun(words, fix, found);
+  const { was = null, now = null } = runOf(found.subject) ?? {};
+  const hasNewSize =
+    resultText(words, was, was) !== resultText(words, was, now);
+  const hasOwnLine = changed.some(({ subject }) =>
+    isSameSubject(subject, found.subject),
   );
-  return words.t("fixes.withResult", {
-    fix: steps,
-    result: `${wire}, ${fuseRatingText(words, circuit)}`,
-  });
+  const isWord = fix.steps.every(({ kind }) => kind === "limited");
+  const fuseA = droppedFuseA(fix);
+  return [
+    ...changed.map(
+      ({ subject, text }) => (!isWord && line(text, subject)) || text,
+    ),
+    hasNewSize &&
+      !hasOwnLine &&
+      line(subjectName(words, fix.plan, found.subject), found.subject),
+    fuseA && t("fixes.dropsFuse", { fuse: words.amps(fuseA) }),
+    bringsText(words, fix.brings),
+  ]
+    .filter(Boolean)
+    .join("\n");
 }
 
-/** What is left to say of a run that no fix can size. */
+/** What is left to say of a run that no number of cables can size. */
 export function beyondFixText({ t }: Words, found: Finding): string {
-  if (
-    found.severity === "note" ||
-    found.code === "fuseTooSmall" ||
-    !isAboutWiring(found) ||
-    !isCable(found.subject)
-  )
-    return "";
   return sentences(
     t("findings.noSizeFits.beyond"),
     found.code === "noSizeFits" &&

@@ -1,9 +1,11 @@
 import { useDeferredValue, type ReactElement } from "react";
 import { components } from "catalog";
+import { fieldsOnVoltage } from "catalog/devices";
 import { ActionButton } from "components/buttons";
 import { Hint } from "components/layout";
 import {
   beyondFixText,
+  converterNames,
   fixStepsText,
   fixText,
   bankFixText,
@@ -14,7 +16,7 @@ import { saveUndoably } from "screens/editing/save";
 import {
   fixesFor,
   bankFixesFor,
-  withEdits,
+  isBeyondFix,
   type Finding,
   type Plan,
   type PlanEdit,
@@ -33,10 +35,13 @@ function offersFor(
   finding: Finding,
 ): { label: string; action: string; edit: PlanEdit }[] {
   return [
-    ...fixesFor(plan, finding, components).map((fix) => ({
+    ...fixesFor(plan, finding, components, {
+      converterNames: (voltage) => converterNames(words, plan, voltage),
+      fieldsOnVoltage,
+    }).map((fix) => ({
       label: fixText(words, fix, finding),
       action: fixStepsText(words, fix, finding),
-      edit: (current: Plan) => withEdits(current, fix.edits),
+      edit: fix.edit,
     })),
     ...bankFixesFor(plan, finding, components).map((fix) => ({
       label: bankFixText(words, fix),
@@ -58,10 +63,10 @@ export function FixButtons({
   const shownFinding = useDeferredValue(finding);
   if (!shownPlan) return null;
   const offers = offersFor(words, shownPlan, shownFinding);
-  if (offers.length === 0) {
-    const advice = beyondFixText(words, shownFinding);
-    return advice ? <Hint>{advice}</Hint> : null;
-  }
+  if (offers.length === 0)
+    return isBeyondFix(shownPlan, shownFinding, components) ? (
+      <Hint>{beyondFixText(words, shownFinding)}</Hint>
+    ) : null;
   return offers.map(({ label, action, edit }, rank) => (
     <ActionButton
       key={rank}

@@ -1,14 +1,8 @@
 import type { ReactElement } from "react";
 import { FindingNotice } from "components/Notice";
 import { subjectName, useWords } from "i18n";
-import { findingsAbout, worstFirst, type Finding } from "sizing";
+import { findingsAbout, isTooThin, worstFirst, type Finding } from "sizing";
 import { FixButtons, type FixProps } from "./FixButtons";
-
-/** One thin wire can cause all of these, and their buttons would repeat each other. */
-const isTooThin = ({ code }: Finding): boolean =>
-  ["wireOverloaded", "dropExceeded", "criticalDrop", "totalDrop"].includes(
-    code,
-  );
 
 interface FixableFindingsProps extends FixProps {
   findings: readonly Finding[];
@@ -24,6 +18,7 @@ export function FixableFindings({
 }: FixableFindingsProps): ReactElement[] {
   const words = useWords();
   const sorted = worstFirst(findings);
+  // On one run, their buttons would repeat each other.
   const thin = sorted.filter(isTooThin);
   return sorted.map((finding, index) => (
     <FindingNotice

@@ -4,7 +4,7 @@ import {
   type ChargingFix,
 } from "sizing/charging/chargingFixes";
 import { evaluate } from "sizing/evaluate";
-import { isSameSubject, problemsIn, type Finding } from "sizing/findings";
+import { gainedProblems, type Finding } from "sizing/findings";
 import type { Component } from "sizing/model/component";
 import { RANGES } from "sizing/model/limits";
 import type { Battery, Plan } from "sizing/model/records";
@@ -152,16 +152,13 @@ export function bankFixesFor(
   const changes = changesFor(plan, found);
   if (changes.length === 0) return [];
   const known = evaluate(plan, components).findings;
-  const isNew = ({ code, subject }: Finding): boolean =>
-    !known.some(
-      (old) => old.code === code && isSameSubject(old.subject, subject),
-    );
   return changes
     .map((change) => ({
       ...change,
-      brings: problemsIn(
+      brings: gainedProblems(
+        known,
         evaluate(change.edit(plan), components).findings,
-      ).filter(isNew),
+      ),
     }))
     .sort((a, b) => a.brings.length - b.brings.length);
 }

@@ -1,140 +1,196 @@
-import { roundUp } from "sizing/arithmetic";
-import { measureDays } from "sizing/bank/measureDays";
+import type { PlanEdit } from "sizing/bank/edits";
+import { evaluateBank } from "sizing/bank/evaluateBank";
+import { measureDays, type Days } from "sizing/bank/measureDays";
 import {
+  gainedProblems,
   isAboutWiring,
   isCable,
+  isSameFinding,
   isSameSubject,
   type Finding,
 } from "sizing/findings";
-import { withEdits, type CableSubject } from "sizing/model/cables";
+import { getOrCompute } from "sizing/getOrCompute";
 import type { Component } from "sizing/model/component";
-import { RANGES } from "sizing/model/limits";
 import type { Plan } from "sizing/model/records";
-import { nodeOf, nodesAbove } from "sizing/network/network";
-import type { CircuitResult } from "sizing/wiring/run";
-import { sizerFor } from "sizing/wiring/sizer";
-import { thickestFor } from "sizing/wiring/wires";
-import { candidatesFor, type FixStep } from "./candidates";
-import { searchFixes } from "./search";
+import { nodeOf } from "sizing/network/network";
+import { hasChosenFuse, type CircuitResult } from "sizing/wiring/run";
+import { curesFor } from "./cures";
+import type { FixHelp } from "./equipmentCures";
+import { isBeyondCables } from "./fitting";
+import { bestOf, type Outcome } from "./ranking";
+import {
+  hasKind,
+  merged,
+  subjectsOf,
+  wayOf,
+  withSteps,
+  type Cure,
+} from "./steps";
+import { runsReached, trialOf, type Trial } from "./trial";
 
-export interface Fix {
-  /** `withEdits` applies them to a plan. */
-  edits: FixStep[];
+export interface Fix extends Outcome {
+  /** Applies the steps to the plan's latest state. */
+  edit: PlanEdit;
   plan: Plan;
-  /** The run that shows the result: the finding's own, or the one other cable that the fix changes. */
+  /** The finding's own run afterwards. */
   circuit: CircuitResult | null;
 }
 
-/** A new error is never worth it, nor a fuse that no longer breaks enough. A mere note is not worth a warning either. */
-function isWorse(
-  before: CircuitResult | null,
-  after: CircuitResult | null,
-  mended: Finding,
-): boolean {
-  return (after?.findings ?? []).some(
-    ({ code, severity }) =>
-      !before?.findings.some((was) => was.code === code) &&
-      (severity === "error" ||
-        (severity === "warning" && mended.severity === "note") ||
-        (code === "partBreaking" &&
-          Boolean(before?.chosenSize) &&
-          before?.run.upstream !== null)),
+const MOST_FOLLOW_UPS = 10;
+
+const PLAIN_HELP: FixHelp = {
+  converterNames: (volts) => ({
+    converter: `DC-DC ${volts} V`,
+    block: `${volts} V`,
+  }),
+  fieldsOnVoltage: (_load, madeForV) => ({ madeForV, makerFuseA: null }),
+};
+
+const days = new WeakMap<Plan, Days>();
+
+function trialFor(plan: Plan, components: readonly Component[]): Trial {
+  const { decidingDay } = getOrCompute(days, plan, () => measureDays(plan));
+  return trialOf(plan, decidingDay.bank, components);
+}
+
+function curesIn(trial: Trial, found: Finding, help: FixHelp): Cure[] {
+  const node = isCable(found.subject) && nodeOf(trial.plan, found.subject);
+  const circuit = node && trial.size(node);
+  return node && circuit && isAboutWiring(found)
+    ? curesFor(found, { ...trial, node, circuit, help })
+    : [];
+}
+
+function findingIn(trial: Trial, found: Finding): Finding | undefined {
+  const circuit = isCable(found.subject) && trial.circuitOf(found.subject);
+  return (circuit || undefined)?.findings.find((each) =>
+    isSameFinding(each, found),
   );
 }
 
-/** The lowest limit that the thickest wire meets. */
-function leastLimitPct({ run, minAreaMm2, cables }: CircuitResult): number {
-  const neededPct =
-    (run.limitPct * minAreaMm2) / (cables * thickestFor(run).areaMm2);
-  return Math.max(RANGES.dropPct.min, roundUp(10 * neededPct) / 10);
+/** A new error is never worth it, nor a move to where the fuse no longer breaks enough. */
+const isRefused = ({ severity, code }: Finding, steps: Cure): boolean =>
+  severity === "error" || (code === "partBreaking" && hasKind(steps, "feed"));
+
+/** A warning that is the fix's own to mend: on a run that it changes, or a converter that it fills. */
+const isOwn = ({ code, subject }: Finding, steps: Cure): boolean =>
+  code === "converterOverloaded" ||
+  subjectsOf(steps).some((each) => isSameSubject(each, subject));
+
+/** What a fix adds by itself moves nothing, and vouches for no rating. */
+const mayFollow = (cure: Cure): boolean =>
+  !hasKind(cure, "feed", "newConverter", "breaks", "runsOn");
+
+const onlyMends = (cure: Cure): boolean =>
+  mayFollow(cure) && wayOf(cure) === 0 && !hasKind(cure, "noMakerFuse");
+
+/** A cure, with whatever else it takes to end the finding and leave no run worse. Null where that fails. */
+function followed(
+  before: Trial,
+  found: Finding,
+  cure: Cure,
+  help: FixHelp,
+  followUps = MOST_FOLLOW_UPS,
+): Fix | null {
+  const steps = merged(cure);
+  const edit: PlanEdit = (current) => withSteps(current, steps);
+  const after = trialOf(edit(before.plan), before.bank, before.components);
+  const mending = (
+    problem: Finding | undefined,
+    suits = mayFollow,
+  ): Fix | null => {
+    const more = problem && curesIn(after, problem, help).find(suits);
+    return more && followUps > 0
+      ? followed(before, found, [...steps, ...more], help, followUps - 1)
+      : null;
+  };
+
+  const left = findingIn(after, found);
+  if (left) return mending(left);
+  const runs = runsReached(before, after, subjectsOf(steps));
+  const brings = runs.flatMap(({ was, now }) =>
+    gainedProblems(was?.findings ?? [], now?.findings ?? []),
+  );
+  const refused = brings.find((each) => isRefused(each, steps));
+  if (refused) return mending(refused);
+  const circuit = isCable(found.subject)
+    ? after.circuitOf(found.subject)
+    : null;
+  return (
+    mending(
+      brings.find((each) => isOwn(each, steps)),
+      onlyMends,
+    ) ?? {
+      steps,
+      runs,
+      brings,
+      edit,
+      plan: after.plan,
+      circuit,
+    }
+  );
 }
 
-/** Up to three fixes, the best first. Each clears the finding, and gives no run that it changes a new error. */
+/** Only other equipment changes what the bank gives or gets. */
+function withBankWarnings({ plan, components }: Trial, fix: Fix): Fix {
+  if (!hasKind(fix.steps, "newConverter", "dcdc", "controller")) return fix;
+  const gained = gainedProblems(
+    evaluateBank(plan, components).findings,
+    evaluateBank(fix.plan, components).findings,
+  );
+  return { ...fix, brings: [...fix.brings, ...gained] };
+}
+
+/** Up to three fixes of a wiring finding, the best first. Each clears it, and adds no error anywhere. */
 export function fixesFor(
   plan: Plan,
   found: Finding,
   components: readonly Component[] = [],
+  help: FixHelp = PLAIN_HELP,
 ): Fix[] {
-  if (!isAboutWiring(found) || !isCable(found.subject)) return [];
-  const target = found.subject;
+  if (!isAboutWiring(found)) return [];
+  const before = trialFor(plan, components);
+  const current = findingIn(before, found);
+  const fixes = (current ? curesIn(before, current, help) : [])
+    .flatMap((cure) => followed(before, found, cure, help) ?? [])
+    // A mere note is not worth a warning.
+    .filter(({ brings }) => found.severity !== "note" || brings.length === 0);
+  return bestOf(fixes).map((fix) => withBankWarnings(before, fix));
+}
 
-  // No fix touches the bank, so each try sizes only the runs that it is judged by.
-  const { bank } = measureDays(plan).decidingDay;
-  function circuitsIn(
-    tried: Plan,
-  ): (subject: CableSubject) => CircuitResult | null {
-    const size = sizerFor(tried, bank, components);
-    return (subject) => {
-      const node = nodeOf(tried, subject);
-      return node ? size(node) : null;
-    };
-  }
-  const before = circuitsIn(plan);
-  const [node, circuit] = [nodeOf(plan, target), before(target)];
-  if (!node || !circuit) return [];
-
-  function tryEdits(edits: FixStep[]): Fix | null {
-    const changed = withEdits(plan, edits);
-    const after = circuitsIn(changed);
-    const result = after(target);
-    if (result?.findings.some(({ code }) => code === found.code)) return null;
-    // A run that moves to the bus also loads the main cable.
-    const touched = edits.flatMap(({ subject, changes }) => {
-      const moved = changes.feed && nodeOf(changed, subject);
-      return [
-        subject,
-        ...(moved ? nodesAbove(moved) : []).map((each) => each.subject),
-      ];
-    });
-    if (
-      [target, ...touched].some((each) =>
-        isWorse(before(each), after(each), found),
-      )
-    )
-      return null;
-
-    const others = edits.filter((edit) => !isSameSubject(edit.subject, target));
-    const [other] = others;
-    const showsOther =
-      other && other.kind !== "batteryFeed" && others.length === edits.length;
-    return {
-      edits,
-      plan: changed,
-      circuit: showsOther ? after(other.subject) : result,
-    };
-  }
-
-  function withLeastLimit(fix: Fix): Fix {
-    const { circuit: result, edits } = fix;
-    if (!result || !edits.some(({ kind }) => kind === "limit")) return fix;
-    const changes = { dropLimitPct: leastLimitPct(result) };
-    return (
-      tryEdits(
-        edits.map((edit) =>
-          edit.kind === "limit" ? { ...edit, changes } : edit,
-        ),
-      ) ?? fix
-    );
-  }
-
-  const candidates = candidatesFor(found, circuit, {
-    plan,
-    node,
-    upstream: circuit.run.upstream
-      ? nodesAbove(node).flatMap(({ subject }) => before(subject) ?? [])
-      : [],
-  });
-  const fixes = searchFixes(target, candidates, tryEdits).map(withLeastLimit);
-  const [thicker] = fixes.filter(({ edits }) =>
-    edits.every(({ kind }) => kind === "wire"),
+/** The maker's fuse that no longer applies after a fix, if there is one. */
+export function droppedFuseA({ runs }: Fix): number | null {
+  const dropped = runs.find(
+    ({ was, now }) =>
+      was?.run.makerFuseA && !hasChosenFuse(was.run) && !now?.run.makerFuseA,
   );
-  // The app's own choice is no second answer where it is that same wire.
-  return fixes.filter(
-    (fix) =>
-      !(
-        fix.edits.every(({ kind }) => kind === "appWire") &&
-        thicker &&
-        fix.circuit?.chosenSize === thicker.circuit?.chosenSize
-      ),
-  );
+  return dropped?.was?.run.makerFuseA ?? null;
+}
+
+const TOO_THIN: readonly Finding["code"][] = [
+  "noSizeFits",
+  "wireOverloaded",
+  "wireBelowLeast",
+  "dropExceeded",
+  "criticalDrop",
+  "totalDrop",
+];
+
+/** One thin wire can cause all of these. */
+export const isTooThin = ({ code }: Finding): boolean =>
+  TOO_THIN.includes(code);
+
+/** Whether a run's wire is too thin, and the most cables of the thickest size would be too. */
+export function isBeyondFix(
+  plan: Plan,
+  found: Finding,
+  components: readonly Component[] = [],
+): boolean {
+  if (!isTooThin(found) || !isCable(found.subject)) return false;
+  const circuit = trialFor(plan, components).circuitOf(found.subject);
+  if (!circuit) return false;
+  const { run } = circuit;
+  const limitPct =
+    "limitPct" in found ? Math.min(run.limitPct, found.limitPct) : run.limitPct;
+  return isBeyondCables({ ...run, limitPct });
 }

@@ -1,0 +1,81 @@
+import type { Bank } from "sizing/bank/bank";
+import { isSameSubject } from "sizing/findings";
+import type { CableSubject } from "sizing/model/cables";
+import type { Component } from "sizing/model/component";
+import type { Plan } from "sizing/model/records";
+import {
+  networkOf,
+  nodeOf,
+  nodesAbove,
+  type NetworkNode,
+} from "sizing/network/network";
+import { totalFuseA, type CircuitResult } from "sizing/wiring/run";
+import { sizerFor, type Sizer } from "sizing/wiring/sizer";
+
+/** A plan whose runs are sized only when they are asked for. */
+export interface Trial {
+  plan: Plan;
+  bank: Bank;
+  components: readonly Component[];
+  size: Sizer;
+  circuitOf(subject: CableSubject): CircuitResult | null;
+}
+
+/** A run before and after a change. Null where it has no cable. */
+export interface ChangedRun {
+  was: CircuitResult | null;
+  now: CircuitResult | null;
+}
+
+export function trialOf(
+  plan: Plan,
+  bank: Bank,
+  components: readonly Component[],
+): Trial {
+  const size = sizerFor(plan, bank, components);
+  return {
+    plan,
+    bank,
+    components,
+    size,
+    circuitOf(subject) {
+      const node = nodeOf(plan, subject);
+      return node ? size(node) : null;
+    },
+  };
+}
+
+/** All that the runs behind a cable read of it. */
+const passedOn = (circuit: CircuitResult | null): string =>
+  circuit
+    ? `${circuit.dropPct} ${circuit.run.limitPct} ${totalFuseA(circuit)}`
+    : "";
+
+/** The runs that an edit of these can reach: the cables before them, and what is behind any cable that changes. */
+export function runsReached(
+  before: Trial,
+  after: Trial,
+  edited: readonly CableSubject[],
+): ChangedRun[] {
+  const onTheWay = [before, after]
+    .flatMap(({ plan }) => edited.flatMap((each) => nodeOf(plan, each) ?? []))
+    .flatMap((node) => [node, ...nodesAbove(node)]);
+  const stale = new Set(
+    onTheWay.map(({ subject }) => nodeOf(after.plan, subject)),
+  );
+  const runs: ChangedRun[] = [];
+
+  function visit(node: NetworkNode, isBehindChange: boolean): void {
+    if (!isBehindChange && !stale.has(node)) return;
+    const [was, now] = [before.circuitOf(node.subject), after.size(node)];
+    runs.push({ was, now });
+    const passesOn =
+      isBehindChange ||
+      edited.some((each) => isSameSubject(each, node.subject)) ||
+      passedOn(was) !== passedOn(now);
+    for (const child of node.children) visit(child, passesOn);
+  }
+
+  for (const root of networkOf(after.plan).roots) visit(root, false);
+  return runs;
+}
