@@ -131,8 +131,10 @@ function wayCures(scene: Scene, totalPct: number): Cure[] {
   const { plan, circuit } = scene;
   const { run } = circuit;
   const way = [circuit, ...cablesBefore(scene)];
-  const leftPct = roundDown(10 * (totalPct - (run.upstream?.countedPct ?? 0))) / 10;
-  const needsLess = run.limitPct > leftPct && leftPct > plan.system.defaultDropPct;
+  const leftPct =
+    roundDown(10 * (totalPct - (run.upstream?.countedPct ?? 0))) / 10;
+  const needsLess =
+    run.limitPct > leftPct && leftPct > plan.system.defaultDropPct;
   const causes = [
     thinParts(circuit),
     ...way.map((each) => defaultLimit(each.run)),
@@ -232,5 +234,7 @@ function equipmentCures(found: WiringFinding, scene: Scene): Cure[] {
 
 /** What may end a finding. Whether it does, and at what cost, shows when it is tried. */
 export function curesFor(found: WiringFinding, scene: Scene): Cure[] {
-  return [...cableCures(found, scene), ...equipmentCures(found, scene)].filter(applies);
+  return [...cableCures(found, scene), ...equipmentCures(found, scene)].filter(
+    applies,
+  );
 }

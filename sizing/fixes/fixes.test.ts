@@ -76,7 +76,12 @@ test.each([
     "dropExceeded",
     ["Let the app choose the wire: 6 mm², 15 A"],
   ],
-  ["a thruster's slow fuse at a large bank", BOAT, "partBreaking", ["Feed it from the bus · Use the default drop limit: 2/0 AWG, 150 A"]],
+  [
+    "a thruster's slow fuse at a large bank",
+    BOAT,
+    "partBreaking",
+    ["Feed it from the bus · Use the default drop limit: 2/0 AWG, 150 A"],
+  ],
   [
     "a fridge's 15 A behind a chosen 10 A main fuse",
     planOf({
