@@ -17,7 +17,7 @@ export type Routes = {
   LoadEditor: RowParams & { values?: Partial<LoadValues>; checkedIn?: System };
   BatteryEditor: RowParams;
   /** A wire or a fuse is for its lead, unless `cable` names another. */
-  ChargerEditor: RowParams & { cable?: "supply" };
+  ChargerEditor: RowParams & { cable?: "supply" | "array" };
   QuickCheck: undefined;
   BlockEditor: RowParams;
   /** Chooses the loads that a block feeds. */

@@ -92,6 +92,7 @@ export {
   type ArrayFigures,
 } from "./solar/array";
 export { asBuilt, builtChanges } from "./wiring/asBuilt";
+export { largestFuseA } from "./wiring/largestFuse";
 export { advisedOutputA } from "./wiring/equipmentChecks";
 export { isInstalled } from "./model/cables";
 export { getOrCompute } from "./getOrCompute";
@@ -124,7 +125,13 @@ export {
   hasLead,
   makesCircle,
 } from "./network/feeds";
-export { lengthGainedM, withLoadsMoved, withoutBlock } from "./network/moving";
+export {
+  lengthGainedM,
+  withBlock,
+  lengthOnFeed,
+  withLoadsMoved,
+  withoutBlock,
+} from "./network/moving";
 export {
   networkOf,
   nodeAt,
@@ -177,6 +184,8 @@ export {
   type Cable,
   type Charger,
   type Chemistry,
+  type SolarArray,
+  type Converter,
   type Insulation,
   type LengthUnit,
   type Load,
@@ -192,17 +201,19 @@ export {
 export { CUT_OFF_SHARE, SUPPLY_FACTOR } from "./wiring/currents";
 export { isSlow, type FuseChoice } from "./wiring/fuseChoice";
 export { type Links, type StringFuse } from "./wiring/links";
-export { SAFETY_FACTOR } from "./wiring/protection";
+export { SAFETY_FACTOR, FUSE_RATINGS_A } from "./wiring/protection";
 export {
   type CircuitResult,
   type Run,
   type FusedCircuit,
   type SizedCircuit,
+  totalFuseA,
 } from "./wiring/run";
 export {
   COPPER_RESISTIVITY,
   INSULATION_C,
   sizeOfComponent,
+  sizeByLabel,
   capOf,
   WIRE_LABELS,
   WIRE_SIZES,

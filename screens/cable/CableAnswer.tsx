@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Figure } from "components/Figure";
 import { Icon } from "components/Icon";
-import { AnswerCard, Card, Divider, Hint, Line, Wrap } from "components/layout";
+import { AnswerCard, Card, Hint, Line, Wrap } from "components/layout";
 import { FindingLine } from "components/Notice";
 import { Touchable } from "components/Touchable";
 import { ThemedText } from "components/ThemedText";
 import {
   cablesText,
-  decidedByText,
+  coldVoltageText,
+  DASH,
   fuseLabel,
   fuseRatingText,
   useWords,
@@ -16,74 +17,132 @@ import {
   type Words,
 } from "i18n";
 import type { CircuitResult } from "sizing";
+import { TOUCH_SIZE } from "utils/theme";
 import { useStableCallback } from "utils/useStableCallback";
-import { briefText, fuseChoiceText } from "./answerTexts";
+import {
+  briefText,
+  captionsOf,
+  givenWireText,
+  verdictText,
+} from "./answerTexts";
 import type { CableForm } from "./cableForm";
 import { DropGauge } from "./DropGauge";
-import { WireStepper } from "./WireStepper";
+import { hasOwnParts } from "./InstalledFields";
+import { Link } from "./steppers";
+import { firstOwnParts } from "./steps";
 import { WorkingSheet } from "./WorkingSheet";
 
 const LEAST_REASON_WIDTH = 125;
 
-function Figures({ circuit }: { circuit: CircuitResult | null }): ReactElement {
+/** An array has no fuse. Its place goes to the figure that can destroy the controller. */
+function ColdVoltage({
+  circuit,
+}: {
+  circuit: CircuitResult | null;
+}): ReactElement {
   const words = useWords();
   const { t } = words;
+  const basis = circuit?.run.basis.kind === "array" ? circuit.run.basis : null;
+  const isOver = circuit?.findings.some(({ code }) => code === "arrayVoltage");
+  return (
+    <Figure
+      label={t("array.cold")}
+      value={basis ? coldVoltageText(words, basis.figures) : DASH}
+      caption={
+        basis &&
+        t("circuit.limit", { limit: words.volts(basis.array.maxInputV) })
+      }
+      tone={isOver ? "error" : "ink"}
+      grows
+    />
+  );
+}
+
+function Figures({
+  circuit,
+  isArray,
+}: Pick<CableForm, "circuit" | "isArray">): ReactElement {
+  const words = useWords();
   const sized = circuit?.chosenSize ? circuit : null;
+  const captions = sized && captionsOf(words, sized);
   const isFinal =
     sized?.status === "ok" && !sized.isLeast && sized.dropV !== null;
   return (
     <Wrap gap={14} style={styles.figures}>
       <Figure
-        label={t("circuit.wire")}
+        label={words.t("circuit.wire")}
         value={wireText(words, circuit)}
         stressed={sized ? cablesText(words, sized) : undefined}
-        caption={
-          sized &&
-          sized.minAreaMm2 > 0 &&
-          t("circuit.minArea", {
-            area: words.amount(sized.minAreaMm2, "mm²", 2),
-          })
-        }
+        caption={captions?.wire}
         share="39%"
         tone={isFinal ? "accent" : "ink"}
       />
-      <Figure
-        label={fuseLabel(words, circuit)}
-        value={fuseRatingText(words, circuit)}
-        caption={sized && fuseChoiceText(words, sized)}
-        grows
-      />
+      {isArray ? (
+        <ColdVoltage circuit={circuit} />
+      ) : (
+        <Figure
+          label={fuseLabel(words, circuit)}
+          value={fuseRatingText(words, circuit)}
+          caption={captions?.fuse}
+          grows
+        />
+      )}
     </Wrap>
   );
 }
 
-/** What decided the size or what is wrong with it, as the way to the working. */
+/** What is wrong or what decided the size, with the ways to the working and to the wire that is there. */
 function Verdict({
+  cable: { draft, fields },
   circuit,
-  onPress,
 }: {
+  cable: CableForm;
   circuit: CircuitResult;
-  onPress: () => void;
 }): ReactElement {
   const words = useWords();
   const { t } = words;
   const { fontScale } = useWindowDimensions();
+  const showWorking = useStableCallback(() =>
+    draft.cover(<WorkingSheet draft={draft} circuit={circuit} />),
+  );
+  const isOwn = hasOwnParts(fields.values);
+  const given = givenWireText(words, circuit, draft.plan.system.lengthUnit);
+  const reason = verdictText(words, circuit);
+  const verdict = (
+    <>
+      <FindingLine findings={circuit.findings} />
+      {reason ? <Hint>{reason}</Hint> : null}
+    </>
+  );
   return (
-    <Touchable onPress={onPress} style={styles.verdict}>
-      <View style={{ flexGrow: 1, flexBasis: LEAST_REASON_WIDTH * fontScale }}>
-        {circuit.status !== "ok" || !circuit.chosenSize ? (
-          <FindingLine findings={circuit.findings} />
-        ) : (
-          <Hint>{decidedByText(words, circuit)}</Hint>
-        )}
-      </View>
-      <Line gap={0}>
-        <ThemedText look="label" tone="accent">
-          {t("working.open")}
+    <View>
+      {given ? (
+        <ThemedText look="small" role="status">
+          {given}
         </ThemedText>
-        <Icon name="next" size={20} tone="accent" />
-      </Line>
-    </Touchable>
+      ) : null}
+      {!isOwn && verdict}
+      <View style={styles.actions}>
+        <View
+          style={[styles.first, { flexBasis: LEAST_REASON_WIDTH * fontScale }]}
+        >
+          {isOwn ? (
+            verdict
+          ) : (
+            <Link
+              label={t("ownWire.prompt")}
+              onPress={() => fields.set(firstOwnParts(circuit))}
+            />
+          )}
+        </View>
+        <Touchable onPress={showWorking} style={styles.why}>
+          <ThemedText look="label" tone="accent">
+            {t("working.open")}
+          </ThemedText>
+          <Icon name="next" size={20} tone="accent" />
+        </Touchable>
+      </View>
+    </View>
   );
 }
 
@@ -103,28 +162,20 @@ export function CableAnswer({
   isSecond,
   children,
 }: CableAnswerProps): ReactElement {
-  const { draft, circuit } = cable;
-  const showWorking = useStableCallback(() =>
-    draft.cover(circuit && <WorkingSheet draft={draft} circuit={circuit} />),
-  );
+  const { circuit, isArray } = cable;
   const Ground = isSecond ? Card : AnswerCard;
   return (
     <Ground gap={6} style={styles.card}>
       {children}
-      <Figures circuit={circuit} />
-      <View>
-        <DropGauge circuit={circuit} />
-        {/* Above the verdict, whose length must not move the buttons between two steps. */}
-        <WireStepper cable={cable} />
-        <Divider />
-        {circuit ? (
-          <Verdict circuit={circuit} onPress={showWorking} />
-        ) : (
-          <Line style={styles.verdict}>
-            <Hint>{reason}</Hint>
-          </Line>
-        )}
-      </View>
+      <Figures circuit={circuit} isArray={isArray} />
+      <DropGauge circuit={circuit} />
+      {circuit ? (
+        <Verdict cable={cable} circuit={circuit} />
+      ) : (
+        <Line style={styles.reason}>
+          <Hint>{reason}</Hint>
+        </Line>
+      )}
     </Ground>
   );
 }
@@ -141,17 +192,17 @@ export function answerOf(
   };
 }
 
+// The least heights keep the fields below in place as the answer arrives.
 const styles = StyleSheet.create({
-  card: { paddingBottom: 2 },
-  // Room for the captions, so that the fields below stay put as the answer arrives.
+  card: { paddingTop: 12, paddingBottom: 0 },
   figures: { minHeight: 60 },
-  verdict: {
+  reason: { minHeight: TOUCH_SIZE + 18, paddingBottom: 6 },
+  actions: {
     flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    minHeight: 44,
-    paddingVertical: 6,
-    alignContent: "center",
     flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
   },
+  first: { flexGrow: 1, maxWidth: "100%" },
+  why: { flexDirection: "row", alignItems: "center" },
 });

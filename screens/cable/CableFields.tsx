@@ -5,6 +5,7 @@ import { Reveal } from "components/page/Reveal";
 import { useWords } from "i18n";
 import { CableComponent, offeredSlotOf } from "./CableComponent";
 import type { CableForm } from "./cableForm";
+import { InstalledFields } from "./InstalledFields";
 
 interface CableFieldsProps {
   cable: CableForm;
@@ -43,6 +44,7 @@ export function CableFields({
           />
         </FieldPair>
       </HintGroup>
+      <InstalledFields cable={cable} />
     </>
   );
 }

@@ -6,9 +6,10 @@ import { Choice } from "components/Segments";
 import { Toggle } from "components/Toggle";
 import { facts, surroundingsText, useWords } from "i18n";
 import { InsulationChoice, insulationLabel } from "screens/editing/choices";
-import { RANGES, ROUTINGS } from "sizing";
+import { isInstalled, RANGES, ROUTINGS } from "sizing";
 import { CableComponent, offeredSlotOf } from "./CableComponent";
 import type { CableForm } from "./cableForm";
+import { LeastWire, leastWireText } from "./LeastWire";
 
 const COUNTS = Array.from({ length: RANGES.cables.max }, (_, at) => at + 1);
 const SLOTS = ["wire", "fuse"] as const;
@@ -41,15 +42,17 @@ export function CableMore({
   const { fields } = cable;
   const { values, set } = fields;
   const { wireStandard, insulation } = cable.draft.plan.system;
+  // A library charger's fuse holds while the field is empty.
+  const fuseA = values.makerFuseA ?? cable.circuit?.run.makerFuseA ?? null;
   const whatIsSet = facts(
     summary,
     surroundingsText(words, values),
     values.insulation &&
+      values.insulation !== insulation &&
       insulationLabel(words, wireStandard, values.insulation),
     values.cables > 1 && t("cable.count", { cables: values.cables }),
-    fuse &&
-      values.makerFuseA !== null &&
-      `${t(`loadEditor.${fuse}`)} ${words.amps(values.makerFuseA)}`,
+    leastWireText(words, values),
+    fuse && fuseA !== null && `${t(`loadEditor.${fuse}`)} ${words.amps(fuseA)}`,
     findComponent(values.wireComponentId)?.name,
     findComponent(values.fuseComponentId)?.name,
   );
@@ -77,7 +80,11 @@ export function CableMore({
       <InsulationChoice
         standard={wireStandard}
         value={values.insulation ?? insulation}
-        onChange={(own) => set({ insulation: own === insulation ? null : own })}
+        onChange={(own) =>
+          set({
+            insulation: own === insulation && !isInstalled(values) ? null : own,
+          })
+        }
       />
       <Choice
         label={t("cable.cables")}
@@ -87,10 +94,16 @@ export function CableMore({
         value={values.cables}
         onChange={(cables) => set({ cables })}
       />
+      <LeastWire cable={cable} />
       {fuse && (
         <NumberField
           label={t(`loadEditor.${fuse}`)}
           hint={t(`loadEditor.${fuse}Hint`)}
+          placeholder={
+            fuseA === null
+              ? undefined
+              : t("cable.fromLibrary", { rating: words.number(fuseA) })
+          }
           {...fields.number("makerFuseA")}
         />
       )}

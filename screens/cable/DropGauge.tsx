@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Bar } from "components/Bar";
 import { Line, Stack, Wrap } from "components/layout";
 import { ThemedText } from "components/ThemedText";
-import { facts, useWords } from "i18n";
+import { facts, totalDropText, useWords } from "i18n";
 import type { CircuitResult, Finding } from "sizing";
 import { usePalette } from "utils/theme";
 import { dropText } from "./answerTexts";
@@ -25,7 +25,7 @@ export function DropGauge({
   const share = circuit?.dropPct ? circuit.dropPct / circuit.run.limitPct : 0;
   const isOver = circuit?.findings.some(({ code }) => TOO_MUCH.includes(code));
   return (
-    <Stack gap={6}>
+    <Stack gap={4}>
       <Wrap style={styles.line}>
         <Line>
           <ThemedText look="caps" tone="muted">
@@ -37,13 +37,12 @@ export function DropGauge({
           {circuit &&
             facts(
               t("circuit.limit", { limit: percent(circuit.run.limitPct) }),
-              circuit.totalDropPct !== null &&
-                t("circuit.total", { drop: percent(circuit.totalDropPct) }),
+              totalDropText(words, circuit),
             )}
         </ThemedText>
       </Wrap>
       <Bar
-        height={8}
+        height={6}
         parts={[{ share, color: isOver ? palette.warning : palette.accent }]}
       />
     </Stack>

@@ -1,14 +1,22 @@
 import {
   DASH,
+  decidedByText,
   facts,
   findingHeadline,
   fuseLabel,
   fuseNameText,
   fuseRatingText,
+  reachText,
   wireText,
   type Words,
 } from "i18n";
-import { problemsIn, type CircuitResult, type SizedCircuit } from "sizing";
+import {
+  largestFuseA,
+  problemsIn,
+  type CircuitResult,
+  type LengthUnit,
+  type SizedCircuit,
+} from "sizing";
 
 export function dropText(
   { t, volts, percent }: Words,
@@ -43,6 +51,86 @@ export function fuseChoiceText(words: Words, circuit: SizedCircuit): string {
     return either(family, `${amps} / ${breaks}`);
   }
   return name.replace(family, () => either(family));
+}
+
+/** Beside a part that the user gives: what must replace it, or else what the app would choose. */
+function adviceText(
+  words: Words,
+  circuit: SizedCircuit,
+  part: "wire" | "fuse",
+): string | false {
+  const { advised, replacement } = circuit;
+  const textOf = part === "wire" ? wireText : fuseRatingText;
+  const isAtFault = replacement?.[part];
+  const other = isAtFault ? replacement.circuit : advised;
+  if (!other?.chosenSize) return false;
+  const text = textOf(words, other);
+  if (!isAtFault)
+    return (
+      text !== textOf(words, circuit) &&
+      words.t("ownWire.advised", { part: text })
+    );
+  return words.t("ownWire.needs", {
+    part: facts(text, part === "fuse" && fuseNameText(words, other)),
+  });
+}
+
+/** What stands under the wire and under the fuse. */
+export function captionsOf(
+  words: Words,
+  circuit: SizedCircuit,
+): { wire: string; fuse: string } {
+  const { minAreaMm2, replacement } = circuit;
+  const lines = (...texts: (string | false)[]): string =>
+    texts.filter(Boolean).join("\n");
+  return {
+    wire: lines(
+      adviceText(words, circuit, "wire"),
+      minAreaMm2 > 0 &&
+        words.t("circuit.minArea", {
+          area: words.amount(minAreaMm2, "mm²", 2),
+        }),
+    ),
+    fuse: lines(
+      adviceText(words, circuit, "fuse"),
+      !replacement?.fuse && fuseChoiceText(words, circuit),
+    ),
+  };
+}
+
+/** What the user's own wire is good for. One that is too thin for the current has no reach, and no fuse helps it. */
+export function givenWireText(
+  words: Words,
+  circuit: CircuitResult,
+  unit: LengthUnit,
+): string {
+  if (!circuit.chosenSize || !circuit.run.givenWire) return "";
+  const { t, amps } = words;
+  const carries = t(
+    circuit.cables > 1 ? "ownWire.eachCarries" : "ownWire.carries",
+    { current: amps(circuit.ampacityA) },
+  );
+  if (circuit.maxLengthM === null) return carries;
+  const fuseA = largestFuseA(circuit);
+  return facts(
+    carries,
+    t("ownWire.reach", { length: reachText(words, circuit, unit) }),
+    fuseA !== null && t("ownWire.fuseUpTo", { current: amps(fuseA) }),
+  );
+}
+
+/** What decided the size. Beside a problem, only the length that it still waits for. */
+export function verdictText(words: Words, circuit: CircuitResult): string {
+  if (!circuit.chosenSize) return "";
+  const { t } = words;
+  const { status, isLeast, dropV, run } = circuit;
+  if (dropV === null) return t("circuit.needsLength");
+  return facts(
+    (status === "ok" || isLeast) && decidedByText(words, circuit),
+    status === "ok" &&
+      run.basis.kind === "startUp" &&
+      t("circuit.forStartUp", { power: words.amount(run.basis.powerW, "W") }),
+  );
 }
 
 /** The answer in one line, for when the keyboard leaves no room. */

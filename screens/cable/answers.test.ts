@@ -1,8 +1,14 @@
 import { evaluate, WIRE_LABELS } from "sizing";
 import { planOf } from "testing/plans";
 import { wordsIn } from "testing/words";
-import { briefText, fuseChoiceText } from "./answerTexts";
-import { stepsFrom } from "./ownWire";
+import {
+  briefText,
+  captionsOf,
+  fuseChoiceText,
+  givenWireText,
+  verdictText,
+} from "./answerTexts";
+import { firstOwnParts, fuseStepsFrom, stepsFrom } from "./steps";
 
 const words = wordsIn("en");
 const circuitOf = (load, system = {}) =>
@@ -11,16 +17,63 @@ const circuitOf = (load, system = {}) =>
 test("the steps lead from the app's choice to every size of both tables", () => {
   const reached = new Set([null]);
   for (const ownWire of reached)
-    for (const size of Object.values(stepsFrom(circuitOf({ ownWire }))))
+    for (const size of Object.values(
+      stepsFrom(circuitOf({ ownWire }).chosenSize),
+    ))
       if (size) reached.add(size.label);
   expect([...reached].slice(1).sort()).toEqual([...WIRE_LABELS].sort());
 });
 
-test("a run that nothing fits steps down to the thickest wire", () => {
-  expect(stepsFrom(circuitOf({ amps: 250 }))).toMatchObject({
-    thinner: { label: "120 mm²" },
-    thicker: undefined,
+test("a run that nothing fits starts its check on the thickest wire, with no fuse made up", () => {
+  expect(firstOwnParts(circuitOf({ amps: 250 }))).toEqual({
+    ownWire: "120 mm²",
+    installed: true,
   });
+});
+
+test.each([
+  [16, 1, 15, 20],
+  [1, 1, 0, 2],
+  [0, 1, undefined, 1],
+  [600, 1, 500, undefined],
+  [400, 2, 350, 450],
+])(
+  "%d A on %d cables steps to %s and %s A",
+  (fuseA, cables, smallerA, largerA) => {
+    expect(fuseStepsFrom(fuseA, cables)).toEqual({ smallerA, largerA });
+  },
+);
+
+const LAMP = { amps: 1.5, lengthOneWayM: 3, ownWire: "1.5 mm²" };
+
+test.each([
+  [LAMP, "Carries 12.6 A · good to 10.4 m · fuse up to 10 A"],
+  [
+    { ...LAMP, makerFuseA: 3 },
+    "Carries 12.6 A · good to 10.4 m · fuse up to 3 A",
+  ],
+  [{ ...LAMP, amps: 30 }, "Carries 12.6 A"],
+  [{}, ""],
+])("the wire of %j reads “%s”", (load, text) => {
+  expect(givenWireText(words, circuitOf(load), "m")).toBe(text);
+});
+
+test.each([
+  [30, "Needs 2 A · Blade fuse"],
+  [0, "Needs 2 A · Blade fuse"],
+  [8, "Advised: 2 A"],
+  [2, ""],
+])(
+  "a 1.5 A lamp's installed %d A fuse has “%s” beside it",
+  (ownFuseA, text) => {
+    expect(captionsOf(words, circuitOf({ ...LAMP, ownFuseA })).fuse).toBe(text);
+  },
+);
+
+test("a 1.5 A pump with a 90 W start says that the start-up decides", () => {
+  expect(verdictText(words, circuitOf({ amps: 1.5, peakW: 90 }))).toBe(
+    "Voltage drop decided the size · sized for its start-up power of 90 W",
+  );
 });
 
 test.each([

@@ -9,7 +9,7 @@ import {
   type Plan,
 } from "sizing";
 
-/** One cable in an editor: a load's, the main cable, a feeder, a charger's lead or its supply. */
+/** One cable in an editor: a load's, the main cable, a feeder, a charger's lead, its supply or its array. */
 export interface CableForm {
   draft: DraftContext;
   fields: Fields<Cable>;
@@ -17,6 +17,8 @@ export interface CableForm {
   circuit: CircuitResult | null;
   /** The wire or fuse that "Use in system" brought for it. */
   offered?: Component | null;
+  /** An array's cable has no fuse. */
+  isArray?: boolean;
 }
 
 export function cableRules({ system }: Plan): Rules<Cable> & {
@@ -30,6 +32,8 @@ export function cableRules({ system }: Plan): Rules<Cable> & {
     },
     dropLimitPct: { ...RULES.dropPct, optional: true },
     makerFuseA: { ...RULES.amps, optional: true },
+    ownFuseA: { range: RANGES.ownFuseA, unit: "A", optional: true },
+    ownBreakingA: { range: RANGES.shortCircuitA, unit: "A", optional: true },
   };
 }
 

@@ -120,7 +120,6 @@ function ChargerEditor({
       <FeedChoice
         plan={plan}
         feeds={feedsFor(plan, form.values, feedOfCharger)}
-        otherHint={t("chargerEditor.noLead")}
         value={feed}
         onChange={(chosen) => set({ feed: chosen })}
       />

@@ -54,6 +54,7 @@ function startsOfType(type: Charger["type"]): Partial<ChargerValues> {
 export const CHARGER: RowKind<Charger, ChargerValues> = {
   ...placeIn("chargers"),
   valuesOf: flattened,
+  feedOf: feedOfCharger,
 
   rowOf(values, plan) {
     const [supply, own] = unnest<Supply, OwnValues>("supply", values);
@@ -100,7 +101,7 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
   fieldsOf(component, _values, { system }, cable) {
     if (component.category !== "charger") {
       const fields = cableFieldsOf(component);
-      return cable ? nest(cable, fields) : fields;
+      return cable === "supply" ? nest(cable, fields) : fields;
     }
     return {
       ...chargerFieldsOf(component, system.voltage),

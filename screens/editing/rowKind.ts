@@ -18,12 +18,14 @@ export interface RowKind<Row, Values = Row> extends RowPlace<Row> {
   rulesOf(values: Values, plan: Plan): Rules<Values>;
   /** What follows from the other values until the user sets it. `stored` is missing for a new row. */
   startsOf?(values: Values, plan: Plan, stored?: Values): Partial<Values>;
+  /** Where the row hangs. Left out for what has no feed. */
+  feedOf?(plan: Plan, values: Values): string;
   /** What attaching a library component fills in. */
   fieldsOf(
     component: Component,
     values: Values,
     plan: Plan,
-    cable?: "supply",
+    cable?: "supply" | "array",
   ): Partial<Values>;
 }
 

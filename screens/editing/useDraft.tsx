@@ -1,11 +1,19 @@
 import { useState, type ReactElement } from "react";
 import { findComponent } from "catalog";
-import { useForm, type Form } from "components/form/useForm";
+import { useForm, type Fields, type Form } from "components/form/useForm";
 import { ComponentPicker } from "screens/library/ComponentPicker";
-import type { Category, Component, Evaluation, Plan, PlanEdit } from "sizing";
+import {
+  feedsFor,
+  type Category,
+  type Component,
+  type Evaluation,
+  type Plan,
+  type PlanEdit,
+} from "sizing";
 import { evaluationOf } from "store";
 import { areEqual } from "store/equal";
 import type { RowKind } from "./rowKind";
+import { useFeed, type DraftFeed, type Place } from "./useFeed";
 
 /** A fix that reaches beyond the form's own row. It waits for Save, like the rest. */
 export interface PendingFix {
@@ -20,6 +28,9 @@ export interface PendingFix {
 export interface DraftContext {
   /** The plan as Save would leave it. It is for names and fixes: figures come from `answer`. */
   plan: Plan;
+  feed: DraftFeed;
+  /** The feeds on offer. */
+  feeds(): string[];
   pending: readonly PendingFix[];
   fix(edit: PlanEdit, label: string): void;
   dropFix(fix: PendingFix): void;
@@ -51,7 +62,7 @@ export interface DraftStart<Values> {
   id?: string;
   componentId?: string;
   /** Which of the row's cables that component is for. */
-  cable?: "supply";
+  cable?: "supply" | "array";
   /** Filled in as if the user had. */
   values?: Partial<Values>;
 }
@@ -111,9 +122,22 @@ export function useDraft<Row, Values extends { id: string }>(
   const [firstCase, ...otherCases] = form.cases;
   const draft = draftOf(plan, firstCase);
   const others = otherCases.map((values) => draftOf(plan, values));
+  const feedOf = (source: Plan, values: Values): string =>
+    kind.feedOf?.(source, values) ?? "bus";
+  // A row with no feed never moves, so these fields are never set on it.
+  const place = form as unknown as Fields<Place>;
+  const feed = useFeed(
+    draft.plan,
+    place,
+    feedOf(draft.plan, form.values),
+    isNew,
+  );
 
   return {
     form,
+    feed,
+    feeds: () =>
+      feedsFor(draft.plan, { ...form.values, feed: feed.value }, feedOf),
     isNew,
     offered,
     plan: draft.plan,

@@ -7,7 +7,6 @@ const EDITOR_OF = {
   block: "BlockEditor",
   battery: "BatteryEditor",
   charger: "ChargerEditor",
-  array: "ChargerEditor",
 } as const;
 
 export function openEditor(
@@ -18,7 +17,7 @@ export function openEditor(
 ): void {
   const params = { systemId, id: subject.id, componentId };
   if (subject.kind === "main") navigation.navigate("MainCable", params);
-  else if (subject.kind === "supply")
-    navigation.navigate("ChargerEditor", { ...params, cable: "supply" });
+  else if (subject.kind === "supply" || subject.kind === "array")
+    navigation.navigate("ChargerEditor", { ...params, cable: subject.kind });
   else navigation.navigate(EDITOR_OF[subject.kind], params);
 }

@@ -1,7 +1,7 @@
 import { sum } from "sizing/arithmetic";
 import { withEdits, type CableEdit } from "sizing/model/cables";
 import { RANGES } from "sizing/model/limits";
-import type { Plan } from "sizing/model/records";
+import type { Block, Load, Plan, Voltage } from "sizing/model/records";
 import {
   nodeAt,
   nodeOf,
@@ -15,20 +15,28 @@ import {
 export function lengthGainedM(plan: Plan, from: string, to: string): number {
   const [was, target] = [nodeAt(plan, from), nodeAt(plan, to)];
   const way = was ? [was, ...nodesAbove(was)] : [];
-  if (target?.kind === "block" && !way.includes(target)) return 0;
+  if (to !== "battery" && to !== "bus" && !(target && way.includes(target)))
+    return 0;
   const left =
     target && way.includes(target) ? way.slice(0, way.indexOf(target)) : way;
   return sum(left, ({ cable }) => cable.lengthOneWayM ?? 0);
 }
 
-/** Loads that leave their converter stay made for its voltage, so that another one is flagged. */
-function voltagesKept(
+/** A length that was given on one feed, on another. */
+export function lengthOnFeed(
   plan: Plan,
-  node: NetworkNode,
-  feed: string,
-): CableEdit[] {
-  if (node.converters.length === 0 || voltageAt(plan, feed) === node.voltage)
-    return [];
+  { feed, lengthOneWayM }: Pick<Load, "feed" | "lengthOneWayM">,
+  to: string,
+): number | null {
+  return (
+    lengthOneWayM &&
+    Math.min(RANGES.lengthM.max, lengthOneWayM + lengthGainedM(plan, feed, to))
+  );
+}
+
+/** Loads that leave their converter stay made for its voltage, so that another one is flagged. */
+function voltagesKept(node: NetworkNode, newV: Voltage): CableEdit[] {
+  if (node.converters.length === 0 || newV === node.voltage) return [];
   return [node, ...nodesBelow(node)]
     .filter((each) => each.kind === "load" && each.cable.madeForV === null)
     .map(({ subject, voltage }) => ({
@@ -44,14 +52,11 @@ export function moveEdits(
   feed: string,
 ): [CableEdit, ...CableEdit[]] {
   const { lengthOneWayM } = node.cable;
-  const gainedM = lengthGainedM(plan, node.feed, feed);
-  const longer = lengthOneWayM !== null &&
-    gainedM > 0 && {
-      lengthOneWayM: Math.min(RANGES.lengthM.max, lengthOneWayM + gainedM),
-    };
+  const movedM = lengthOnFeed(plan, { feed: node.feed, lengthOneWayM }, feed);
+  const longer = movedM !== lengthOneWayM && { lengthOneWayM: movedM };
   return [
     { subject: node.subject, changes: { feed, ...longer } },
-    ...voltagesKept(plan, node, feed),
+    ...voltagesKept(node, voltageAt(plan, feed)),
   ];
 }
 
@@ -70,6 +75,20 @@ export function withLoadsMoved(
       : [];
   });
   return withEdits(plan, edits);
+}
+
+/** Adds a block, or replaces it. It may have another feed or output voltage than before. */
+export function withBlock(plan: Plan, block: Block): Plan {
+  const before = nodeAt(plan, block.id);
+  const { blocks: rows } = plan.system;
+  const blocks = before
+    ? rows.map((row) => (row.id === block.id ? block : row))
+    : [...rows, block];
+  const changed = { ...plan, system: { ...plan.system, blocks } };
+  const edits = (before?.children ?? []).flatMap((child) =>
+    voltagesKept(child, voltageAt(changed, block.id)),
+  );
+  return edits.length > 0 ? withEdits(changed, edits) : changed;
 }
 
 /** What hung on it moves to where it was fed from. */
