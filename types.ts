@@ -20,8 +20,8 @@ export type Routes = {
   ChargerEditor: RowParams & { cable?: "supply" | "array" };
   QuickCheck: undefined;
   BlockEditor: RowParams;
-  /** Chooses the loads that a block feeds. */
-  BlockLoads: { systemId: string; id: string };
+  /** Chooses the loads that a block feeds. `fitsOutput` sizes a new converter for them. */
+  BlockLoads: { systemId: string; id: string; fitsOutput?: boolean };
   DayHours: { systemId: string };
   Import: undefined;
   MainCable: Omit<RowParams, "id">;

@@ -2,42 +2,87 @@ import { randomUUID } from "expo-crypto";
 import type { ReactElement } from "react";
 import { QuietLink } from "components/buttons";
 import { Field } from "components/form/Field";
+import { FieldPair, NumberField } from "components/form/NumberField";
+import type { Form } from "components/form/useForm";
 import { Icon } from "components/Icon";
 import { Card } from "components/layout";
 import { Row } from "components/Row";
-import { useWords } from "i18n";
+import { Choice } from "components/Segments";
+import { facts, feedName, sentences, useWords, type Words } from "i18n";
 import { answerOf } from "screens/cable/CableAnswer";
 import { CableFields } from "screens/cable/CableFields";
-import { cableFieldsOf, cableRules } from "screens/cable/cableForm";
 import { CableMore } from "screens/cable/CableMore";
 import { FeedChoice } from "screens/cable/FeedChoice";
 import { DraftFindings } from "screens/editing/DraftFindings";
 import { EditorPage } from "screens/editing/EditorPage";
-import { withRow, type RowKind } from "screens/editing/rowKind";
 import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
 import {
   BLOCK_DEFAULTS,
   hasCircuit,
-  withoutBlock,
-  type Block,
+  lengthGainedM,
+  nodeAt,
+  voltageAt,
+  VOLTAGES,
   type Plan,
 } from "sizing";
 import type { ScreenProps } from "types";
-import { freeName } from "utils/names";
+import {
+  BLOCK_KINDS,
+  blockKindIn,
+  feedsInverter,
+  type BlockValues,
+} from "./blockKind";
 
-const BLOCK: RowKind<Block> = {
-  find: ({ system }, id) => system.blocks.find((block) => block.id === id),
-  put: (plan, block) => ({
-    ...plan,
-    system: { ...plan.system, blocks: withRow(plan.system.blocks, block) },
-  }),
-  without: withoutBlock,
-  valuesOf: (block) => block,
-  rowOf: (values) => ({ ...values, name: values.name.trim() }),
-  rulesOf: (_values, plan) => cableRules(plan),
-  fieldsOf: cableFieldsOf,
-};
+/** Where the cables on a block go when it is deleted, and what that does to them. */
+function deletionText(words: Words, plan: Plan, id: string): string {
+  const { t, volts } = words;
+  const node = nodeAt(plan, id);
+  if (!node?.children.length) return "";
+  const gainedM = lengthGainedM(plan, id, node.feed);
+  const outputV = voltageAt(plan, id);
+  return sentences(
+    t("blockEditor.cablesMove", {
+      count: node.children.length,
+      feed: feedName(words, plan, node.feed),
+    }),
+    gainedM > 0
+      ? t("blockEditor.eachGrows", {
+          length: words.length(gainedM, plan.system.lengthUnit),
+        })
+      : t("blockEditor.checkLengths"),
+    outputV !== node.voltage &&
+      t("blockEditor.voltageChanges", {
+        feed: volts(node.voltage),
+        output: volts(outputV),
+      }),
+  );
+}
+
+function ConverterFields({ form }: { form: Form<BlockValues> }): ReactElement {
+  const { t, volts } = useWords();
+  return (
+    <>
+      <Choice
+        label={t("chargerEditor.outputV")}
+        options={VOLTAGES}
+        labelOf={volts}
+        value={form.values["converter.outputV"]}
+        onChange={(outputV) => form.set({ "converter.outputV": outputV })}
+      />
+      <FieldPair>
+        <NumberField
+          label={t("chargerEditor.outputA")}
+          {...form.number("converter.outputA")}
+        />
+        <NumberField
+          label={t("loadEditor.idle")}
+          {...form.number("converter.idleW")}
+        />
+      </FieldPair>
+    </>
+  );
+}
 
 type Props = ScreenProps<"BlockEditor">;
 
@@ -48,76 +93,78 @@ function BlockEditor({
 }: Props & { plan: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { id: systemId, blocks } = plan.system;
-  const editor = useRowEditor(BLOCK, plan, route.params, () => ({
-    ...BLOCK_DEFAULTS,
-    id: randomUUID(),
-    name: freeName(blocks, (number) =>
-      t("blockEditor.defaultName", { number }),
-    ),
-  }));
-  const { form, isNew, offered } = editor;
-  const { id, feed } = form.values;
-  const stored = BLOCK.find(plan, id);
-  const wired = plan.loads.filter(hasCircuit);
-  const count = wired.filter((load) => load.feed === id).length;
+  const systemId = plan.system.id;
+  const blocks = blockKindIn(words);
+  const editor = useRowEditor(blocks, plan, route.params, () =>
+    blocks.valuesOf({ ...BLOCK_DEFAULTS, id: randomUUID(), name: "" }),
+  );
+  const { form, isNew, isDirty, offered } = editor;
+  const { id, kind } = form.values;
+  const isConverter = kind === "converter";
+  const texts = isConverter ? "blockEditor.converter" : "blockEditor";
+  const stored = isNew ? undefined : blocks.find(plan, id);
+  const hasLoads = plan.loads.some(hasCircuit);
+  const children = nodeAt(editor.plan, id)?.children ?? [];
+  const count = children.filter((child) => child.kind === "load").length;
   const circuit = editor.answer(({ feeders }) => feeders[id] ?? null);
   const cable = { draft: editor, fields: form, circuit, offered };
-  const reason = t(count > 0 ? "input.checkFields" : "blockEditor.noLoads");
+  const reason = t(form.isValid() ? "blockEditor.noLoads" : "input.checkFields");
 
-  function save(): Promise<void> {
-    const chooseLoads = (): void =>
-      navigation.replace("BlockLoads", { systemId, id });
-    return editor.save(isNew && wired.length > 0 ? { leave: chooseLoads } : {});
-  }
+  const loads = { systemId, id };
+  const fitsOutput = isNew && isConverter && !form.isTyped("converter.outputA");
+  // Loads move by the block's feed and length, so what is on screen is stored first.
+  const saveAndChoose = (): Promise<void> =>
+    editor.save({
+      leave: () => navigation.replace("BlockLoads", { ...loads, fitsOutput }),
+    });
 
   return (
     <EditorPage
       {...editor.page}
       {...answerOf(words, cable, reason)}
-      title={t(isNew ? "blockEditor.newTitle" : "blockEditor.editTitle")}
-      onSave={save}
+      title={t(`${texts}.${isNew ? "newTitle" : "editTitle"}`)}
+      onSave={isNew && hasLoads ? saveAndChoose : editor.page.onSave}
     >
+      {!feedsInverter(plan, id) && (
+        <Choice
+          label={t("loadEditor.kind")}
+          options={BLOCK_KINDS}
+          labelOf={(option) => t(`blockEditor.kind.${option}`)}
+          value={kind}
+          onChange={(option) => form.set({ kind: option })}
+        />
+      )}
       <Field label={t("common.name")} {...form.name()} />
+      {isConverter && <ConverterFields form={form} />}
       <CableFields
         cable={cable}
-        hint={t(`blockEditor.lengthHint.${feed === "battery" ? feed : "bus"}`)}
+        hint={t("blockEditor.measure", {
+          feed: feedName(words, editor.plan, editor.feed.value),
+        })}
       />
       <DraftFindings draft={editor} findings={circuit?.findings ?? null} />
-      <FeedChoice
-        plan={plan}
-        feeds={["bus", "battery"]}
-        value={feed}
-        onChange={(chosen) =>
-          form.set({ feed: chosen === "battery" ? chosen : "bus" })
-        }
-      />
-      {!isNew && stored && wired.length > 0 && (
+      <FeedChoice draft={editor} />
+      {stored && hasLoads && (
         <Card
-          onPress={() => navigation.navigate("BlockLoads", { systemId, id })}
+          onPress={() =>
+            isDirty ? saveAndChoose() : navigation.navigate("BlockLoads", loads)
+          }
         >
           <Row
             title={t("blockEditor.chooseLoads")}
-            detail={t("systems.loads", { count })}
+            detail={facts(
+              t("systems.loads", { count }),
+              isDirty && t("blockEditor.savesFirst"),
+            )}
             end={<Icon name="next" tone="muted" />}
           />
         </Card>
       )}
-      <CableMore cable={cable} fuse="ownFuse" />
-      {!isNew && stored && (
+      <CableMore cable={cable} fuse={isConverter ? "makerFuse" : "ownFuse"} />
+      {stored && (
         <QuietLink
-          label={t("blockEditor.delete")}
-          onPress={() =>
-            editor.remove(
-              stored.name,
-              count > 0
-                ? t(
-                    `blockEditor.loadsGoTo.${stored.feed === "battery" ? "battery" : "bus"}`,
-                    { count },
-                  )
-                : undefined,
-            )
-          }
+          label={t(`${texts}.delete`)}
+          onPress={() => editor.remove(stored.name, deletionText(words, plan, id))}
         />
       )}
     </EditorPage>

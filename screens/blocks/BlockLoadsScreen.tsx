@@ -9,23 +9,29 @@ import { facts, feedName, useWords } from "i18n";
 import { EditorPage } from "screens/editing/EditorPage";
 import { useEditor } from "screens/editing/useEditor";
 import { WithPlan } from "screens/editing/WithPlan";
-import { suitsBlock, withLoadsMoved, type Load, type Plan } from "sizing";
+import { advisedOutputA, feedOfLoad, lengthGainedM, nodeAt, suitsBlock, voltageAt, withBlock, withLoadsMoved, type Load, type Plan } from "sizing";
 import { changePlan, evaluationOf } from "store";
-import type { ScreenProps } from "types";
+import type { Routes, ScreenProps } from "types";
+
+/** With a converter's output at what its loads need. */
+function withOutputFitted(plan: Plan, blockId: string): Plan {
+  const node = nodeAt(plan, blockId);
+  if (node?.kind !== "block" || !node.cable.converter) return plan;
+  const converter = { ...node.cable.converter, outputA: advisedOutputA(node) };
+  return withBlock(plan, { ...node.cable, converter });
+}
 
 function BlockLoads({
   plan,
-  blockId,
-}: {
-  plan: Plan;
-  blockId: string;
-}): ReactElement {
+  id: blockId,
+  fitsOutput,
+}: Routes["BlockLoads"] & { plan: Plan }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { id: systemId, voltage, blocks } = plan.system;
+  const { id: systemId, lengthUnit, blocks } = plan.system;
   const block = blocks.find(({ id }) => id === blockId);
   const { circuits } = evaluationOf(plan);
-  const loads = plan.loads.filter(({ id }) => circuits[id]);
+  const loads = plan.loads.filter(({ id, kind }) => circuits[id] && feedOfLoad(plan, { feed: blockId, kind }) === blockId);
   // Only what was ticked or unticked here is stored.
   const [moves, setMoves] = useState<Record<string, boolean>>({});
   const wasOn = ({ feed }: Load): boolean => feed === blockId;
@@ -34,18 +40,35 @@ function BlockLoads({
     isDirty: loads.some((load) => isOn(load) !== wasOn(load)),
     validate: () => true,
   });
+  const voltage = voltageAt(plan, blockId);
   const small = loads.filter(
     (load) => load.feed === "bus" && !isOn(load) && suitsBlock(load, voltage),
   );
 
   function whereText(load: Load): string | false {
-    if (isOn(load)) return false;
-    return wasOn(load)
-      ? t("blockLoads.goesTo", {
-          feed: feedName(words, plan, block?.feed ?? "bus"),
-        })
-      : t("blockLoads.now", { feed: feedName(words, plan, load.feed) });
+    if (isOn(load) === wasOn(load))
+      return (
+        !isOn(load) &&
+        t("blockLoads.now", { feed: feedName(words, plan, load.feed) })
+      );
+    const to = isOn(load) ? blockId : (nodeAt(plan, blockId)?.feed ?? "bus");
+    const gainedM = lengthGainedM(plan, load.feed, to);
+    const newV = voltageAt(plan, to);
+    return facts(
+      !isOn(load) && t("blockLoads.goesTo", { feed: feedName(words, plan, to) }),
+      gainedM > 0 &&
+        t("blockLoads.longer", { length: words.length(gainedM, lengthUnit) }),
+      newV !== voltageAt(plan, load.feed) && words.volts(newV),
+    );
   }
+
+  function edit(stored: Plan): Plan {
+    const moved = withLoadsMoved(stored, blockId, moves);
+    return fitsOutput ? withOutputFitted(moved, blockId) : moved;
+  }
+  const edited = edit(plan);
+  const shown = evaluationOf(edited).circuits;
+  const outputA = edited.system.blocks.find(({ id }) => id === blockId)?.converter?.outputA;
 
   return (
     <EditorPage
@@ -56,13 +79,14 @@ function BlockLoads({
         block &&
         (() =>
           editor.submit(
-            changePlan(systemId, (stored) =>
-              withLoadsMoved(stored, blockId, moves),
-            ),
+            changePlan(systemId, edit),
           ))
       }
     >
       <Hint>{t(loads.length > 0 ? "blockLoads.hint" : "blockLoads.none")}</Hint>
+      {fitsOutput && outputA ? (
+        <Hint>{t("blockLoads.outputFollows", { current: words.amps(outputA) })}</Hint>
+      ) : null}
       <Stack gap={4}>
         {loads.map((load) => (
           <Touchable
@@ -75,7 +99,7 @@ function BlockLoads({
             <Row
               title={load.name}
               detail={facts(
-                words.amps(circuits[load.id]?.run.currentA ?? null),
+                words.amps(shown[load.id]?.run.currentA ?? null),
                 whereText(load),
               )}
               end={
@@ -108,7 +132,7 @@ export function BlockLoadsScreen({
 }: ScreenProps<"BlockLoads">): ReactElement {
   return (
     <WithPlan systemId={params.systemId}>
-      {(plan) => <BlockLoads plan={plan} blockId={params.id} />}
+      {(plan) => <BlockLoads plan={plan} {...params} />}
     </WithPlan>
   );
 }

@@ -84,7 +84,7 @@ test.each([
   [
     { amps: 5, feed: "battery" },
     12,
-    "Fuse or 10 A breaker · ≥ 32 V DC · interrupts ≥ 5 kA",
+    "10×38 DC fuse or 10 A / 5 kA breaker",
   ],
 ])("the fuse of %j on %d V reads “%s”", (load, voltage, text) => {
   expect(fuseChoiceText(words, circuitOf(load, { voltage }))).toBe(text);

@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { findComponent } from "catalog";
 import { QuietLink } from "components/buttons";
+import { HintGroup } from "components/form/hints";
+import { unnest } from "components/form/nested";
 import { FieldPair, NumberField } from "components/form/NumberField";
 import { Hint, Stack } from "components/layout";
 import { Choice } from "components/Segments";
 import { Toggle } from "components/Toggle";
-import { chargerName, useWords } from "i18n";
+import { chargerName, componentName, facts, useWords } from "i18n";
 import { briefText } from "screens/cable/answerTexts";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
@@ -18,14 +20,14 @@ import { WithPlan } from "screens/editing/WithPlan";
 import { ComponentField } from "screens/library/ComponentField";
 import {
   CHARGER_TYPES,
-  feedOfCharger,
-  feedsFor,
   findingsAbout,
   hasLead,
   type Component,
   type Plan,
 } from "sizing";
 import type { Routes, ScreenProps } from "types";
+import { ArrayFields } from "./ArrayFields";
+import { isBegun, type ArrayValues } from "./arrayForm";
 import { chargedText, ChargerAnswer } from "./ChargerAnswer";
 import { CHARGER, newCharger } from "./chargerKind";
 import { SupplyFields } from "./SupplyFields";
@@ -40,13 +42,14 @@ function ChargerEditor({
   const words = useWords();
   const { t } = words;
   const editor = useRowEditor(CHARGER, plan, params, () => newCharger(plan));
-  const { form, isNew, offered, answer } = editor;
-  const { id, type, enabled, outputA } = form.values;
+  const { form, isNew, offered, answer, feed } = editor;
+  const { id, type, enabled, limited, outputA } = form.values;
   const { set } = form;
   const isOffered = offered?.category === "charger";
   const offeredTo = (cable?: "supply"): Component | null =>
     !isOffered && params.cable === cable ? offered : null;
-  const feed = feedOfCharger(plan, form.values);
+  const isSolar = type === "solar";
+  const hasArray = isBegun(unnest<ArrayValues, unknown>("array", form.values)[0]);
   const circuit = answer(({ chargerLeads }) => chargerLeads[id] ?? null);
   const lead = hasLead(plan, form.values)
     ? { draft: editor, fields: form, circuit, offered: offeredTo() }
@@ -56,13 +59,35 @@ function ChargerEditor({
     outputA === null ? "chargerEditor.needsInput" : "input.checkFields",
   );
 
-  const { componentId } = answer((_, charger) => charger) ?? form.values;
+  const picked = findComponent(form.values.componentId);
+  const isDetached = picked && answer((_, row) => row.componentId === null);
   const componentField = (
-    <ComponentField
-      label={t("chargerEditor.component")}
-      component={findComponent(componentId)}
-      onPick={() => editor.pick(["charger"])}
-      onDetach={() => set({ componentId: null })}
+    <Stack gap={6}>
+      <ComponentField
+        label={t("chargerEditor.component")}
+        component={isDetached ? null : picked}
+        onPick={() => editor.pick(["charger"])}
+        onDetach={() => set({ componentId: null })}
+      />
+      {isDetached && (
+        <Hint>{t("chargerEditor.detached", { name: componentName(picked) })}</Hint>
+      )}
+    </Stack>
+  );
+
+  // These wait under More, unless the charger needs them or came with them set.
+  const stored = CHARGER.find(plan, id);
+  const showsFeed =
+    type === "alternator" ||
+    (stored?.feed ?? "bus") !== "bus" ||
+    editor.feeds().length > 2;
+  const showsSwitch = !isNew || !lead;
+  const feedChoice = <FeedChoice draft={editor} />;
+  const onOff = (
+    <Toggle
+      label={t("chargerEditor.enabled")}
+      value={enabled}
+      onChange={(isOn) => set({ enabled: isOn })}
     />
   );
 
@@ -81,7 +106,7 @@ function ChargerEditor({
         value={type}
         onChange={(option) => set({ type: option })}
       />
-      <Stack gap={6}>
+      <HintGroup hint={t("chargerEditor.outputVHint")}>
         <FieldPair>
           <NumberField
             label={t("chargerEditor.outputA")}
@@ -92,44 +117,58 @@ function ChargerEditor({
             {...form.number("outputV")}
           />
         </FieldPair>
-        <Hint>{t("chargerEditor.outputVHint")}</Hint>
-      </Stack>
+      </HintGroup>
+      <HoursFields
+        plan={plan}
+        fields={form}
+        label={t("chargerEditor.hours")}
+        isSolar={isSolar}
+      >
+        {isSolar && !(hasArray && form.isValid("panelW")) && (
+          <NumberField
+            label={t("chargerEditor.panel")}
+            hint={t("chargerEditor.panelHint")}
+            placeholder={t("editing.optional")}
+            {...form.number("panelW")}
+          />
+        )}
+      </HoursFields>
+      {lead && (
+        <CableFields cable={lead} hint={t("chargerEditor.lengthHint")} />
+      )}
+      {type === "alternator" && (
+        <Toggle
+          label={t("chargerEditor.limited")}
+          hint={t("chargerEditor.limitedHint")}
+          value={limited}
+          onChange={(isOn) => set({ limited: isOn })}
+        />
+      )}
       <DraftFindings
         draft={editor}
         findings={answer(({ findings }) =>
           findingsAbout(findings, { kind: "charger", id }),
         )}
       />
-      {type === "solar" && (
-        <NumberField
-          label={t("chargerEditor.panel")}
-          hint={t("chargerEditor.panelHint")}
-          placeholder={t("editing.optional")}
-          {...form.number("panelW")}
-        />
-      )}
-      <HoursFields
-        plan={plan}
-        fields={form}
-        label={t("chargerEditor.hours")}
-        isSolar={type === "solar"}
-      />
-      {lead && (
-        <CableFields cable={lead} hint={t("chargerEditor.lengthHint")} />
-      )}
-      <FeedChoice
-        plan={plan}
-        feeds={feedsFor(plan, form.values, feedOfCharger)}
-        value={feed}
-        onChange={(chosen) => set({ feed: chosen })}
-      />
-      <Toggle
-        label={t("chargerEditor.enabled")}
-        value={enabled}
-        onChange={(isOn) => set({ enabled: isOn })}
-      />
+      {showsFeed && feedChoice}
+      {showsSwitch && onOff}
       {!isOffered && componentField}
-      {lead && <CableMore cable={lead} fuse="makerFuse" />}
+      {lead && (
+        <CableMore
+          cable={lead}
+          fuse="makerFuse"
+          summary={facts(
+            !showsFeed && feed.value === "battery" && t("cable.onBattery"),
+            !showsSwitch && !enabled && t("chargerEditor.off"),
+          )}
+        >
+          {!showsFeed && feedChoice}
+          {!showsSwitch && onOff}
+        </CableMore>
+      )}
+      {isSolar && (
+        <ArrayFields draft={editor} isAskedFor={params.cable === "array"} />
+      )}
       {type === "dcdc" && (
         <SupplyFields
           draft={editor}

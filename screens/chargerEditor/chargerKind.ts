@@ -1,4 +1,5 @@
 import {
+  arrayFieldsOf,
   chargerFieldsOf,
   findComponent,
   isStillCharger,
@@ -15,27 +16,40 @@ import {
   CHARGER_STARTS,
   feedOfCharger,
   hasLead,
+  panelsIn,
   type Charger,
   type Plan,
   type Supply,
 } from "sizing";
 import { newRow } from "store";
+import {
+  arrayRules,
+  NO_ARRAY,
+  wholeArrayOf,
+  type ArrayValues,
+} from "./arrayForm";
 
-type OwnValues = Omit<Charger, "supply" | "outputA" | "hoursPerDay"> & {
+type OwnValues = Omit<Charger, "supply" | "array" | "outputA" | "hoursPerDay"> & {
   hoursPerDay: number | null;
   outputA: number | null;
 };
+type Sources = Nested<"supply", Supply> & Nested<"array", ArrayValues>;
 
-/** Every type has a supply in the form, so that what was typed outlasts a change of type and back. */
-export type ChargerValues = OwnValues & Nested<"supply", Supply>;
+/** Every type has a supply and an array in the form, so that what was typed outlasts a change of type and back. */
+export type ChargerValues = OwnValues & Sources;
 
 const NO_SUPPLY: Supply = { ...CABLE_DEFAULTS, voltage: 12 };
 
-function flattened<Given extends { supply?: Supply | null }>({
+function flattened<Given extends Pick<Charger, "supply" | "array">>({
   supply,
+  array,
   ...own
-}: Given): Omit<Given, "supply"> & Nested<"supply", Supply> {
-  return { ...own, ...nest("supply", supply ?? NO_SUPPLY) };
+}: Given): Omit<Given, "supply" | "array"> & Sources {
+  return {
+    ...own,
+    ...nest("supply", supply ?? NO_SUPPLY),
+    ...nest("array", array ?? NO_ARRAY),
+  };
 }
 
 export function newCharger({ system }: Plan): ChargerValues {
@@ -51,13 +65,41 @@ function startsOfType(type: Charger["type"]): Partial<ChargerValues> {
   return { ...own, ...(supply && nest("supply", supply)) };
 }
 
+/** Sets each maker's fuse from what it is now and from the attached product's. */
+function withMakerFuses(
+  charger: Charger,
+  fuseOf: (ownA: number | null, productA: number | null) => number | null,
+): Charger {
+  const { componentId, makerFuseA, supply } = charger;
+  const product = findComponent(componentId);
+  return {
+    ...charger,
+    makerFuseA: fuseOf(makerFuseA, product?.makerFuseA ?? null),
+    supply: supply && {
+      ...supply,
+      makerFuseA: fuseOf(supply.makerFuseA, product?.supplyFuseA ?? null),
+    },
+  };
+}
+
 export const CHARGER: RowKind<Charger, ChargerValues> = {
   ...placeIn("chargers"),
-  valuesOf: flattened,
   feedOf: feedOfCharger,
 
+  // The form leaves a product's fuses out, so that they go when it is detached.
+  valuesOf: (charger) =>
+    flattened(
+      withMakerFuses(charger, (ownA, productA) =>
+        ownA === productA ? null : ownA,
+      ),
+    ),
+
   rowOf(values, plan) {
-    const [supply, own] = unnest<Supply, OwnValues>("supply", values);
+    const [supply, rest] = unnest<Supply, object>("supply", values);
+    const [panels, own] = unnest<ArrayValues, OwnValues>("array", rest);
+    const isSolar = own.type === "solar";
+    const array = isSolar ? wholeArrayOf(panels) : null;
+    const panelW = array ? array.unitW * panelsIn(array) : own.panelW;
     const charger = {
       ...own,
       // A length that the form does not show must not size a cable once the inverter is gone.
@@ -65,13 +107,15 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
       feed: feedOfCharger(plan, own),
       outputA: own.outputA ?? 0,
       hoursPerDay: own.hoursPerDay ?? 0,
-      panelW: own.type === "solar" ? own.panelW : null,
+      limited: own.type === "alternator" && own.limited,
+      panelW: isSolar ? panelW : null,
+      array,
       supply: own.type === "dcdc" ? supply : null,
     };
     const component = findComponent(charger.componentId);
     return component && !isStillCharger(component, charger)
       ? { ...charger, componentId: null }
-      : charger;
+      : withMakerFuses(charger, (ownA, productA) => ownA ?? productA);
   },
 
   rulesOf: (values, plan) => ({
@@ -81,6 +125,7 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
     ...(hasLead(plan, values) && cableRules(plan)),
     ...(values.type === "solar" && {
       panelW: { ...RULES.watts, optional: true },
+      ...arrayRules(plan),
     }),
     ...(values.type === "dcdc" && nest("supply", cableRules(plan))),
   }),
@@ -105,7 +150,9 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
     }
     return {
       ...chargerFieldsOf(component, system.voltage),
-      ...nest("supply", supplyFieldsOf(component)),
+      makerFuseA: null,
+      ...nest("supply", { ...supplyFieldsOf(component), makerFuseA: null }),
+      ...nest("array", arrayFieldsOf(component)),
     };
   },
 };

@@ -98,11 +98,13 @@ export function useDraft<Row, Values extends { id: string }>(
   const { isNew } = opened;
   const record = stored ?? opened.record;
   const offered = findComponent(start.componentId);
+  const startsOf = (values: Values): Partial<Values> =>
+    kind.startsOf?.(values, plan, isNew ? undefined : record) ?? {};
   const form = useForm(
     record,
     (values) => kind.rulesOf(values, plan),
     offered ? kind.fieldsOf(offered, record, plan, start.cable) : start.values,
-    (values) => kind.startsOf?.(values, plan, isNew ? undefined : record) ?? {},
+    startsOf,
   );
   const [pending, setPending] = useState<readonly PendingFix[]>([]);
   const [sheet, cover] = useState<ReactElement | null>(null);
@@ -155,6 +157,9 @@ export function useDraft<Row, Values extends { id: string }>(
       const fixed = edit(draft.plan);
       const row = kind.find(fixed, record.id) ?? draft.row;
       const [before, after] = [kind.valuesOf(draft.row), kind.valuesOf(row)];
+      // What a new kind or type would fill in stays as the fix has it.
+      const starts = startsOf(after);
+      form.set(differences({ ...before, ...starts }, after));
       form.set(differences(before, after));
       const takeBack = (): void => form.set(differences(after, before));
       if (!areEqual(kind.put(fixed, draft.row), draft.plan))
