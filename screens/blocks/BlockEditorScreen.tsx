@@ -108,7 +108,9 @@ function BlockEditor({
   const count = children.filter((child) => child.kind === "load").length;
   const circuit = editor.answer(({ feeders }) => feeders[id] ?? null);
   const cable = { draft: editor, fields: form, circuit, offered };
-  const reason = t(form.isValid() ? "blockEditor.noLoads" : "input.checkFields");
+  const reason = t(
+    form.isValid() ? "blockEditor.noLoads" : "input.checkFields",
+  );
 
   const loads = { systemId, id };
   const fitsOutput = isNew && isConverter && !form.isTyped("converter.outputA");
@@ -164,7 +166,9 @@ function BlockEditor({
       {stored && (
         <QuietLink
           label={t(`${texts}.delete`)}
-          onPress={() => editor.remove(stored.name, deletionText(words, plan, id))}
+          onPress={() =>
+            editor.remove(stored.name, deletionText(words, plan, id))
+          }
         />
       )}
     </EditorPage>

@@ -9,7 +9,18 @@ import { facts, feedName, useWords } from "i18n";
 import { EditorPage } from "screens/editing/EditorPage";
 import { useEditor } from "screens/editing/useEditor";
 import { WithPlan } from "screens/editing/WithPlan";
-import { advisedOutputA, feedOfLoad, lengthGainedM, nodeAt, suitsBlock, voltageAt, withBlock, withLoadsMoved, type Load, type Plan } from "sizing";
+import {
+  advisedOutputA,
+  feedOfLoad,
+  lengthGainedM,
+  nodeAt,
+  suitsBlock,
+  voltageAt,
+  withBlock,
+  withLoadsMoved,
+  type Load,
+  type Plan,
+} from "sizing";
 import { changePlan, evaluationOf } from "store";
 import type { Routes, ScreenProps } from "types";
 
@@ -31,7 +42,10 @@ function BlockLoads({
   const { id: systemId, lengthUnit, blocks } = plan.system;
   const block = blocks.find(({ id }) => id === blockId);
   const { circuits } = evaluationOf(plan);
-  const loads = plan.loads.filter(({ id, kind }) => circuits[id] && feedOfLoad(plan, { feed: blockId, kind }) === blockId);
+  const loads = plan.loads.filter(
+    ({ id, kind }) =>
+      circuits[id] && feedOfLoad(plan, { feed: blockId, kind }) === blockId,
+  );
   // Only what was ticked or unticked here is stored.
   const [moves, setMoves] = useState<Record<string, boolean>>({});
   const wasOn = ({ feed }: Load): boolean => feed === blockId;
@@ -55,7 +69,8 @@ function BlockLoads({
     const gainedM = lengthGainedM(plan, load.feed, to);
     const newV = voltageAt(plan, to);
     return facts(
-      !isOn(load) && t("blockLoads.goesTo", { feed: feedName(words, plan, to) }),
+      !isOn(load) &&
+        t("blockLoads.goesTo", { feed: feedName(words, plan, to) }),
       gainedM > 0 &&
         t("blockLoads.longer", { length: words.length(gainedM, lengthUnit) }),
       newV !== voltageAt(plan, load.feed) && words.volts(newV),
@@ -68,24 +83,21 @@ function BlockLoads({
   }
   const edited = edit(plan);
   const shown = evaluationOf(edited).circuits;
-  const outputA = edited.system.blocks.find(({ id }) => id === blockId)?.converter?.outputA;
+  const outputA = edited.system.blocks.find(({ id }) => id === blockId)
+    ?.converter?.outputA;
 
   return (
     <EditorPage
       title={
         block ? t("blockLoads.title", { name: block.name }) : t("common.gone")
       }
-      onSave={
-        block &&
-        (() =>
-          editor.submit(
-            changePlan(systemId, edit),
-          ))
-      }
+      onSave={block && (() => editor.submit(changePlan(systemId, edit)))}
     >
       <Hint>{t(loads.length > 0 ? "blockLoads.hint" : "blockLoads.none")}</Hint>
       {fitsOutput && outputA ? (
-        <Hint>{t("blockLoads.outputFollows", { current: words.amps(outputA) })}</Hint>
+        <Hint>
+          {t("blockLoads.outputFollows", { current: words.amps(outputA) })}
+        </Hint>
       ) : null}
       <Stack gap={4}>
         {loads.map((load) => (

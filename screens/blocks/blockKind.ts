@@ -78,7 +78,8 @@ export function blockKindIn({ t }: Words): RowKind<Block, BlockValues> {
 
     feedOf(plan, block) {
       const feed = feedOfBlock(plan, block);
-      const suitsInverter = feedOfLoad(plan, { feed, kind: "inverter" }) === feed;
+      const suitsInverter =
+        feedOfLoad(plan, { feed, kind: "inverter" }) === feed;
       return suitsInverter || !feedsInverter(plan, block.id) ? feed : "bus";
     },
 

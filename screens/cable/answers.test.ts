@@ -81,11 +81,7 @@ test.each([
   [{ amps: 10 }, 48, "Blade fuse or 15 A breaker · ≥ 58 V DC"],
   [{ amps: 40, feed: "battery" }, 12, "MRBF fuse or 50 A / 8 kA breaker"],
   [{ amps: 100, cables: 2 }, 12, "MIDI fuse"],
-  [
-    { amps: 5, feed: "battery" },
-    12,
-    "10×38 DC fuse or 10 A / 5 kA breaker",
-  ],
+  [{ amps: 5, feed: "battery" }, 12, "10×38 DC fuse or 10 A / 5 kA breaker"],
 ])("the fuse of %j on %d V reads “%s”", (load, voltage, text) => {
   expect(fuseChoiceText(words, circuitOf(load, { voltage }))).toBe(text);
 });

@@ -106,7 +106,10 @@ export function ArrayFields({
         <CableFields
           cable={cable}
           hint={t("array.lengthHint")}
-          labels={{ length: t("array.length"), dropLimit: t("array.dropLimit") }}
+          labels={{
+            length: t("array.length"),
+            dropLimit: t("array.dropLimit"),
+          }}
         />
         <FindingsToFix draft={draft} findings={circuit?.findings ?? null} />
         <Fold

@@ -49,7 +49,9 @@ function ChargerEditor({
   const offeredTo = (cable?: "supply"): Component | null =>
     !isOffered && params.cable === cable ? offered : null;
   const isSolar = type === "solar";
-  const hasArray = isBegun(unnest<ArrayValues, unknown>("array", form.values)[0]);
+  const hasArray = isBegun(
+    unnest<ArrayValues, unknown>("array", form.values)[0],
+  );
   const circuit = answer(({ chargerLeads }) => chargerLeads[id] ?? null);
   const lead = hasLead(plan, form.values)
     ? { draft: editor, fields: form, circuit, offered: offeredTo() }
@@ -70,7 +72,9 @@ function ChargerEditor({
         onDetach={() => set({ componentId: null })}
       />
       {isDetached && (
-        <Hint>{t("chargerEditor.detached", { name: componentName(picked) })}</Hint>
+        <Hint>
+          {t("chargerEditor.detached", { name: componentName(picked) })}
+        </Hint>
       )}
     </Stack>
   );

@@ -14,7 +14,14 @@ import {
 import type { NumberRule } from "utils/readNumber";
 
 /** They start empty, the counts too: a default would store a half-filled array as a smaller one. */
-const NEEDED = ["unitW", "vocV", "iscA", "series", "strings", "maxInputV"] as const;
+const NEEDED = [
+  "unitW",
+  "vocV",
+  "iscA",
+  "series",
+  "strings",
+  "maxInputV",
+] as const;
 type Needed = (typeof NEEDED)[number];
 
 export type ArrayValues = Omit<SolarArray, Needed> &
@@ -41,9 +48,15 @@ export const NO_ARRAY: ArrayValues = {
 /** The controller's limits do not count, since the library fills them in unasked. */
 export function isBegun(array: ArrayValues): boolean {
   const { unitW, vocV, iscA, seriesFuseA, series, strings } = array;
-  return [unitW, vocV, iscA, seriesFuseA, series, strings, array.lengthOneWayM].some(
-    (value) => value !== null,
-  );
+  return [
+    unitW,
+    vocV,
+    iscA,
+    seriesFuseA,
+    series,
+    strings,
+    array.lengthOneWayM,
+  ].some((value) => value !== null);
 }
 
 export function wholeArrayOf(array: ArrayValues): SolarArray | null {
@@ -71,23 +84,28 @@ function refusalOf(
 }
 
 export function arrayRules(plan: Plan): Rules<InForm> {
-  const needed = (key: Needed, rule: NumberRule): Rules<InForm>["array.unitW"] => ({
+  const needed = (
+    key: Needed,
+    rule: NumberRule,
+  ): Rules<InForm>["array.unitW"] => ({
     ...rule,
     optional: true,
     check: (values, words) =>
       refusalOf(key, unnest<ArrayValues, unknown>("array", values)[0], words),
   });
   const count = { range: RANGES.count, unit: "count" } as const;
-  return nest("array", {
-    ...cableRules(plan),
-    unitW: needed("unitW", RULES.watts),
-    vocV: needed("vocV", { range: RANGES.panelV, unit: "V" }),
-    iscA: needed("iscA", { range: RANGES.panelA, unit: "A" }),
-    series: needed("series", count),
-    strings: needed("strings", count),
-    maxInputV: needed("maxInputV", { range: RANGES.controllerV, unit: "V" }),
-    seriesFuseA: { ...RULES.amps, optional: true },
-    maxInputA: { ...RULES.amps, optional: true },
-    coldestC: { range: RANGES.arrayColdestC, unit: "°C" },
-  }) as Rules<InForm>;
+  return {
+    ...(nest("array", cableRules(plan)) as Rules<InForm>),
+    ...nest("array", {
+      unitW: needed("unitW", RULES.watts),
+      vocV: needed("vocV", { range: RANGES.panelV, unit: "V" }),
+      iscA: needed("iscA", { range: RANGES.panelA, unit: "A" }),
+      series: needed("series", count),
+      strings: needed("strings", count),
+      maxInputV: needed("maxInputV", { range: RANGES.controllerV, unit: "V" }),
+      seriesFuseA: { ...RULES.amps, optional: true },
+      maxInputA: { ...RULES.amps, optional: true },
+      coldestC: { range: RANGES.arrayColdestC, unit: "°C" },
+    } as const),
+  };
 }

@@ -29,7 +29,10 @@ import {
   type ArrayValues,
 } from "./arrayForm";
 
-type OwnValues = Omit<Charger, "supply" | "array" | "outputA" | "hoursPerDay"> & {
+type OwnValues = Omit<
+  Charger,
+  "supply" | "array" | "outputA" | "hoursPerDay"
+> & {
   hoursPerDay: number | null;
   outputA: number | null;
 };

@@ -158,9 +158,10 @@ export function useDraft<Row, Values extends { id: string }>(
       const row = kind.find(fixed, record.id) ?? draft.row;
       const [before, after] = [kind.valuesOf(draft.row), kind.valuesOf(row)];
       // What a new kind or type would fill in stays as the fix has it.
-      const starts = startsOf(after);
-      form.set(differences({ ...before, ...starts }, after));
-      form.set(differences(before, after));
+      form.set({
+        ...differences({ ...before, ...startsOf(after) }, after),
+        ...differences(before, after),
+      });
       const takeBack = (): void => form.set(differences(after, before));
       if (!areEqual(kind.put(fixed, draft.row), draft.plan))
         setPending([...pending, { label, edit, takeBack }]);
