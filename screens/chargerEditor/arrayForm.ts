@@ -95,7 +95,7 @@ export function arrayRules(plan: Plan): Rules<InForm> {
   });
   const count = { range: RANGES.count, unit: "count" } as const;
   return {
-    ...(nest("array", cableRules(plan)) as Rules<InForm>),
+    ...(nest("array", cableRules(plan)) as object),
     ...nest("array", {
       unitW: needed("unitW", RULES.watts),
       vocV: needed("vocV", { range: RANGES.panelV, unit: "V" }),
