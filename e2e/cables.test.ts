@@ -34,7 +34,7 @@ test("a cable with no length is never a finished answer, also with the wire you 
   await app.open(planOf({ loads: [{}] }));
   await app.tap("Main fuse");
   await expect(app.answer()).toContainText(/Wireat least.*Enter the length/);
-  await app.tap("Thicker wire");
+  await app.tap("Check the wire you have");
   await expect(app.answer()).toContainText(/Not checked.*Enter the length/);
 });
 
@@ -68,7 +68,7 @@ test("a new block goes on to its loads, and deleting it says where they go", asy
   await expect(app.answer()).toContainText(/Wire6 mm².*Fuse25 A/);
   await expect(app.button("Choose its loads")).toContainText("2 loads");
   await app.tap("Delete fuse block");
-  await expect(app.text("Its 2 loads move to the battery.")).toBeVisible();
+  await expect(app.text("Its 2 cables move to: Battery.")).toBeVisible();
   await app.confirm("Delete");
   await expect(app.button("Undo")).toBeVisible();
   expect(await app.stored("systems")).toMatchObject([{ blocks: [] }]);
@@ -86,6 +86,8 @@ test("a 30 A DC-DC charger gets 16 mm² and 60 A from the starter battery", asyn
   await app.tap("Add charger");
   await app.choose("DC-DC");
   await app.fill({ "Output current": 30 });
+  await expect(app.answer()).toContainText("Wireat least");
+  await app.fill({ "One-way length": 2, "Supply length": 5 });
   await expect(app.answer()).toContainText(/30 Ah.*Wire10 mm².*Fuse40 A/);
   await expect(app.page.getByRole("main")).toContainText(
     /starter batteryWire16 mm².*Fuse60 A/,

@@ -150,7 +150,6 @@ test("the 48 V camper, entered through the screens, shows every wire and fuse", 
     const isInverter = load.kind === "inverter";
     await app.tap("Add load");
     await app.fill({ Name: load.name });
-    await app.tap("More");
     if (isInverter) await app.choose("Inverter");
     if (load.kind === "appliance") await app.choose("Mains appliance");
     if (load.kind === "dc") await app.choose("12 V panel");

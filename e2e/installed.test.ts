@@ -147,7 +147,6 @@ test("the surveyed boat, entered through the screens, shows each fault with the 
     await app.tap("Add load");
     await app.fill({ Name: load.name, Power: load.powerW });
     if (load.circuitType === "critical") await app.choose("Critical");
-    if (load.feed === "battery" || load.peakW) await app.tap("More");
     if (load.feed === "battery") await app.choose("Battery");
     if (load.peakW)
       await app.fill({
@@ -160,7 +159,6 @@ test("the surveyed boat, entered through the screens, shows each fault with the 
   }
   await app.tap("Main fuse");
   await app.fill({ "One-way length": system.main.lengthOneWayM });
-  await app.tap("More");
   await app.choose("Open air");
   await enterParts(app, system.main);
   await app.save();

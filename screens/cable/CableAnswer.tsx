@@ -107,7 +107,7 @@ function Verdict({
   );
   const isOwn = hasOwnParts(fields.values);
   const given = givenWireText(words, circuit, draft.plan.system.lengthUnit);
-  const reason = verdictText(words, circuit);
+  const reason = verdictText(words, circuit, draft.plan);
   const verdict = (
     <>
       <FindingLine findings={circuit.findings} />

@@ -1,3 +1,4 @@
+import { startsUp } from "catalog/devices";
 import {
   DASH,
   decidedByText,
@@ -15,6 +16,7 @@ import {
   problemsIn,
   type CircuitResult,
   type LengthUnit,
+  type Plan,
   type SizedCircuit,
 } from "sizing";
 
@@ -120,16 +122,23 @@ export function givenWireText(
 }
 
 /** What decided the size. Beside a problem, only the length that it still waits for. */
-export function verdictText(words: Words, circuit: CircuitResult): string {
+export function verdictText(
+  words: Words,
+  circuit: CircuitResult,
+  { loads }: Plan,
+): string {
   if (!circuit.chosenSize) return "";
   const { t } = words;
   const { status, isLeast, dropV, run } = circuit;
   if (dropV === null) return t("circuit.needsLength");
+  const load = loads.find(({ id }) => id === run.subject.id);
   return facts(
     (status === "ok" || isLeast) && decidedByText(words, circuit),
     status === "ok" &&
       run.basis.kind === "startUp" &&
-      t("circuit.forStartUp", { power: words.amount(run.basis.powerW, "W") }),
+      t(load && startsUp(load) ? "circuit.forStartUp" : "circuit.forHighest", {
+        power: words.amount(run.basis.powerW, "W"),
+      }),
   );
 }
 

@@ -70,9 +70,13 @@ test.each([
   },
 );
 
-test("a 1.5 A pump with a 90 W start says that the start-up decides", () => {
-  expect(verdictText(words, circuitOf({ amps: 1.5, peakW: 90 }))).toBe(
-    "Voltage drop decided the size · sized for its start-up power of 90 W",
+test.each([
+  [{}, "sized for its start-up power of 90 W"],
+  [{ deviceId: "usb-sockets" }, "sized for its highest draw of 90 W"],
+])("1.5 A with a 90 W peak and %j reads “%s”", (load, text) => {
+  const plan = planOf({ loads: [{ amps: 1.5, peakW: 90, ...load }] });
+  expect(verdictText(words, evaluate(plan).circuits["s-l0"], plan)).toBe(
+    `Voltage drop decided the size · ${text}`,
   );
 });
 

@@ -44,10 +44,7 @@ export function ArrayFields({
     label: string,
     placeholder?: string,
   ): ReactElement {
-    const state = fields.number(key);
-    // Until Save is tried, an empty field is only one that the user has not reached.
-    const error = state.text || state.refusals > 0 ? state.error : null;
-    return <NumberField {...state} {...{ label, placeholder, error }} />;
+    return <NumberField {...{ label, placeholder }} {...fields.number(key)} />;
   }
 
   const optional = t("editing.optional");

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { Fields } from "components/form/useForm";
-import { lengthGainedM, lengthOnFeed, type Plan } from "sizing";
+import { lengthOnFeed, type Plan } from "sizing";
 
 export interface Place {
   feed: string;
@@ -10,8 +10,8 @@ export interface Place {
 export interface DraftFeed {
   /** Where the row hangs. A feed that does not suit it counts as the bus. */
   value: string;
-  /** What its length has grown by since it was given. */
-  gainedM: number;
+  /** Set while its length is more than was given. */
+  grown?: { fromM: number; toM: number };
   choose(feed: string): void;
 }
 
@@ -41,12 +41,10 @@ export function useFeed(
       set({ lengthOneWayM: moved.lengthOneWayM });
   }
 
+  const [fromM, toM] = [given.lengthOneWayM, now.lengthOneWayM];
   return {
     value: feed,
-    gainedM:
-      now.lengthOneWayM === given.lengthOneWayM
-        ? 0
-        : lengthGainedM(plan, given.feed, feed),
+    grown: fromM && toM && toM > fromM ? { fromM, toM } : undefined,
     choose(chosen) {
       setMoves(true);
       set({ feed: chosen });

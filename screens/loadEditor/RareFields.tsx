@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { FieldPair, NumberField } from "components/form/NumberField";
 import { useWords } from "i18n";
 import { FeedChoice } from "screens/cable/FeedChoice";
-import { feedOfLoad, feedsFor, hasCircuit, LOAD_DEFAULTS } from "sizing";
+import { hasCircuit, LOAD_DEFAULTS } from "sizing";
 import { PeakFields } from "./DrawFields";
 import { CircuitTypeChoice, KindChoice } from "./loadFields";
 import type { LoadDraft } from "./loadKind";
@@ -36,7 +36,7 @@ function RareFields({
   onlyWired,
 }: RareFieldsProps): ReactElement {
   const { t } = useWords();
-  const { form, plan } = draft;
+  const { form } = draft;
   const { values } = form;
   const isWired = hasCircuit(values);
   const isInverter = values.kind === "inverter";
@@ -46,14 +46,7 @@ function RareFields({
   return (
     <>
       {has("kind") && <KindChoice draft={draft} onlyWired={onlyWired} />}
-      {has("feed") && isWired && (
-        <FeedChoice
-          plan={plan}
-          feeds={feedsFor(plan, values, feedOfLoad)}
-          value={feedOfLoad(plan, values)}
-          onChange={(feed) => form.set({ feed })}
-        />
-      )}
+      {has("feed") && isWired && <FeedChoice draft={draft} />}
       {has("peak") && !isInverter && <PeakFields draft={draft} />}
       {(hasDuty || hasFuse) && (
         <FieldPair>

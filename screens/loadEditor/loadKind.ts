@@ -6,6 +6,7 @@ import { RULES } from "screens/editing/rules";
 import type { Draft } from "screens/editing/useDraft";
 import {
   currentOf,
+  feedOfLoad,
   hasCircuit,
   RANGES,
   roundDown,
@@ -48,6 +49,7 @@ function peakProblem(
 export const LOAD: RowKind<Load, LoadValues> = {
   ...placeIn("loads"),
   fieldsOf: cableFieldsOf,
+  feedOf: feedOfLoad,
 
   valuesOf: ({ powerW, peakW, currentA: _currentA, ...load }) => ({
     ...load,

@@ -15,23 +15,17 @@ export const LOAD_STARTS: Record<LoadKind, Partial<Load>> = {
   appliance: {},
 };
 
-const LEAD = { lengthOneWayM: 2, hoursPerDay: CHARGER_DEFAULTS.hoursPerDay };
+const DAILY = { hoursPerDay: CHARGER_DEFAULTS.hoursPerDay };
 
 export const CHARGER_STARTS: Record<ChargerType, Partial<Charger>> = {
-  shore: LEAD,
-  solar: LEAD,
-  generator: LEAD,
+  shore: DAILY,
+  solar: DAILY,
+  generator: DAILY,
   // Opening the battery switch under a running alternator can destroy it.
-  alternator: { ...LEAD, routing: "open", engineSpace: true, feed: "battery" },
+  alternator: { ...DAILY, routing: "open", engineSpace: true, feed: "battery" },
   dcdc: {
-    ...LEAD,
     hoursPerDay: 1,
-    supply: {
-      ...CABLE_DEFAULTS,
-      voltage: 12,
-      lengthOneWayM: 5,
-      dropLimitPct: 5,
-    },
+    supply: { ...CABLE_DEFAULTS, voltage: 12, dropLimitPct: 5 },
   },
 };
 
