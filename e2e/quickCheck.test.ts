@@ -86,3 +86,52 @@ test("it joins a chosen system, on that system's fuse block", async ({
     { name: "Load 1", powerW: 60, lengthOneWayM: 3.048, feed: "s-k0" },
   ]);
 });
+
+test("a critical wire has its final size, with no main cable to wait for", async ({
+  app,
+}) => {
+  await check(app, { Current: 4, "One-way length": 10 });
+  await app.choose("Critical");
+  await expect(app.answer()).toContainText("Wire4 mm²");
+});
+
+test("8 A at 12 V stays 8 A in a 24 V system, which says what differs", async ({
+  app,
+}) => {
+  await app.seed([
+    planOf({ system: { voltage: 24, defaultDropPct: 5, wireStandard: "awg" } }),
+  ]);
+  await check(app, EIGHT_AMPS);
+  await app.tap("Add to a system");
+  await app.confirm("Van · 24 V");
+  await expect(
+    app.text(/24\sV instead of 12\sV.*5% instead of 3%.*AWG instead of Metric/),
+  ).toBeVisible();
+  await expect(app.field("Current at 12")).toHaveValue("8");
+  await expect(app.answer()).toContainText("Made for another voltage");
+  await app.tap("It runs on 24 V, at 4 A");
+  await expect(app.field("Current")).toHaveValue("4");
+  await app.save();
+  expect(await app.stored("loads")).toMatchObject([
+    { powerW: 96, madeForV: 24 },
+  ]);
+});
+
+test("discarding it on the way to a new system leaves none", async ({
+  app,
+}) => {
+  await check(app, EIGHT_AMPS);
+  await app.tap("Add to a system");
+  await expect(app.field("Name")).toBeVisible();
+  await app.tap("Close");
+  await app.confirm("Discard");
+  await expect(app.text("No systems yet")).toBeVisible();
+  expect(await app.stored("systems")).toEqual([]);
+});
+
+test("an inverter's rating does not follow the voltage", async ({ app }) => {
+  await check(app, { Current: 100, "One-way length": 1 });
+  await app.choose("Inverter");
+  await app.choose("24 V");
+  await expect(app.field("AC rating")).toHaveValue("1200");
+});

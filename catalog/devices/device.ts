@@ -61,7 +61,9 @@ export function voltageOfDevice(
 export function peakOfDevice(device: Device, powerW: number): number | null {
   const { peakW, peakIs } = device;
   if (!peakW) return null;
-  if (peakIs) return peakW > powerW ? peakW : null;
+  if (peakIs === "leastStart" && powerW < device.powerW) return peakW;
+  if (peakIs === "ignition" || peakIs === "highestDraw")
+    return peakW > powerW ? peakW : null;
   const scaledW = Number(((peakW * powerW) / device.powerW).toPrecision(3));
   return Math.min(scaledW, RANGES.powerW.max);
 }

@@ -18,8 +18,11 @@ export interface DeviceFigures
         | "leastWire"
       >
     > {
-  /** Without it `peakW` is a motor's start, which grows with the motor. */
-  peakIs?: "ignition" | "highestDraw";
+  /**
+   * Without it `peakW` is a motor's start, which follows the running power. A fridge's label often gives
+   * its average, so its start only grows. A glow plug and a highest draw stay as they are.
+   */
+  peakIs?: "leastStart" | "ignition" | "highestDraw";
   makerFuseA?: ByVoltage;
   dropLimitPct?: ByVoltage;
   /** Without it, the device is found in every kind of system. */
@@ -33,6 +36,7 @@ export const FIGURES = {
   fridge: {
     powerW: 45,
     peakW: 125,
+    peakIs: "leastStart",
     hoursPerDay: 24,
     dutyPct: 35,
     makerFuseA: { "12": 15, "24": 7.5 },
@@ -44,6 +48,7 @@ export const FIGURES = {
   freezer: {
     powerW: 45,
     peakW: 125,
+    peakIs: "leastStart",
     hoursPerDay: 24,
     dutyPct: 55,
     makerFuseA: { "12": 15, "24": 7.5 },

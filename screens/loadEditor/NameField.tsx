@@ -22,6 +22,15 @@ import type { LoadDraft } from "./loadKind";
 import { drawsDirectly } from "./loadValues";
 
 const MOST_OFFERS = 3;
+/** What a device fills in, also where the user has emptied the field or left no number in it. */
+const FIGURES = [
+  ["amount", "amountUnit"],
+  ["peak", "peakUnit"],
+  ["hoursPerDay"],
+  ["dutyPct"],
+  ["makerFuseA"],
+  ["dropLimitPct"],
+] as const;
 
 function ListLink({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useWords();
@@ -69,11 +78,12 @@ export function NameField({
       typed.text.trim() !== "" && !isSearchFor(typed.text, device, language);
     // An inverter is chosen by its rating, and a DC current says nothing of a mains appliance.
     const replacesAmount =
-      !form.isValid("amount") ||
       device.kind === "inverter" ||
       (!drawsDirectly(device) && values.amountUnit === "A");
     if (replacesAmount) form.forget("amount", "amountUnit");
     if (values.deviceId) form.forget("madeForV");
+    for (const [key, ...unit] of FIGURES)
+      if (values[key] === null || !form.isValid(key)) form.forget(key, ...unit);
     form.set({
       deviceId: device.id,
       kind: device.kind,

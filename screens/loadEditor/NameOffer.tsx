@@ -34,7 +34,7 @@ export function NameOffer({
     return <Notice severity="note" text={t("devices.typical")} />;
   const offer =
     powerW !== null &&
-    !form.isTyped("peak") &&
+    form.isValid("peak") &&
     startUpOfferFor({ ...values, powerW, peakW }, voltageOf(values, plan));
   if (!offer) return null;
   const { peakW: peak, makerFuseA, dropLimitPct } = offer.changes;

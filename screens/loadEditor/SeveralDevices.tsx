@@ -76,13 +76,13 @@ function DeviceLength({
   const words = useWords();
   const { fontScale } = useWindowDimensions();
   return (
-    <Wrap>
+    <Wrap style={styles.row}>
       <Stack
         gap={2}
         style={[styles.texts, { flexBasis: LEAST_NAME_WIDTH * fontScale }]}
       >
         <ThemedText look="strong">{name}</ThemedText>
-        {circuit ? (
+        {circuit?.chosenSize ? (
           <ThemedText
             look="label"
             tone={circuit.status === "ok" ? "accent" : "ink"}
@@ -218,6 +218,7 @@ export function SeveralDevices({
 }
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
+  row: { alignItems: "flex-start" },
+  texts: { flexGrow: 1, flexShrink: 1, paddingTop: 4 },
   field: { maxWidth: "100%" },
 });

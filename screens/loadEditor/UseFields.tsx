@@ -1,10 +1,14 @@
 import type { ReactElement } from "react";
-import { Hint, Stack } from "components/layout";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Hint, Stack, Wrap } from "components/layout";
 import { energyText, raisedHoursText, useWords } from "i18n";
 import { HoursFields } from "screens/editing/HoursFields";
 import { hasCircuit } from "sizing";
 import { CircuitTypeChoice } from "./loadFields";
 import type { LoadDraft } from "./loadKind";
+
+/** Narrower, the two circuit types would wrap. */
+const LEAST_CHOICE_WIDTH = 165;
 
 /** How long a load is on, how much it matters, and what it uses on each kind of day. */
 export function UseFields({
@@ -15,19 +19,36 @@ export function UseFields({
   const words = useWords();
   const { t } = words;
   const { id } = form.values;
+  const { dayNames } = plan.system;
+  const { fontScale } = useWindowDimensions();
+  const half = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: LEAST_CHOICE_WIDTH * fontScale,
+  };
   const uses = answer(({ days }) =>
     days.map(({ energy }) => energy.uses.find((use) => use.id === id)),
   );
   const raised = raisedHoursText(words, uses?.[0]);
-  const daily = (plan.system.dayNames ?? [t("loads.dailyUse")]).map(
-    (day, index) =>
-      t("days.named", { day, text: energyText(words, uses?.[index]) }),
+  const daily = (dayNames ?? [t("loads.dailyUse")]).map((day, index) =>
+    t("days.named", { day, text: energyText(words, uses?.[index]) }),
   );
   return (
     <Stack gap={6}>
-      <HoursFields plan={plan} fields={form} label={t("loadEditor.hours")}>
-        {hasCircuit(form.values) && <CircuitTypeChoice form={form} />}
-      </HoursFields>
+      <Wrap>
+        <View style={[half, dayNames && styles.whole]}>
+          <HoursFields
+            plan={plan}
+            fields={form}
+            label={t("loadEditor.hours")}
+          />
+        </View>
+        {hasCircuit(form.values) && (
+          <View style={half}>
+            <CircuitTypeChoice form={form} />
+          </View>
+        )}
+      </Wrap>
       {daily.map((text, index) => (
         <Hint key={index}>{text}</Hint>
       ))}
@@ -35,3 +56,5 @@ export function UseFields({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ whole: { flexBasis: "100%" } });
