@@ -18,6 +18,10 @@ export function attributesOf(shape: Shape): Record<string, string | number> {
         fill: "none",
         stroke: shape.color,
         strokeWidth: shape.weight,
+        ...(shape.dashes && { strokeDasharray: shape.dashes }),
+        ...((shape.x || shape.y) && {
+          transform: `translate(${shape.x} ${shape.y})`,
+        }),
       };
     case "rect": {
       const { x, y, width, height, fill } = shape;

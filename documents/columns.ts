@@ -1,5 +1,9 @@
 import { sum } from "sizing";
-import type { Next, Strip } from "./shapes";
+import { moved, strip, type Next, type Shape, type Strip } from "./shapes";
+
+const GUTTER = 28;
+/** Half of a page, since nothing can split what stands side by side. */
+const MOST_BESIDE = 520;
 
 /** Strips that must stay on one page, in order. */
 function chunksOf(strips: readonly Strip[], mostHeight: number): Strip[][] {
@@ -41,4 +45,26 @@ export function splitIntoColumns(
     column.push(...chunk);
   });
   return columns;
+}
+
+function shapesAt(strips: readonly Strip[], x: number): Shape[] {
+  return strips.flatMap(({ shapes }, index) =>
+    moved(shapes, x, heightOf(strips.slice(0, index))),
+  );
+}
+
+type Draw = (width: number) => Strip[];
+
+/** Two things at half the width, or one after the other where they are too long for that. */
+export function sideBySide(
+  drawLeft: Draw,
+  drawRight: Draw,
+  width: number,
+): Strip[] {
+  const half = Math.floor((width - GUTTER) / 2);
+  const [left, right] = [drawLeft(half), drawRight(half)];
+  const height = Math.max(heightOf(left), heightOf(right));
+  return height > MOST_BESIDE
+    ? [...drawLeft(width), ...drawRight(width)]
+    : [strip(height, [...shapesAt(left, 0), ...shapesAt(right, width - half)])];
 }

@@ -1,24 +1,26 @@
 import {
   assumptionTexts,
   batteryFuseTexts,
+  chargerName,
   facts,
-  findingHeadline,
-  findingText,
-  subjectName,
   systemText,
 } from "i18n";
-import { problemsIn, type Finding } from "sizing";
+import type { Finding } from "sizing";
 import { diagramOf } from "./diagram/diagram";
 import { drawDiagram } from "./diagram/drawDiagram";
+import { drawFindings } from "./findings";
+import { drawCableList } from "./parts/cableList";
 import { drawPartsList } from "./parts/drawPartsList";
-import { partsListOf } from "./parts/partsList";
-import type { Source } from "./source";
-import type { Strip } from "./shapes";
-import { textStrip, type Paragraph } from "./typeset";
+import { drawPlanning } from "./report/planning";
+import { keptWithNext, type Strip } from "./shapes";
+import { materialsFor, type Source } from "./source";
+import { textStrip, withFootnote, type Paragraph } from "./typeset";
+
+/** The report is the one file for a client: the planning, then both of the others. */
+type Kind = "diagram" | "parts" | "report";
 
 export interface DocumentRequest extends Source {
-  /** The report is the one file for a client: the planning, then both of the others. */
-  kind: "diagram" | "parts" | "report";
+  kind: Kind;
   date: Date;
   /** The device's, which sets the paper and the order of a date. */
   region: string | null;
@@ -28,101 +30,132 @@ export function titleOf({ kind, plan, words }: DocumentRequest): string {
   return facts(plan.system.name, words.t(`documents.${kind}`));
 }
 
+const isAboutAll = ({ subject }: Finding): boolean => subject.kind === "system";
+
 function heading(
-  { kind, plan: { system }, words, date, region }: DocumentRequest,
+  request: DocumentRequest,
+  section: Kind,
   width: number,
-): Strip {
+): Strip[] {
+  const { kind, plan, evaluation, words, date, region } = request;
+  const { system } = plan;
+  const title = words.t(`documents.${section}`);
+  if (section !== kind) return [textStrip([["title", title]], width, 2, 6)];
   const day = date.toLocaleDateString(
     region ? `${words.language}-${region}` : words.language,
-    {
-      year: "numeric",
-      month: "long",
-      day: "numeric",
-    },
+    { year: "numeric", month: "long", day: "numeric" },
   );
-  return textStrip(
-    [
-      ["title", system.name],
+  return [
+    textStrip(
       [
-        "plain",
-        facts(words.t(`documents.${kind}`), systemText(words, system), day),
+        ["title", system.name],
+        ["plain", facts(title, systemText(words, system), day)],
       ],
-    ],
-    width,
-    2,
-    12,
-  );
+      width,
+      2,
+      6,
+    ),
+    ...drawFindings(request, evaluation.findings.filter(isAboutAll), width),
+    // A strip for each line, so that a note of many lines can go on to the next page.
+    ...system.note
+      .split(/[\r\n]/)
+      .filter((line) => line.trim())
+      .map((line) => textStrip([["plain", line]], width, 0)),
+  ];
 }
 
-function assumptions(
-  { kind, plan: { system }, words }: DocumentRequest,
-  width: number,
-): Strip {
+function assumptions({ plan, words }: Source): Paragraph[] {
+  const { system } = plan;
   const { t } = words;
   const texts = [
-    t(kind === "diagram" ? "documents.diagramKey" : "documents.partsKey"),
-    kind === "parts" ? t("documents.breakerKey") : "",
-    t("documents.notIncluded"),
+    t("documents.leftOut"),
+    ...plan.chargers
+      .filter(({ type, array }) => type === "solar" && !array)
+      .map(({ id }) =>
+        t("documents.panelsLeftOut", { name: chargerName(words, plan, id) }),
+      ),
     ...assumptionTexts(words, system.wireStandard, system.insulation),
-    t(
-      kind === "diagram"
-        ? "documents.diagramRouting"
-        : "documents.partsRouting",
-    ),
     ...batteryFuseTexts(words, system, true),
   ];
-  return textStrip(
-    [
-      ["strong", t("working.assumptions")],
-      ...texts.map((text): Paragraph => ["detail", text]),
-    ],
-    width,
-    18,
-  );
-}
-
-function problemText({ plan, words }: Source, found: Finding): Paragraph[] {
-  const about =
-    found.subject.kind !== "system" && subjectName(words, plan, found.subject);
   return [
-    ["alert", facts(findingHeadline(words, found), about)],
-    ["detail", findingText(words, found)],
+    ["strong", t("working.assumptions")],
+    ...texts.map((text): Paragraph => ["detail", text]),
   ];
 }
 
-/** Without the disclaimer, which a printed page has in its foot. */
-export function composeBody(request: DocumentRequest, width: number): Strip[] {
+function drawSection(
+  request: DocumentRequest,
+  section: Kind,
+  width: number,
+): Strip[] {
   const { kind, plan, evaluation, words } = request;
-  const problems = problemsIn(evaluation.findings);
-  const isAboutAll = ({ subject }: Finding): boolean =>
-    subject.kind === "system";
-  // The diagram marks each problem where it is. Nobody should buy from a list without knowing them either.
-  const body =
-    kind === "diagram"
-      ? drawDiagram(words, diagramOf(request), width)
-      : [
-          ...drawPartsList(words, partsListOf(request), width),
-          ...problems
-            .filter((found) => !isAboutAll(found))
-            .map((found) => textStrip(problemText(request, found), width, 10)),
-        ];
-  return [
-    heading(request, width),
-    ...problems
-      .filter(isAboutAll)
-      .map((found) => textStrip(problemText(request, found), width, 0, 12)),
-    ...body,
-    ...(plan.loads.length === 0
-      ? [textStrip([["plain", words.t("documents.noLoads")]], width, 10)]
-      : []),
-    { ...assumptions(request, width), keepWithNext: true },
-  ];
+  const { t } = words;
+  // The report has them all on its first page.
+  const listed = (findings: readonly Finding[]): Strip[] =>
+    section === kind
+      ? drawFindings(
+          request,
+          findings.filter((found) => !isAboutAll(found)),
+          width,
+        )
+      : [];
+  const noLoads =
+    plan.loads.length === 0
+      ? [textStrip([["plain", t("documents.noLoads")]], width, 10)]
+      : [];
+  switch (section) {
+    case "report":
+      return drawPlanning(request, listed(evaluation.findings), width);
+    case "diagram":
+      return withFootnote(
+        [
+          ...drawDiagram(words, diagramOf(request), width),
+          ...noLoads,
+          // It marks each problem where it is.
+          ...listed(
+            evaluation.findings.filter(({ severity }) => severity === "note"),
+          ),
+        ],
+        [
+          [
+            "detail",
+            `${t("documents.diagramKey")} ${t("documents.diagramRouting")}`,
+          ],
+        ],
+        width,
+      );
+    case "parts":
+      return [
+        ...drawPartsList(request, width),
+        ...noLoads,
+        ...listed(materialsFor(request).findings),
+        ...drawCableList(request, width),
+      ];
+  }
+}
+
+/** Each starts a page. Without the disclaimer, which a printed page has in its foot. */
+export function composeSections(
+  request: DocumentRequest,
+  width: number,
+): Strip[][] {
+  const sections: Kind[] =
+    request.kind === "report" ? ["report", "diagram", "parts"] : [request.kind];
+  return sections.map((section, index) => {
+    const strips = [
+      ...heading(request, section, width),
+      ...drawSection(request, section, width),
+    ];
+    return index === sections.length - 1
+      ? withFootnote(strips, assumptions(request), width)
+      : strips;
+  });
 }
 
 /** Lays a document out for one width. */
 export function compose(request: DocumentRequest, width: number): Strip[] {
   return [
-    ...composeBody(request, width),
+    ...keptWithNext(composeSections(request, width).flat()),
     textStrip([["strong", request.words.t("app.disclaimer")]], width, 4),
   ];
 }

@@ -1,6 +1,11 @@
 import { facts } from "i18n";
 import { heightOf, splitIntoColumns } from "./columns";
-import { compose, composeBody, titleOf, type DocumentRequest } from "./compose";
+import {
+  compose,
+  composeSections,
+  titleOf,
+  type DocumentRequest,
+} from "./compose";
 import type { Strip } from "./shapes";
 import { textStrip } from "./typeset";
 
@@ -83,10 +88,8 @@ export function printPages(
       12,
     );
   const bodyHeight = paper.height - 2 * MARGIN - footer(99, 99).height;
-  const columns = splitIntoColumns(
-    composeBody(request, width),
-    bodyHeight,
-    "page",
+  const columns = composeSections(request, width).flatMap((strips) =>
+    splitIntoColumns(strips, bodyHeight, "page"),
   );
   return columns.map((column, index) => ({
     width: paper.width,

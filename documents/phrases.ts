@@ -1,15 +1,57 @@
-import { cablesText, facts, insulationText, type Words } from "i18n";
-import type { Links, Rating, WireSize } from "sizing";
+import {
+  cablesText,
+  facts,
+  insulationText,
+  subjectName,
+  type Words,
+} from "i18n";
+import type {
+  SizedCircuit,
+  Converter,
+  Fitting,
+  Links,
+  NetworkNode,
+  Rating,
+  SolarArray,
+  WireSize,
+} from "sizing";
+import type { Source } from "./source";
 
-// What the diagram and the parts list say in the same words.
+// What the diagram and the lists say in the same words.
 
 export function temperatureText(words: Words, size: WireSize): string {
   return insulationText(words, size.standard, size.insulation);
 }
 
+/** Empty for the system's usual wire. */
+export function wireKindText(
+  { words, plan }: Source,
+  { run, chosenSize }: SizedCircuit,
+): string {
+  if (run.subject.kind === "array") return words.t("documents.solarCable");
+  return chosenSize.insulation === plan.system.insulation
+    ? ""
+    : temperatureText(words, chosenSize);
+}
+
 /** "≥ 150 A". */
 export function leastCurrentText(words: Words, { ratingA }: Rating): string {
   return `≥ ${words.amps(ratingA)}`;
+}
+
+export function leastVoltageText(
+  { t, volts }: Words,
+  { minVoltageV }: Rating,
+): string {
+  return t("circuit.fuseVoltage", { voltage: volts(minVoltageV) });
+}
+
+/** "≥ 150 A · ≥ 32 V DC". */
+export function ratingSpec(words: Words, rating: Rating): string {
+  return facts(
+    leastCurrentText(words, rating),
+    leastVoltageText(words, rating),
+  );
 }
 
 /** A short cable at the bank, which is sized for open air: "2 × 70 mm² · 70 °C · Open air". */
@@ -21,5 +63,62 @@ export function linkText(
     cablesText(words, link),
     temperatureText(words, link.chosenSize),
     words.t("cable.option.open"),
+  );
+}
+
+/** "3. Fridge", with the number of the cable's label. */
+export function numbered({ number }: NetworkNode, text: string): string {
+  return number === null ? text : `${number}.\u00a0${text}`;
+}
+
+export function nameOf(
+  { words, plan }: Source,
+  { subject }: NetworkNode,
+): string {
+  return subjectName(words, plan, subject) ?? "";
+}
+
+/** A block's and a charger's name alone would not say that their cable is meant. */
+export function cableName(source: Source, node: NetworkNode): string {
+  const { t } = source.words;
+  const name = nameOf(source, node);
+  if (node.kind === "block")
+    return numbered(node, t("documents.feederOf", { name }));
+  return numbered(
+    node,
+    node.kind === "charger" ? t("documents.leadOf", { name }) : name,
+  );
+}
+
+export function waysText({ t }: Words, { places }: Fitting): string {
+  return places > 0 ? t("documents.ways", { count: places }) : "";
+}
+
+/** "48 V to 12 V · 30 A". */
+export function conversionSpec(
+  words: Words,
+  { voltage }: NetworkNode,
+  { outputV, outputA }: Converter,
+): string {
+  return facts(
+    words.t("documents.conversion", {
+      input: words.volts(voltage),
+      output: words.volts(outputV),
+    }),
+    words.amps(outputA),
+  );
+}
+
+/** "175 W · Voc 23.9 V · Isc 9.5 A · 2 in series · 3 strings in parallel". */
+export function panelSpec(
+  { t, amount }: Words,
+  { unitW, vocV, iscA, series, strings }: SolarArray,
+): string {
+  return facts(
+    amount(unitW, "W"),
+    `Voc ${amount(vocV, "V", 2)}`,
+    `Isc ${amount(iscA, "A", 2)}`,
+    series > 1 && t("documents.inSeries", { series }),
+    strings > 1 && t("documents.inParallel", { strings }),
   );
 }

@@ -16,6 +16,10 @@ export interface TextShape {
 export interface PathShape {
   kind: "path";
   d: string;
+  /** Where its origin lies. */
+  x: number;
+  y: number;
+  dashes?: string;
   color: string;
   weight: number;
 }
@@ -51,7 +55,7 @@ export interface Strip {
 }
 
 export function path(d: string, color: string, weight = 1): PathShape {
-  return { kind: "path", d, color, weight };
+  return { kind: "path", d, x: 0, y: 0, color, weight };
 }
 
 export function rect(
@@ -66,6 +70,17 @@ export function rect(
 
 export function strip(height: number, shapes: Shape[]): Strip {
   return { height: Math.ceil(height), shapes };
+}
+
+export function moved(shapes: readonly Shape[], x: number, y: number): Shape[] {
+  return shapes.map((shape) => ({ ...shape, x: shape.x + x, y: shape.y + y }));
+}
+
+/** So that what follows these strips never starts a page. */
+export function keptWithNext(strips: readonly Strip[]): Strip[] {
+  return strips.map((each, index) =>
+    index === strips.length - 1 ? { ...each, keepWithNext: true } : each,
+  );
 }
 
 /** Its words in reading order, for screen readers. */

@@ -1,11 +1,14 @@
+import { getOrCompute } from "sizing";
 import { PAPER } from "utils/theme";
 
 export const STYLES = {
   title: { size: 20, bold: true, color: PAPER.ink },
+  heading: { size: 14, bold: true, color: PAPER.ink },
   strong: { size: 12, bold: true, color: PAPER.ink },
   plain: { size: 12, bold: false, color: PAPER.ink },
   detail: { size: 11, bold: false, color: PAPER.muted },
   label: { size: 10, bold: true, color: PAPER.muted },
+  note: { size: 11, bold: true, color: PAPER.ink },
   alert: { size: 11, bold: true, color: PAPER.alert },
 } as const;
 
@@ -29,12 +32,11 @@ const WIDEST = 1.3;
 const known = new Map<string, number>();
 
 function emsOf(character: string): number {
-  let ems = known.get(character);
-  if (ems === undefined) {
-    ems = WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? WIDEST;
-    known.set(character, ems);
-  }
-  return ems;
+  return getOrCompute(
+    known,
+    character,
+    () => WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? WIDEST,
+  );
 }
 
 export function widthOf(text: string, style: Style): number {

@@ -1,6 +1,6 @@
 import { keepTogether } from "utils/keepTogether";
 import { leftToRight } from "./direction";
-import { strip, type Strip, type TextShape } from "./shapes";
+import { keptWithNext, strip, type Strip, type TextShape } from "./shapes";
 import { STYLES, widthOf, type Style } from "./textStyles";
 
 export type Paragraph = [style: Style, text: string];
@@ -135,4 +135,13 @@ export function textStrip(
 ): Strip {
   const { shapes, bottom } = typeset(paragraphs, 0, above, width);
   return strip(bottom + below, shapes);
+}
+
+/** Adds paragraphs that never stand alone on a page. */
+export function withFootnote(
+  strips: readonly Strip[],
+  paragraphs: readonly Paragraph[],
+  width: number,
+): Strip[] {
+  return [...keptWithNext(strips), textStrip(paragraphs, width, 8)];
 }

@@ -1,5 +1,10 @@
 export { roundDown, roundUp, same, sum } from "./arithmetic";
-export { chargedAhOf, labelOf, type ChargerLabel } from "./charging/chargers";
+export {
+  chargedAhOf,
+  labelOf,
+  panelWOf,
+  type ChargerLabel,
+} from "./charging/chargers";
 export { STEPS_PER_DAY } from "./charging/cycle";
 export {
   forecastCharge,
@@ -106,15 +111,13 @@ export {
   type Fix,
 } from "./fixes/fixes";
 export type { FixStep } from "./fixes/steps";
-export {
-  distributionOf,
-  type BusBar,
-  type Distribution,
-  type Rating,
-} from "./materials/distribution";
-export { type FuseTotal } from "./materials/fuses";
+export { type Fitting, type Rating } from "./materials/distribution";
+export { type FusePurpose, type FuseTotal } from "./materials/fuses";
 export { familyOfBody, type HolderTotal } from "./materials/holders";
 export { materialsOf, type Materials } from "./materials/materials";
+export { type ListedCable } from "./materials/refit";
+export { type StockedFitting, type StockedLink } from "./materials/stock";
+export { type WireTotal } from "./materials/wire";
 export { withEdits, type CableSubject } from "./model/cables";
 export {
   feedOfBlock,

@@ -6,9 +6,9 @@ import {
   fuseSpecText,
   recommendedText,
 } from "i18n";
-import { type Battery, type Distribution } from "sizing";
+import type { Battery } from "sizing";
 import { leastCurrentText, linkText } from "../phrases";
-import type { Source } from "../source";
+import { materialsFor, type Source } from "../source";
 import type { Paragraph } from "../typeset";
 import { alertsAbout, alertsOf } from "./labels";
 
@@ -29,11 +29,16 @@ function rowText(source: Source, battery: Battery): Paragraph[] {
   ];
 }
 
-function wholeBankText(
-  { words, evaluation: { bank, links, findings } }: Source,
-  { negativeBar }: Distribution,
-): Paragraph[] {
+function wholeBankText(source: Source): Paragraph[] {
+  const { words } = source;
   const { t } = words;
+  const { bank, findings } = source.evaluation;
+  const { distribution } = materialsFor(source);
+  const links = distribution.links.find(({ kind }) => kind === "link");
+  const lead = distribution.links.find(({ kind }) => kind === "negativeLead");
+  const bar = distribution.fittings.find(
+    ({ kind }) => kind === "bankNegativeBar",
+  );
   return [
     ["detail", bank.recommendedAh > 0 ? recommendedText(words, bank) : ""],
     [
@@ -47,10 +52,10 @@ function wholeBankText(
     ],
     [
       "plain",
-      negativeBar?.lead
+      bar?.rating && lead
         ? t("documents.returns", {
-            rating: leastCurrentText(words, negativeBar),
-            size: linkText(words, negativeBar.lead),
+            rating: leastCurrentText(words, bar.rating),
+            size: linkText(words, lead),
           })
         : "",
     ],
@@ -64,10 +69,7 @@ function wholeBankText(
 }
 
 /** One box, or several for a bank of many rows. */
-export function bankBoxes(
-  source: Source,
-  distribution: Distribution,
-): Paragraph[][] {
+export function bankBoxes(source: Source): Paragraph[][] {
   const { words, plan } = source;
   const { t } = words;
   const name = facts(t("documents.bank"), words.volts(plan.system.voltage));
@@ -79,15 +81,17 @@ export function bankBoxes(
   return Array.from({ length: count }, (_, index) => [
     ["strong", facts(name, count > 1 && `${index + 1}/${count}`)],
     ...rows.slice(index * ROWS_A_BOX, (index + 1) * ROWS_A_BOX).flat(),
-    ...(index === count - 1 ? wholeBankText(source, distribution) : []),
+    ...(index === count - 1 ? wholeBankText(source) : []),
   ]);
 }
 
-export function stringFuseText({
-  words,
-  evaluation: { stringFuse },
-}: Source): Paragraph[] | null {
+export function stringFuseText(source: Source): Paragraph[] | null {
+  const { words } = source;
   const { t } = words;
+  const stringFuse =
+    materialsFor(source).distribution.linkFuses.find(
+      ({ kind }) => kind === "strings",
+    ) ?? null;
   return (
     stringFuse && [
       [

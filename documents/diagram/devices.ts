@@ -1,56 +1,59 @@
 import { findComponent } from "catalog";
-import { chargerName, componentName, facts } from "i18n";
-import type { Charger, Load } from "sizing";
+import { componentName, facts } from "i18n";
+import type { Charger, Load, NetworkNode } from "sizing";
+import { nameOf, numbered } from "../phrases";
 import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
 import { alertsAbout } from "./labels";
 
-export function loadText(
-  source: Source,
+function loadDetail(
+  { words, plan, evaluation }: Source,
+  { voltage }: NetworkNode,
   load: Load,
-  number: number,
-): Paragraph[] {
-  const { words, evaluation } = source;
+): string {
   const run = evaluation.circuits[load.id]?.run;
-  const watts = words.amount(load.powerW, "W");
   const amps = words.amps(run?.currentA ?? null);
-  return [
-    ["strong", `${number}.\u00a0${load.name}`],
-    [
-      "detail",
-      facts(
-        watts,
-        run?.basis.kind === "startUp"
-          ? words.t("documents.upTo", { current: amps })
-          : amps,
-        run?.isCritical && words.t("loadEditor.circuitOption.critical"),
-      ),
-    ],
-    ...alertsAbout(source, { kind: "load", id: load.id }),
-  ];
+  return facts(
+    words.amount(load.powerW, "W"),
+    voltage !== plan.system.voltage && words.volts(voltage),
+    run?.basis.kind === "startUp"
+      ? words.t("documents.upTo", { current: amps })
+      : amps,
+    run?.isCritical && words.t("loadEditor.circuitOption.critical"),
+  );
 }
 
-export function chargerText(source: Source, charger: Charger): Paragraph[] {
-  const { words, plan, evaluation } = source;
-  const { t } = words;
-  const { id, outputA, enabled } = charger;
+function chargerDetail(
+  { words }: Source,
+  { hasCable }: NetworkNode,
+  charger: Charger,
+): string {
   const product = findComponent(charger.componentId);
-  return [
-    [
-      "strong",
-      t("documents.chargerName", { type: chargerName(words, plan, id) }),
-    ],
-    [
-      "detail",
-      facts(
-        product && componentName(product),
-        words.amps(outputA),
-        !evaluation.chargerLeads[id] && t("documents.sharesCable"),
-        !enabled && t("chargers.off"),
-      ),
-    ],
-    ...alertsAbout(source, { kind: "charger", id }),
+  return facts(
+    product && componentName(product),
+    words.amps(charger.outputA),
+    !hasCable && words.t("documents.sharesCable"),
+    !charger.enabled && words.t("chargers.off"),
+  );
+}
+
+/** For the box of a load, a charger or a starter battery. */
+export function deviceText(source: Source, node: NetworkNode): Paragraph[] {
+  const { t, volts } = source.words;
+  const lines = (title: string, detail = ""): Paragraph[] => [
+    ["strong", numbered(node, title)],
+    ["detail", detail],
+    ...alertsAbout(source, node.subject),
   ];
+  const name = nameOf(source, node);
+  if (node.kind === "load")
+    return lines(name, loadDetail(source, node, node.cable));
+  if (node.kind === "charger")
+    return lines(
+      t("documents.chargerName", { type: name }),
+      chargerDetail(source, node, node.cable),
+    );
+  return lines(facts(t("documents.starterBattery"), volts(node.voltage)));
 }
 
 export function appliancesOf(source: Source): Paragraph[][] {

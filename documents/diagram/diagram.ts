@@ -1,16 +1,25 @@
-import { facts, sentences, subjectName } from "i18n";
+import { facts, fuseSpecText, sentences } from "i18n";
 import {
-  distributionOf,
-  type Branch,
-  type Distribution,
-  type Rating,
+  nodesBelow,
+  type Fitting,
+  type ListedCable,
+  type NetworkNode,
 } from "sizing";
-import { leastCurrentText } from "../phrases";
-import type { Source } from "../source";
+import {
+  conversionSpec,
+  leastCurrentText,
+  linkText,
+  nameOf,
+  numbered,
+  waysText,
+} from "../phrases";
+import { materialsFor, type Source } from "../source";
 import type { Paragraph } from "../typeset";
 import { bankBoxes, stringFuseText } from "./bank";
-import { appliancesOf, chargerText, emptyBlocksOf, loadText } from "./devices";
+import { appliancesOf, deviceText, emptyBlocksOf } from "./devices";
 import { alertsAbout, labelsOf, type RunLabels } from "./labels";
+import { arrayAttachment } from "./solar";
+import { cableStep, fuseStep, type Step } from "./steps";
 
 /** A box at the end of a run: a load or a charger. */
 export interface DeviceNode {
@@ -18,26 +27,25 @@ export interface DeviceNode {
   run: RunLabels;
   isolator: string | null;
   box: Paragraph[];
-  /** What hangs from the box, in order: a starter battery, or chargers that share an inverter's cable. */
+  /** What hangs from the box, in order: a starter battery, panels, or chargers that share an inverter's cable. */
   behind: Attachment[];
 }
 
 export interface Attachment {
   /** Null for a charger that has no cable of its own. */
   run: RunLabels | null;
+  steps: Step[];
   box: Paragraph[];
 }
 
-/** The bus or a fuse block, with the cable that feeds it. */
+/** The bus, a fuse block or a converter, with the cable that feeds it. */
 export interface BusNode {
   kind: "bus";
   name: string;
-  rating: string;
   run: RunLabels;
-  fuseTitle: string;
-  cableTitle: string;
-  switchTitle: string | null;
-  alerts: Paragraph[];
+  steps: Step[];
+  isConverter: boolean;
+  text: Paragraph[];
   branches: DiagramNode[];
 }
 
@@ -52,96 +60,157 @@ export interface Diagram {
   unwired: Paragraph[][];
 }
 
-function treeOf(source: Source, distribution: Distribution): DiagramNode[] {
-  const { words, plan, evaluation } = source;
+/** Says which fuses share the block that the list buys for the bus, and how that is fed. */
+function busBlockText(source: Source, block: Fitting): string {
+  const { words } = source;
   const { t } = words;
-  const rated = (title: string, rating: Rating | null | undefined): string =>
-    sentences(title, rating && leastCurrentText(words, rating));
-  const under = (id: string | undefined): Branch[] =>
-    evaluation.runs.filter(({ parent }) => parent === id);
-  let loadsSoFar = 0;
+  const { inBlocks, links, linkFuses } = materialsFor(source).distribution;
+  const link = links.find(({ kind }) => kind === "busBlockLink");
+  const fused = linkFuses.find(({ kind }) => kind === "busBlockLink");
+  const numbers = inBlocks
+    .filter(({ node }) => node.parent === block.node)
+    .map(({ node }) => node.number)
+    .join(", ");
+  return facts(
+    t(link ? "documents.busBlock" : "documents.fuseBlock"),
+    waysText(words, block),
+    t("documents.holdsFuses", { numbers }),
+    link && `${t("documents.busBlockLink")} ${linkText(words, link)}`,
+    fused && facts(words.amps(fused.fuseA), fuseSpecText(words, fused.fuse)),
+  );
+}
 
-  function boxOf({ subject, circuit }: Branch): Paragraph[] {
-    const isIt = ({ id }: { id: string }): boolean => id === subject.id;
-    const load = subject.kind === "load" && plan.loads.find(isIt);
-    if (load) return loadText(source, load, ++loadsSoFar);
-    const charger = subject.kind === "charger" && plan.chargers.find(isIt);
-    if (charger) return chargerText(source, charger);
-    const voltage = words.volts(circuit?.run.voltage ?? null);
-    return [
-      ["strong", facts(t("documents.starterBattery"), voltage)],
-      ...alertsAbout(source, subject),
-    ];
-  }
+function treeOf(source: Source): DiagramNode[] {
+  const { words, plan } = source;
+  const { t } = words;
+  const { cables, fittings } = materialsFor(source);
+  const fittingAt = (
+    node: NetworkNode,
+    kind: Fitting["kind"],
+  ): Fitting | undefined =>
+    fittings.find((each) => each.node === node && each.kind === kind);
+  const rated = (title: string, fitting: Fitting | undefined): string =>
+    fitting?.rating
+      ? sentences(title, leastCurrentText(words, fitting.rating))
+      : "";
+  const nodesOn = (parent: NetworkNode | null): DiagramNode[] =>
+    cables.filter(({ node }) => node.parent === parent).map(nodeOf);
 
-  const nodesOn = (feed: string): DiagramNode[] =>
-    under(feed).flatMap((branch) =>
-      branch.circuit ? nodeOf(branch, labelsOf(source, branch.circuit)) : [],
+  /** A supply has its fuse at the starter battery's end. */
+  function attachmentOf(node: NetworkNode): Attachment {
+    const cable = cables.find((each) => each.node === node);
+    const run = cable ? labelsOf(source, cable) : null;
+    return (
+      (cable && arrayAttachment(source, cable, fittings)) ?? {
+        run,
+        steps: run ? [cableStep(run), fuseStep(run)] : [],
+        box: deviceText(source, node),
+      }
     );
-
-  function attachmentsOf({ subject }: Branch): Attachment[] {
-    if (subject.kind === "supply") return [];
-    return under(subject.id).flatMap((branch) => [
-      {
-        run: branch.circuit && labelsOf(source, branch.circuit),
-        box: boxOf(branch),
-      },
-      ...attachmentsOf(branch),
-    ]);
   }
 
-  function nodeOf(branch: Branch, run: RunLabels): DiagramNode {
-    const { subject } = branch;
-    if (subject.kind === "main")
-      return {
-        kind: "bus",
-        name: t("documents.bus"),
-        rating: rated("", distribution.positiveBar),
-        run,
-        fuseTitle: t("documents.mainFuse"),
-        cableTitle: t("documents.mainCable"),
-        switchTitle: rated(
-          t("documents.batterySwitch"),
-          distribution.batterySwitch,
-        ),
-        alerts: alertsAbout(source, subject),
-        branches: nodesOn("bus"),
-      };
-    const block = distribution.blocks.find(({ id }) => id === subject.id);
-    if (block)
-      return {
-        kind: "bus",
-        name: subjectName(words, plan, subject) ?? "",
-        rating: facts(
-          t("documents.ways", { count: block.ways }),
-          rated("", block.rating),
-        ),
-        run,
-        fuseTitle: t("documents.feederFuse"),
-        cableTitle: t("documents.feeder"),
-        switchTitle: null,
-        alerts: alertsAbout(source, subject),
-        branches: nodesOn(block.id),
-      };
-    const isolator = distribution.isolators.get(subject.id ?? "");
+  function busOf(node: NetworkNode, run: RunLabels): BusNode {
+    const block = fittingAt(node, "busBlock");
+    const name = t("documents.bus");
+    const batterySwitch = rated(
+      t("documents.batterySwitch"),
+      fittingAt(node, "batterySwitch"),
+    );
     return {
-      kind: "device",
+      kind: "bus",
+      name,
       run,
-      isolator: isolator ? rated(t("documents.isolator"), isolator) : null,
-      box: boxOf(branch),
-      behind: attachmentsOf(branch),
+      steps: [
+        fuseStep(run, t("documents.mainFuse")),
+        { symbol: "switch", text: [["plain", batterySwitch]] },
+        cableStep(
+          run,
+          numbered(node, t("documents.mainCable")),
+          alertsAbout(source, node.subject),
+        ),
+      ],
+      isConverter: false,
+      text: [
+        [
+          "strong",
+          facts(name, rated("", fittingAt(node, "positiveBar") ?? block)),
+        ],
+        ["detail", block ? busBlockText(source, block) : ""],
+      ],
+      branches: nodesOn(node),
     };
   }
 
-  return nodesOn("battery");
+  function blockOf(
+    node: NetworkNode & { kind: "block" },
+    run: RunLabels,
+  ): BusNode {
+    const { converter } = node.cable;
+    const block = fittingAt(node, "block");
+    const name = nameOf(source, node);
+    return {
+      kind: "bus",
+      name,
+      run,
+      steps: [
+        fuseStep(run, t("documents.feederFuse")),
+        cableStep(
+          run,
+          numbered(node, t("documents.feeder")),
+          alertsAbout(source, node.subject),
+        ),
+      ],
+      isConverter: converter !== null,
+      text: converter
+        ? [
+            ["strong", name],
+            [
+              "detail",
+              facts(
+                t("documents.converter"),
+                conversionSpec(words, node, converter),
+              ),
+            ],
+          ]
+        : [
+            [
+              "strong",
+              facts(
+                name,
+                node.voltage !== plan.system.voltage &&
+                  words.volts(node.voltage),
+                block && waysText(words, block),
+                rated("", block),
+              ),
+            ],
+          ],
+      branches: nodesOn(node),
+    };
+  }
+
+  function nodeOf(cable: ListedCable): DiagramNode {
+    const { node } = cable;
+    const run = labelsOf(source, cable);
+    if (node.kind === "main") return busOf(node, run);
+    if (node.kind === "block") return blockOf(node, run);
+    return {
+      kind: "device",
+      run,
+      isolator:
+        rated(t("documents.isolator"), fittingAt(node, "isolator")) || null,
+      box: deviceText(source, node),
+      behind: nodesBelow(node).map(attachmentOf),
+    };
+  }
+
+  return nodesOn(null);
 }
 
 export function diagramOf(source: Source): Diagram {
-  const distribution = distributionOf(source.plan, source.evaluation);
   return {
-    bank: bankBoxes(source, distribution),
+    bank: bankBoxes(source),
     stringFuses: stringFuseText(source),
-    branches: treeOf(source, distribution),
+    branches: treeOf(source),
     unwired: [...appliancesOf(source), ...emptyBlocksOf(source)],
   };
 }

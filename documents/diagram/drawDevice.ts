@@ -34,8 +34,8 @@ const DROP_INSET = 16;
 function detailsOf({ run, isolator }: DeviceNode, room: number): Paragraph[] {
   const line = facts(run.fuseName, isolator, run.remarks);
   return run.gauge && widthOf(line, "detail") <= room
-    ? [["detail", line]]
-    : [["detail", facts(run.fuseName, isolator)], remarksOf(run)];
+    ? remarksOf({ ...run, remarks: line })
+    : [["detail", facts(run.fuseName, isolator)], ...remarksOf(run)];
 }
 
 /** The fuse's rating stands on the wire, and so do the gauge and the length if they fit. The rest goes under it. */
@@ -54,7 +54,7 @@ function drawLabels(node: DeviceNode, x: number, right: number): Drawn {
   const y = DEVICE_WIRE_Y - 11;
   return {
     shapes: [
-      textAt(run.fuse, "strong", x, y),
+      textAt(run.fuse, run.isUnfused ? "alert" : "strong", x, y),
       ...(fitsAbove && cable ? [textAt(cable, "strong", cableX, y)] : []),
       ...under.shapes,
     ],
@@ -107,7 +107,7 @@ function drawAt(node: DeviceNode, places: Places): Strip[] {
     bottom: device.bottom,
     shapes: [
       ...device.shapes,
-      fuseAcross(labelX, DEVICE_WIRE_Y, stroke),
+      ...(run.isUnfused ? [] : [fuseAcross(labelX, DEVICE_WIRE_Y, stroke)]),
       wire(
         `M${labelX - RAIL_GAP} ${DEVICE_WIRE_Y}${throughSwitch}${toBox}`,
         stroke,
@@ -116,7 +116,7 @@ function drawAt(node: DeviceNode, places: Places): Strip[] {
     ],
   };
 
-  // Nothing hangs from a starter battery, which is the box at the end of a run.
+  // Nothing hangs from a starter battery or from panels, which are the end of a run.
   const isJoined = (index: number): boolean =>
     index < behind.length && !behind[index - 1]?.run;
   const pieces = [

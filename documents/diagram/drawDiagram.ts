@@ -18,6 +18,8 @@ import {
 } from "./symbols";
 
 const TRUNK_X = 12;
+/** Past this share of the width, a rail's last block goes straight on, so that any depth leaves room for labels. */
+const DEEP_SHARE = 0.15;
 
 function drawBank(text: Paragraph[], width: number, hasTrunk: boolean): Strip {
   const { shapes, bottom } = box(text, 2, 2, width);
@@ -50,8 +52,10 @@ function drawBranches(
     const entering = [...outer, rail];
     const passing = isLast ? outer : entering;
     // The main cable alone needs no junction: it is the bank's own line.
+    const isAlone = nodes.length === 1 && rail.weight === WIRE_WEIGHT;
     const isInline =
-      node.kind === "bus" && nodes.length === 1 && rail.weight === WIRE_WEIGHT;
+      node.kind === "bus" &&
+      (isAlone || (isLast && rail.x > DEEP_SHARE * width));
     const busX = isInline ? rail.x : rail.x + RAIL_GAP;
     const y = node.kind === "bus" ? BUS_WIRE_Y : DEVICE_WIRE_Y;
 

@@ -1,32 +1,38 @@
 import {
+  cablesText,
   componentName,
   facts,
   findingHeadline,
   fuseNameText,
   fuseRatingText,
   surroundingsText,
+  totalDropText,
   wireText,
   type Words,
 } from "i18n";
 import {
   findingsAbout,
   problemsIn,
-  type Subject,
-  type CircuitResult,
   type Finding,
+  type ListedCable,
   type SizedCircuit,
+  type Subject,
 } from "sizing";
-import { temperatureText } from "../phrases";
+import { wireKindText } from "../phrases";
 import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
 
-/** What stands beside one run. A text that does not apply is empty. */
+/** What stands beside one run, as it is now. A text that does not apply is empty. */
 export interface RunLabels {
   fuse: string;
   fuseName: string;
+  /** It was installed with none, and is drawn so. */
+  isUnfused: boolean;
   gauge: string;
   length: string;
   remarks: string;
+  /** The parts that an installed run is to get. */
+  toBuy: string;
   hasProblem: boolean;
 }
 
@@ -47,13 +53,12 @@ export function alertsAbout(
   return alertsOf(words, findingsAbout(evaluation.findings, subject));
 }
 
-function dropText({ t, percent }: Words, circuit: SizedCircuit): string {
-  const { dropPct, totalDropPct } = circuit;
-  if (dropPct === null) return t("documents.noLength");
+function dropText(words: Words, circuit: SizedCircuit): string {
+  const { t } = words;
+  if (circuit.dropPct === null) return t("documents.noLength");
   return facts(
-    `${t("circuit.drop")} ${percent(dropPct)}`,
-    totalDropPct !== null &&
-      t("circuit.total", { drop: percent(totalDropPct) }),
+    `${t("circuit.drop")} ${words.percent(circuit.dropPct)}`,
+    totalDropText(words, circuit),
   );
 }
 
@@ -69,35 +74,54 @@ function fusesText(words: Words, circuit: SizedCircuit): string {
   );
 }
 
-export function labelsOf(
-  { words, plan: { system } }: Source,
-  circuit: CircuitResult,
-): RunLabels {
+function toBuyText(
+  words: Words,
+  { present, circuit, hasWire, hasFuse }: ListedCable,
+): string {
+  const parts =
+    present.run.isInstalled &&
+    circuit.chosenSize &&
+    facts(
+      !hasWire && cablesText(words, circuit),
+      circuit.fuse && !hasFuse && fuseRatingText(words, circuit),
+    );
+  return parts ? words.t("documents.toBuyParts", { parts }) : "";
+}
+
+export function labelsOf(source: Source, cable: ListedCable): RunLabels {
+  const { words, plan } = source;
+  const { t } = words;
+  const circuit = cable.present;
   const { run, chosenSize } = circuit;
   const product = run.givenWire?.component;
+  const isUnfused = run.needsFuse && run.ownFuseA === 0;
+  const toBuy = toBuyText(words, cable);
   return {
-    fuse: fuseRatingText(words, circuit),
+    fuse: isUnfused ? t("documents.noFuse") : fuseRatingText(words, circuit),
     fuseName: circuit.chosenSize ? fusesText(words, circuit) : "",
+    isUnfused,
     gauge: chosenSize ? wireText(words, circuit) : "",
     length:
       run.lengthOneWayM === null
         ? ""
-        : words.length(run.lengthOneWayM, system.lengthUnit),
+        : words.length(run.lengthOneWayM, plan.system.lengthUnit),
     remarks: facts(
       circuit.chosenSize
-        ? dropText(words, circuit)
-        : words.t("documents.notSized"),
-      chosenSize &&
-        chosenSize.insulation !== system.insulation &&
-        temperatureText(words, chosenSize),
+        ? facts(dropText(words, circuit), wireKindText(source, circuit))
+        : t("documents.notSized"),
       surroundingsText(words, run),
       product && componentName(product),
+      cable.hasWire && !toBuy && t("documents.there"),
     ),
+    toBuy,
     hasProblem: circuit.status !== "ok",
   };
 }
 
 /** Red where they say that the run has no size. */
-export function remarksOf({ gauge, remarks }: RunLabels): Paragraph {
-  return [gauge ? "detail" : "alert", remarks];
+export function remarksOf({ gauge, remarks, toBuy }: RunLabels): Paragraph[] {
+  return [
+    [gauge ? "detail" : "alert", remarks],
+    ["note", toBuy],
+  ];
 }

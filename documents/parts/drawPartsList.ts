@@ -1,27 +1,15 @@
-import { DASH, facts, type Words } from "i18n";
-import { PAPER } from "utils/theme";
-import { path, strip, type Shape, type Strip } from "../shapes";
-import { leastWidthOf, typeset, type Paragraph } from "../typeset";
+import { DASH, facts, sentences, type Words } from "i18n";
+import type { Strip } from "../shapes";
+import type { Source } from "../source";
+import { drawTable, type Column, type Row } from "../table";
+import { textStrip, withFootnote, type Paragraph } from "../typeset";
 import type { Part } from "./part";
-import { tableFor, type Cells } from "./table";
+import { partsListOf } from "./partsList";
 
-const PADDING = 5;
+/** It prints in any font, and shows in black and white. */
+const MARK = "(!)";
 /** A row for a hundred circuits would not fit on a page, so its names go on in further strips. */
 const NAMES_A_STRIP = 12;
-
-function cellsOf({ t }: Words, part: Part): Cells {
-  const { item, spec, quantity, unit, component, hasProblem } = part;
-  return {
-    item: [["strong", item]],
-    spec: [
-      ["plain", spec],
-      ["alert", hasProblem ? t("documents.seeProblems") : ""],
-    ],
-    quantity: [["strong", String(quantity ?? DASH)]],
-    unit: [["plain", unit]],
-    component: component.map((text) => ["detail", text]),
-  };
-}
 
 function namesOf({ t }: Words, { usedFor }: Part): Paragraph[] {
   return Array.from(
@@ -38,65 +26,77 @@ function namesOf({ t }: Words, { usedFor }: Part): Paragraph[] {
   );
 }
 
-export function drawPartsList(
-  words: Words,
-  parts: readonly Part[],
-  width: number,
-): Strip[] {
-  const title = (column: keyof Cells): string =>
-    words.t(`documents.column.${column}`);
-  const headings: Cells = {
-    item: [["label", title("item")]],
-    spec: [["label", title("spec")]],
-    quantity: [["label", title("quantity")]],
-    unit: [["label", title("unit")]],
-    component: [["label", title("component")]],
+function rowOf(words: Words, part: Part): Row {
+  const { item, spec, quantity, unit, component, hasProblem, checks } = part;
+  return {
+    cells: [
+      [["alert", hasProblem ? MARK : ""]],
+      [["strong", item]],
+      [
+        ["plain", spec],
+        ["alert", sentences(...checks)],
+      ],
+      [["strong", String(quantity ?? DASH)]],
+      [["plain", unit]],
+      component.map((text) => ["detail", text]),
+    ],
+    below: namesOf(words, part),
   };
-  const table = tableFor(
-    [headings, ...parts.map((part) => cellsOf(words, part))],
-    width,
-  );
+}
 
-  function ruled(shapes: Shape[], bottom: number, color: string): Strip {
-    const y = bottom + PADDING;
-    return strip(y + 1, [...shapes, path(`M0 ${y}H${width}`, color)]);
-  }
-
-  function drawRow(part: Part): Strip[] {
-    const row = table.setRow(cellsOf(words, part), PADDING);
-    const names = namesOf(words, part);
-    const x = leastWidthOf(names) <= width - table.indent ? table.indent : 0;
-    const first = typeset(names.slice(0, 1), x, row.bottom, width - x);
-    const pieces = [
-      { ...first, shapes: [...row.shapes, ...first.shapes] },
-      ...names.slice(1).map((more) => typeset([more], x, 0, width - x)),
-    ];
-    return pieces.map(({ shapes, bottom }, index) =>
-      index === pieces.length - 1
-        ? ruled(shapes, bottom, PAPER.rule)
-        : { ...strip(bottom, shapes), keepWithNext: true },
+/** One table, or two once something is installed or owned. */
+export function drawPartsList(source: Source, width: number): Strip[] {
+  const { words } = source;
+  const { t } = words;
+  const parts = partsListOf(source);
+  const toBuy = parts.filter(({ isThere }) => !isThere);
+  const there = parts.filter(({ isThere }) => isThere);
+  const columns: Column[] = [
+    { title: "" },
+    { title: t("documents.column.item") },
+    { title: t("documents.column.spec"), kind: "main", folds: true },
+    { title: t("documents.column.quantity"), kind: "figure" },
+    { title: t("documents.column.unit") },
+    { title: t("documents.column.component"), folds: true },
+  ];
+  const table = (title: string, rows: Part[], key: string): Strip[] =>
+    withFootnote(
+      drawTable(
+        title,
+        columns,
+        rows.map((part) => rowOf(words, part)),
+        width,
+      ),
+      [
+        [
+          "alert",
+          rows.some((part) => part.hasProblem)
+            ? t("documents.markKey", { mark: MARK })
+            : "",
+        ],
+        ["detail", key],
+      ],
+      width,
     );
-  }
-
-  const { shapes, bottom } = table.setRow(
-    table.indent > 0
-      ? headings
-      : {
-          ...headings,
-          item: [
-            ["label", facts(title("item"), title("spec"), title("component"))],
-          ],
-          spec: [],
-          component: [],
-        },
-    PADDING,
+  const key = sentences(
+    t("documents.partsKey"),
+    t("documents.breakerKey"),
+    t("documents.partsRouting"),
   );
-  const head = ruled(shapes, bottom, PAPER.ink);
+  if (there.length === 0) return table("", toBuy, key);
   return [
-    { ...head, keepWithNext: true },
-    ...parts.flatMap(drawRow).map((row) => ({
-      ...row,
-      seam: () => ({ closing: null, opening: head }),
-    })),
+    ...(toBuy.length > 0
+      ? table(t("documents.toBuy"), toBuy, key)
+      : [
+          textStrip(
+            [
+              ["heading", t("documents.toBuy")],
+              ["plain", t("documents.nothingToBuy")],
+            ],
+            width,
+            14,
+          ),
+        ]),
+    ...table(t("documents.there"), there, t("documents.thereKey")),
   ];
 }

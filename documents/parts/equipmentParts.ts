@@ -3,16 +3,23 @@ import {
   arrangementText,
   batteryLines,
   bmsText,
-  chargerName,
   facts,
   recommendedText,
   sentences,
   unitText,
 } from "i18n";
-import { feedOfCharger, unitsOf, type Charger, type Materials } from "sizing";
+import {
+  isInstalled,
+  panelWOf,
+  unitsOf,
+  type Charger,
+  type Load,
+  type Materials,
+  type NetworkNode,
+} from "sizing";
+import { conversionSpec, nameOf, numbered } from "../phrases";
 import type { Source } from "../source";
-import { pieces, productTexts, type Part } from "./part";
-import { hasProblem } from "./runs";
+import { hasProblem, pieces, productTexts, type Part } from "./part";
 
 function batteryParts(source: Source, { bms }: Materials): Part[] {
   const { words, plan } = source;
@@ -39,6 +46,7 @@ function batteryParts(source: Source, { bms }: Materials): Part[] {
       );
       return pieces(words, item, spec, {
         quantity: unitsOf(battery),
+        isThere: battery.owned,
         hasProblem: hasProblem(source, [
           { kind: "battery", id: battery.id },
           { kind: "bank" },
@@ -53,56 +61,112 @@ function batteryParts(source: Source, { bms }: Materials): Part[] {
         : t("documents.cellsBms", { cells: battery.seriesCount });
       return pieces(words, t("documents.bms"), spec, {
         quantity: count,
+        isThere: battery.owned,
         usedFor: [batteryLines(words, battery, component).title],
       });
     }),
   ];
 }
 
-/** An inverter/charger is one device, unless its charger is a product of its own. */
-function converterParts({ words, plan }: Source): Part[] {
-  const { t } = words;
-  const inverters = plan.loads.filter(({ kind }) => kind === "inverter");
-  const hostOf = (charger: Charger): string | undefined =>
-    findComponent(charger.componentId)
-      ? undefined
-      : inverters.find(({ id }) => id === feedOfCharger(plan, charger))?.id;
+/** An inverter/charger is one device, unless its charger is a product of its own, or only one of the two is there. */
+function isBuiltIn({ kind, cable, parent }: NetworkNode): boolean {
+  return (
+    kind === "charger" &&
+    parent?.kind === "load" &&
+    !findComponent(cable.componentId) &&
+    isInstalled(cable) === isInstalled(parent.cable)
+  );
+}
 
-  const inverterParts = inverters.map(({ id, name, powerW }) => {
-    const spec = facts(
-      words.amount(powerW, "W"),
-      `${words.volts(plan.system.voltage)} DC`,
-      ...plan.chargers
-        .filter((charger) => hostOf(charger) === id)
-        .map(({ outputA }) =>
-          t("documents.withCharger", { current: words.amps(outputA) }),
-        ),
-    );
-    return pieces(words, t("loadEditor.kindOption.inverter"), spec, {
-      usedFor: [name],
-    });
+function inverterPart(
+  source: Source,
+  node: NetworkNode,
+  { powerW }: Load,
+): Part {
+  const { words } = source;
+  const { t } = words;
+  const builtIn = node.children.filter(isBuiltIn);
+  const spec = facts(
+    words.amount(powerW, "W"),
+    `${words.volts(node.voltage)} DC`,
+    ...builtIn.map(
+      ({ kind, cable }) =>
+        kind === "charger" &&
+        t("documents.withCharger", { current: words.amps(cable.outputA) }),
+    ),
+  );
+  return pieces(words, t("loadEditor.kindOption.inverter"), spec, {
+    hasProblem: hasProblem(
+      source,
+      [node, ...builtIn].map(({ subject }) => subject),
+      (found) => "inverterW" in found,
+    ),
   });
-  const chargerParts = plan.chargers
-    .filter((charger) => !hostOf(charger))
-    .map(({ id, type, outputA, outputV, panelW, supply, componentId }) => {
-      const spec = facts(
-        chargerName(words, plan, id),
-        words.amps(outputA),
-        words.volts(outputV),
-        type === "dcdc" &&
-          supply &&
-          t("documents.inputOf", { voltage: words.volts(supply.voltage) }),
-        type === "solar" &&
-          panelW !== null &&
-          t("documents.forPanels", { power: words.amount(panelW, "W") }),
-      );
-      return pieces(words, t("library.category.charger"), spec, {
-        component: productTexts(words, findComponent(componentId)),
-      });
-    });
-  return [...inverterParts, ...chargerParts];
+}
+
+function chargerPart(
+  source: Source,
+  node: NetworkNode,
+  charger: Charger,
+): Part {
+  const { words } = source;
+  const { t } = words;
+  const { type, outputA, outputV, componentId } = charger;
+  const panelW = panelWOf(charger);
+  const [feed] = node.children;
+  const spec = facts(
+    t(`chargerType.${type}`),
+    words.amps(outputA),
+    words.volts(outputV),
+    feed?.kind === "supply" &&
+      t("documents.inputOf", { voltage: words.volts(feed.voltage) }),
+    panelW !== null &&
+      t("documents.forPanels", { power: words.amount(panelW, "W") }),
+    feed?.kind === "array" &&
+      t("documents.inputOf", {
+        voltage: `≥ ${words.volts(feed.cable.maxInputV)}`,
+      }),
+  );
+  return pieces(words, t("library.category.charger"), spec, {
+    component: productTexts(words, findComponent(componentId)),
+    hasProblem: hasProblem(
+      source,
+      [node, ...node.children].map(({ subject }) => subject),
+      ({ code }) => code === "chargeRate",
+    ),
+  });
+}
+
+/** Null for a load or a block that the list does not buy. */
+function devicePart(source: Source, node: NetworkNode): Part | null {
+  const { words } = source;
+  if (node.kind === "load" && node.cable.kind === "inverter")
+    return inverterPart(source, node, node.cable);
+  if (node.kind === "charger" && !isBuiltIn(node))
+    return chargerPart(source, node, node.cable);
+  if (node.kind !== "block" || !node.cable.converter) return null;
+  return pieces(
+    words,
+    words.t("documents.converter"),
+    conversionSpec(words, node, node.cable.converter),
+    {
+      hasProblem: hasProblem(source, [node.subject]),
+    },
+  );
 }
 
 export function equipmentParts(source: Source, materials: Materials): Part[] {
-  return [...batteryParts(source, materials), ...converterParts(source)];
+  return [
+    ...batteryParts(source, materials),
+    ...source.evaluation.runs.flatMap(({ node }) => {
+      const part = devicePart(source, node);
+      return part
+        ? {
+            ...part,
+            usedFor: [numbered(node, nameOf(source, node))],
+            isThere: isInstalled(node.cable),
+          }
+        : [];
+    }),
+  ];
 }

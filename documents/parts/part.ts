@@ -1,6 +1,11 @@
 import { componentName, facts, partNumberText, type Words } from "i18n";
-import type { Component, Rating } from "sizing";
-import { leastCurrentText } from "../phrases";
+import {
+  isSameSubject,
+  type Component,
+  type Finding,
+  type Subject,
+} from "sizing";
+import { materialsFor, type Source } from "../source";
 
 /** A row of the parts list. */
 export interface Part {
@@ -11,10 +16,13 @@ export interface Part {
   unit: string;
   /** The product's name and number, and then its note. */
   component: string[];
-  /** The circuits or devices that it is for. */
+  /** The cables or devices that it is for. */
   usedFor: string[];
   /** One of those has a warning or an error, so this may not be the thing to buy. */
   hasProblem: boolean;
+  isThere: boolean;
+  /** What to look at on a part that is there, and may no longer do. */
+  checks: string[];
 }
 
 export function productTexts(
@@ -28,7 +36,7 @@ export function productTexts(
   ];
 }
 
-/** A part that is counted in pieces: one, unless the rest says otherwise. */
+/** One piece to buy, unless the rest says otherwise. */
 export function pieces(
   { t }: Words,
   item: string,
@@ -43,16 +51,22 @@ export function pieces(
     component: [],
     usedFor: [],
     hasProblem: false,
+    isThere: false,
+    checks: [],
     ...rest,
   };
 }
 
-/** "≥ 150 A · ≥ 32 V DC". */
-export function ratingSpec(words: Words, rating: Rating): string {
-  return facts(
-    leastCurrentText(words, rating),
-    words.t("circuit.fuseVoltage", {
-      voltage: words.volts(rating.minVoltageV),
-    }),
+/** Counts the problems that stay once the list is bought. `alsoIf` finds those that lie elsewhere. */
+export function hasProblem(
+  source: Source,
+  subjects: readonly Subject[],
+  alsoIf?: (found: Finding) => boolean,
+): boolean {
+  return materialsFor(source).findings.some(
+    (found) =>
+      found.severity !== "note" &&
+      (subjects.some((subject) => isSameSubject(subject, found.subject)) ||
+        alsoIf?.(found)),
   );
 }

@@ -1,19 +1,18 @@
-import { components } from "catalog";
-import { materialsOf } from "sizing";
-import type { Source } from "../source";
-import { distributionParts } from "./distributionParts";
+import { materialsFor, type Source } from "../source";
 import { equipmentParts } from "./equipmentParts";
+import { fittingParts } from "./fittingParts";
 import type { Part } from "./part";
 import { protectionParts } from "./protectionParts";
+import { solarParts } from "./solarParts";
 import { wireParts } from "./wireParts";
 
 /** In the order of a store's shelves. */
 export function partsListOf(source: Source): Part[] {
-  const materials = materialsOf(source.plan, source.evaluation, components);
   return [
     wireParts,
     protectionParts,
-    distributionParts,
+    fittingParts,
     equipmentParts,
-  ].flatMap((partsOf) => partsOf(source, materials));
+    solarParts,
+  ].flatMap((partsOf) => partsOf(source, materialsFor(source)));
 }

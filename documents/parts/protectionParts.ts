@@ -5,9 +5,10 @@ import {
   type HolderTotal,
   type Materials,
 } from "sizing";
+import { ratingSpec } from "../phrases";
 import type { Source } from "../source";
-import { pieces, productTexts, ratingSpec, type Part } from "./part";
-import { purposeOf } from "./runs";
+import { pieces, productTexts, type Part } from "./part";
+import { purposeOf } from "./purposes";
 
 /** A product is described by its own figures, so that no other family is claimed for it. */
 function fuseSpec(
@@ -55,13 +56,15 @@ export function protectionParts(
         {
           quantity: total.count,
           component: productTexts(words, total.component),
-          ...purposeOf(source, total.subjects),
+          isThere: total.isThere,
+          ...purposeOf(source, total.purposes, "fuse"),
         },
       ),
     ),
     ...holders.map((holder) =>
       pieces(words, t("documents.holder"), holderSpec(words, holder), {
         quantity: holder.count,
+        usedFor: purposeOf(source, holder.purposes).usedFor,
       }),
     ),
   ];

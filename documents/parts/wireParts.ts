@@ -1,64 +1,96 @@
-import { facts, findingTitle, wireText, type Words } from "i18n";
-import type { CircuitResult, Links, Materials } from "sizing";
+import { facts, findingTitle } from "i18n";
+import type { Materials, StockedLink, WireTotal } from "sizing";
 import { linkText, temperatureText } from "../phrases";
 import type { Source } from "../source";
 import { pieces, productTexts, type Part } from "./part";
-import { purposeOf } from "./runs";
+import { purposeOf } from "./purposes";
 
-function uncountedSpec({ words }: Source, circuit: CircuitResult): string {
-  return circuit.chosenSize
-    ? facts(
-        wireText(words, circuit),
-        temperatureText(words, circuit.chosenSize),
-        words.t("documents.noLength"),
-      )
-    : facts(
-        words.t("documents.notSized"),
-        ...circuit.findings.map((found) => findingTitle(words, found)),
-      );
+const SOLAR_CABLES = { metric: "H1Z2Z2-K", awg: "PV wire" };
+
+function wirePart(source: Source, total: WireTotal): Part {
+  const { words } = source;
+  const { t } = words;
+  const unit = source.plan.system.lengthUnit;
+  const { size, isSolar, isLeast, isThere, length, lengthEachPole } = total;
+  const spec = facts(
+    isLeast
+      ? t("circuit.atLeast", { size: words.wire(size) })
+      : words.wire(size),
+    isSolar ? SOLAR_CABLES[size.standard] : temperatureText(words, size),
+    length === null
+      ? t("documents.noLength")
+      : !isThere &&
+          t(`documents.colors.${total.negative}`, {
+            length: words.amount(lengthEachPole, unit, 1),
+          }),
+    isLeast && length !== null && t("circuit.needsUpstreamLength"),
+  );
+  return pieces(
+    words,
+    t(isSolar ? "documents.solarCable" : "circuit.wire"),
+    spec,
+    {
+      quantity: length,
+      unit,
+      isThere,
+      component: productTexts(words, total.component),
+      ...purposeOf(source, total.cables, "wire"),
+    },
+  );
 }
 
-function linkPart(
-  words: Words,
-  item: string,
-  link: Pick<Links, "chosenSize" | "cables" | "count">,
-): Part {
+function linkPart({ words }: Source, link: StockedLink): Part {
+  const { t } = words;
   const spec = facts(
     linkText(words, { ...link, cables: 1 }),
-    link.cables > 1 && words.t("documents.sideBySide", { cables: link.cables }),
-    words.t("documents.cutToFit"),
+    link.cables > 1 && t("documents.sideBySide", { cables: link.cables }),
+    !link.isThere && t("documents.cutToFit"),
   );
-  return pieces(words, item, spec, { quantity: link.count * link.cables });
+  return pieces(words, t(`documents.${link.kind}`), spec, {
+    quantity: link.count * link.cables,
+    isThere: link.isThere,
+    checks: link.hasRisen ? [t("documents.checkRating")] : [],
+  });
 }
 
 export function wireParts(
   source: Source,
-  { wires, uncounted, negativeBar }: Materials,
+  { wires, cables, links, terminals }: Materials,
 ): Part[] {
-  const { words, plan, evaluation } = source;
+  const { words, plan } = source;
   const { t } = words;
-  const { links } = evaluation;
-  const lead = negativeBar?.lead;
-  const wire = { item: t("circuit.wire"), unit: plan.system.lengthUnit };
   return [
-    ...wires.map(({ size, length, component, subjects }) => ({
-      ...wire,
-      spec: facts(words.wire(size), temperatureText(words, size)),
-      quantity: length,
-      component: productTexts(words, component),
-      ...purposeOf(source, subjects),
-    })),
-    ...uncounted.map((circuit) => ({
-      ...wire,
-      item: facts(wire.item, !circuit.chosenSize && t("circuit.fuse")),
-      spec: uncountedSpec(source, circuit),
-      quantity: null,
-      component: productTexts(words, circuit.run.givenWire?.component ?? null),
-      ...purposeOf(source, [circuit.run.subject]),
-    })),
-    ...(links ? [linkPart(words, t("documents.link"), links)] : []),
-    ...(lead
-      ? [linkPart(words, t("documents.negativeLead"), { ...lead, count: 1 })]
-      : []),
+    ...wires.map((total) => wirePart(source, total)),
+    ...cables
+      .filter(({ circuit }) => !circuit.chosenSize)
+      .map((cable) =>
+        pieces(
+          words,
+          facts(
+            t("circuit.wire"),
+            cable.circuit.run.needsFuse && t("circuit.fuse"),
+          ),
+          facts(
+            t("documents.notSized"),
+            ...cable.circuit.findings.map((found) =>
+              findingTitle(words, found),
+            ),
+          ),
+          {
+            quantity: null,
+            unit: plan.system.lengthUnit,
+            ...purposeOf(source, [cable], "wire"),
+          },
+        ),
+      ),
+    ...links.map((link) => linkPart(source, link)),
+    ...terminals.map(({ size, isLug, count }) =>
+      pieces(
+        words,
+        t(isLug ? "documents.lug" : "documents.terminal"),
+        t("documents.forWire", { size: words.wire(size) }),
+        { quantity: count },
+      ),
+    ),
   ];
 }

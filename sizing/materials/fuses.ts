@@ -1,18 +1,20 @@
 import { sum } from "sizing/arithmetic";
-import type { CableSubject } from "sizing/model/cables";
+import { groupsOf } from "sizing/groupBy";
 import type { Component } from "sizing/model/component";
-import type { FuseChoice } from "sizing/wiring/fuseChoice";
+import { isSlow, type FuseChoice } from "sizing/wiring/fuseChoice";
 import type { FuseRequirement } from "sizing/wiring/fuseRequirements";
 import type { StringFuse } from "sizing/wiring/links";
-import type { FusedCircuit, SizedCircuit } from "sizing/wiring/run";
-import { groupsOf } from "sizing/groupBy";
+import type { FusedCircuit } from "sizing/wiring/run";
+import type { ListedCable } from "./refit";
 
-/** The fuses of one run, or those of the bank's strings. */
+/** A cable, the bank's strings, or the link to the fuse block at the bus. */
+export type FusePurpose = ListedCable | "strings" | "busBlockLink";
+
+/** The fuses of one purpose. */
 export interface FusePlace
   extends StringFuse, Pick<FusedCircuit, "fuseComponent" | "breakerA"> {
-  /** Null for the strings. */
-  subject: CableSubject | null;
-  isOnBlock: boolean;
+  purpose: FusePurpose;
+  isThere: boolean;
 }
 
 export interface FuseTotal {
@@ -24,29 +26,14 @@ export interface FuseTotal {
   isBreaker: boolean;
   /** A breaker that would suit every one of its places instead. */
   breakerA: number | null;
-  subjects: (CableSubject | null)[];
+  purposes: FusePurpose[];
+  isThere: boolean;
 }
 
-export function fusePlaces(
-  circuits: readonly SizedCircuit[],
-  stringFuse: StringFuse | null,
-): FusePlace[] {
-  const places: FusePlace[] = circuits
-    .filter((circuit) => circuit.fuse !== null)
-    .map((circuit) => ({
-      ...circuit,
-      subject: circuit.run.subject,
-      isOnBlock: circuit.run.upstream?.isBlock ?? false,
-    }));
-  if (stringFuse)
-    places.push({
-      ...stringFuse,
-      fuseComponent: null,
-      breakerA: null,
-      subject: null,
-      isOnBlock: false,
-    });
-  return places.sort((a, b) => a.fuseA - b.fuseA);
+/** Null without a fuse. */
+export function placeOf(cable: ListedCable): FusePlace | null {
+  const { circuit, hasFuse } = cable;
+  return circuit.fuse && { ...circuit, purpose: cable, isThere: hasFuse };
 }
 
 export function isBreaker({ fuse, fuseComponent }: FusePlace): boolean {
@@ -63,29 +50,41 @@ export function strictestOf(places: readonly FusePlace[]): FuseRequirement {
   };
 }
 
-/** A named family meets the requirement of each of its places, so they can share a row. */
-function kindOf({ fuse, fuseComponent }: FusePlace): unknown[] {
-  if (fuseComponent) return [fuseComponent.id];
-  return fuse.family ? [fuse.family] : [fuse.minVoltageV, fuse.breakingA];
+/** The type of an installed fuse is not known, so none is claimed, unless it has to be a slow one. */
+function familyOf({ fuse, isThere }: FusePlace): FuseChoice["family"] {
+  return isThere && !isSlow(fuse) ? null : fuse.family;
 }
 
+/** A named family meets the requirement of each of its places, so they can share a row. */
+function kindOf(place: FusePlace): unknown {
+  const { minVoltageV, breakingA } = place.fuse;
+  return place.fuseComponent?.id ?? familyOf(place) ?? [minVoltageV, breakingA];
+}
+
+/** From the smallest rating up. */
 export function fuseTotals(places: readonly FusePlace[]): FuseTotal[] {
-  return groupsOf(places, (place) => [place.fuseA, ...kindOf(place)]).map(
-    (group) => {
+  return groupsOf(places, (place) => [
+    place.isThere,
+    place.fuseA,
+    kindOf(place),
+  ])
+    .map((group) => {
       const [first] = group;
       const hasAlternative =
+        !first.isThere &&
         !first.fuseComponent &&
         !isBreaker(first) &&
         group.every(({ breakerA }) => breakerA === first.breakerA);
       return {
         fuseA: first.fuseA,
         count: sum(group, ({ fuseCount }) => fuseCount),
-        fuse: { family: first.fuse.family, ...strictestOf(group) },
+        fuse: { family: familyOf(first), ...strictestOf(group) },
         component: first.fuseComponent,
         isBreaker: isBreaker(first),
         breakerA: hasAlternative ? first.breakerA : null,
-        subjects: group.map(({ subject }) => subject),
+        purposes: group.map(({ purpose }) => purpose),
+        isThere: first.isThere,
       };
-    },
-  );
+    })
+    .sort((a, b) => a.fuseA - b.fuseA);
 }

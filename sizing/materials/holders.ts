@@ -1,8 +1,13 @@
 import { sum } from "sizing/arithmetic";
+import { groupsOf } from "sizing/groupBy";
 import { BLOCK_CIRCUIT_A } from "sizing/model/limits";
 import type { FuseFamily } from "sizing/wiring/fuseChoice";
-import { isBreaker, strictestOf, type FusePlace } from "./fuses";
-import { groupsOf } from "sizing/groupBy";
+import {
+  isBreaker,
+  strictestOf,
+  type FusePlace,
+  type FusePurpose,
+} from "./fuses";
 
 export interface HolderTotal {
   /** Null for a fuse of no named family, whose body is not known. */
@@ -15,6 +20,7 @@ export interface HolderTotal {
   ratingA: number;
   minVoltageV: number;
   count: number;
+  purposes: FusePurpose[];
 }
 
 /** The library's families, and the app's families for higher voltages, by the family whose body they have. */
@@ -61,18 +67,32 @@ function fitOf({ fuse, fuseA, fuseComponent }: FusePlace): Fit {
   };
 }
 
-/** A block holds its own blade fuses. A larger or a bolted one needs a holder beside it. */
-function sitsInBlock(place: FusePlace): boolean {
+/** A block holds ordinary blade fuses. A larger, a smaller or a bolted one needs a holder beside it. */
+export function fitsBlock(place: FusePlace): boolean {
   const { family, productFamily } = fitOf(place);
   return (
-    place.isOnBlock &&
     place.fuseA <= BLOCK_CIRCUIT_A &&
     (family === "blade" || (family === null && !productFamily))
   );
 }
 
+/** An installed fuse has its holder, and so has a blade fuse that takes another's place. */
+function hasHolder(place: FusePlace): boolean {
+  const { purpose, isThere } = place;
+  if (isThere || typeof purpose === "string") return isThere;
+  const { run, fuse } = purpose.present;
+  return (
+    Boolean(run.ownFuseA) &&
+    fuse?.family === place.fuse.family &&
+    fitOf(place).family === "blade"
+  );
+}
+
+/** The holders to buy for fuses that sit in no block. */
 export function holderTotals(places: readonly FusePlace[]): HolderTotal[] {
-  const held = places.filter((each) => !isBreaker(each) && !sitsInBlock(each));
+  const held = places
+    .filter((place) => !isBreaker(place) && !hasHolder(place))
+    .sort((a, b) => a.fuseA - b.fuseA);
   return groupsOf(held, (place) => {
     const { family, productFamily, body } = fitOf(place);
     return [family ?? productFamily ?? place.fuseA, body?.toA];
@@ -81,5 +101,6 @@ export function holderTotals(places: readonly FusePlace[]): HolderTotal[] {
     ratingA: Math.max(...group.map(({ fuseA }) => fuseA)),
     minVoltageV: strictestOf(group).minVoltageV,
     count: sum(group, ({ fuseCount }) => fuseCount),
+    purposes: group.map(({ purpose }) => purpose),
   }));
 }

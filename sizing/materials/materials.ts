@@ -1,27 +1,36 @@
 import { needsExternalBms } from "sizing/bank/batteries";
 import type { Evaluation } from "sizing/evaluate";
+import type { Finding } from "sizing/findings";
 import type { Component } from "sizing/model/component";
 import type { Battery, Plan } from "sizing/model/records";
-import type { CircuitResult, SizedCircuit } from "sizing/wiring/run";
 import { distributionOf, type Distribution } from "./distribution";
-import { fusePlaces, fuseTotals, type FuseTotal } from "./fuses";
+import { fuseTotals, placeOf, type FuseTotal } from "./fuses";
 import { holderTotals, type HolderTotal } from "./holders";
-import { wireTotals, type WireTotal } from "./wire";
+import { listCables, refitted, type ListedCable } from "./refit";
+import { stockOf, type Stock } from "./stock";
+import {
+  terminalTotals,
+  wireTotals,
+  type SizedCable,
+  type TerminalTotal,
+  type WireTotal,
+} from "./wire";
 
-/** What must be bought, beside the plan's own batteries, chargers and inverters. */
-export interface Materials extends Distribution {
+/** What a plan is built from, beside its own batteries and devices, once the installed parts that fail are replaced. */
+export interface Materials extends Pick<Stock, "fittings" | "links"> {
+  /** In the network's order. */
+  cables: ListedCable[];
+  /** What is to buy and what is there, together. */
+  distribution: Distribution;
+  /** Those that no replacement ends. */
+  findings: Finding[];
   wires: WireTotal[];
-  /** Runs with no length or no size. */
-  uncounted: CircuitResult[];
-  /** From the smallest rating up. */
+  terminals: TerminalTotal[];
   fuses: FuseTotal[];
   holders: HolderTotal[];
   /** The battery rows that need an external BMS. */
   bms: { battery: Battery; count: number }[];
 }
-
-const isCounted = ({ chosenSize, run }: CircuitResult): boolean =>
-  chosenSize !== null && run.lengthOneWayM !== null;
 
 /** A maker's BMS serves all its batteries in a bank. Bare cells need one for each string. */
 function bmsOf(
@@ -41,17 +50,35 @@ export function materialsOf(
   evaluation: Evaluation,
   components: readonly Component[],
 ): Materials {
-  const circuits = evaluation.runs.flatMap(({ circuit }) => circuit ?? []);
-  const sized = circuits.filter(
-    (circuit): circuit is SizedCircuit => circuit.chosenSize !== null,
+  const after = refitted({ plan, evaluation }, components);
+  const cables = listCables(after.evaluation, evaluation);
+  const distribution = distributionOf(after, cables);
+  const { fittings, links, linkFuses } = stockOf(
+    after,
+    cables,
+    distribution,
+    components,
   );
-  const places = fusePlaces(sized, evaluation.stringFuse);
+  const sized = cables.filter(
+    (cable): cable is SizedCable => cable.circuit.chosenSize !== null,
+  );
+  const places = [
+    ...cables.flatMap((cable) => placeOf(cable) ?? []),
+    ...linkFuses,
+  ];
+  const inBlocks = new Set<unknown>(distribution.inBlocks);
   return {
-    wires: wireTotals(sized.filter(isCounted), plan.system.lengthUnit),
-    uncounted: circuits.filter((circuit) => !isCounted(circuit)),
+    cables,
+    distribution,
+    findings: after.evaluation.findings,
+    fittings,
+    links,
+    wires: wireTotals(sized, plan.system),
+    terminals: terminalTotals(sized, links),
     fuses: fuseTotals(places),
-    holders: holderTotals(places),
+    holders: holderTotals(
+      places.filter(({ purpose }) => !inBlocks.has(purpose)),
+    ),
     bms: bmsOf(plan, components),
-    ...distributionOf(plan, evaluation),
   };
 }

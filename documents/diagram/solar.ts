@@ -1,0 +1,78 @@
+import { coldVoltageText, facts, fuseRatingText } from "i18n";
+import { panelsIn, type Fitting, type ListedCable } from "sizing";
+import { leastVoltageText, numbered, panelSpec, ratingSpec } from "../phrases";
+import type { Source } from "../source";
+import type { Attachment } from "./diagram";
+import { alertsAbout, labelsOf } from "./labels";
+import { cableStep, type Step } from "./steps";
+
+/** From the controller: the isolator, the cable, what joins the strings, their fuses and the panels. Null for any other cable. */
+export function arrayAttachment(
+  source: Source,
+  cable: ListedCable,
+  fittings: readonly Fitting[],
+): Attachment | null {
+  const { node, present } = cable;
+  const { basis } = present.run;
+  const rating = fittings.find((each) => each.node === node)?.rating;
+  if (basis.kind !== "array" || !rating) return null;
+  const { words } = source;
+  const { t } = words;
+  const { array, figures } = basis;
+  const { joint, needsStringFuses, stringFuseA } = figures;
+  const run = labelsOf(source, cable);
+  const steps: Step[] = [
+    {
+      symbol: "switch",
+      text: [
+        [
+          "plain",
+          facts(t("documents.arrayIsolator"), ratingSpec(words, rating)),
+        ],
+      ],
+    },
+    cableStep(run),
+  ];
+  if (joint)
+    steps.push({ symbol: "none", text: [["plain", t(`documents.${joint}`)]] });
+  if (needsStringFuses)
+    steps.push({
+      symbol: "fuse",
+      text: [
+        [
+          "strong",
+          facts(
+            t("documents.stringFuses"),
+            fuseRatingText(words, {
+              fuseA: stringFuseA,
+              fuseCount: array.strings,
+            }),
+          ),
+        ],
+        [
+          "detail",
+          facts(
+            t("documents.gpv"),
+            leastVoltageText(words, rating),
+            t("documents.onEachString"),
+          ),
+        ],
+      ],
+    });
+  return {
+    run,
+    steps,
+    box: [
+      ["strong", numbered(node, t("documents.panels"))],
+      ["detail", `${panelsIn(array)} × ${panelSpec(words, array)}`],
+      [
+        "detail",
+        t("documents.whenCold", {
+          voltage: coldVoltageText(words, figures),
+          temperature: words.amount(array.coldestC, "°C"),
+        }),
+      ],
+      ...alertsAbout(source, node.subject),
+    ],
+  };
+}

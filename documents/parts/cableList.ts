@@ -1,0 +1,108 @@
+import {
+  DASH,
+  facts,
+  feedName,
+  findingHeadline,
+  fuseNameText,
+  fuseRatingText,
+  wireText,
+} from "i18n";
+import { problemsIn, type ListedCable, type NetworkNode } from "sizing";
+import { nameOf, wireKindText } from "../phrases";
+import type { Strip } from "../shapes";
+import { materialsFor, type Source } from "../source";
+import { drawTable, type Row } from "../table";
+import { withFootnote } from "../typeset";
+import { replacesText } from "./purposes";
+
+/** The first is the end with the fuse. */
+function endsOf(source: Source, node: NetworkNode): [from: string, to: string] {
+  const { words, plan } = source;
+  const { t } = words;
+  if (node.parent && (node.kind === "supply" || node.kind === "array"))
+    return [
+      t(
+        node.kind === "supply"
+          ? "documents.starterBattery"
+          : "documents.panels",
+      ),
+      nameOf(source, node.parent),
+    ];
+  return [
+    feedName(words, plan, node.feed),
+    node.kind === "main" ? t("feed.bus") : nameOf(source, node),
+  ];
+}
+
+function rowOf(source: Source, cable: ListedCable): Row {
+  const { words, plan } = source;
+  const { t } = words;
+  const { node, circuit, present, hasWire, hasFuse } = cable;
+  const [from, to] = endsOf(source, node);
+  const hasNew = !hasWire || (circuit.fuse !== null && !hasFuse);
+  const there = t("documents.there");
+  // The list below no longer has the problems that these parts end.
+  const reasons = problemsIn(present.findings)
+    .filter(({ code }) => !circuit.findings.some((left) => left.code === code))
+    .map((found) => findingHeadline(words, found));
+  return {
+    cells: [
+      [["strong", String(node.number)]],
+      [["plain", from]],
+      [["strong", to]],
+      [
+        [
+          "plain",
+          circuit.chosenSize
+            ? facts(wireText(words, circuit), wireKindText(source, circuit))
+            : t("documents.notSized"),
+        ],
+        ["detail", hasWire ? there : replacesText(words, cable, "wire")],
+      ],
+      [
+        [
+          "plain",
+          words.length(circuit.run.lengthOneWayM, plan.system.lengthUnit),
+        ],
+      ],
+      [
+        [
+          "plain",
+          circuit.fuse
+            ? facts(
+                fuseRatingText(words, circuit),
+                fuseNameText(words, circuit),
+              )
+            : DASH,
+        ],
+        ["detail", hasFuse ? there : replacesText(words, cable, "fuse")],
+      ],
+    ],
+    below: reasons.length > 0 ? [["detail", facts(...reasons)]] : [],
+    hasTick: hasNew,
+  };
+}
+
+/** One row a cable, by its number, as it is to be built. */
+export function drawCableList(source: Source, width: number): Strip[] {
+  const { t } = source.words;
+  const rows = [...materialsFor(source).cables]
+    .sort((a, b) => (a.node.number ?? 0) - (b.node.number ?? 0))
+    .map((cable) => rowOf(source, cable));
+  if (rows.length === 0) return [];
+  const table = drawTable(
+    t("documents.cableList"),
+    [
+      { title: t("documents.column.number"), kind: "figure" },
+      { title: t("documents.column.from"), folds: true },
+      { title: t("documents.column.to"), kind: "main" },
+      { title: t("documents.column.size"), folds: true },
+      { title: t("documents.column.length"), folds: true },
+      { title: t("circuit.fuse"), folds: true },
+      { title: t("documents.column.done"), kind: "tick" },
+    ],
+    rows,
+    width,
+  );
+  return withFootnote(table, [["detail", t("documents.cablesKey")]], width);
+}

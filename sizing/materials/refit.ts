@@ -1,0 +1,84 @@
+import { evaluate, type Evaluation } from "sizing/evaluate";
+import { isInstalled, withEdits } from "sizing/model/cables";
+import type { Component } from "sizing/model/component";
+import type { Plan } from "sizing/model/records";
+import type { NetworkNode } from "sizing/network/network";
+import { replacementChanges } from "sizing/wiring/installed";
+import type { CircuitResult } from "sizing/wiring/run";
+import { circuitOf } from "sizing/wiring/wiring";
+
+/** A new part can show up a fault in one that stays, and that is replaced in the next round. */
+const ROUNDS = 4;
+
+export interface Evaluated {
+  plan: Plan;
+  evaluation: Evaluation;
+}
+
+/** A cable of the plan, as it is and as it must be. */
+export interface ListedCable {
+  node: NetworkNode;
+  present: CircuitResult;
+  /** With the app's choice in place of each installed part that fails. */
+  circuit: CircuitResult;
+  /** Installed, and to be kept. */
+  hasWire: boolean;
+  hasFuse: boolean;
+}
+
+/** The plan once the parts that fail on its installed runs are replaced. Links, bars and switches follow from that one. */
+export function refitted(
+  { plan, evaluation }: Evaluated,
+  components: readonly Component[],
+  rounds = ROUNDS,
+): Evaluated {
+  const edits = evaluation.runs.flatMap(({ subject, circuit }) =>
+    circuit?.run.isInstalled && circuit.replacement
+      ? {
+          subject,
+          changes: replacementChanges(circuit.run, circuit.replacement),
+        }
+      : [],
+  );
+  if (edits.length === 0 || rounds === 0) return { plan, evaluation };
+  const next = withEdits(plan, edits);
+  return refitted(
+    { plan: next, evaluation: evaluate(next, components) },
+    components,
+    rounds - 1,
+  );
+}
+
+/** The plan without its new equipment. The bars and links that this needs are taken to be there. */
+export function installedPartOf(
+  { plan }: Evaluated,
+  components: readonly Component[],
+): Evaluated {
+  const installed = {
+    system: { ...plan.system, blocks: plan.system.blocks.filter(isInstalled) },
+    loads: plan.loads.filter(isInstalled),
+    batteries: plan.batteries.filter(({ owned }) => owned),
+    chargers: plan.chargers.filter(isInstalled),
+  };
+  return { plan: installed, evaluation: evaluate(installed, components) };
+}
+
+/** In the network's order. */
+export function listCables(
+  after: Evaluation,
+  present: Evaluation = after,
+): ListedCable[] {
+  return after.runs.flatMap(({ node, circuit }) =>
+    circuit
+      ? {
+          node,
+          circuit,
+          present: circuitOf(present, node.subject) ?? circuit,
+          hasWire:
+            circuit.chosenSize !== null &&
+            (circuit.run.givenWire?.isInstalled ?? false),
+          hasFuse: circuit.fuse !== null && Boolean(circuit.run.ownFuseA),
+        }
+      : [],
+  );
+}

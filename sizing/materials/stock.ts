@@ -1,0 +1,134 @@
+import { atLeast, exceeds } from "sizing/arithmetic";
+import { isInstalled } from "sizing/model/cables";
+import type { Component } from "sizing/model/component";
+import { totalFuseA } from "sizing/wiring/run";
+import {
+  distributionOf,
+  type Distribution,
+  type Fitting,
+  type Link,
+} from "./distribution";
+import type { FusePlace } from "./fuses";
+import {
+  installedPartOf,
+  listCables,
+  type Evaluated,
+  type ListedCable,
+} from "./refit";
+
+// The user enters wires, fuses and batteries. Whatever else those need is taken to be there.
+
+interface Stocked {
+  isThere: boolean;
+  /** It is there, and must carry more than the installed fuse let through. */
+  hasRisen: boolean;
+}
+
+export type StockedLink = Link & Stocked;
+
+export interface StockedFitting extends Fitting, Stocked {
+  /** It is there, and must take more cables. */
+  needsRoom: boolean;
+}
+
+export interface Stock {
+  fittings: StockedFitting[];
+  links: StockedLink[];
+  linkFuses: FusePlace[];
+}
+
+/** A fuse that is missing, or no longer known, vouches for nothing. */
+function hasRisen(
+  { present, circuit }: ListedCable,
+  ratingA = Infinity,
+): boolean {
+  return exceeds(
+    Math.min(totalFuseA(circuit), ratingA),
+    present.run.ownFuseA ?? 0,
+  );
+}
+
+/** A longer row of batteries keeps the links that it has, and buys the rest. */
+function split(count: number, had = 0): { count: number; isThere: boolean }[] {
+  const kept = Math.min(count, had);
+  return [
+    { count: count - kept, isThere: false },
+    { count: kept, isThere: true },
+  ].filter((part) => part.count > 0);
+}
+
+/** Sorts what a plan needs into what its installed part has already, and what is to buy. */
+export function stockOf(
+  evaluated: Evaluated,
+  cables: readonly ListedCable[],
+  needed: Distribution,
+  components: readonly Component[],
+): Stock {
+  const roots = cables.filter(({ node }) => !node.parent);
+  const installed = evaluated.evaluation.runs.some(({ node }) =>
+    isInstalled(node.cable),
+  )
+    ? installedPartOf(evaluated, components)
+    : null;
+  const before = installed ? listCables(installed.evaluation) : [];
+  const had = installed && distributionOf(installed, before);
+  // A main cable that is still to be laid has no bars or links behind it yet.
+  const wired = before.every(
+    ({ node }) => node.parent || isInstalled(node.cable),
+  )
+    ? had
+    : null;
+
+  function risenAt(node: Fitting["node"], ratingA?: number): boolean {
+    return (node ? cables.filter((cable) => cable.node === node) : roots).some(
+      (cable) => hasRisen(cable, ratingA),
+    );
+  }
+
+  return {
+    fittings: needed.fittings.map((fitting) => {
+      const { kind, node, rating, places } = fitting;
+      const old = (node ? isInstalled(node.cable) && had : wired) || null;
+      const same = old?.fittings.find(
+        (each) =>
+          each.kind === kind && each.node?.subject.id === node?.subject.id,
+      );
+      return {
+        ...fitting,
+        isThere: same !== undefined,
+        hasRisen: same !== undefined && risenAt(node, rating?.ratingA),
+        needsRoom: places > (same?.places ?? Infinity),
+      };
+    }),
+    links: needed.links.flatMap((link) => {
+      const old = wired?.links.find(
+        ({ kind, cables, chosenSize }) =>
+          kind === link.kind &&
+          cables >= link.cables &&
+          atLeast(chosenSize.areaMm2, link.chosenSize.areaMm2),
+      );
+      return split(link.count, old?.count).map((part) => ({
+        ...link,
+        ...part,
+        hasRisen: part.isThere && risenAt(null),
+      }));
+    }),
+    linkFuses: needed.linkFuses.flatMap(({ kind, fuseA, fuseCount, fuse }) => {
+      const old = wired?.linkFuses.find(
+        (each) =>
+          each.kind === kind &&
+          each.fuseA === fuseA &&
+          each.fuse.family === fuse.family,
+      );
+      return split(fuseCount, old?.fuseCount).map(({ count, isThere }) => ({
+        fuseA,
+        fuse,
+        fuseCount: count,
+        fuseComponent: null,
+        breakerA: null,
+        purpose: kind,
+        isThere,
+      }));
+    }),
+  };
+}
