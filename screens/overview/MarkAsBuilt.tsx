@@ -6,23 +6,28 @@ import { sentences, subjectName, useWords } from "i18n";
 import { saveUndoably } from "screens/editing/save";
 import { asBuilt, type CircuitResult, type Plan } from "sizing";
 import { changePlan, evaluationOf } from "store";
+import { areEqual } from "store/equal";
 import { openEditor } from "./openEditor";
 
 const isThere = ({ run }: CircuitResult): boolean =>
   Boolean(run.givenWire?.isInstalled) && run.ownFuseA !== null;
 
-/** Offered once a plan is more than one load, and for as long as some of it is still to buy. */
+/** Offered once a plan is more than one load, and for as long as it would change anything. */
 export function MarkAsBuilt({ plan }: { plan: Plan }): ReactElement | null {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
   const { system, loads, batteries } = plan;
-  const toBuild = evaluationOf(plan).runs.flatMap(({ circuit }) =>
+  const evaluation = evaluationOf(plan);
+  if (
+    loads.length + batteries.length < 2 ||
+    areEqual(asBuilt(plan, evaluation), plan)
+  )
+    return null;
+  const toBuild = evaluation.runs.flatMap(({ circuit }) =>
     circuit && !isThere(circuit) ? circuit : [],
   );
   const buysBatteries = batteries.some(({ owned }) => !owned);
-  const isInstallation = loads.length + batteries.length > 1;
-  if (!isInstallation || (toBuild.length === 0 && !buysBatteries)) return null;
 
   async function leadTo({ run, chosenSize }: CircuitResult): Promise<void> {
     const name = subjectName(words, plan, run.subject);
