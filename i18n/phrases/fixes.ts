@@ -143,9 +143,12 @@ function resultText(
         ]
       : [
           wire,
-          ownFuseA === null && fuseRatingText(words, now),
           // A new fuse can have the old one's rating, and be better only by its type.
-          ownFuseA === null && !wire && fuseNameText(words, now),
+          ownFuseA === null &&
+            facts(
+              fuseRatingText(words, now),
+              !wire && fuseNameText(words, now),
+            ),
         ];
   return parts.filter(Boolean).join(", ");
 }
@@ -155,7 +158,7 @@ function stepsByRun(
   words: Words,
   { steps, plan }: Fix,
   found: Finding,
-): { subject: Subject; text: string }[] {
+): { subject: Subject; kind: FixStep["kind"]; text: string }[] {
   const groups = groupBy(steps, ({ subject }) => subject.kind + subject.id);
   return [...groups.values()].map((own) => {
     const [{ subject, kind }] = own;
@@ -165,42 +168,61 @@ function stepsByRun(
     const text = facts(...own.map((step) => stepText(words, plan, step, name)));
     return {
       subject,
+      kind,
       text: name && kind !== "feed" ? `${text} (${name})` : text,
     };
   });
 }
 
-export function fixStepsText(words: Words, fix: Fix, found: Finding): string {
-  return facts(...stepsByRun(words, fix, found).map(({ text }) => text));
+function droppedFuseText({ t, amps }: Words, fix: Fix): string {
+  const fuseA = droppedFuseA(fix);
+  return fuseA === null ? "" : t("fixes.dropsFuse", { fuse: amps(fuseA) });
 }
+
+/** What a fix does, without its results. */
+export function fixStepsText(words: Words, fix: Fix, found: Finding): string {
+  return facts(
+    ...stepsByRun(words, fix, found).map(({ text }) => text),
+    droppedFuseText(words, fix),
+  );
+}
+
+/** Figures after these would read as the converter's, or as what the regulator changes. */
+const WITHOUT_RESULT: readonly FixStep["kind"][] = ["newConverter", "limited"];
 
 /** A line for each run, with its own result: "Split into 2 cables: 2 × 50 mm², 2 × 200 A". */
 export function fixText(words: Words, fix: Fix, found: Finding): string {
   const { t } = words;
-  const runOf = (subject: Subject): Fix["runs"][number] | undefined =>
-    fix.runs.find(({ now }) => now && isSameSubject(now.run.subject, subject));
-  const line = (text: string | undefined, subject: Subject): string => {
-    const { was = null, now = null } = runOf(subject) ?? {};
-    const result = resultText(words, was, now);
-    return result && t("fixes.withResult", { fix: text, result });
+  const resultsOf = (subject: Subject): { before: string; after: string } => {
+    const { was = null, now = null } =
+      fix.runs.find(
+        (run) => run.now && isSameSubject(run.now.run.subject, subject),
+      ) ?? {};
+    return {
+      before: resultText(words, was, was),
+      after: resultText(words, was, now),
+    };
   };
-  const changed = stepsByRun(words, fix, found);
-  const { was = null, now = null } = runOf(found.subject) ?? {};
-  const hasNewSize =
-    resultText(words, was, was) !== resultText(words, was, now);
-  const hasOwnLine = changed.some(({ subject }) =>
-    isSameSubject(subject, found.subject),
-  );
-  const isWord = fix.steps.every(({ kind }) => kind === "limited");
-  const fuseA = droppedFuseA(fix);
+  const line = (text: string | undefined, result: string): string =>
+    t("fixes.withResult", { fix: text, result });
+  const changed = stepsByRun(words, fix, found).map((run) => ({
+    ...run,
+    result: WITHOUT_RESULT.includes(run.kind)
+      ? ""
+      : resultsOf(run.subject).after,
+  }));
+  const { before, after } = resultsOf(found.subject);
+  const needsOwnLine =
+    after !== before &&
+    !changed.some(
+      ({ subject, result }) => result && isSameSubject(subject, found.subject),
+    );
   return [
-    ...changed.map(
-      ({ subject, text }) => (!isWord && line(text, subject)) || text,
-    ),
-    hasNewSize &&
-      !hasOwnLine &&
-      line(subjectName(words, fix.plan, found.subject), found.subject),
-    fuseA && t("fixes.dropsFuse", { fuse: words.amps(fuseA) }),
+    ...changed.map(({ text, result }) => (result ? line(text, result) : text)),
+    needsOwnLine &&
+      after &&
+      line(subjectName(words, fix.plan, found.subject), after),
+    droppedFuseText(words, fix),
     bringsText(words, fix.brings),
   ]
     .filter(Boolean)

@@ -20,9 +20,15 @@ export function FindingsToFix({
 }: FindingsProps): ReactElement | null {
   const fix = useStableCallback(draft.fix);
   const plan = useDeferredValue(draft.plan);
+  const isGuessed = useDeferredValue(draft.isGuessed);
   const shown = useDeferredValue(findings);
   return shown?.length ? (
-    <FixableFindings plan={plan} findings={shown} onFix={fix} />
+    <FixableFindings
+      plan={plan}
+      findings={shown}
+      isGuessed={isGuessed}
+      onFix={fix}
+    />
   ) : null;
 }
 

@@ -28,6 +28,8 @@ export interface PendingFix {
 export interface DraftContext {
   /** The plan as Save would leave it. It is for names and fixes: figures come from `answer`. */
   plan: Plan;
+  /** A number is missing or refused, and `plan` has it at one end of its range. */
+  isGuessed: boolean;
   feed: DraftFeed;
   /** The feeds on offer. */
   feeds(): string[];
@@ -143,6 +145,7 @@ export function useDraft<Row, Values extends { id: string }>(
     isNew,
     offered,
     plan: draft.plan,
+    isGuessed: others.length > 0,
     answer(read) {
       const result = read(evaluationOf(draft.plan), draft.row);
       const agrees = (other: typeof draft): boolean =>

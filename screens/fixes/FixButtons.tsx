@@ -16,45 +16,53 @@ import { saveUndoably } from "screens/editing/save";
 import {
   fixesFor,
   bankFixesFor,
+  isAboutWiring,
   isBeyondFix,
   type Finding,
   type Plan,
   type PlanEdit,
+  type Voltage,
 } from "sizing";
-import { changePlan } from "store";
+import { changePlan, evaluationOf } from "store";
 
 export interface FixProps {
   plan: Plan;
+  /** The plan holds a guess for a field that is missing or refused, so no result is shown. */
+  isGuessed?: boolean;
   /** An editor takes the edit into its form. Without this it is stored, with Undo. */
   onFix?: (edit: PlanEdit, action: string) => void;
 }
 
-function offersFor(
-  words: Words,
-  plan: Plan,
-  finding: Finding,
-): { label: string; action: string; edit: PlanEdit }[] {
-  return [
-    ...fixesFor(plan, finding, components, {
-      converterNames: (voltage) => converterNames(words, plan, voltage),
-      fieldsOnVoltage,
-    }).map((fix) => ({
+interface Offer {
+  label: string;
+  action: string;
+  edit: PlanEdit;
+}
+
+function offersFor(words: Words, plan: Plan, finding: Finding): Offer[] {
+  if (!isAboutWiring(finding))
+    return bankFixesFor(plan, finding, components).map((fix) => {
+      const label = bankFixText(words, fix);
+      return { label, action: label, edit: fix.edit };
+    });
+  const help = {
+    converterNames: (voltage: Voltage) => converterNames(words, plan, voltage),
+    fieldsOnVoltage,
+  };
+  return fixesFor(plan, finding, components, help, evaluationOf(plan)).map(
+    (fix) => ({
       label: fixText(words, fix, finding),
       action: fixStepsText(words, fix, finding),
       edit: fix.edit,
-    })),
-    ...bankFixesFor(plan, finding, components).map((fix) => ({
-      label: bankFixText(words, fix),
-      action: bankFixText(words, fix),
-      edit: fix.edit,
-    })),
-  ];
+    }),
+  );
 }
 
 /** A button for each fix of a finding, with the result that it gives. */
 export function FixButtons({
   plan,
   finding,
+  isGuessed,
   onFix,
 }: FixProps & { finding: Finding }): ReactElement | ReactElement[] | null {
   const words = useWords();
@@ -64,7 +72,8 @@ export function FixButtons({
   if (!shownPlan) return null;
   const offers = offersFor(words, shownPlan, shownFinding);
   if (offers.length === 0)
-    return isBeyondFix(shownPlan, shownFinding, components) ? (
+    return isAboutWiring(shownFinding) &&
+      isBeyondFix(evaluationOf(shownPlan), shownFinding) ? (
       <Hint>{beyondFixText(words, shownFinding)}</Hint>
     ) : null;
   return offers.map(({ label, action, edit }, rank) => (
@@ -72,7 +81,7 @@ export function FixButtons({
       key={rank}
       compact
       look="outlined"
-      label={label}
+      label={isGuessed ? action : label}
       onPress={() =>
         onFix
           ? onFix(edit, action)

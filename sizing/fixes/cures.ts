@@ -45,6 +45,11 @@ const OVERSIZE_RATIO = 3;
 
 const applies = (cure: Cure): boolean => cure.length > 0;
 
+const has = (
+  { findings }: CircuitResult,
+  code: WiringFinding["code"],
+): boolean => findings.some((found) => found.code === code);
+
 function isOversize({ run, designA }: CircuitResult): boolean {
   const givenA = run.ownFuseA || (run.pickedFuse?.ratingA ?? run.makerFuseA);
   return exceeds(givenA ?? 0, OVERSIZE_RATIO * designA);
@@ -69,7 +74,8 @@ function thickerWire(circuit: CircuitResult): Cure {
   const size = WIRE_SIZES[run.standard][run.insulation].find(({ areaMm2 }) =>
     exceeds(areaMm2, totalAreaMm2(circuit)),
   );
-  if (!size || run.givenWire?.isInstalled) return [];
+  if (!size || run.givenWire?.isInstalled || has(circuit, "terminalTooSmall"))
+    return [];
   return when(true, run, "wire", {
     leastWire: size.label,
     ...otherWire(run)[0]?.changes,
@@ -84,9 +90,10 @@ const faultyParts = ({ run, replacement }: CircuitResult): Cure => [
 
 /** No fuse is advised for a wire that cannot carry it. */
 function faultyFuse(circuit: CircuitResult): Cure {
-  const { run, findings } = circuit;
-  const isHot = findings.some(({ code }) => code === "wireOverloaded");
-  return [...(isHot ? otherWire(run) : []), ...otherFuse(run)];
+  const fuse = otherFuse(circuit.run);
+  return applies(fuse) && has(circuit, "wireOverloaded")
+    ? [...otherWire(circuit.run), ...fuse]
+    : fuse;
 }
 
 /** Takes the heaviest of what shares a main cable or feeder off it. */
@@ -152,12 +159,12 @@ function wayCures(scene: Scene, totalPct: number): Cure[] {
 /** The branch's own fuse, or unless that is oversize, what keeps the fuse before it small. */
 function orderCures(scene: Scene): Cure[] {
   const { plan, node, circuit } = scene;
-  const own = otherFuse(circuit.run);
+  const own = faultyFuse(circuit);
   const [before] = cablesBefore(scene);
   if (!before || (own.length > 0 && isOversize(circuit))) return [own];
   return [
     own,
-    otherFuse(before.run),
+    faultyFuse(before),
     [...otherWire(before.run), ...otherFuse(before.run)],
     moveTo(plan, node, circuit.run, "battery"),
   ];

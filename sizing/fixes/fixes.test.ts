@@ -1,21 +1,11 @@
-import { components } from "catalog";
 import { findingText, findingTitle } from "i18n/phrases/findings";
-import { fixText } from "i18n/phrases/fixes";
-import { CHARGER_STARTS, evaluate, LOAD_STARTS, fixesFor } from "sizing";
+import { CHARGER_STARTS, LOAD_STARTS } from "sizing";
+import { buttonsFor, findingIn } from "testing/fixes";
 import { BOAT } from "testing/installations";
 import { planOf } from "testing/plans";
 import { wordsIn } from "testing/words";
 
 const words = wordsIn("en");
-const findingIn = (plan, code) =>
-  evaluate(plan, components).findings.find((found) => found.code === code);
-
-function buttonsFor(plan, code) {
-  const found = findingIn(plan, code);
-  return fixesFor(plan, found, components).map((fix) =>
-    fixText(words, fix, found),
-  );
-}
 
 const alone = (load, system = {}) =>
   planOf({ system, loads: [{ feed: "battery", ...load }] });
@@ -146,6 +136,7 @@ test.each([
           type: "alternator",
           outputA: 110,
           ...CHARGER_STARTS.alternator,
+          lengthOneWayM: 2,
           fuseComponentId: "blue-anl-fuse-150-a",
         },
       ],

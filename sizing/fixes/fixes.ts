@@ -1,6 +1,6 @@
 import type { PlanEdit } from "sizing/bank/edits";
 import { evaluateBank } from "sizing/bank/evaluateBank";
-import { measureDays, type Days } from "sizing/bank/measureDays";
+import { evaluate, type Evaluation } from "sizing/evaluate";
 import {
   gainedProblems,
   isAboutWiring,
@@ -9,11 +9,11 @@ import {
   isSameSubject,
   type Finding,
 } from "sizing/findings";
-import { getOrCompute } from "sizing/getOrCompute";
 import type { Component } from "sizing/model/component";
 import type { Plan } from "sizing/model/records";
 import { nodeOf } from "sizing/network/network";
 import { hasChosenFuse, type CircuitResult } from "sizing/wiring/run";
+import { circuitOf } from "sizing/wiring/wiring";
 import { curesFor } from "./cures";
 import type { FixHelp } from "./equipmentCures";
 import { isBeyondCables } from "./fitting";
@@ -26,7 +26,7 @@ import {
   withSteps,
   type Cure,
 } from "./steps";
-import { runsReached, trialOf, type Trial } from "./trial";
+import { runsReached, trialFrom, trialOf, type Trial } from "./trial";
 
 export interface Fix extends Outcome {
   /** Applies the steps to the plan's latest state. */
@@ -45,13 +45,6 @@ const PLAIN_HELP: FixHelp = {
   }),
   fieldsOnVoltage: (_load, madeForV) => ({ madeForV, makerFuseA: null }),
 };
-
-const days = new WeakMap<Plan, Days>();
-
-function trialFor(plan: Plan, components: readonly Component[]): Trial {
-  const { decidingDay } = getOrCompute(days, plan, () => measureDays(plan));
-  return trialOf(plan, decidingDay.bank, components);
-}
 
 function curesIn(trial: Trial, found: Finding, help: FixHelp): Cure[] {
   const node = isCable(found.subject) && nodeOf(trial.plan, found.subject);
@@ -94,7 +87,7 @@ function followed(
 ): Fix | null {
   const steps = merged(cure);
   const edit: PlanEdit = (current) => withSteps(current, steps);
-  const after = trialOf(edit(before.plan), before.bank, before.components);
+  const after = trialOf(edit(before.plan), before);
   const mending = (
     problem: Finding | undefined,
     suits = mayFollow,
@@ -132,30 +125,39 @@ function followed(
 }
 
 /** Only other equipment changes what the bank gives or gets. */
-function withBankWarnings({ plan, components }: Trial, fix: Fix): Fix {
+function withBankWarnings(
+  fix: Fix,
+  known: readonly Finding[],
+  components: readonly Component[],
+): Fix {
   if (!hasKind(fix.steps, "newConverter", "dcdc", "controller")) return fix;
   const gained = gainedProblems(
-    evaluateBank(plan, components).findings,
+    known,
     evaluateBank(fix.plan, components).findings,
   );
   return { ...fix, brings: [...fix.brings, ...gained] };
 }
 
-/** Up to three fixes of a wiring finding, the best first. Each clears it, and adds no error anywhere. */
+/**
+ * Up to three fixes of a wiring finding, the best first. Each clears it, and adds no error anywhere.
+ * `evaluation` is for a caller that has evaluated this plan already.
+ */
 export function fixesFor(
   plan: Plan,
   found: Finding,
   components: readonly Component[] = [],
   help: FixHelp = PLAIN_HELP,
+  evaluation: Evaluation = evaluate(plan, components),
 ): Fix[] {
-  if (!isAboutWiring(found)) return [];
-  const before = trialFor(plan, components);
+  const before = trialFrom(plan, evaluation, components);
   const current = findingIn(before, found);
   const fixes = (current ? curesIn(before, current, help) : [])
     .flatMap((cure) => followed(before, found, cure, help) ?? [])
     // A mere note is not worth a warning.
     .filter(({ brings }) => found.severity !== "note" || brings.length === 0);
-  return bestOf(fixes).map((fix) => withBankWarnings(before, fix));
+  return bestOf(fixes).map((fix) =>
+    withBankWarnings(fix, evaluation.findings, components),
+  );
 }
 
 /** The maker's fuse that no longer applies after a fix, if there is one. */
@@ -181,13 +183,9 @@ export const isTooThin = ({ code }: Finding): boolean =>
   TOO_THIN.includes(code);
 
 /** Whether a run's wire is too thin, and the most cables of the thickest size would be too. */
-export function isBeyondFix(
-  plan: Plan,
-  found: Finding,
-  components: readonly Component[] = [],
-): boolean {
+export function isBeyondFix(evaluation: Evaluation, found: Finding): boolean {
   if (!isTooThin(found) || !isCable(found.subject)) return false;
-  const circuit = trialFor(plan, components).circuitOf(found.subject);
+  const circuit = circuitOf(evaluation, found.subject);
   if (!circuit) return false;
   const { run } = circuit;
   const limitPct =

@@ -39,11 +39,13 @@ const CASES = fc
         plan,
         before,
         found,
-        fixes: fixesFor(plan, found, components).map((fix) => ({
-          ...fix,
-          after: evaluate(fix.edit(plan), components),
-          label: fixText(words, fix, found),
-        })),
+        fixes: fixesFor(plan, found, components, undefined, before).map(
+          (fix) => ({
+            ...fix,
+            after: evaluate(fix.edit(plan), components),
+            label: fixText(words, fix, found),
+          }),
+        ),
       }));
   });
 const APPLIED = CASES.flatMap(({ fixes, ...rest }) =>
@@ -146,6 +148,18 @@ test("a fuse that is too large for a wire which would do gets a smaller one, and
   ).toEqual([]);
 });
 
+test("a fix never puts a new fuse on a wire that cannot carry it", () => {
+  const FUSE_KINDS = ["appFuse", "newFuse", "fitFuse", "noMakerFuse"];
+  expect(
+    breaking(APPLIED, ({ fix: { steps, after } }) =>
+      steps.some(({ kind, subject }) => {
+        const { fuseA, ampacityA } = circuitOf(after, subject) ?? {};
+        return FUSE_KINDS.includes(kind) && fuseA > ampacityA + 1e-6;
+      }),
+    ),
+  ).toEqual([]);
+});
+
 const droppedIn = (before, { after }) =>
   before.runs.filter(
     ({ subject, node, circuit }) =>
@@ -244,8 +258,8 @@ const UNGIVEN = {
 };
 
 test("a run is called beyond a fix only where no number of cables gives it a size", () => {
-  const beyond = CASES.filter(({ plan, found }) =>
-    isBeyondFix(plan, found, components),
+  const beyond = CASES.filter(({ before, found }) =>
+    isBeyondFix(before, found),
   );
   expect(beyond.length).toBeGreaterThan(5);
   expect(
@@ -262,12 +276,12 @@ test("a run is called beyond a fix only where no number of cables gives it a siz
 });
 
 test("no error or warning about a wire or fuse is left without a fix, unless a run on its way is beyond one", () => {
-  const hasNoAnswer = ({ plan, found }) => {
+  const hasNoAnswer = ({ plan, before, found }) => {
     const node = nodeOf(plan, found.subject);
     return (
-      isBeyondFix(plan, found, components) ||
+      isBeyondFix(before, found) ||
       [node, ...nodesAbove(node)].some(({ subject }) =>
-        isBeyondFix(plan, { code: "noSizeFits", subject }, components),
+        isBeyondFix(before, { code: "noSizeFits", subject }),
       )
     );
   };

@@ -1,4 +1,5 @@
 import type { Bank } from "sizing/bank/bank";
+import type { Evaluation } from "sizing/evaluate";
 import { isSameSubject } from "sizing/findings";
 import type { CableSubject } from "sizing/model/cables";
 import type { Component } from "sizing/model/component";
@@ -11,8 +12,9 @@ import {
 } from "sizing/network/network";
 import { totalFuseA, type CircuitResult } from "sizing/wiring/run";
 import { sizerFor, type Sizer } from "sizing/wiring/sizer";
+import { circuitOf } from "sizing/wiring/wiring";
 
-/** A plan whose runs are sized only when they are asked for. */
+/** A plan with its runs. */
 export interface Trial {
   plan: Plan;
   bank: Bank;
@@ -27,11 +29,8 @@ export interface ChangedRun {
   now: CircuitResult | null;
 }
 
-export function trialOf(
-  plan: Plan,
-  bank: Bank,
-  components: readonly Component[],
-): Trial {
+/** Another plan on the same bank. Its runs are sized only when they are asked for. */
+export function trialOf(plan: Plan, { bank, components }: Trial): Trial {
   const size = sizerFor(plan, bank, components);
   return {
     plan,
@@ -45,11 +44,27 @@ export function trialOf(
   };
 }
 
-/** All that the runs behind a cable read of it. */
-const passedOn = (circuit: CircuitResult | null): string =>
-  circuit
-    ? `${circuit.dropPct} ${circuit.run.limitPct} ${totalFuseA(circuit)}`
-    : "";
+/** A plan that is evaluated already, so that nothing is sized again. */
+export function trialFrom(
+  plan: Plan,
+  evaluation: Evaluation,
+  components: readonly Component[],
+): Trial {
+  return {
+    plan,
+    bank: evaluation.bank,
+    components,
+    size: ({ subject }) => circuitOf(evaluation, subject),
+    circuitOf: (subject) => circuitOf(evaluation, subject),
+  };
+}
+
+/** All that the runs behind a cable read of it. A converter starts them afresh. */
+function passedOn(circuit: CircuitResult | null): string {
+  if (!circuit || circuit.run.basis.kind === "converter") return "";
+  const { voltage, limitPct, upstream } = circuit.run;
+  return `${voltage} ${limitPct} ${circuit.dropPct} ${totalFuseA(circuit)} ${upstream?.cables} ${upstream?.countedPct}`;
+}
 
 /** The runs that an edit of these can reach: the cables before them, and what is behind any cable that changes. */
 export function runsReached(
@@ -70,7 +85,6 @@ export function runsReached(
     const [was, now] = [before.circuitOf(node.subject), after.size(node)];
     runs.push({ was, now });
     const passesOn =
-      isBehindChange ||
       edited.some((each) => isSameSubject(each, node.subject)) ||
       passedOn(was) !== passedOn(now);
     for (const child of node.children) visit(child, passesOn);
