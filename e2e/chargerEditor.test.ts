@@ -1,4 +1,5 @@
 import { components } from "../catalog";
+import en from "../i18n/en.json";
 import { planOf } from "../testing/plans";
 import { expect, test } from "./app";
 
@@ -14,16 +15,11 @@ async function openPanels(app, charger = {}) {
   await app.tap("Panels and their cable");
 }
 
-async function pick(app, { name }) {
+async function pick(app, { maker, name }) {
+  await app.tap("More");
   await app.tap("Charger from the library");
   await app.field("Search").fill(name);
-  await expect(
-    app.page.getByRole("dialog").getByRole("button", { name: /^Use/ }),
-  ).toHaveCount(1);
-  await app.page
-    .getByRole("dialog")
-    .getByRole("button", { name: /^Use/ })
-    .click();
+  await app.tap(`${en.library.pick}: ${maker} ${name}`);
 }
 
 test("four 37 V panels in series reach 175 V on a 150 V controller, and its fix rearranges them", async ({
@@ -39,7 +35,7 @@ test("four 37 V panels in series reach 175 V on a 150 V controller, and its fix 
   });
   await expect(form(app)).toContainText(/When cold175 Vlimit 150\sV.*Error/);
   await expect(app.field("Panel power")).toHaveCount(0);
-  await app.tap(/2 in series/);
+  await app.tap("Wire them 2 in series, 2 in parallel");
   await expect(app.field("In parallel")).toHaveValue("2");
   await expect(form(app)).not.toContainText("Error");
 
@@ -115,7 +111,9 @@ test("the Orion XS brings its 60 A fuses, and takes them away on a 24 V starter 
   await app.tap("Add charger");
   await pick(app, orion);
   await app.fill({ "One-way length": 1, "Supply length": 3 });
-  await expect(form(app)).toContainText(/starter batteryWire16 mm².*Fuse60 A/);
+  await expect(form(app)).toContainText(
+    /Starter battery12 V24 VWire16 mm².*Fuse60 A/,
+  );
   await app.save();
   expect(await storedCharger(app)).toMatchObject({
     componentId: orion.id,

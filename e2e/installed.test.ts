@@ -2,7 +2,7 @@ import { SURVEYED_BOAT } from "../testing/installations";
 import { planOf } from "../testing/plans";
 import { expect, test } from "./app";
 
-const LAMP = { name: "Lamp", amps: 1.5, lengthOneWayM: 3 };
+const LAMP = { name: "Lamp", amps: 1.5, lengthOneWayM: 8 };
 const ERROR = /Error/;
 
 async function openLamp(app, lamp = {}, rest = {}) {
@@ -175,7 +175,7 @@ test("the surveyed boat, entered through the screens, shows each fault with the 
   };
   for (const [name, answer] of Object.entries(found)) {
     await app.tap(name);
-    await expect(app.answer()).toContainText(new RegExp(answer, "s"));
+    await expect(app.answer()).toContainText(answer);
     await app.tap("Close");
   }
 });

@@ -24,9 +24,10 @@ test("2.5 mm² at 8 A is good to 3.2 m, in either table, and one tap goes back",
   app,
 }) => {
   await check(app, EIGHT_AMPS);
+  await app.tap("Check the wire you have");
   await app.button("Thinner wire").dblclick();
   await expect(app.answer()).toContainText(
-    /Wire2\.5 mm².*5\.5%.*Carries 17\.5\sA\s· good to 3\.2\sm.*Warning/,
+    /Wire2\.5 mm².*5\.5%.*Carries 17\.5\sA\s· good to 3\.2\sm\s· fuse up to 15\sA.*Warning/,
   );
   await app.tap("AWG sizes");
   await expect(app.answer()).toContainText("Wire14 AWG");
@@ -40,10 +41,12 @@ test("a fuse above what the own wire carries is an error, which its fix clears",
   app,
 }) => {
   await check(app, { Current: 15, "One-way length": 0.5 });
+  await app.tap("Check the wire you have");
   await app.tap("Thinner wire");
   await expect(app.answer()).toContainText(/Wire2\.5 mm².*Error/);
-  await app.tap("Use a thicker wire");
-  await expect(app.answer()).toContainText(/Wire4 mm².*the wire you have/);
+  await app.tap("Replace the wire: 4 mm²");
+  await expect(app.answer()).toContainText(/Wire4 mm².*Fuse20 A/);
+  await expect(app.answer()).not.toContainText("Error");
 });
 
 test("it says nothing of a main cable that it does not have", async ({
@@ -64,6 +67,7 @@ test("with no system yet, adding it makes one of its voltage", async ({
 }) => {
   await check(app, EIGHT_AMPS);
   await app.choose("24 V");
+  await app.tap("Check the wire you have");
   await app.tap("Thicker wire");
   await app.tap("Add to a system");
   await app.save();

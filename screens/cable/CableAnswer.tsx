@@ -68,7 +68,10 @@ function Figures({
   const isFinal =
     sized?.status === "ok" && !sized.isLeast && sized.dropV !== null;
   return (
-    <Wrap gap={14} style={styles.figures}>
+    <Wrap
+      gap={14}
+      style={circuit?.advised ? styles.withAdvice : styles.figures}
+    >
       <Figure
         label={words.t("circuit.wire")}
         value={wireText(words, circuit)}
@@ -127,7 +130,7 @@ function Verdict({
           style={[styles.first, { flexBasis: LEAST_REASON_WIDTH * fontScale }]}
         >
           {isOwn ? (
-            verdict
+            <View style={styles.verdict}>{verdict}</View>
           ) : (
             <Link
               label={t("ownWire.prompt")}
@@ -194,8 +197,9 @@ export function answerOf(
 
 // The least heights keep the fields below in place as the answer arrives.
 const styles = StyleSheet.create({
-  card: { paddingTop: 12, paddingBottom: 0 },
+  card: { paddingTop: 12, paddingBottom: 2 },
   figures: { minHeight: 60 },
+  withAdvice: { minHeight: 76 },
   reason: { minHeight: TOUCH_SIZE + 18, paddingBottom: 6 },
   actions: {
     flexDirection: "row",
@@ -203,6 +207,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: 8,
   },
+  verdict: { paddingVertical: 6 },
   first: { flexGrow: 1, maxWidth: "100%" },
   why: { flexDirection: "row", alignItems: "center" },
 });

@@ -84,7 +84,7 @@ function InstalledFuse({
       label={label}
       less={{ label: t("ownWire.smallerFuse"), ...stepTo(smallerA) }}
       more={{ label: t("ownWire.largerFuse"), ...stepTo(largerA) }}
-      links={<Link label={none} onPress={() => change({ ownFuseA: 0 })} />}
+      link={<Link label={none} onPress={() => change({ ownFuseA: 0 })} />}
     >
       <NumberField
         {...field}

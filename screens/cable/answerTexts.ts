@@ -83,17 +83,15 @@ export function captionsOf(
   circuit: SizedCircuit,
 ): { wire: string; fuse: string } {
   const { minAreaMm2, replacement } = circuit;
-  const lines = (...texts: (string | false)[]): string =>
-    texts.filter(Boolean).join("\n");
   return {
-    wire: lines(
+    wire: facts(
       adviceText(words, circuit, "wire"),
       minAreaMm2 > 0 &&
         words.t("circuit.minArea", {
           area: words.amount(minAreaMm2, "mm²", 2),
         }),
     ),
-    fuse: lines(
+    fuse: facts(
       adviceText(words, circuit, "fuse"),
       !replacement?.fuse && fuseChoiceText(words, circuit),
     ),

@@ -67,7 +67,7 @@ interface StepperProps {
   label: string;
   less: Step;
   more: Step;
-  links?: ReactNode;
+  link?: ReactNode;
   /** The value. */
   children: ReactNode;
 }
@@ -76,7 +76,7 @@ export function Stepper({
   label,
   less,
   more,
-  links,
+  link,
   children,
 }: StepperProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -89,9 +89,7 @@ export function Stepper({
         >
           {children}
         </View>
-        <Line gap={12} style={styles.links}>
-          {links}
-        </Line>
+        {link}
         <Line gap={0} style={styles.buttons}>
           <StepButton icon="less" {...less} />
           <StepButton icon="add" {...more} />
@@ -130,29 +128,26 @@ export function WireStepper({
   const link = (action: string, onPress: () => void): ReactElement => (
     <Link label={action} fullLabel={named(action)} onPress={onPress} />
   );
+  const table =
+    across &&
+    link(t(`ownWire.table.${across.standard}`), () => onChange(across.label));
   return (
-    <Stepper
-      label={label}
-      less={stepTo(thinner, t("ownWire.thinner"))}
-      more={stepTo(thicker, t("ownWire.thicker"))}
-      links={
-        across && (
-          <>
-            {onRemove && link(t("cable.leastWireClear"), onRemove)}
-            {link(t(`ownWire.table.${across.standard}`), () =>
-              onChange(across.label),
-            )}
-          </>
-        )
-      }
-    >
-      <ThemedText
-        look={across ? "heading" : "body"}
-        tone={across ? "ink" : "muted"}
+    <View>
+      <Stepper
+        label={label}
+        less={stepTo(thinner, t("ownWire.thinner"))}
+        more={stepTo(thicker, t("ownWire.thicker"))}
+        link={table}
       >
-        {text}
-      </ThemedText>
-    </Stepper>
+        <ThemedText
+          look={across ? "heading" : "body"}
+          tone={across ? "ink" : "muted"}
+        >
+          {text}
+        </ThemedText>
+      </Stepper>
+      {across && onRemove && link(t("cable.leastWireClear"), onRemove)}
+    </View>
   );
 }
 
@@ -165,9 +160,8 @@ const styles = StyleSheet.create({
     columnGap: 10,
   },
   value: { flexGrow: 1, minHeight: TOUCH_SIZE, justifyContent: "center" },
-  links: { flexWrap: "wrap", rowGap: 0 },
   // Lines the round buttons up with the edge, rather than their larger targets.
   buttons: { marginLeft: "auto", marginRight: -6 },
   idle: { opacity: 0.35 },
-  link: { justifyContent: "center", flexShrink: 1 },
+  link: { justifyContent: "center", alignSelf: "flex-start", maxWidth: "100%" },
 });

@@ -13,26 +13,23 @@ import { CableAnswer } from "screens/cable/CableAnswer";
 import { CableFields } from "screens/cable/CableFields";
 import { LeastWire, leastWireText } from "screens/cable/LeastWire";
 import { FindingsToFix } from "screens/editing/DraftFindings";
-import type { Draft } from "screens/editing/useDraft";
-import { panelsIn, problemsIn, type Charger } from "sizing";
-import { isBegun, NO_ARRAY, NO_PANELS, type ArrayValues } from "./arrayForm";
-import type { ChargerValues } from "./chargerKind";
-
-const KEYS = Object.keys(NO_ARRAY) as (keyof ArrayValues)[];
+import { panelsIn, problemsIn } from "sizing";
+import { ARRAY_KEYS, isBegun, NO_PANELS, type ArrayValues } from "./arrayForm";
+import type { ChargerDraft } from "./chargerKind";
 
 /** A solar charger's panels and their cable, with an answer of their own. */
 export function ArrayFields({
   draft,
   isAskedFor,
 }: {
-  draft: Draft<Charger, ChargerValues>;
+  draft: ChargerDraft;
   isAskedFor: boolean;
 }): ReactElement {
   const words = useWords();
   const { t } = words;
   const fields = nestedFields<"array", ArrayValues>("array", draft.form);
   const { values } = fields;
-  const isValid = fields.isValid(...KEYS);
+  const isValid = draft.form.isValid(...ARRAY_KEYS);
   const circuit = draft.answer(({ arrays }, { id }) => arrays[id] ?? null);
   const cable = { draft, fields, circuit, isArray: true };
   const basis = circuit?.run.basis.kind === "array" ? circuit.run.basis : null;

@@ -5,14 +5,14 @@ import { ThemedText } from "components/ThemedText";
 import { DASH, facts, useWords, type Words } from "i18n";
 import { CableAnswer } from "screens/cable/CableAnswer";
 import type { CableForm } from "screens/cable/cableForm";
-import type { Draft } from "screens/editing/useDraft";
-import { chargedAhOf, type Charger } from "sizing";
-import type { ChargerValues } from "./chargerKind";
+import { chargedAhOf } from "sizing";
+import { ARRAY_KEYS } from "./arrayForm";
+import type { ChargerDraft } from "./chargerKind";
 
 /** What a charger gives on each kind of day. */
 export function chargedText(
   { t, ampHours }: Words,
-  { answer, plan }: Draft<Charger, ChargerValues>,
+  { answer, plan, form }: ChargerDraft,
 ): string {
   const perDay = answer(({ days }, charger) =>
     days.map(({ index, name }) => {
@@ -20,7 +20,7 @@ export function chargedText(
       return name === null ? text : t("days.named", { day: name, text });
     }),
   );
-  return perDay ? facts(...perDay) : DASH;
+  return perDay && form.isValid(...ARRAY_KEYS) ? facts(...perDay) : DASH;
 }
 
 interface ChargerAnswerProps {

@@ -1,13 +1,10 @@
 import type { ReactElement } from "react";
-import { findComponent } from "catalog";
 import { QuietLink } from "components/buttons";
 import { HintGroup } from "components/form/hints";
-import { unnest } from "components/form/nested";
 import { FieldPair, NumberField } from "components/form/NumberField";
-import { Hint, Stack } from "components/layout";
 import { Choice } from "components/Segments";
 import { Toggle } from "components/Toggle";
-import { chargerName, componentName, facts, useWords } from "i18n";
+import { chargerName, facts, useWords } from "i18n";
 import { briefText } from "screens/cable/answerTexts";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
@@ -17,7 +14,6 @@ import { EditorPage } from "screens/editing/EditorPage";
 import { HoursFields } from "screens/editing/HoursFields";
 import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
-import { ComponentField } from "screens/library/ComponentField";
 import {
   CHARGER_TYPES,
   findingsAbout,
@@ -27,8 +23,9 @@ import {
 } from "sizing";
 import type { Routes, ScreenProps } from "types";
 import { ArrayFields } from "./ArrayFields";
-import { isBegun, type ArrayValues } from "./arrayForm";
+import { arrayIn, isBegun } from "./arrayForm";
 import { chargedText, ChargerAnswer } from "./ChargerAnswer";
+import { ChargerComponent } from "./ChargerComponent";
 import { CHARGER, newCharger } from "./chargerKind";
 import { SupplyFields } from "./SupplyFields";
 
@@ -49,9 +46,7 @@ function ChargerEditor({
   const offeredTo = (cable?: "supply"): Component | null =>
     !isOffered && params.cable === cable ? offered : null;
   const isSolar = type === "solar";
-  const hasArray = isBegun(
-    unnest<ArrayValues, unknown>("array", form.values)[0],
-  );
+  const hasArray = isBegun(arrayIn(form.values));
   const circuit = answer(({ chargerLeads }) => chargerLeads[id] ?? null);
   const lead = hasLead(plan, form.values)
     ? { draft: editor, fields: form, circuit, offered: offeredTo() }
@@ -61,24 +56,6 @@ function ChargerEditor({
     outputA === null ? "chargerEditor.needsInput" : "input.checkFields",
   );
 
-  const picked = findComponent(form.values.componentId);
-  const isDetached = picked && answer((_, row) => row.componentId === null);
-  const componentField = (
-    <Stack gap={6}>
-      <ComponentField
-        label={t("chargerEditor.component")}
-        component={isDetached ? null : picked}
-        onPick={() => editor.pick(["charger"])}
-        onDetach={() => set({ componentId: null })}
-      />
-      {isDetached && (
-        <Hint>
-          {t("chargerEditor.detached", { name: componentName(picked) })}
-        </Hint>
-      )}
-    </Stack>
-  );
-
   // These wait under More, unless the charger needs them or came with them set.
   const stored = CHARGER.find(plan, id);
   const showsFeed =
@@ -86,6 +63,8 @@ function ChargerEditor({
     (stored?.feed ?? "bus") !== "bus" ||
     editor.feeds().length > 2;
   const showsSwitch = !isNew || !lead;
+  const showsComponent = !lead || form.values.componentId !== null;
+  const componentField = <ChargerComponent draft={editor} />;
   const feedChoice = <FeedChoice draft={editor} />;
   const onOff = (
     <Toggle
@@ -156,16 +135,18 @@ function ChargerEditor({
       />
       {showsFeed && feedChoice}
       {showsSwitch && onOff}
-      {!isOffered && componentField}
+      {showsComponent && !isOffered && componentField}
       {lead && (
         <CableMore
           cable={lead}
           fuse="makerFuse"
+          hint={t("chargerEditor.moreHint")}
           summary={facts(
             !showsFeed && feed.value === "battery" && t("cable.onBattery"),
             !showsSwitch && !enabled && t("chargerEditor.off"),
           )}
         >
+          {!showsComponent && !isOffered && componentField}
           {!showsFeed && feedChoice}
           {!showsSwitch && onOff}
         </CableMore>

@@ -7,14 +7,8 @@ import { CableAnswer } from "screens/cable/CableAnswer";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
 import { FindingsToFix } from "screens/editing/DraftFindings";
-import type { Draft } from "screens/editing/useDraft";
-import {
-  SUPPLY_VOLTAGES,
-  type Charger,
-  type Component,
-  type Supply,
-} from "sizing";
-import type { ChargerValues } from "./chargerKind";
+import { SUPPLY_VOLTAGES, type Component, type Supply } from "sizing";
+import type { ChargerDraft } from "./chargerKind";
 
 /** A DC-DC charger's second cable, with an answer of its own. */
 export function SupplyFields({
@@ -22,7 +16,7 @@ export function SupplyFields({
   offered,
   reason,
 }: {
-  draft: Draft<Charger, ChargerValues>;
+  draft: ChargerDraft;
   offered: Component | null;
   reason: string;
 }): ReactElement {
@@ -33,6 +27,13 @@ export function SupplyFields({
   return (
     <Section title={t("chargerEditor.supply.title")}>
       <Stack gap={16}>
+        <Choice
+          label={t("chargerEditor.supply.voltage")}
+          options={SUPPLY_VOLTAGES}
+          labelOf={volts}
+          value={fields.values.voltage}
+          onChange={(voltage) => fields.set({ voltage })}
+        />
         <CableAnswer isSecond cable={cable} reason={reason} />
         <CableFields
           cable={cable}
@@ -43,13 +44,6 @@ export function SupplyFields({
           }}
         />
         <FindingsToFix draft={draft} findings={circuit?.findings ?? null} />
-        <Choice
-          label={t("chargerEditor.supply.voltage")}
-          options={SUPPLY_VOLTAGES}
-          labelOf={volts}
-          value={fields.values.voltage}
-          onChange={(voltage) => fields.set({ voltage })}
-        />
         <CableMore
           cable={cable}
           title={t("chargerEditor.supply.more")}

@@ -45,6 +45,13 @@ export const NO_ARRAY: ArrayValues = {
   maxInputA: null,
 };
 
+export const arrayIn = (values: InForm): ArrayValues =>
+  unnest<ArrayValues, unknown>("array", values)[0];
+
+export const ARRAY_KEYS = Object.keys(
+  nest("array", NO_ARRAY),
+) as (keyof InForm)[];
+
 /** The controller's limits do not count, since the library fills them in unasked. */
 export function isBegun(array: ArrayValues): boolean {
   const { unitW, vocV, iscA, seriesFuseA, series, strings } = array;
@@ -90,8 +97,7 @@ export function arrayRules(plan: Plan): Rules<InForm> {
   ): Rules<InForm>["array.unitW"] => ({
     ...rule,
     optional: true,
-    check: (values, words) =>
-      refusalOf(key, unnest<ArrayValues, unknown>("array", values)[0], words),
+    check: (values, words) => refusalOf(key, arrayIn(values), words),
   });
   const count = { range: RANGES.count, unit: "count" } as const;
   return {

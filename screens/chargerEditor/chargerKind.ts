@@ -10,6 +10,7 @@ import { cableFieldsOf, cableRules } from "screens/cable/cableForm";
 import { hoursRules } from "screens/editing/HoursFields";
 import { placeIn, startsFor, type RowKind } from "screens/editing/rowKind";
 import { RULES } from "screens/editing/rules";
+import type { Draft } from "screens/editing/useDraft";
 import {
   CABLE_DEFAULTS,
   CHARGER_DEFAULTS,
@@ -39,7 +40,9 @@ type OwnValues = Omit<
 type Sources = Nested<"supply", Supply> & Nested<"array", ArrayValues>;
 
 /** Every type has a supply and an array in the form, so that what was typed outlasts a change of type and back. */
-export type ChargerValues = OwnValues & Sources;
+type ChargerValues = OwnValues & Sources;
+
+export type ChargerDraft = Draft<Charger, ChargerValues>;
 
 const NO_SUPPLY: Supply = { ...CABLE_DEFAULTS, voltage: 12 };
 
