@@ -16,6 +16,7 @@ test("a fridge that was saved as a motor gets its own wire back as a DC load", a
           powerW: 45,
           peakW: 125,
           makerFuseA: 15,
+          madeForV: 12,
           lengthOneWayM: 3,
         },
       ],
@@ -34,7 +35,7 @@ test("a charger on an inverter gets a cable of its own as an alternator", async 
   await app.open(WITH_INVERTER);
   await app.tab("Chargers");
   await app.add("Add charger", { "Output current": 80 }, "Multi", "Alternator");
-  await app.shows("Alternator", "35 mm², 100 A");
+  await app.shows("Alternator", "at least 35 mm², 100 A");
 });
 
 test("deleting an inverter says where its charger goes, which then asks for a length", async ({
@@ -71,7 +72,7 @@ test("removing the second day keeps what was just typed for the first", async ({
     .toMatchObject([{ hoursPerDay: 2, otherHoursPerDay: null }]);
 });
 
-test("a quick check at 24 V keeps its power in a 12 V system", async ({
+test("a quick check at 24 V keeps its power and its amps in a 12 V system", async ({
   app,
 }) => {
   await app.seed([planOf()]);
@@ -84,7 +85,7 @@ test("a quick check at 24 V keeps its power in a 12 V system", async ({
     .getByRole("button", { name: /^Van/ })
     .click();
   await expect(app.field("Power")).toHaveValue("192");
-  await expect(app.field("Current")).toHaveValue("16");
+  await expect(app.field("Current at 24")).toHaveValue("8");
 });
 
 test("Undo brings back a charger of a system that has more than a new one may", async ({

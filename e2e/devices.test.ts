@@ -133,6 +133,7 @@ test("a typed windlass is offered the motor kind, with no limit filled in", asyn
   await app.fill({ Name: "Windlass", Current: 80, "One-way length": 8 });
   await app.tap("Size it as a motor");
   await expect(app.answer()).toContainText("limit 10%");
+  await expect(app.field("Drop limit")).toHaveAttribute("placeholder", "10");
   await app.save();
   expect(await app.stored("loads")).toMatchObject([
     { kind: "motor", powerW: 960, dropLimitPct: null, feed: "battery" },

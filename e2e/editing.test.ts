@@ -162,7 +162,8 @@ test("a kind fills in its starting values, spares what was typed, and takes them
   const typed = { Current: "8,5", "One-way length": "4", "Hours per day": "2" };
   await app.fill({ ...typed, "Start-up power": 200 });
   await app.choose("Motor");
-  await expect(app.field("Drop limit")).toHaveValue("10");
+  await expect(app.field("Drop limit")).toHaveValue("");
+  await expect(app.page.getByRole("radio", { name: "Battery" })).toBeChecked();
   await expect(app.field("Hours per day")).toHaveValue("2");
   await app.choose("Inverter");
   await expect(app.field("AC rating")).toHaveValue("102");
@@ -191,7 +192,7 @@ test("a stored load keeps its own values when it becomes a motor", async ({
   await app.choose("Motor");
   await app.save();
   expect(await app.stored("loads")).toMatchObject([
-    { routing: "bundle", hoursPerDay: 3, dropLimitPct: 10, feed: "battery" },
+    { routing: "bundle", hoursPerDay: 3, dropLimitPct: null, feed: "battery" },
   ]);
 });
 

@@ -85,7 +85,8 @@ async function enter(app, { system, loads, batteries, chargers }) {
     await app.fill(
       given({
         "Output current": charger.outputA,
-        "Active hours": charger.hoursPerDay,
+        [charger.type === "solar" ? "Full-sun hours" : "Active hours"]:
+          charger.hoursPerDay,
         "Panel power": charger.panelW,
         "One-way length": length(charger),
       }),

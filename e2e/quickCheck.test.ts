@@ -139,3 +139,23 @@ test("an inverter's rating does not follow the voltage", async ({ app }) => {
   await app.choose("24 V");
   await expect(app.field("AC rating")).toHaveValue("1200");
 });
+
+test("it says what fuse 1.5 mm² may have, and carries the wire and its fuse into a system", async ({
+  app,
+}) => {
+  await app.seed([planOf()]);
+  await check(app, { Current: 2, "One-way length": 5 });
+  await app.tap("Check the wire you have");
+  await app.fill({ "Installed fuse": 30 });
+  await expect(app.answer()).toContainText(
+    /Wire1\.5 mm².*up to 10\sA.*too large/,
+  );
+  await app.fill({ "Installed fuse": 8 });
+  await app.tap("Add to a system");
+  await app.confirm("Van · 12 V");
+  await expect(app.field("Installed fuse")).toHaveValue("8");
+  await app.save();
+  expect(await app.stored("loads")).toMatchObject([
+    { ownWire: "1.5 mm²", ownFuseA: 8 },
+  ]);
+});

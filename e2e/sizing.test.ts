@@ -108,7 +108,7 @@ test("a boat in feet and AWG: navigation lights, a bilge pump, a windlass and th
     await app.fill(fields);
     await app.save();
   }
-  await app.shows("Navigation lights", "12 AWG, 3 A, 2.2%");
+  await app.shows("Navigation lights", "at least 12 AWG, 3 A, 2.2%");
   await app.shows("Bilge pump", "12 AWG, 10 A");
   await app.shows("Windlass", "4 AWG, 125 A");
 

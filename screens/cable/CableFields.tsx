@@ -21,8 +21,8 @@ export function CableFields({
   hint,
   labels,
 }: CableFieldsProps): ReactElement {
-  const { t } = useWords();
-  const { fields } = cable;
+  const { t, number } = useWords();
+  const { circuit, fields } = cable;
   const slot = offeredSlotOf(cable);
   return (
     <>
@@ -39,7 +39,11 @@ export function CableFields({
           />
           <NumberField
             label={labels?.dropLimit ?? t("loadEditor.dropLimit")}
-            placeholder={t("loadEditor.dropDefault")}
+            placeholder={
+              circuit
+                ? number(circuit.run.limitPct, 1)
+                : t("loadEditor.dropDefault")
+            }
             {...fields.number("dropLimitPct")}
           />
         </FieldPair>

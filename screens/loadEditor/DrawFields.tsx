@@ -87,7 +87,8 @@ export function PeakFields({ draft }: { draft: LoadDraft }): ReactElement {
   const { t } = words;
   const { values } = draft.form;
   const isDirect = drawsDirectly(values);
-  const starts = startsUp(values);
+  // Not by its name, which would rename the fields as it is typed.
+  const starts = startsUp({ deviceId: values.deviceId, name: "" });
   return (
     <HintGroup
       hint={t(isDirect ? "loadEditor.peakHint" : "loadEditor.surgeHint")}

@@ -46,6 +46,7 @@ function findingsOf({ form, answer }: LoadDraft): Finding[] | null {
         isShown,
       ),
     );
+  if (!form.isValid("amount", "peak")) return null;
   return where(() => true) ?? where(({ code }) => code === "deviceVoltage");
 }
 

@@ -149,9 +149,9 @@ export function NameField({
 
 const styles = StyleSheet.create({
   // The link's own height already keeps the next field clear.
-  field: { marginBottom: -10 },
+  field: { marginBottom: -16 },
   offers: { flexWrap: "wrap" },
   link: { flexDirection: "row", alignItems: "center", gap: 6, paddingRight: 6 },
   typical: { alignItems: "flex-start" },
-  underLink: { marginBottom: 10 },
+  underLink: { marginBottom: 14 },
 });

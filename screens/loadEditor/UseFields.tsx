@@ -34,7 +34,7 @@ export function UseFields({
     t("days.named", { day, text: energyText(words, uses?.[index]) }),
   );
   return (
-    <Stack gap={6}>
+    <Stack gap={4} style={styles.close}>
       <Wrap>
         <View style={[half, dayNames && styles.whole]}>
           <HoursFields
@@ -57,4 +57,8 @@ export function UseFields({
   );
 }
 
-const styles = StyleSheet.create({ whole: { flexBasis: "100%" } });
+const styles = StyleSheet.create({
+  // The fold below brings its own room.
+  close: { marginBottom: -6 },
+  whole: { flexBasis: "100%" },
+});
