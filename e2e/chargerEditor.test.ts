@@ -34,6 +34,7 @@ test("four 37 V panels in series reach 175 V on a 150 V controller, and its fix 
     "Panel cable length": 5,
   });
   await expect(form(app)).toContainText(/When cold175 Vlimit 150\sV.*Error/);
+  await expect(app.answer()).toContainText("can destroy the controller");
   await expect(app.field("Panel power")).toHaveCount(0);
   await app.tap("Wire them 2 in series, 2 in parallel");
   await expect(app.field("In parallel")).toHaveValue("2");

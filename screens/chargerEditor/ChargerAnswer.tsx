@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AnswerCard, Hint, Wrap } from "components/layout";
+import { FindingLine } from "components/Notice";
 import { ThemedText } from "components/ThemedText";
-import { DASH, facts, useWords, type Words } from "i18n";
+import { DASH, facts, findingHeadline, useWords, type Words } from "i18n";
+import { briefText } from "screens/cable/answerTexts";
 import { CableAnswer } from "screens/cable/CableAnswer";
 import type { CableForm } from "screens/cable/cableForm";
-import { chargedAhOf } from "sizing";
+import { chargedAhOf, type Finding } from "sizing";
 import { ARRAY_KEYS } from "./arrayForm";
 import type { ChargerDraft } from "./chargerKind";
 
 /** What a charger gives on each kind of day. */
-export function chargedText(
+function chargedText(
   { t, ampHours }: Words,
   { answer, plan, form }: ChargerDraft,
 ): string {
@@ -25,35 +27,60 @@ export function chargedText(
 
 interface ChargerAnswerProps {
   charged: string;
+  panelFaults: readonly Finding[];
   /** Null for a charger on an inverter's cable. */
   lead: CableForm | null;
   reason: string;
 }
 
-export function ChargerAnswer({
+function ChargerAnswer({
   charged,
+  panelFaults,
   lead,
   reason,
 }: ChargerAnswerProps): ReactElement {
   const { t } = useWords();
-  const perDay = (
-    <Wrap gap={8} style={styles.perDay}>
-      <ThemedText look="caps" tone="muted">
-        {t("chargers.perDay")}
-      </ThemedText>
-      <ThemedText look="strong">{charged}</ThemedText>
-    </Wrap>
+  const head = (
+    <>
+      <Wrap gap={8} style={styles.perDay}>
+        <ThemedText look="caps" tone="muted">
+          {t("chargers.perDay")}
+        </ThemedText>
+        <ThemedText look="strong">{charged}</ThemedText>
+      </Wrap>
+      <FindingLine findings={panelFaults} />
+    </>
   );
   return lead ? (
     <CableAnswer cable={lead} reason={reason}>
-      {perDay}
+      {head}
     </CableAnswer>
   ) : (
     <AnswerCard gap={6}>
-      {perDay}
+      {head}
       <Hint>{charged === DASH ? reason : t("chargerEditor.noLead")}</Hint>
     </AnswerCard>
   );
+}
+
+/** For `EditorPage`. The panels' own answer scrolls, so what is wrong with them also shows in this one. */
+export function chargerAnswerOf(
+  words: Words,
+  draft: ChargerDraft,
+  lead: CableForm | null,
+  reason: string,
+): { answer: ReactElement; briefAnswer: string } {
+  const charged = chargedText(words, draft);
+  const panelFaults =
+    draft.answer(({ arrays }, { id }) =>
+      arrays[id]?.findings.filter(({ code }) => code.startsWith("array")),
+    ) ?? [];
+  const [fault] = panelFaults;
+  const usual = lead ? briefText(words, lead.circuit, reason) : charged;
+  return {
+    answer: <ChargerAnswer {...{ charged, panelFaults, lead, reason }} />,
+    briefAnswer: fault ? findingHeadline(words, fault) : usual,
+  };
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,6 @@ import { FieldPair, NumberField } from "components/form/NumberField";
 import { Choice } from "components/Segments";
 import { Toggle } from "components/Toggle";
 import { chargerName, facts, useWords } from "i18n";
-import { briefText } from "screens/cable/answerTexts";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
 import { FeedChoice } from "screens/cable/FeedChoice";
@@ -24,7 +23,7 @@ import {
 import type { Routes, ScreenProps } from "types";
 import { ArrayFields } from "./ArrayFields";
 import { arrayIn, isBegun } from "./arrayForm";
-import { chargedText, ChargerAnswer } from "./ChargerAnswer";
+import { chargerAnswerOf } from "./ChargerAnswer";
 import { ChargerComponent } from "./ChargerComponent";
 import { CHARGER, newCharger } from "./chargerKind";
 import { SupplyFields } from "./SupplyFields";
@@ -51,7 +50,6 @@ function ChargerEditor({
   const lead = hasLead(plan, form.values)
     ? { draft: editor, fields: form, circuit, offered: offeredTo() }
     : null;
-  const charged = chargedText(words, editor);
   const reason = t(
     outputA === null ? "chargerEditor.needsInput" : "input.checkFields",
   );
@@ -78,8 +76,7 @@ function ChargerEditor({
     <EditorPage
       {...editor.page}
       title={t(isNew ? "chargerEditor.newTitle" : "chargerEditor.editTitle")}
-      answer={<ChargerAnswer charged={charged} lead={lead} reason={reason} />}
-      briefAnswer={lead ? briefText(words, circuit, reason) : charged}
+      {...chargerAnswerOf(words, editor, lead, reason)}
     >
       {isOffered && componentField}
       <Choice
