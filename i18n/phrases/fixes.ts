@@ -95,8 +95,8 @@ function stepText(
           strings: changes.strings,
           product: productName,
           limit: words.percent(changes.dropLimitPct ?? null),
-          voltage: volts(changes.voltage ?? null),
-          current: amps(changes.converter?.outputA ?? changes.outputA ?? null),
+          voltage: volts(changes.voltage ?? changes.maxInputV ?? null),
+          current: amps(changes.converter?.outputA ?? changes.outputA ?? changes.maxInputA ?? null),
           length: words.length(
             changes.lengthOneWayM ?? null,
             plan.system.lengthUnit,

@@ -13,10 +13,9 @@ import {
   type Run,
 } from "sizing/wiring/run";
 import { WIRE_SIZES } from "sizing/wiring/wires";
+import { arrangementCures, arrayCures } from "./arrayCures";
 import {
   alternatorCures,
-  arrangementCures,
-  controllerCure,
   largerConverter,
   supplyCures,
   voltageCures,
@@ -231,12 +230,7 @@ function equipmentCures(found: WiringFinding, scene: Scene): Cure[] {
     return supplyCures(node, found.madeForV);
   if ("advisedA" in found && node.kind === "block")
     return [largerConverter(node, found.advisedA)];
-  if (!found.code.startsWith("array") || node.kind !== "array") return [];
-  const arrangements = arrangementCures(node).slice(0, 2);
-  return [
-    ...arrangements,
-    controllerCure(node, components, arrangements.length === 0),
-  ];
+  return found.code.startsWith("array") && node.kind === "array" ? arrayCures(node, components) : [];
 }
 
 /** What may end a finding. Whether it does, and at what cost, shows when it is tried. */

@@ -1,6 +1,3 @@
-import { atLeast } from "sizing/arithmetic";
-import { isControllerFull, otherController } from "sizing/charging/controllers";
-import type { Component } from "sizing/model/component";
 import { CABLE_DEFAULTS } from "sizing/model/defaults";
 import { inRange, RANGES } from "sizing/model/limits";
 import {
@@ -8,18 +5,14 @@ import {
   type Cable,
   type Load,
   type Plan,
-  type SolarArray,
   type Voltage,
 } from "sizing/model/records";
 import { CHARGER_STARTS } from "sizing/model/starts";
-import type { NetworkNode } from "sizing/network/network";
-import { measureArray, panelsIn } from "sizing/solar/array";
-import { checkArray } from "sizing/solar/arrayChecks";
 import { SUPPLY_FACTOR } from "sizing/wiring/currents";
 import { largestRating } from "sizing/wiring/protection";
 import type { Run } from "sizing/wiring/run";
 import { converterFor, type ConverterNames } from "./converters";
-import { moveTo, sourceOf, when, type Cure, type FixStep } from "./steps";
+import { moveTo, sourceOf, when, type Cure, type NodeOf } from "./steps";
 
 /** What fixes need from the layers above the rules. */
 export interface FixHelp {
@@ -27,15 +20,13 @@ export interface FixHelp {
   fieldsOnVoltage(load: Load, voltage: Voltage): Partial<Load>;
 }
 
-type NodeOf<Kind> = Extract<NetworkNode, { kind: Kind }>;
-
 /** The outputs that DC-DC chargers are commonly sold with. */
 const DCDC_SOLD_A = [10, 15, 20, 25, 30, 40, 50, 60] as const;
 /** An alternator gives this share of its rating for hours. */
 const ALTERNATOR_SHARE = 0.5;
 
 /** Another device is still to buy, and so are its wire and fuse. What the old one's maker asked for goes with it. */
-const OTHER_DEVICE = {
+export const OTHER_DEVICE = {
   installed: false,
   ownWire: null,
   ownFuseA: null,
@@ -121,68 +112,4 @@ export function supplyCures(node: NodeOf<"supply">, madeForV: number): Cure[] {
     ],
     when(voltage, node, "starter", { voltage }),
   ];
-}
-
-/** The arrangements of an array's panels that work. More in series need less copper and fewer fuses, so they lead. */
-function workingArrangements(
-  { subject, voltage }: NodeOf<"array">,
-  array: SolarArray,
-): Pick<SolarArray, "series" | "strings">[] {
-  const panels = panelsIn(array);
-  return Array.from({ length: RANGES.count.max }, (_, index) => ({
-    series: panels / (index + 1),
-    strings: index + 1,
-  })).filter((arrangement) => {
-    if (!inRange(arrangement.series, RANGES.count)) return false;
-    const tried = { ...array, ...arrangement };
-    return !checkArray(subject, tried, measureArray(tried, voltage)).length;
-  });
-}
-
-export function arrangementCures(node: NodeOf<"array">): Cure[] {
-  return workingArrangements(node, node.cable)
-    .filter(({ series }) => series !== node.cable.series)
-    .map((arrangement) => when(true, node, "arrange", arrangement));
-}
-
-/** The smallest library controller that takes the panels as they are wired, or else, where `mayRewire`, in any way. */
-export function controllerCure(
-  node: NodeOf<"array">,
-  components: readonly Component[],
-  mayRewire: boolean,
-): Cure {
-  const { cable: array, charger, voltage } = node;
-  const panelW = array.unitW * panelsIn(array);
-  const cures = components
-    .filter(({ systemVoltages }) => systemVoltages?.includes(voltage))
-    .sort((a, b) => (a.ratingA ?? 0) - (b.ratingA ?? 0))
-    .flatMap(({ id, name, ratingA, maxInputV, maxInputA = null }): Cure[] => {
-      if (!ratingA || !maxInputV) return [];
-      const passesAsMuch =
-        atLeast(ratingA, charger.outputA) ||
-        !isControllerFull(panelW, ratingA, voltage);
-      const limits = { maxInputV, maxInputA };
-      const working = workingArrangements(node, { ...array, ...limits });
-      const isKept = working.some(({ series }) => series === array.series);
-      const [other] = mayRewire ? working : [];
-      if (!passesAsMuch || !(isKept || other)) return [];
-      const controller = {
-        subject: { kind: "charger", id: charger.id },
-        changes: {
-          ...OTHER_DEVICE,
-          ...otherController(ratingA),
-          outputV: voltage,
-          componentId: id,
-        },
-      } as const;
-      const step: FixStep = {
-        kind: "controller",
-        subject: node.subject,
-        changes: limits,
-        also: { edits: [controller] },
-        productName: name,
-      };
-      return [[step, ...when(!isKept, node, "arrange", { ...other })]];
-    });
-  return cures.find((cure) => cure.length === 1) ?? cures[0] ?? [];
 }

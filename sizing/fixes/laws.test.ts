@@ -65,7 +65,7 @@ const breaking = (cases, breaks) =>
 test("the random plans reach every kind of step that needs no library charger", () => {
   const kinds = new Set(APPLIED.flatMap(({ fix }) => kindsOf(fix)));
   expect([...kinds].sort()).toEqual(
-    "appFuse appWire arrange breaks cables controller coolRoute dcdc defaultLimit feed fitFuse largerConverter limit limited lowerLimit marine newConverter newFuse newWire noMakerFuse openAir runsOn wire".split(
+    "anyController appFuse appWire arrange breaks cables controller coolRoute dcdc defaultLimit feed fitFuse largerConverter limit limited lowerLimit marine newConverter newFuse newWire noMakerFuse openAir runsOn wire".split(
       " ",
     ),
   );
@@ -285,9 +285,10 @@ test("no error or warning about a wire or fuse is left without a fix, unless a r
       )
     );
   };
-  // The device's own figures disagree, or no controller of the library is large enough. The texts say so.
+  const hasTooFewPanels = ({ run, openV, leastV }) => openV * run.basis.array.strings < leastV;
+  // The device's own figures disagree, or there are too few panels to charge. The texts say so.
   const isForTheManual = ({ before, found }) =>
-    found.code.startsWith("array") ||
+    (found.code.startsWith("array") && hasTooFewPanels(circuitOf(before, found.subject))) ||
     (found.code === "fuseTooSmall" &&
       circuitOf(before, found.subject).run.makerFuseA !== null);
   expect(

@@ -33,6 +33,7 @@ export const STEP_KINDS = {
   newConverter: { way: "mends", buys: true },
   largerConverter: { way: "mends", buys: true },
   controller: { way: "mends", buys: true },
+  anyController: { way: "mends", buys: true },
   dcdc: { way: "mends", buys: true },
   otherCharger: { way: "mends", buys: true },
   feed: { way: "moves" },
@@ -57,6 +58,8 @@ export interface FixStep extends CableEdit {
   /** The library product that it brings. */
   productName?: string;
 }
+
+export type NodeOf<Kind> = Extract<NetworkNode, { kind: Kind }>;
 
 /** Steps that together should end a finding. An empty one does not apply. */
 export type Cure = FixStep[];
