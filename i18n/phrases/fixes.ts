@@ -96,7 +96,12 @@ function stepText(
           product: productName,
           limit: words.percent(changes.dropLimitPct ?? null),
           voltage: volts(changes.voltage ?? changes.maxInputV ?? null),
-          current: amps(changes.converter?.outputA ?? changes.outputA ?? changes.maxInputA ?? null),
+          current: amps(
+            changes.converter?.outputA ??
+              changes.outputA ??
+              changes.maxInputA ??
+              null,
+          ),
           length: words.length(
             changes.lengthOneWayM ?? null,
             plan.system.lengthUnit,

@@ -230,7 +230,9 @@ function equipmentCures(found: WiringFinding, scene: Scene): Cure[] {
     return supplyCures(node, found.madeForV);
   if ("advisedA" in found && node.kind === "block")
     return [largerConverter(node, found.advisedA)];
-  return found.code.startsWith("array") && node.kind === "array" ? arrayCures(node, components) : [];
+  return found.code.startsWith("array") && node.kind === "array"
+    ? arrayCures(node, components)
+    : [];
 }
 
 /** What may end a finding. Whether it does, and at what cost, shows when it is tried. */

@@ -299,9 +299,11 @@ test.each([
     48,
     { series: 5 },
     "arrayVoltage",
-    ["Use a controller whose input takes 250 V and 10 A: 219 V when cold, 4 mm²"]],
-["one alone on 48 V", 48, {}, "arrayTooLow", [],
+    [
+      "Use a controller whose input takes 250 V and 10 A: 219 V when cold, 4 mm²",
+    ],
   ],
+  ["one alone on 48 V", 48, {}, "arrayTooLow", []],
 ])(
   "37 V panels, %s (%d V), are offered what works",
   (_, voltage, fields, code, buttons) => {

@@ -130,7 +130,10 @@ function withBankWarnings(
   known: readonly Finding[],
   components: readonly Component[],
 ): Fix {
-  if (!hasKind(fix.steps, "newConverter", "dcdc", "controller", "anyController")) return fix;
+  if (
+    !hasKind(fix.steps, "newConverter", "dcdc", "controller", "anyController")
+  )
+    return fix;
   const gained = gainedProblems(
     known,
     evaluateBank(fix.plan, components).findings,

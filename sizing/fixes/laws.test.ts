@@ -285,10 +285,12 @@ test("no error or warning about a wire or fuse is left without a fix, unless a r
       )
     );
   };
-  const hasTooFewPanels = ({ run, openV, leastV }) => openV * run.basis.array.strings < leastV;
+  const hasTooFewPanels = ({ run, openV, leastV }) =>
+    openV * run.basis.array.strings < leastV;
   // The device's own figures disagree, or there are too few panels to charge. The texts say so.
   const isForTheManual = ({ before, found }) =>
-    (found.code.startsWith("array") && hasTooFewPanels(circuitOf(before, found.subject))) ||
+    (found.code.startsWith("array") &&
+      hasTooFewPanels(circuitOf(before, found.subject))) ||
     (found.code === "fuseTooSmall" &&
       circuitOf(before, found.subject).run.makerFuseA !== null);
   expect(
