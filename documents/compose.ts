@@ -5,7 +5,7 @@ import {
   facts,
   systemText,
 } from "i18n";
-import type { Finding } from "sizing";
+import { findingsAbout, type Finding } from "sizing";
 import { diagramOf } from "./diagram/diagram";
 import { drawDiagram } from "./diagram/drawDiagram";
 import { drawFindings } from "./findings";
@@ -90,15 +90,17 @@ function drawSection(
 ): Strip[] {
   const { kind, plan, evaluation, words } = request;
   const { t } = words;
-  // The report has them all on its first page.
+  const isOnFirstPage = ({ code, subject }: Finding): boolean =>
+    section !== kind &&
+    findingsAbout(evaluation.findings, subject).some(
+      (said) => said.code === code,
+    );
   const listed = (findings: readonly Finding[]): Strip[] =>
-    section === kind
-      ? drawFindings(
-          request,
-          findings.filter((found) => !isAboutAll(found)),
-          width,
-        )
-      : [];
+    drawFindings(
+      request,
+      findings.filter((found) => !isAboutAll(found) && !isOnFirstPage(found)),
+      width,
+    );
   const noLoads =
     plan.loads.length === 0
       ? [textStrip([["plain", t("documents.noLoads")]], width, 10)]

@@ -1,5 +1,5 @@
 import type { Words } from "i18n";
-import { strip, type Strip } from "../shapes";
+import { keptWithNext, strip, type Strip } from "../shapes";
 import { textStrip, typeset, type Paragraph } from "../typeset";
 import type { Diagram, DiagramNode } from "./diagram";
 import { BUS_WIRE_Y, drawBus } from "./drawBus";
@@ -101,7 +101,7 @@ export function drawDiagram(
     ...atBank.map((each, index) =>
       withRails(words, each, [], index > 0 ? [trunk] : [], width),
     ),
-    ...drawBranches(words, branches, trunk, [], width),
+    ...keptWithNext(drawBranches(words, branches, trunk, [], width)),
     ...unwired.map((text) => {
       const isHeading = text[0]?.[0] === "strong";
       return {

@@ -1,5 +1,4 @@
 import {
-  cablesText,
   componentName,
   facts,
   findingHeadline,
@@ -74,16 +73,21 @@ function fusesText(words: Words, circuit: SizedCircuit): string {
   );
 }
 
+/** A new run is drawn as the screens show it, and may need other parts once a cable before it is replaced. */
 function toBuyText(
   words: Words,
   { present, circuit, hasWire, hasFuse }: ListedCable,
 ): string {
+  const isToSay = (text: typeof wireText): boolean =>
+    present.run.isInstalled || text(words, circuit) !== text(words, present);
   const parts =
-    present.run.isInstalled &&
     circuit.chosenSize &&
     facts(
-      !hasWire && cablesText(words, circuit),
-      circuit.fuse && !hasFuse && fuseRatingText(words, circuit),
+      !hasWire && isToSay(wireText) && wireText(words, circuit),
+      circuit.fuse &&
+        !hasFuse &&
+        isToSay(fuseRatingText) &&
+        fuseRatingText(words, circuit),
     );
   return parts ? words.t("documents.toBuyParts", { parts }) : "";
 }

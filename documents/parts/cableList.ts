@@ -8,12 +8,15 @@ import {
   wireText,
 } from "i18n";
 import { problemsIn, type ListedCable, type NetworkNode } from "sizing";
+import { heightOf } from "../columns";
 import { nameOf, wireKindText } from "../phrases";
 import type { Strip } from "../shapes";
 import { materialsFor, type Source } from "../source";
 import { drawTable, type Row } from "../table";
 import { withFootnote } from "../typeset";
 import { replacesText } from "./purposes";
+
+const MOST_KEPT_HEIGHT = 560;
 
 /** The first is the end with the fuse. */
 function endsOf(source: Source, node: NetworkNode): [from: string, to: string] {
@@ -41,7 +44,7 @@ function rowOf(source: Source, cable: ListedCable): Row {
   const [from, to] = endsOf(source, node);
   const hasNew = !hasWire || (circuit.fuse !== null && !hasFuse);
   const there = t("documents.there");
-  // The list below no longer has the problems that these parts end.
+  // The list no longer has the problems that these parts end.
   const reasons = problemsIn(present.findings)
     .filter(({ code }) => !circuit.findings.some((left) => left.code === code))
     .map((found) => findingHeadline(words, found));
@@ -104,5 +107,10 @@ export function drawCableList(source: Source, width: number): Strip[] {
     rows,
     width,
   );
-  return withFootnote(table, [["detail", t("documents.cablesKey")]], width);
+  // It is taken to the job by itself, so a short one stays on one page.
+  const isShort = heightOf(table) <= MOST_KEPT_HEIGHT;
+  const kept = table.map((each) =>
+    isShort ? { ...each, keepWithNext: true } : each,
+  );
+  return withFootnote(kept, [["detail", t("documents.cablesKey")]], width);
 }

@@ -1,11 +1,17 @@
 import { facts, findingTitle } from "i18n";
 import type { Materials, StockedLink, WireTotal } from "sizing";
 import { linkText, temperatureText } from "../phrases";
-import type { Source } from "../source";
+import { materialsFor, type Source } from "../source";
 import { pieces, productTexts, type Part } from "./part";
 import { purposeOf } from "./purposes";
 
 const SOLAR_CABLES = { metric: "H1Z2Z2-K", awg: "PV wire" };
+
+/** So much for each pole. Solar cable is sold in red and black alone. */
+function colorsText(source: Source, length: string, isSolar = false): string {
+  const color = isSolar ? "black" : materialsFor(source).negativeColor;
+  return source.words.t(`documents.colors.${color}`, { length });
+}
 
 function wirePart(source: Source, total: WireTotal): Part {
   const { words } = source;
@@ -20,9 +26,7 @@ function wirePart(source: Source, total: WireTotal): Part {
     length === null
       ? t("documents.noLength")
       : !isThere &&
-          t(`documents.colors.${total.negative}`, {
-            length: words.amount(lengthEachPole, unit, 1),
-          }),
+          colorsText(source, words.amount(lengthEachPole, unit, 1), isSolar),
     isLeast && length !== null && t("circuit.needsUpstreamLength"),
   );
   return pieces(
@@ -39,11 +43,15 @@ function wirePart(source: Source, total: WireTotal): Part {
   );
 }
 
-function linkPart({ words }: Source, link: StockedLink): Part {
+function linkPart(source: Source, link: StockedLink): Part {
+  const { words } = source;
   const { t } = words;
   const spec = facts(
     linkText(words, { ...link, cables: 1 }),
     link.cables > 1 && t("documents.sideBySide", { cables: link.cables }),
+    !link.isThere &&
+      link.kind === "busBlockLink" &&
+      colorsText(source, String(link.cables)),
     !link.isThere && t("documents.cutToFit"),
   );
   return pieces(words, t(`documents.${link.kind}`), spec, {

@@ -29,7 +29,7 @@ const rowOf = (style: Paragraph[0], ...texts: string[]): Row => ({
 function drawVerdict(source: Source, width: number): Strip {
   const { words, evaluation } = source;
   const { t } = words;
-  const { status, findings, energy, runs } = evaluation;
+  const { status, findings, energy, decidingDay, runs } = evaluation;
   const waiting = runs
     .filter(({ circuit }) => circuit?.run.lengthOneWayM === null)
     .map(({ node }) => cableName(source, node));
@@ -47,6 +47,7 @@ function drawVerdict(source: Source, width: number): Strip {
         "plain",
         facts(
           `${t("loads.dailyUse")} ${energyText(words, energy)}`,
+          decidingDay.name,
           `${t("summary.peak")} ${words.amps(energy.peakA)}`,
         ),
       ],
@@ -108,16 +109,16 @@ function drawBank({ words, plan, evaluation }: Source, width: number): Strip[] {
           [
             { title: about, kind: "main" },
             { title: "", kind: "figure" },
+            { title: "", kind: "figure" },
           ],
-          steps.map(({ label, how, value }, index) => {
-            const style = index === steps.length - 1 ? "strong" : "plain";
-            return {
-              cells: [
-                [[style, how ? `${label}: ${how}` : label]],
-                [[style, value]],
-              ],
-            };
-          }),
+          steps.map(({ label, how = "", value }, index) =>
+            rowOf(
+              index === steps.length - 1 ? "strong" : "plain",
+              label,
+              how,
+              value,
+            ),
+          ),
           width,
         );
   const batteries = plan.batteries.map((battery) => {

@@ -25,6 +25,8 @@ export interface Materials extends Pick<Stock, "fittings" | "links"> {
   /** Those that no replacement ends. */
   findings: Finding[];
   wires: WireTotal[];
+  /** Black is a live mains wire on American boats, so their negative is yellow. */
+  negativeColor: "black" | "yellow";
   terminals: TerminalTotal[];
   fuses: FuseTotal[];
   holders: HolderTotal[];
@@ -50,6 +52,7 @@ export function materialsOf(
   evaluation: Evaluation,
   components: readonly Component[],
 ): Materials {
+  const { lengthUnit, vesselType, wireStandard } = plan.system;
   const after = refitted({ plan, evaluation }, components);
   const cables = listCables(after.evaluation, evaluation);
   const distribution = distributionOf(after, cables);
@@ -73,7 +76,9 @@ export function materialsOf(
     findings: after.evaluation.findings,
     fittings,
     links,
-    wires: wireTotals(sized, plan.system),
+    wires: wireTotals(sized, lengthUnit),
+    negativeColor:
+      vesselType === "boat" && wireStandard === "awg" ? "yellow" : "black",
     terminals: terminalTotals(sized, links),
     fuses: fuseTotals(places),
     holders: holderTotals(

@@ -1,10 +1,12 @@
 import { evaluate, type Evaluation } from "sizing/evaluate";
 import { isInstalled, withEdits } from "sizing/model/cables";
 import type { Component } from "sizing/model/component";
-import type { Plan } from "sizing/model/records";
+import { RANGES } from "sizing/model/limits";
+import type { Cable, Plan } from "sizing/model/records";
 import type { NetworkNode } from "sizing/network/network";
 import { replacementChanges } from "sizing/wiring/installed";
 import type { CircuitResult } from "sizing/wiring/run";
+import { sizeRun } from "sizing/wiring/sizeRun";
 import { circuitOf } from "sizing/wiring/wiring";
 
 /** A new part can show up a fault in one that stays, and that is replaced in the next round. */
@@ -26,20 +28,26 @@ export interface ListedCable {
   hasFuse: boolean;
 }
 
+/** Where no single cable can take the place of the old one, the fewest that can side by side. */
+function changesFor(circuit: CircuitResult): Partial<Cable> | null {
+  const { run, replacement, chosenSize } = circuit;
+  if (replacement) return replacementChanges(run, replacement);
+  if (chosenSize || run.givenWire) return null;
+  for (let cables = run.cables + 1; cables <= RANGES.cables.max; cables++)
+    if (sizeRun({ ...run, cables }).chosenSize) return { cables };
+  return null;
+}
+
 /** The plan once the parts that fail on its installed runs are replaced. Links, bars and switches follow from that one. */
 export function refitted(
   { plan, evaluation }: Evaluated,
   components: readonly Component[],
   rounds = ROUNDS,
 ): Evaluated {
-  const edits = evaluation.runs.flatMap(({ subject, circuit }) =>
-    circuit?.run.isInstalled && circuit.replacement
-      ? {
-          subject,
-          changes: replacementChanges(circuit.run, circuit.replacement),
-        }
-      : [],
-  );
+  const edits = evaluation.runs.flatMap(({ subject, circuit }) => {
+    const changes = circuit?.run.isInstalled && changesFor(circuit);
+    return changes ? { subject, changes } : [];
+  });
   if (edits.length === 0 || rounds === 0) return { plan, evaluation };
   const next = withEdits(plan, edits);
   return refitted(

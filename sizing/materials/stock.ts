@@ -43,7 +43,7 @@ function hasRisen(
   ratingA = Infinity,
 ): boolean {
   return exceeds(
-    Math.min(totalFuseA(circuit), ratingA),
+    Math.min(circuit.chosenSize ? totalFuseA(circuit) : Infinity, ratingA),
     present.run.ownFuseA ?? 0,
   );
 }

@@ -2,7 +2,7 @@ import { exceeds, roundUp, sum } from "sizing/arithmetic";
 import { groupsOf } from "sizing/groupBy";
 import type { Component } from "sizing/model/component";
 import { METRES_PER_FOOT } from "sizing/model/limits";
-import type { System } from "sizing/model/records";
+import type { LengthUnit } from "sizing/model/records";
 import type { SizedCircuit } from "sizing/wiring/run";
 import type { WireSize } from "sizing/wiring/wires";
 import type { ListedCable } from "./refit";
@@ -22,8 +22,6 @@ export interface WireTotal {
   length: number | null;
   /** Half of the length. */
   lengthEachPole: number | null;
-  /** Black is a live mains wire on American boats, so their negative is yellow. */
-  negative: "black" | "yellow";
   /** A missing length may ask for a thicker one. */
   isLeast: boolean;
   cables: SizedCable[];
@@ -42,7 +40,7 @@ const thinFirst = (a: { size: WireSize }, b: { size: WireSize }): number =>
 /** One total for each size, insulation and product: there and back, and a tenth to spare on what is bought. */
 export function wireTotals(
   cables: readonly SizedCable[],
-  { lengthUnit, vesselType, wireStandard }: System,
+  lengthUnit: LengthUnit,
 ): WireTotal[] {
   return groupsOf(cables, ({ node, circuit, hasWire }) => [
     hasWire,
@@ -67,17 +65,12 @@ export function wireTotals(
           1,
           roundUp(lengthUnit === "ft" ? metres / METRES_PER_FOOT : metres),
         );
-      const isSolar = node.kind === "array";
       return {
         size: circuit.chosenSize,
         component: circuit.run.givenWire?.component ?? null,
-        isSolar,
+        isSolar: node.kind === "array",
         length,
         lengthEachPole: length && length / 2,
-        negative:
-          vesselType === "boat" && wireStandard === "awg" && !isSolar
-            ? "yellow"
-            : "black",
         isLeast: circuit.isLeast,
         cables: group,
         isThere: hasWire,
