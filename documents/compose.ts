@@ -40,7 +40,8 @@ function heading(
   const { kind, plan, evaluation, words, date, region } = request;
   const { system } = plan;
   const title = words.t(`documents.${section}`);
-  if (section !== kind) return [textStrip([["title", title]], width, 2, 6)];
+  if (section !== kind)
+    return keptWithNext([textStrip([["title", title]], width, 14, 6)]);
   const day = date.toLocaleDateString(
     region ? `${words.language}-${region}` : words.language,
     { year: "numeric", month: "long", day: "numeric" },
@@ -136,7 +137,7 @@ function drawSection(
   }
 }
 
-/** Each starts a page. Without the disclaimer, which a printed page has in its foot. */
+/** Without the disclaimer, which a printed page has in its foot. */
 export function composeSections(
   request: DocumentRequest,
   width: number,

@@ -1,4 +1,5 @@
-import { fullPlan, oddPlan } from "testing/documentPlans";
+import { findingText } from "i18n";
+import { fullPlan, oddPlan, REFITTED_BOAT, TRUCK } from "testing/documentPlans";
 import { KINDS, linesOf, requestFor } from "testing/documents";
 import { BOAT, CABIN, VAN } from "testing/installations";
 import { crowdedPlan, planOf } from "testing/plans";
@@ -49,8 +50,48 @@ describe.each(KINDS)("the %s", (kind) => {
     expect(textFor({ loads, batteries })).toContain("needs an external BMS");
   });
 
-  test("says that mains wiring and the panels' own are not included", () => {
-    expect(textFor({})).toMatch(/Mains wiring .* solar panels .* not included/);
+  test("says what it leaves out, and the panels only where they are not entered", () => {
+    const textWith = (array) =>
+      textFor({ chargers: [{ type: "solar", array }] });
+    expect(textWith(null)).toMatch(
+      /Not included: a shunt, the bond to the chassis or hull, and mains wiring/,
+    );
+    expect(textWith(null)).toContain(
+      "The panels of “Solar MPPT” and their cable are not included",
+    );
+    expect(textWith({})).not.toContain("The panels of");
+  });
+
+  test("prints the note on a 50 A fuse on a blade block once, and not the one on a drop near its limit", () => {
+    const plan = planOf({
+      system: { blocks: [{}] },
+      loads: [
+        { amps: 40, feed: "s-k0", lengthOneWayM: 1 },
+        { lengthOneWayM: 6.2 },
+      ],
+    });
+    const { evaluation, words } = requestFor(plan);
+    const times = (code) =>
+      linesOf(plan, kind).filter((line) =>
+        line.includes(
+          findingText(
+            words,
+            evaluation.findings.find((found) => found.code === code),
+          ),
+        ),
+      ).length;
+    expect([times("blockCircuit"), times("nearDropLimit")]).toEqual([1, 0]);
+  });
+
+  test("never has a page that holds only keys and assumptions", () => {
+    for (let count = 1; count <= 40; count++) {
+      const loads = Array.from({ length: count }, (_, index) => ({
+        amps: 0.5 + index / 8,
+      }));
+      expect(pageTexts(requestFor(planOf({ loads }), kind)).at(-1)).toMatch(
+        /Load \d/,
+      );
+    }
   });
 
   test.each(LANGUAGES)(
@@ -63,10 +104,12 @@ describe.each(KINDS)("the %s", (kind) => {
             textOf(strip).split(/[\s\u200e]+/),
           ),
         );
-      for (const plan of [VAN, BOAT, CABIN, oddPlan()]) {
+      for (const plan of [VAN, BOAT, CABIN, TRUCK, REFITTED_BOAT, oddPlan()]) {
         const request = requestFor(plan, kind, words);
         const whole = wordsAt(request, 4000);
-        for (const width of [280, 352, 480, 540, 713])
+        for (const width of kind === "report"
+          ? [713, 736]
+          : [280, 352, 480, 540, 713])
           expect(
             [...wordsAt(request, width)].filter((word) => !whole.has(word)),
           ).toEqual([]);
@@ -99,6 +142,7 @@ describe.each(KINDS)("the %s", (kind) => {
       },
     );
 
+    if (kind === "report") return;
     test("is one picture within the phones' limits, with its smallest text 11 pixels high or more", () => {
       const { width, height, scale } = poster(request);
       expect(Math.max(width, height) * scale).toBeLessThanOrEqual(
@@ -122,10 +166,29 @@ test("a bus that goes on in the next page or column says so on both sides", () =
   ).toContain("Continues in the next column: Bus\nContinued: Bus");
 });
 
-test("a parts list's head stands on each of its pages", () => {
-  for (const page of pageTexts(requestFor(VAN, "parts")))
-    expect(page).toContain("Item Specification Quantity Unit Component");
+test("a table's head stands on each of its pages, with a Component column only where there is a product", () => {
+  const pages = pageTexts(requestFor(VAN, "parts"));
+  expect(pages.slice(0, 2).join()).toMatch(
+    /Item Specification Quantity Unit\n.*,Item Specification Quantity Unit\n/s,
+  );
+  const loads = [{ fuseComponentId: "blue-class-t-fuse-150-a" }];
+  expect(linesOf(planOf({ loads }), "parts")).toContain(
+    "Item Specification Quantity Unit Component",
+  );
 });
+
+test.each([
+  ["en", "GB", "6 January 2027"],
+  ["en", "US", "January 6, 2027"],
+  ["en", null, "January 6, 2027"],
+  ["de", "US", "6. Januar 2027"],
+])(
+  "in %s on a device set to %s the date reads %s",
+  (language, region, date) => {
+    const request = { ...requestFor(VAN, "parts", wordsIn(language)), region };
+    expect(textOf(compose(request, 4000)[0])).toContain(date);
+  },
+);
 
 test("a bank of 20 rows shows every battery and its problems", () => {
   const text = pageTexts(requestFor(fullPlan())).join("\n");
@@ -161,7 +224,7 @@ test("figures after an Arabic name stay left to right, and a name cannot turn it
 test("no name adds markup or a forbidden character to the HTML", () => {
   const name = '<b>&"</svg>\u0000\ud83d';
   const html = htmlOf(
-    requestFor(planOf({ system: { name }, loads: [{ name }] })),
+    requestFor(planOf({ system: { name, note: name }, loads: [{ name }] })),
     paperFor(null),
   );
   expect(html).not.toMatch(/<b>|[\0\ud83d]/);

@@ -88,9 +88,14 @@ export function printPages(
       12,
     );
   const bodyHeight = paper.height - 2 * MARGIN - footer(99, 99).height;
-  const columns = composeSections(request, width).flatMap((strips) =>
-    splitIntoColumns(strips, bodyHeight, "page"),
-  );
+  const columns: Strip[][] = [];
+  for (const strips of composeSections(request, width)) {
+    // The last few lines of a section do not get a page to themselves.
+    const isTail =
+      columns.length > 1 && heightOf(columns.at(-1) ?? []) < bodyHeight / 3;
+    const tail = (isTail && columns.pop()) || [];
+    columns.push(...splitIntoColumns([...tail, ...strips], bodyHeight, "page"));
+  }
   return columns.map((column, index) => ({
     width: paper.width,
     height: paper.height - SPILL_GUARD,

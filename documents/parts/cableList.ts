@@ -2,7 +2,7 @@ import {
   DASH,
   facts,
   feedName,
-  findingHeadline,
+  findingTitle,
   fuseNameText,
   fuseRatingText,
   wireText,
@@ -14,7 +14,7 @@ import type { Strip } from "../shapes";
 import { materialsFor, type Source } from "../source";
 import { drawTable, type Row } from "../table";
 import { withFootnote } from "../typeset";
-import { replacesText } from "./purposes";
+import { replacesText, withRemark } from "./purposes";
 
 const MOST_KEPT_HEIGHT = 560;
 
@@ -42,47 +42,43 @@ function rowOf(source: Source, cable: ListedCable): Row {
   const { t } = words;
   const { node, circuit, present, hasWire, hasFuse } = cable;
   const [from, to] = endsOf(source, node);
-  const hasNew = !hasWire || (circuit.fuse !== null && !hasFuse);
-  const there = t("documents.there");
-  // The list no longer has the problems that these parts end.
-  const reasons = problemsIn(present.findings)
+  const remarked = (
+    text: string,
+    stays: boolean,
+    part: "wire" | "fuse",
+  ): string =>
+    withRemark(
+      text,
+      stays ? t("documents.stays") : replacesText(words, cable, part),
+    );
+  const size = circuit.chosenSize
+    ? facts(wireText(words, circuit), wireKindText(source, circuit))
+    : t("documents.notSized");
+  const fuse = circuit.fuse
+    ? facts(fuseRatingText(words, circuit), fuseNameText(words, circuit))
+    : DASH;
+  const mended = problemsIn(present.findings)
     .filter(({ code }) => !circuit.findings.some((left) => left.code === code))
-    .map((found) => findingHeadline(words, found));
+    .map((found) => findingTitle(words, found));
   return {
     cells: [
       [["strong", String(node.number)]],
       [["plain", from]],
       [["strong", to]],
-      [
-        [
-          "plain",
-          circuit.chosenSize
-            ? facts(wireText(words, circuit), wireKindText(source, circuit))
-            : t("documents.notSized"),
-        ],
-        ["detail", hasWire ? there : replacesText(words, cable, "wire")],
-      ],
+      [["plain", remarked(size, hasWire, "wire")]],
       [
         [
           "plain",
           words.length(circuit.run.lengthOneWayM, plan.system.lengthUnit),
         ],
       ],
-      [
-        [
-          "plain",
-          circuit.fuse
-            ? facts(
-                fuseRatingText(words, circuit),
-                fuseNameText(words, circuit),
-              )
-            : DASH,
-        ],
-        ["detail", hasFuse ? there : replacesText(words, cable, "fuse")],
-      ],
+      [["plain", remarked(fuse, hasFuse, "fuse")]],
     ],
-    below: reasons.length > 0 ? [["detail", facts(...reasons)]] : [],
-    hasTick: hasNew,
+    below:
+      mended.length > 0
+        ? [["detail", t("documents.mends", { problems: facts(...mended) })]]
+        : [],
+    hasTick: !hasWire || (circuit.fuse !== null && !hasFuse),
   };
 }
 

@@ -64,7 +64,7 @@ export function protectionParts(
     ...holders.map((holder) =>
       pieces(words, t("documents.holder"), holderSpec(words, holder), {
         quantity: holder.count,
-        usedFor: purposeOf(source, holder.purposes).usedFor,
+        usedFor: holder.purposes.map((purpose) => typeof purpose === "string" ? t(`documents.${purpose}`) : t("documents.cableNumber", { number: purpose.node.number })),
       }),
     ),
   ];

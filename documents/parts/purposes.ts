@@ -4,6 +4,10 @@ import { cableName } from "../phrases";
 import type { Source } from "../source";
 import { hasProblem, type Part } from "./part";
 
+export function withRemark(text: string, remark: string): string {
+  return remark ? `${text} (${remark})` : text;
+}
+
 /** What a new wire or fuse takes the place of. Empty where it takes none's. */
 export function replacesText(
   words: Words,
@@ -21,19 +25,20 @@ export function replacesText(
     : words.t("documents.replaces", { part: fuseRatingText(words, present) });
 }
 
-/** With `part`, each cable names what that part replaces. */
+/** Each cable names what its new part replaces. */
 export function purposeOf(
   source: Source,
   purposes: readonly FusePurpose[],
-  part?: "wire" | "fuse",
+  part: "wire" | "fuse",
 ): Pick<Part, "usedFor" | "hasProblem"> {
   const { words } = source;
   return {
     usedFor: purposes.map((purpose) => {
       if (typeof purpose === "string") return words.t(`documents.${purpose}`);
-      const name = cableName(source, purpose.node);
-      const replaces = part && replacesText(words, purpose, part);
-      return replaces ? `${name} (${replaces})` : name;
+      return withRemark(
+        cableName(source, purpose.node),
+        replacesText(words, purpose, part),
+      );
     }),
     hasProblem: hasProblem(
       source,

@@ -111,14 +111,12 @@ function drawBank({ words, plan, evaluation }: Source, width: number): Strip[] {
             { title: "", kind: "figure" },
             { title: "", kind: "figure" },
           ],
-          steps.map(({ label, how = "", value }, index) =>
-            rowOf(
-              index === steps.length - 1 ? "strong" : "plain",
-              label,
-              how,
-              value,
-            ),
-          ),
+          steps.map(({ label, how = "", value }, index) => {
+            const style = index === steps.length - 1 ? "strong" : "plain";
+            return {
+              cells: [[[style, label]], [["detail", how]], [[style, value]]],
+            };
+          }),
           width,
         );
   const batteries = plan.batteries.map((battery) => {

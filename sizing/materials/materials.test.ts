@@ -10,6 +10,19 @@ const holdersOf = (fields) =>
   of(fields).holders.map(({ family, productFamily, body, count }) =>
     [count, family ?? productFamily, body?.toA].filter(Boolean).join(" "),
   );
+const fittingsOf = ({ fittings }) =>
+  fittings.map(({ kind, rating, places }) =>
+    [kind, rating && `${rating.ratingA} A`, places].filter(Boolean).join(" "),
+  );
+const isolatorsOf = (materials) =>
+  fittingsOf(materials).filter((each) => each.startsWith("isolator"));
+const small = (count, rest) => Array(count).fill({ amps: 2, ...rest });
+const INVERTER = {
+  kind: "inverter",
+  powerW: 1500,
+  lengthOneWayM: 1,
+  routing: "open",
+};
 
 test.each([
   ["m", [10, 15], 1, 55],
@@ -24,14 +37,14 @@ test.each([
       lengthOneWayM,
       cables,
     }));
-    expect(of({ system: { lengthUnit }, loads }).wires).toMatchObject([
-      { length },
-    ]);
+    const { wires } = of({ system: { lengthUnit }, loads });
+    expect(wires.flatMap((wire) => wire.length ?? [])).toEqual([length]);
   },
 );
 
 test("one size in two insulations is two things to buy", () => {
   const { wires } = of({
+    system: { main: { lengthOneWayM: 1 } },
     loads: [{ amps: 1 }, { amps: 1, insulation: "marine" }],
   });
   expect(wires.map(({ size }) => `${size.label} ${size.insulation}`)).toEqual([
@@ -67,9 +80,108 @@ test("blade fuses in a block and breakers need no holder, but a 40 A fuse on a b
     batteries: [{}],
   };
   expect(holdersOf(fields)).toEqual(["1 midi", "1 mrbf"]);
-  expect(of(fields).blocks).toEqual([
-    { id: "s-k0", ways: 2, rating: { ratingA: 50, minVoltageV: 32 } },
+  expect(fittingsOf(of(fields))).toContain("block 50 A 1");
+});
+
+test.each(
+  components
+    .filter(({ category }) => category === "fuse")
+    .map((each) => [each.name, each]),
+)("%s on a block takes either a way or a holder", (_, { id, family }) => {
+  const { fittings, holders } = of({
+    system: { blocks: [{}] },
+    loads: [
+      { amps: 1, feed: "s-k0" },
+      { amps: 1, feed: "s-k0", fuseComponentId: id },
+    ],
+  });
+  const held = holders.filter(({ purposes }) =>
+    purposes.some(({ node }) => node.subject.id === "s-l1"),
+  );
+  const { places } = fittings.find(({ kind }) => kind === "block");
+  expect([places, held.length]).toEqual(family === "ATO" ? [2, 0] : [1, 1]);
+});
+
+test("a 50 A and a 100 A fuse at a 48 V bank are industrial Class T, each body with its own holder", () => {
+  const loads = [50, 100, 150].map((makerFuseA) => ({
+    makerFuseA,
+    feed: "battery",
+    routing: "open",
+  }));
+  expect(holdersOf({ system: { voltage: 48 }, loads })).toEqual([
+    "1 classTIndustrial 60",
+    "1 classTIndustrial 100",
+    "1 classT 200",
   ]);
+});
+
+test.each([
+  [3, ["positiveBar 7.5 A 4", "negativeBar 7.5 A 4"], 3],
+  [4, ["busBlock 10 A 4"], 0],
+  [10, ["busBlock 25 A 10"], 0],
+  [13, ["positiveBar 40 A 14", "negativeBar 40 A 14"], 13],
+])(
+  "%d small loads on the bus get %j and %d loose blade holders",
+  (count, fittings, loose) => {
+    const materials = of({ loads: small(count) });
+    expect(fittingsOf(materials).slice(0, -1)).toEqual(fittings);
+    expect(
+      materials.holders.find(({ family }) => family === "blade")?.count ?? 0,
+    ).toBe(loose);
+  },
+);
+
+test("beside an inverter, the block for five small loads has a fused link from the bars", () => {
+  const materials = of({ loads: [...small(5), INVERTER] });
+  expect(fittingsOf(materials).slice(0, 2)).toEqual([
+    "busBlock 30 A 5",
+    "positiveBar 225 A 3",
+  ]);
+  expect(materials.links).toMatchObject([
+    { kind: "busBlockLink", count: 2, chosenSize: { label: "10 mm²" } },
+  ]);
+  expect(materials.fuses).toContainEqual(
+    expect.objectContaining({ fuseA: 30, purposes: ["busBlockLink"] }),
+  );
+});
+
+test("at 48 V, which blade blocks are not made for, small loads keep their own holders", () => {
+  expect(holdersOf({ system: { voltage: 48 }, loads: small(5) })).toContain(
+    "5 blade",
+  );
+});
+
+test("two loads straight on a converter have holders, and bars for its output", () => {
+  const fields = {
+    system: {
+      voltage: 24,
+      blocks: [{ converter: { outputV: 12, outputA: 20 } }],
+    },
+    loads: small(2, { feed: "s-k0" }),
+  };
+  expect(fittingsOf(of(fields))).toContain("positiveBar 25 A 3");
+  expect(holdersOf(fields)).toContain("3 blade");
+});
+
+test("a split cable takes eight terminals and a link two, as lugs above 6 mm²", () => {
+  const { terminals } = of({
+    loads: [{ feed: "battery", ownWire: "6 mm²", cables: 2 }],
+    batteries: [{ parallelCount: 2 }],
+  });
+  expect(terminals).toMatchObject([
+    { size: { label: "6 mm²" }, isLug: false, count: 8 },
+    { size: { label: "16 mm²" }, isLug: true, count: 4 },
+  ]);
+});
+
+test.each([
+  ["boat", "awg", "yellow"],
+  ["boat", "metric", "black"],
+  ["rv", "awg", "black"],
+])("on a %s in %s the negative is %s", (vesselType, wireStandard, color) => {
+  expect(of({ system: { vesselType, wireStandard } }).negativeColor).toBe(
+    color,
+  );
 });
 
 test("a picked fuse shares the holder row of its family, unless its body differs", () => {
@@ -82,42 +194,45 @@ test("a picked fuse shares the holder row of its family, unless its body differs
 });
 
 test("a 1,500 W inverter on its own feed returns through the negative bar, and not through the switch", () => {
-  const inverter = {
-    kind: "inverter",
-    powerW: 1500,
-    lengthOneWayM: 1,
-    routing: "open",
-    feed: "battery",
-  };
-  expect(of({ loads: [{ amps: 4 }, inverter] })).toMatchObject({
-    positiveBar: { ratingA: 5 },
-    batterySwitch: { ratingA: 5 },
-    negativeBar: {
-      ratingA: 225,
-      terminals: 3,
-      lead: { cables: 1, chosenSize: { label: "70 mm²" } },
-    },
+  const materials = of({
+    loads: [{ amps: 4 }, { ...INVERTER, feed: "battery" }],
   });
+  expect(fittingsOf(materials)).toEqual([
+    "bankNegativeBar 225 A 3",
+    "positiveBar 5 A 2",
+    "negativeBar 5 A 2",
+    "batterySwitch 5 A",
+  ]);
+  expect(materials.links).toMatchObject([
+    { kind: "negativeLead", cables: 1, chosenSize: { label: "70 mm²" } },
+  ]);
 });
 
 test("with a 35 A main fuse, the switch is rated for the 40 A breaker that may replace it", () => {
-  expect(of({ loads: [{ amps: 27 }] }).batterySwitch.ratingA).toBe(40);
+  expect(fittingsOf(of({ loads: [{ amps: 27 }] }))).toContain(
+    "batterySwitch 40 A",
+  );
 });
 
 test("a single run from the battery needs no bar and no switch", () => {
-  expect(of({ loads: [{ feed: "battery" }] })).toMatchObject({
-    positiveBar: null,
-    negativeBar: null,
-    batterySwitch: null,
-  });
+  expect(of({ loads: [{ feed: "battery" }] }).fittings).toEqual([]);
 });
 
 test("the boat's windlass and thruster get isolators for their whole current, and the van none", () => {
-  expect(
-    [...ofPlan(BOAT).isolators.values()].map(({ ratingA }) => ratingA),
-  ).toEqual([100, 250]);
-  expect(ofPlan(VAN).isolators.size).toBe(0);
+  expect(isolatorsOf(ofPlan(BOAT))).toEqual([
+    "isolator 100 A",
+    "isolator 250 A",
+  ]);
+  expect(isolatorsOf(ofPlan(VAN))).toEqual([]);
 });
+
+test.each([0.1, 3])(
+  "a motor that runs %d h a day straight from the battery has an isolator",
+  (hoursPerDay) => {
+    const loads = [{ kind: "motor", amps: 30, hoursPerDay, feed: "battery" }];
+    expect(isolatorsOf(of({ loads }))).toHaveLength(1);
+  },
+);
 
 test("bare cells need a BMS a string, and a maker's batteries one for all", () => {
   const { id } = components.find(({ needsExternalBms }) => needsExternalBms);
