@@ -115,7 +115,7 @@ const ONE_COLUMN_HEIGHT = 1800;
 const SHARPEST_SCALE = 2.5;
 /** Within what both phones can draw and capture: 8,192 a side on iOS, and about 100 MB of bitmap on Android. */
 export const MAX_SIDE_PX = 4096;
-export const MAX_AREA_PX = 12_000_000;
+export const MAX_AREA_PX = 13_000_000;
 
 export interface Poster extends DrawnPage {
   /** Pixels a unit. */

@@ -1,6 +1,7 @@
 import {
   cablesText,
   facts,
+  fuseNameText,
   insulationText,
   subjectName,
   type Words,
@@ -32,6 +33,18 @@ export function wireKindText(
   return chosenSize.insulation === plan.system.insulation
     ? ""
     : temperatureText(words, chosenSize);
+}
+
+/** Where the fuses of a split run go decides whether its cables are protected. */
+export function fusesText(words: Words, circuit: SizedCircuit): string {
+  return facts(
+    fuseNameText(words, circuit),
+    circuit.fuse &&
+      circuit.cables > 1 &&
+      words.t(
+        circuit.fuseCount > 1 ? "documents.fuseEach" : "documents.fuseShared",
+      ),
+  );
 }
 
 /** "≥ 150 A". */

@@ -36,5 +36,6 @@ export const rowsOf = (plan, isThere = false) =>
         checks.join(" "),
       ]
         .filter(Boolean)
-        .join(" | ").replaceAll("\u00a0", " "),
+        .join(" | ")
+        .replaceAll("\u00a0", " "),
     );

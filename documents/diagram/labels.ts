@@ -2,7 +2,6 @@ import {
   componentName,
   facts,
   findingHeadline,
-  fuseNameText,
   fuseRatingText,
   surroundingsText,
   totalDropText,
@@ -17,7 +16,7 @@ import {
   type SizedCircuit,
   type Subject,
 } from "sizing";
-import { wireKindText } from "../phrases";
+import { fusesText, wireKindText } from "../phrases";
 import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
 
@@ -58,18 +57,6 @@ function dropText(words: Words, circuit: SizedCircuit): string {
   return facts(
     `${t("circuit.drop")} ${words.percent(circuit.dropPct)}`,
     totalDropText(words, circuit),
-  );
-}
-
-/** Where the fuses of a split run go decides whether its cables are protected. */
-function fusesText(words: Words, circuit: SizedCircuit): string {
-  return facts(
-    fuseNameText(words, circuit),
-    circuit.fuse &&
-      circuit.cables > 1 &&
-      words.t(
-        circuit.fuseCount > 1 ? "documents.fuseEach" : "documents.fuseShared",
-      ),
   );
 }
 

@@ -3,13 +3,12 @@ import {
   facts,
   feedName,
   findingTitle,
-  fuseNameText,
   fuseRatingText,
   wireText,
 } from "i18n";
 import { problemsIn, type ListedCable, type NetworkNode } from "sizing";
 import { heightOf } from "../columns";
-import { nameOf, wireKindText } from "../phrases";
+import { fusesText, nameOf, wireKindText } from "../phrases";
 import type { Strip } from "../shapes";
 import { materialsFor, type Source } from "../source";
 import { drawTable, type Row } from "../table";
@@ -55,7 +54,7 @@ function rowOf(source: Source, cable: ListedCable): Row {
     ? facts(wireText(words, circuit), wireKindText(source, circuit))
     : t("documents.notSized");
   const fuse = circuit.fuse
-    ? facts(fuseRatingText(words, circuit), fuseNameText(words, circuit))
+    ? facts(fuseRatingText(words, circuit), fusesText(words, circuit))
     : DASH;
   const mended = problemsIn(present.findings)
     .filter(({ code }) => !circuit.findings.some((left) => left.code === code))

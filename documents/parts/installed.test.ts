@@ -99,7 +99,9 @@ test("a third string on the built van buys its battery, two more links, and Clas
   expect(text).toContain(
     "4 pcs | Battery link | 70 mm² · 70 °C · Open air · 2 side by side",
   );
-  expect(text).toMatch(/3 pcs \| Fuse \| 175 A · Class T .* \| Battery strings/);
+  expect(text).toMatch(
+    /3 pcs \| Fuse \| 175 A · Class T .* \| Battery strings/,
+  );
 });
 
 test("a lamp on the built truck's block buys its wire, terminals and fuse, and asks for a free way", () => {
@@ -127,7 +129,11 @@ test("a sound plan that is marked as built has nothing to buy and nothing to che
       const { runs } = request.evaluation;
       fc.pre(
         plan.batteries.length > 0 &&
-          runs.every(({ circuit }) => circuit?.chosenSize && !circuit.findings.some(({ code }) => code === "fuseTooSmall")),
+          runs.every(
+            ({ circuit }) =>
+              circuit?.chosenSize &&
+              !circuit.findings.some(({ code }) => code === "fuseTooSmall"),
+          ),
       );
       const after = requestFor(built(plan));
       const parts = partsListOf(after);

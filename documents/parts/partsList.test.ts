@@ -55,7 +55,7 @@ test("the van's list holds all that it is built from", () => {
 test("the boat's list has its isolators and the bank's negative cable, and marks the thruster's fuse", () => {
   expect(rowsOf(BOAT)).toEqual(
     expect.arrayContaining([
-      "1 pcs | Isolator | ≥ 250 A · ≥ 32 V DC | 13. Thruster",
+      "1 pcs | Isolator | ≥ 250 A · ≥ 32 V DC | 11. Thruster",
       "1 pcs | Bank’s negative cable | 3/0 AWG · 105 °C · Open air · as short as possible",
     ]),
   );

@@ -64,7 +64,11 @@ export function protectionParts(
     ...holders.map((holder) =>
       pieces(words, t("documents.holder"), holderSpec(words, holder), {
         quantity: holder.count,
-        usedFor: holder.purposes.map((purpose) => typeof purpose === "string" ? t(`documents.${purpose}`) : t("documents.cableNumber", { number: purpose.node.number })),
+        usedFor: holder.purposes.map((purpose) =>
+          typeof purpose === "string"
+            ? t(`documents.${purpose}`)
+            : t("documents.cableNumber", { number: purpose.node.number }),
+        ),
       }),
     ),
   ];
