@@ -90,7 +90,7 @@ test("a 30 A DC-DC charger gets 16 mm² and 60 A from the starter battery", asyn
   await app.fill({ "One-way length": 2, "Supply length": 5 });
   await expect(app.answer()).toContainText(/30 Ah.*Wire10 mm².*Fuse40 A/);
   await expect(app.page.getByRole("main")).toContainText(
-    /Starter battery12 V24 VWire16 mm².*Fuse60 A/,
+    /Starter battery12\sV24\sVWire16 mm².*Fuse60 A/,
   );
   await app.fill({ "Supply length": 0 });
   await app.tap("Save");

@@ -113,7 +113,7 @@ test("the Orion XS brings its 60 A fuses, and takes them away on a 24 V starter 
   await pick(app, orion);
   await app.fill({ "One-way length": 1, "Supply length": 3 });
   await expect(form(app)).toContainText(
-    /Starter battery12 V24 VWire16 mm².*Fuse60 A/,
+    /Starter battery12\sV24\sVWire16 mm².*Fuse60 A/,
   );
   await app.save();
   expect(await storedCharger(app)).toMatchObject({

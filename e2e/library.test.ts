@@ -91,6 +91,7 @@ test("the editors' pickers attach a fuse and fill in a battery and a charger", a
 
   await app.tab("Chargers");
   await app.tap("Add charger");
+  await app.tap("More");
   await pick("Charger from", "MPPT 100/30");
   await expect(app.text("It gives 24 V and the system has 48 V")).toBeVisible();
 });

@@ -146,6 +146,7 @@ test("it says what fuse 1.5 mm² may have, and carries the wire and its fuse int
   await app.seed([planOf()]);
   await check(app, { Current: 2, "One-way length": 5 });
   await app.tap("Check the wire you have");
+  await app.tap("Thicker wire");
   await app.fill({ "Installed fuse": 30 });
   await expect(app.answer()).toContainText(
     /Wire1\.5 mm².*up to 10\sA.*too large/,

@@ -45,7 +45,7 @@ export function startsFor<Values extends object>(
   ) as Partial<Values>;
 }
 
-export function withRow<Row extends { id: string }>(
+function withRow<Row extends { id: string }>(
   rows: readonly Row[],
   row: Row,
 ): Row[] {
