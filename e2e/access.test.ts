@@ -149,6 +149,7 @@ test("the keyboard alone reaches every screen, sizes a load and exports", async 
   await expect(app.answer()).toContainText("Wire4 mm²");
   await keyboard.save();
   await keyboard.tab("Summary");
+  await keyboard.tap("Wiring diagram");
   const [download] = await Promise.all([
     page.waitForEvent("download"),
     keyboard.tap("Export PNG"),

@@ -35,6 +35,7 @@ test("check 11: in Dutch every screen and export is Dutch, and the numbers keep 
   );
   await app.tab(nl.overview.tabs.summary);
   for (const kind of ["diagram", "parts"]) {
+    await app.tap(nl.documents[kind]);
     const { text } = await exportPdf(
       app,
       `${nl.documents.exportPdf}: ${nl.documents[kind]}`,
@@ -42,6 +43,7 @@ test("check 11: in Dutch every screen and export is Dutch, and the numbers keep 
     expect(text).toContain(nl.app.disclaimer);
     expect(text).toContain("1,5 mm²");
     expect(english.filter((words) => text.includes(words))).toEqual([]);
+    await app.tap(nl.common.back);
   }
 });
 
