@@ -9,6 +9,7 @@ import { formatForField } from "utils/formatNumber";
 import { DRAW_RULES, type LoadDraft } from "./loadKind";
 import {
   drawsDirectly,
+  hasConverter,
   voltageOf,
   wattsOf,
   type DrawKey,
@@ -60,7 +61,7 @@ export function AmountFields({ draft }: { draft: LoadDraft }): ReactElement {
       {drawsDirectly(form.values) && (
         <NumberField
           label={
-            voltage === plan.system.voltage
+            voltage === plan.system.voltage && !hasConverter(plan)
               ? label
               : t("loadEditor.atVoltage", {
                   label,

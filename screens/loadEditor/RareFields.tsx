@@ -6,6 +6,7 @@ import { hasCircuit, LOAD_DEFAULTS } from "sizing";
 import { PeakFields } from "./DrawFields";
 import { CircuitTypeChoice, KindChoice } from "./loadFields";
 import type { LoadDraft } from "./loadKind";
+import { hasConverter } from "./loadValues";
 
 export type RareField =
   "kind" | "feed" | "peak" | "dutyPct" | "makerFuseA" | "circuitType";
@@ -15,9 +16,7 @@ function isNeeded({ form, plan }: LoadDraft, field: RareField): boolean {
   if (!hasCircuit(values)) return true;
   if (field === "feed")
     return (
-      values.kind !== "dc" ||
-      values.feed === "battery" ||
-      plan.system.blocks.some(({ converter }) => converter)
+      values.kind !== "dc" || values.feed === "battery" || hasConverter(plan)
     );
   const usual = field === "peak" ? null : LOAD_DEFAULTS[field];
   return values[field] !== usual || !form.isValid(field);

@@ -142,7 +142,7 @@ export function SeveralDevices({
     withLengths(wired, plan.loads.length, form.values),
   );
   const newBlocks = wired.system.blocks.slice(system.blocks.length);
-  const room = Math.max(0, MAX_LOADS - live.loads.length);
+  const room = Math.max(0, MAX_LOADS - plan.loads.length);
 
   return (
     <EditorPage

@@ -40,6 +40,10 @@ export function newLoad({ system }: Plan, name: string): LoadValues {
 export const drawsDirectly = ({ kind }: Pick<Load, "kind">): boolean =>
   kind === "dc" || kind === "motor";
 
+/** Its loads may then get more than one voltage. */
+export const hasConverter = ({ system }: Plan): boolean =>
+  system.blocks.some(({ converter }) => converter);
+
 export const feedVoltageOf = (values: LoadValues, plan: Plan): Voltage =>
   voltageAt(plan, feedOfLoad(plan, values));
 
