@@ -139,7 +139,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  compact: { minHeight: 44, minWidth: 64, borderWidth: 1.5 },
+  // Half its least height, so that the corners stay clear of a label of several lines.
+  compact: { minHeight: 44, minWidth: 64, borderWidth: 1.5, borderRadius: 22 },
   grow: { flexGrow: 1 },
   link: {
     paddingHorizontal: 8,

@@ -63,6 +63,18 @@ test("a 12 V fridge on 24 V gets its converter in the editor, which waits for Sa
   ]);
 });
 
+test("on the Summary that converter and its block are stored at once, and Undo removes both", async ({
+  app,
+}) => {
+  await app.open(fridgeOn24());
+  await app.tab("Summary");
+  await app.tap("Add a 12 V converter of 20 A");
+  await expect.poll(() => blocksOf(app)).toHaveLength(2);
+  await app.tap("Undo");
+  await expect.poll(() => blocksOf(app)).toEqual([]);
+  expect(await app.stored("loads")).toMatchObject([{ feed: "bus" }]);
+});
+
 test("saying in the editor that the fridge runs on 24 V gives it 7.5 A", async ({
   app,
 }) => {
@@ -203,5 +215,5 @@ test("a thruster's fix in its editor moves it to the bus, and splits the main ca
   await expect(app.text("Split into 2 cables (Main cable)")).toBeVisible();
   await app.save();
   await app.shows("Thruster", "70 mm², 250 A");
-  await app.shows("Main cable", "2 × 70 mm², 2 × 250 A");
+  await app.shows("Main fuse and cable", "2 × 70 mm², 2 × 250 A");
 });

@@ -24,6 +24,7 @@ import {
   type Voltage,
 } from "sizing";
 import { changePlan, evaluationOf } from "store";
+import { keepTogether } from "utils/keepTogether";
 
 export interface FixProps {
   plan: Plan;
@@ -81,7 +82,7 @@ export function FixButtons({
       key={rank}
       compact
       look="outlined"
-      label={isGuessed ? action : label}
+      label={keepTogether(isGuessed ? action : label)}
       onPress={() =>
         onFix
           ? onFix(edit, action)

@@ -5,8 +5,9 @@ import { inRange, RANGES } from "sizing/model/limits";
 import type { SolarArray } from "sizing/model/records";
 import { measureArray, panelsIn } from "sizing/solar/array";
 import { checkArray } from "sizing/solar/arrayChecks";
+import type { NodeOf } from "./converters";
 import { OTHER_DEVICE } from "./equipmentCures";
-import { when, type Cure, type FixStep, type NodeOf } from "./steps";
+import { when, type Cure, type FixStep } from "./steps";
 
 type Arrangement = Pick<SolarArray, "series" | "strings">;
 

@@ -28,7 +28,7 @@ export interface Rewiring {
   edits: readonly CableEdit[];
 }
 
-type LoadNode = Extract<NetworkNode, { kind: "load" }>;
+export type NodeOf<Kind> = Extract<NetworkNode, { kind: Kind }>;
 
 /** It gives the same plan when it is repeated, as a draft does. */
 export function withRewiring(plan: Plan, { blocks, edits }: Rewiring): Plan {
@@ -45,7 +45,11 @@ export function withRewiring(plan: Plan, { blocks, edits }: Rewiring): Plan {
 }
 
 /** The converters of a voltage and the blocks behind them, the best for this load first. */
-function placesFor(plan: Plan, load: LoadNode, voltage: Voltage): Block[] {
+function placesFor(
+  plan: Plan,
+  load: NodeOf<"load">,
+  voltage: Voltage,
+): Block[] {
   const wantsBlock = suitsBlock(load.cable, voltage);
   const places = networkOf(plan).nodes.flatMap((node) => {
     if (node.kind !== "block" || voltageAt(plan, node.cable.id) !== voltage)
@@ -64,7 +68,7 @@ function placesFor(plan: Plan, load: LoadNode, voltage: Voltage): Block[] {
 /** On the load's side of the battery switch, and as far out as the block that the load leaves. */
 function newPlaces(
   plan: Plan,
-  load: LoadNode,
+  load: NodeOf<"load">,
   voltage: Voltage,
   names: ConverterNames,
 ): Block[] {
@@ -108,7 +112,7 @@ export function converterFor(
   const loads = loadIds
     .map((id) => nodeOf(plan, { kind: "load", id }))
     .filter(
-      (node): node is LoadNode =>
+      (node): node is NodeOf<"load"> =>
         node?.kind === "load" && node.cable.kind !== "inverter",
     )
     // A converter that is added at the battery must not draw the others off the switch.

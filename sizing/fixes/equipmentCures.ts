@@ -11,8 +11,8 @@ import { CHARGER_STARTS } from "sizing/model/starts";
 import { SUPPLY_FACTOR } from "sizing/wiring/currents";
 import { largestRating } from "sizing/wiring/protection";
 import type { Run } from "sizing/wiring/run";
-import { converterFor, type ConverterNames } from "./converters";
-import { moveTo, sourceOf, when, type Cure, type NodeOf } from "./steps";
+import { converterFor, type ConverterNames, type NodeOf } from "./converters";
+import { moveTo, sourceOf, when, type Cure } from "./steps";
 
 /** What fixes need from the layers above the rules. */
 export interface FixHelp {

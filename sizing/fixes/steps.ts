@@ -59,8 +59,6 @@ export interface FixStep extends CableEdit {
   productName?: string;
 }
 
-export type NodeOf<Kind> = Extract<NetworkNode, { kind: Kind }>;
-
 /** Steps that together should end a finding. An empty one does not apply. */
 export type Cure = FixStep[];
 
