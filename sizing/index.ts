@@ -155,6 +155,7 @@ export {
   CHARGER_DEFAULTS,
   CONVERTER_IDLE_W,
   LOAD_DEFAULTS,
+  NO_OWN_FUSE,
   SYSTEM_DEFAULTS,
 } from "./model/defaults";
 export {

@@ -59,7 +59,7 @@ function feedText(
 function stepText(
   words: Words,
   plan: Plan,
-  { kind, subject, changes, also, productName }: FixStep,
+  { kind, subject, changes, also, productName, ratedV }: FixStep,
   name: string | undefined,
 ): string {
   const { t, amps, volts } = words;
@@ -95,7 +95,9 @@ function stepText(
           strings: changes.strings,
           product: productName,
           limit: words.percent(changes.dropLimitPct ?? null),
-          voltage: volts(changes.voltage ?? changes.maxInputV ?? null),
+          voltage: volts(
+            ratedV ?? changes.voltage ?? changes.maxInputV ?? null,
+          ),
           current: amps(
             changes.converter?.outputA ??
               changes.outputA ??

@@ -75,6 +75,13 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
         rated: volts(found.ratedV),
         needed: volts(found.neededV),
       });
+    case "fuseVoltage":
+      return t("findings.fuseVoltage.text", { needed: volts(found.neededV) });
+    case "bladeOnCharger":
+      return t("findings.bladeOnCharger.text", {
+        componentName: found.componentName,
+        current: amps(found.currentA),
+      });
     case "partBreaking":
       return t(
         `findings.partBreaking.${BREAKING_TEXTS[found.of][found.breaksA === null ? "unknown" : "known"]}`,

@@ -3,7 +3,13 @@ import { NumberField } from "components/form/NumberField";
 import { Divider, Hint, Stack } from "components/layout";
 import { Reveal } from "components/page/Reveal";
 import { useWords } from "i18n";
-import { isInstalled, sizeByLabel, totalFuseA, type Cable } from "sizing";
+import {
+  isInstalled,
+  NO_OWN_FUSE,
+  sizeByLabel,
+  totalFuseA,
+  type Cable,
+} from "sizing";
 import type { CableForm } from "./cableForm";
 import { Link, Stepper, WireStepper } from "./steppers";
 import { fuseStepsFrom, stepsFrom } from "./steps";
@@ -60,6 +66,7 @@ function InstalledFuse({
     fields.set({
       installed: isInstalled(fields.values),
       ownBreakingA: null,
+      ownFuseV: null,
       fuseComponentId: null,
       ...changes,
     });
@@ -114,8 +121,7 @@ function InstalledParts({ cable }: { cable: CableForm }): ReactElement {
     fields.set({
       ownWire: null,
       wireComponentId: null,
-      ownFuseA: null,
-      ownBreakingA: null,
+      ...NO_OWN_FUSE,
       fuseComponentId: null,
       installed: false,
       ...(insulation === draft.plan.system.insulation && { insulation: null }),

@@ -3,7 +3,13 @@ import { ask } from "components/page/messages";
 import { showToast } from "components/page/toast";
 import { useWords } from "i18n";
 import type { RowEditor } from "screens/editing/useRowEditor";
-import { CABLE_DEFAULTS, isInstalled, type Load, type Plan } from "sizing";
+import {
+  CABLE_DEFAULTS,
+  isInstalled,
+  NO_OWN_FUSE,
+  type Load,
+  type Plan,
+} from "sizing";
 import { newRow } from "store";
 import { copyName } from "utils/names";
 import { LOAD } from "./loadKind";
@@ -11,9 +17,9 @@ import type { LoadValues } from "./loadValues";
 
 /** A copy is a new cable: it takes a number of its own, and nothing of it is there yet. */
 function asNewCable(load: Load): Load {
-  const { ownWire, ownFuseA, ownBreakingA, installed, number } = CABLE_DEFAULTS;
+  const { ownWire, installed, number } = CABLE_DEFAULTS;
   return isInstalled(load)
-    ? { ...load, ownWire, ownFuseA, ownBreakingA, installed, number }
+    ? { ...load, ...NO_OWN_FUSE, ownWire, installed, number }
     : { ...load, number };
 }
 

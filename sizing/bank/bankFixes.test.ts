@@ -3,6 +3,7 @@ import { plans, SEEDED } from "testing/arbitraries";
 import { bankPlans } from "testing/bankPlans";
 import { planOf } from "testing/plans";
 import {
+  asBuilt,
   evaluate,
   bankFixesFor,
   sum,
@@ -133,3 +134,32 @@ test("the plan takes over the chemistry and depth of its last battery", () => {
     demand: { chemistry: "gel", dodPct: 40 },
   });
 });
+
+test.each([
+  ["applianceTooLarge", "s-l0"],
+  ["controllerFull", "s-c0"],
+])(
+  "in a built plan, the fix for %s leaves its new device to buy",
+  (code, id) => {
+    const planned = planOf({
+      loads: [
+        {
+          kind: "inverter",
+          powerW: 500,
+          lengthOneWayM: 1,
+          leastWire: "16 mm²",
+        },
+        { kind: "appliance", powerW: 900 },
+      ],
+      chargers: [{ type: "solar", outputA: 10, panelW: 600 }],
+    });
+    const plan = asBuilt(planned, evaluate(planned));
+    const found = evaluate(plan).findings.find((each) => each.code === code);
+    const { runs } = evaluate(bankFixesFor(plan, found)[0].edit(plan));
+    expect(
+      runs
+        .filter(({ circuit }) => !circuit.run.isInstalled)
+        .map(({ subject, circuit }) => [subject.id, circuit.run.leastAreaMm2]),
+    ).toEqual([[id, 0]]);
+  },
+);

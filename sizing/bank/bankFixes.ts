@@ -6,6 +6,7 @@ import {
 import { evaluate } from "sizing/evaluate";
 import { gainedProblems, type Finding } from "sizing/findings";
 import type { Component } from "sizing/model/component";
+import { OTHER_DEVICE } from "sizing/model/defaults";
 import { RANGES } from "sizing/model/limits";
 import type { Battery, Plan } from "sizing/model/records";
 import {
@@ -114,11 +115,11 @@ function enlarged(plan: Plan): Change[] {
   return [];
 }
 
-/** The smaller inverter's maker's fuse and typical figures go with it. */
+/** The smaller inverter's typical figures go with it. */
 function largerInverter({ loads }: Plan, powerW: number): Change[] {
   const [largest] = mainsOf(loads).inverters;
   if (!largest) return [];
-  const fields = { powerW, makerFuseA: null, deviceId: null };
+  const fields = { ...OTHER_DEVICE, powerW, deviceId: null };
   return [{ kind: "inverter", powerW, edit: withLoad(largest.id, fields) }];
 }
 

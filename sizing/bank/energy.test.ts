@@ -241,3 +241,20 @@ test("in any tree, each load and converter is in the energy once, through the co
     { ...SEEDED, numRuns: 150 },
   );
 });
+
+test.each([
+  [1500, 0],
+  [3020, 100],
+  [9000, 196.1],
+])(
+  "a mains pump that starts at %d W on a 2,000 W inverter adds %d A to the peak",
+  (peakW, startA) => {
+    const loads = [
+      { kind: "inverter", powerW: 2000 },
+      { kind: "appliance", powerW: 500, peakW },
+    ];
+    const { energy } = evaluate(planOf({ loads }));
+    expect(energy.startA).toBeCloseTo(startA, 1);
+    expect(energy.peakA).toBeCloseTo(196.08 + startA, 1);
+  },
+);

@@ -4,7 +4,7 @@ import { isBriefMotor } from "sizing/model/motors";
 import { networkOf } from "sizing/network/network";
 import { hoursOn, type DayIndex } from "./days";
 import type { Draw } from "./heavyLoads";
-import { raisedIdleHours, type Mains } from "./inverters";
+import { raisedIdleHours, SURGE_RATIO, type Mains } from "./inverters";
 
 /** Also a DC-DC converter's. */
 export const INVERTER_EFFICIENCY = 0.85;
@@ -114,20 +114,26 @@ function peakOf(
 ): Peak {
   // Appliances draw through the inverter, so only one of the two kinds counts.
   const leftOut = inverters.length > 0 ? "appliance" : "inverter";
+  const inverterW = inverters[0]?.powerW ?? 0;
   let [runningA, sustainedA, startA] = [0, 0, 0];
   for (const load of loads) {
     const { id, kind, powerW, peakW } = load;
-    if (kind === leftOut) continue;
     const { efficiency } = ways.get(id) ?? DIRECT;
-    const currentA = currentOf(load, system.voltage) / efficiency;
-    runningA += currentA;
-    if (!isBriefMotor(load, system)) sustainedA += currentA;
-    if (peakW !== null && kind !== "inverter")
-      startA = Math.max(
-        startA,
-        currentOf({ kind, powerW: peakW - powerW }, system.voltage) /
-          efficiency,
-      );
+    if (kind !== leftOut) {
+      const currentA = currentOf(load, system.voltage) / efficiency;
+      runningA += currentA;
+      if (!isBriefMotor(load, system)) sustainedA += currentA;
+    }
+    if (peakW === null || kind === "inverter") continue;
+    // An appliance's start adds what it takes beyond its inverter's rating, as far as that one gives it.
+    const moreW =
+      kind === leftOut
+        ? Math.min(peakW, SURGE_RATIO * inverterW) - inverterW
+        : peakW - powerW;
+    startA = Math.max(
+      startA,
+      currentOf({ kind, powerW: moreW }, system.voltage) / efficiency,
+    );
   }
   return { peakA: runningA + startA, startA, sustainedA };
 }

@@ -5,7 +5,7 @@ import { hoursOn, type DayIndex } from "./days";
 
 const LOADS: Subject = { kind: "loads" };
 /** For a moment, an inverter gives this many times its rating. */
-const SURGE_RATIO = 2;
+export const SURGE_RATIO = 2;
 
 /** The inverters and what is plugged into them. */
 export interface Mains {

@@ -1,4 +1,5 @@
 import { atLeast, exceeds, roundUp } from "sizing/arithmetic";
+import { OTHER_DEVICE } from "sizing/model/defaults";
 import { RANGES } from "sizing/model/limits";
 import type { Charger, Voltage } from "sizing/model/records";
 import { panelCurrentA } from "./chargers";
@@ -25,7 +26,7 @@ export function isControllerFull(
   return exceeds(panelCurrentA(panelW, voltage), FULL_RATIO * outputA);
 }
 
-/** Another controller in a charger's place. The old one's name and its maker's fuse go with it. */
+/** Another controller in a charger's place. The old one's name goes with it. */
 export function otherController(outputA: number): Partial<Charger> {
-  return { outputA, componentId: null, makerFuseA: null };
+  return { ...OTHER_DEVICE, outputA, componentId: null };
 }

@@ -1,12 +1,12 @@
 import { atLeast, roundUp } from "sizing/arithmetic";
 import { isControllerFull } from "sizing/charging/controllers";
 import type { Component } from "sizing/model/component";
+import { OTHER_DEVICE } from "sizing/model/defaults";
 import { inRange, RANGES } from "sizing/model/limits";
 import type { SolarArray } from "sizing/model/records";
 import { measureArray, panelsIn } from "sizing/solar/array";
 import { checkArray } from "sizing/solar/arrayChecks";
 import type { NodeOf } from "./converters";
-import { OTHER_DEVICE } from "./equipmentCures";
 import { when, type Cure, type FixStep } from "./steps";
 
 type Arrangement = Pick<SolarArray, "series" | "strings">;

@@ -188,7 +188,16 @@ function cableCures(found: WiringFinding, scene: Scene): Cure[] {
     case "fuseAboveMaker":
     case "fuseTooSmall":
     case "partVoltage":
+    case "bladeOnCharger":
       return [faultyFuse(circuit)];
+    case "fuseVoltage": {
+      const { subject, ownBreakingA } = run;
+      const changes = { ownFuseV: node.voltage, ownBreakingA };
+      return [
+        faultyFuse(circuit),
+        [{ kind: "ratedFor", subject, changes, ratedV: found.neededV }],
+      ];
+    }
     case "partBreaking":
       return [
         faultyFuse(circuit),

@@ -1,8 +1,7 @@
-import { CABLE_DEFAULTS } from "sizing/model/defaults";
+import { CABLE_DEFAULTS, OTHER_DEVICE } from "sizing/model/defaults";
 import { inRange, RANGES } from "sizing/model/limits";
 import {
   SUPPLY_VOLTAGES,
-  type Cable,
   type Load,
   type Plan,
   type Voltage,
@@ -24,16 +23,6 @@ export interface FixHelp {
 const DCDC_SOLD_A = [10, 15, 20, 25, 30, 40, 50, 60] as const;
 /** An alternator gives this share of its rating for hours. */
 const ALTERNATOR_SHARE = 0.5;
-
-/** Another device is still to buy, and so are its wire and fuse. What the old one's maker asked for goes with it. */
-export const OTHER_DEVICE = {
-  installed: false,
-  ownWire: null,
-  ownFuseA: null,
-  ownBreakingA: null,
-  makerFuseA: null,
-  leastWire: null,
-} satisfies Partial<Cable>;
 
 export function voltageCures(
   plan: Plan,

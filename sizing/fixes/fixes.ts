@@ -72,7 +72,7 @@ const isOwn = ({ code, subject }: Finding, steps: Cure): boolean =>
 
 /** What a fix adds by itself moves nothing, and vouches for no rating. */
 const mayFollow = (cure: Cure): boolean =>
-  !hasKind(cure, "feed", "newConverter", "breaks", "runsOn");
+  !hasKind(cure, "feed", "newConverter", "breaks", "ratedFor", "runsOn");
 
 const onlyMends = (cure: Cure): boolean =>
   mayFollow(cure) && wayOf(cure) === 0 && !hasKind(cure, "noMakerFuse");

@@ -65,7 +65,7 @@ const breaking = (cases, breaks) =>
 test("the random plans reach every kind of step that needs no library charger", () => {
   const kinds = new Set(APPLIED.flatMap(({ fix }) => kindsOf(fix)));
   expect([...kinds].sort()).toEqual(
-    "anyController appFuse appWire arrange breaks cables controller coolRoute dcdc defaultLimit feed fitFuse largerConverter limit limited lowerLimit marine newConverter newFuse newWire noMakerFuse openAir runsOn wire".split(
+    "anyController appFuse appWire arrange breaks cables controller coolRoute dcdc defaultLimit feed fitFuse largerConverter limit limited lowerLimit marine newConverter newFuse newWire noMakerFuse openAir ratedFor runsOn wire".split(
       " ",
     ),
   );

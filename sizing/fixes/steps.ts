@@ -42,6 +42,7 @@ export const STEP_KINDS = {
   limit: { way: "assumes" },
   shorter: { way: "assumes" },
   breaks: { way: "assumes" },
+  ratedFor: { way: "assumes" },
   runsOn: { way: "assumes" },
   limited: { way: "assumes" },
   starter: { way: "assumes" },
@@ -57,6 +58,8 @@ export interface FixStep extends CableEdit {
   also?: Partial<Rewiring>;
   /** The library product that it brings. */
   productName?: string;
+  /** What the user vouches that a fuse is rated for. */
+  ratedV?: number;
 }
 
 /** Steps that together should end a finding. An empty one does not apply. */

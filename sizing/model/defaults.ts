@@ -1,6 +1,22 @@
 import { CHEMISTRY } from "./chemistry";
 import type { Battery, Block, Cable, Charger, Load, System } from "./records";
 
+/** What is known of an installed fuse goes with that fuse. */
+export const NO_OWN_FUSE = {
+  ownFuseA: null,
+  ownBreakingA: null,
+  ownFuseV: null,
+} satisfies Partial<Cable>;
+
+/** Another device is still to buy, and so are its wire and fuse. What the old one's maker asked for goes with it. */
+export const OTHER_DEVICE = {
+  ...NO_OWN_FUSE,
+  installed: false,
+  ownWire: null,
+  makerFuseA: null,
+  leastWire: null,
+} satisfies Partial<Cable>;
+
 export const CABLE_DEFAULTS: Cable = {
   lengthOneWayM: null,
   routing: "normal",
@@ -11,8 +27,7 @@ export const CABLE_DEFAULTS: Cable = {
   cables: 1,
   leastWire: null,
   ownWire: null,
-  ownFuseA: null,
-  ownBreakingA: null,
+  ...NO_OWN_FUSE,
   installed: false,
   number: null,
   wireComponentId: null,

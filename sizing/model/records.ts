@@ -59,6 +59,8 @@ export interface Cable extends Surroundings {
   ownFuseA: number | null;
   /** The short circuit that the installed fuse is known to break. */
   ownBreakingA: number | null;
+  /** The nominal voltage that the installed fuse is known to suit. */
+  ownFuseV: Voltage | null;
   /** Keeps a run installed whose fuse is to be replaced, and so has no `ownFuseA`. */
   installed: boolean;
   /** On screens, documents and labels. Null takes the lowest free one. */

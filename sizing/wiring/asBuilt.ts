@@ -1,5 +1,5 @@
 import { withEdits, type CableEdit } from "sizing/model/cables";
-import type { Cable, Plan } from "sizing/model/records";
+import { VOLTAGES, type Cable, type Plan } from "sizing/model/records";
 import { breakingOfChoice } from "./fuseChoice";
 import { totalFuseA, type CircuitResult } from "./run";
 import type { Branch, Wiring } from "./wiring";
@@ -12,19 +12,26 @@ export function builtChanges(circuit: CircuitResult): Partial<Cable> {
     ownWire: chosenSize.label,
     insulation: run.insulation,
     ownFuseA: totalFuseA(circuit),
-    ownBreakingA:
-      run.ownFuseA === null
-        ? fuse && breakingOfChoice(fuse, run.voltage)
-        : run.ownBreakingA,
+    ...(fuse &&
+      run.ownFuseA === null && {
+        ownBreakingA: breakingOfChoice(fuse, run.voltage),
+        ownFuseV: VOLTAGES.find((each) => each === run.voltage) ?? null,
+      }),
   };
 }
 
+/** A device that is there does not follow a new voltage. */
 function builtEdit({ node, subject, circuit }: Branch): CableEdit {
   return {
     subject,
-    changes: circuit
-      ? { ...builtChanges(circuit), number: node.number }
-      : { installed: true },
+    changes: {
+      ...(circuit
+        ? { ...builtChanges(circuit), number: node.number }
+        : { installed: true }),
+      ...(node.kind === "load" && {
+        madeForV: node.cable.madeForV ?? node.voltage,
+      }),
+    },
   };
 }
 

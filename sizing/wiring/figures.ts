@@ -34,6 +34,8 @@ export interface WiringFigures {
   dryWire: { componentName: string };
   fuseAboveMaker: { fuseA: number; makerFuseA: number };
   partVoltage: { componentName: string; ratedV: number; neededV: number };
+  fuseVoltage: { neededV: number };
+  bladeOnCharger: { componentName: string; currentA: number };
   partBreaking: {
     of: "picked" | "slow" | "installed";
     componentName: string | null;
@@ -85,6 +87,8 @@ export const WIRING_SEVERITY = {
   partVoltage: "error",
   dryWire: "warning",
   partBreaking: "warning",
+  fuseVoltage: "warning",
+  bladeOnCharger: "warning",
   fuseTooSmall: "warning",
   dropExceeded: "warning",
   criticalDrop: "warning",

@@ -7,6 +7,8 @@ import { hasChosenFuse, totalFuseA, type FusedCircuit } from "./run";
 
 /** 16 V on 12 V. On 48 V the requirement's own figure counts, which follows the charging voltage. */
 const LEAST_RATED_SHARE = 4 / 3;
+/** The library's families that plug in. */
+const BLADE_PRODUCTS = ["ATO", "MINI-58V"];
 
 function checkVoltage(
   { run, fuse, fuseComponent }: FusedCircuit,
@@ -21,6 +23,26 @@ function checkVoltage(
         componentName: fuseComponent.name,
         ratedV,
         neededV,
+      }),
+    );
+  // Every low-voltage fuse takes 24 V, and most take no more than 32.
+  if (run.ownFuseA && !ratedV && run.voltage > Math.max(24, run.ownFuseV ?? 0))
+    findings.push(finding("fuseVoltage", run.subject, { neededV }));
+}
+
+function checkHolder(
+  { run, fuseComponent }: FusedCircuit,
+  findings: Finding[],
+): void {
+  if (
+    run.needsBoltedFuse &&
+    fuseComponent?.family &&
+    BLADE_PRODUCTS.includes(fuseComponent.family)
+  )
+    findings.push(
+      finding("bladeOnCharger", run.subject, {
+        componentName: fuseComponent.name,
+        currentA: run.currentA,
       }),
     );
 }
@@ -92,6 +114,7 @@ function checkSize(circuit: FusedCircuit, findings: Finding[]): void {
 
 export function checkFuse(circuit: FusedCircuit, findings: Finding[]): void {
   checkVoltage(circuit, findings);
+  checkHolder(circuit, findings);
   checkBreaking(circuit, findings);
   checkSize(circuit, findings);
 }

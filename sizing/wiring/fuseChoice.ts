@@ -1,4 +1,5 @@
 import { atLeast } from "sizing/arithmetic";
+import type { Cable } from "sizing/model/records";
 import type { FuseRequirement } from "./fuseRequirements";
 import { FUSE_RATINGS_A } from "./protection";
 
@@ -33,8 +34,7 @@ interface Family {
   family: FuseFamily;
   ratingsA: readonly number[];
   maxV: number;
-  /** Absent for a family that only serves behind another fuse. */
-  breaksA?: (voltage: number) => number;
+  breaksA: (voltage: number) => number;
   plugsIn?: boolean;
 }
 
@@ -44,20 +44,24 @@ const between = (fromA: number, toA: number, ...unsoldA: number[]): number[] =>
       ratingA >= fromA && ratingA <= toA && !unsoldA.includes(ratingA),
   );
 
-const TO_20_KA = { maxV: 125, breaksA: () => 20_000 };
+const MOST_BREAKING_A = 20_000;
+const TO_20_KA = { maxV: 125, breaksA: () => MOST_BREAKING_A };
+// No battery allows so little, so these serve behind another fuse alone.
+const BLADE = { plugsIn: true, breaksA: () => 1000 };
+const BOLTED = { breaksA: () => 2000 };
 
 /** Marine holders for Class T start here. */
 export const LEAST_MARINE_CLASS_T_A = 110;
 
 /** The first that suits is named, so the cheap and common ones lead. */
 const FAMILIES: Family[] = [
-  { family: "blade", ratingsA: between(1, 30), maxV: 32, plugsIn: true },
-  { family: "maxi", ratingsA: [35], maxV: 32, plugsIn: true },
-  { family: "midi", ratingsA: between(30, 125, 35), maxV: 32 },
-  { family: "mega", ratingsA: between(150, 250), maxV: 32 },
-  { family: "blade58", ratingsA: between(2, 30), maxV: 58, plugsIn: true },
-  { family: "midi58", ratingsA: between(30, 125, 35), maxV: 58 },
-  { family: "mega70", ratingsA: between(150, 250), maxV: 70 },
+  { family: "blade", ratingsA: between(1, 30), maxV: 32, ...BLADE },
+  { family: "maxi", ratingsA: [35], maxV: 32, ...BLADE },
+  { family: "midi", ratingsA: between(30, 125, 35), maxV: 32, ...BOLTED },
+  { family: "mega", ratingsA: between(150, 250), maxV: 32, ...BOLTED },
+  { family: "blade58", ratingsA: between(2, 30), maxV: 58, ...BLADE },
+  { family: "midi58", ratingsA: between(30, 125, 35), maxV: 58, ...BOLTED },
+  { family: "mega70", ratingsA: between(150, 250), maxV: 70, ...BOLTED },
   { family: "cartridge", ratingsA: [...between(1, 30, 7.5), 8], ...TO_20_KA },
   { family: "classTIndustrial", ratingsA: between(35, 100), ...TO_20_KA },
   {
@@ -93,7 +97,7 @@ function familyFor(
       ratingsA.some((ratingA) => each.ratingsA.includes(ratingA)) &&
       each.maxV >= minVoltageV &&
       !(each.plugsIn && needsBoltedFuse) &&
-      (breakingA === null || atLeast(each.breaksA?.(voltage) ?? 0, breakingA)),
+      atLeast(each.breaksA(voltage), breakingA ?? 0),
   );
 }
 
@@ -115,16 +119,26 @@ export function chooseFuse(ratingA: number, place: Place): FuseChoice {
   };
 }
 
-/** The short circuit that a fuse bought by this choice breaks. Null behind another fuse. */
+/** The short circuit that a fuse bought by this choice breaks. */
 export function breakingOfChoice(
-  { family, breakingA }: FuseChoice,
+  choice: FuseChoice,
   voltage: number,
 ): number | null {
-  return (
-    breakingA &&
-    (AT_BATTERY.find((each) => each.family === family)?.breaksA?.(voltage) ??
-      breakingA)
-  );
+  if (isSlow(choice)) return SLOW_FUSE_BREAKS_A;
+  const family = AT_BATTERY.find((each) => each.family === choice.family);
+  return family?.breaksA(voltage) ?? choice.breakingA;
+}
+
+/** Above the voltage that it was installed for, only a Class T's kind still breaks as much. Any other is taken for an MRBF. */
+export function ownBreakingAt(
+  { ownBreakingA, ownFuseV }: Cable,
+  voltage: number,
+): number | null {
+  return ownBreakingA &&
+    ownBreakingA < MOST_BREAKING_A &&
+    voltage > (ownFuseV ?? voltage)
+    ? Math.min(ownBreakingA, MRBF.breaksA(voltage))
+    : ownBreakingA;
 }
 
 /** For a motor that draws more than its fuse's rating. A fast fuse would blow on every use. */

@@ -72,10 +72,12 @@ export function givenRatings(
     };
   }
   const shareA = wholeA / cables;
+  // An installed rating that splits into none that is sold is one fuse for all the cables.
+  const isSold = Number.isInteger(shareA) || FUSE_RATINGS_A.includes(shareA);
   const eachA =
-    source === "installed"
-      ? shareA
-      : (largestRating(FUSE_RATINGS_A, 0, shareA) ?? wholeA);
+    (source === "installed"
+      ? isSold && shareA
+      : largestRating(FUSE_RATINGS_A, 0, shareA)) || wholeA;
   return { source, wholeA, eachA, breakerA: null };
 }
 

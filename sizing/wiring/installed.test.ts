@@ -177,3 +177,122 @@ test("a run's replacement is what its changes give, keeps the other part, and le
   );
   expect(checked).toBeGreaterThan(100);
 });
+
+describe("a built system at another voltage", () => {
+  function builtAt(fromV, toV, load, battery = {}) {
+    const batteriesAt = (voltage) => [
+      { seriesCount: voltage / 12, ...battery },
+    ];
+    const plan = planOf({
+      system: { voltage: fromV },
+      loads: [{ powerW: 60, lengthOneWayM: 1, ...load }],
+      batteries: batteriesAt(fromV),
+    });
+    const built = asBuilt(plan, evaluate(plan, components));
+    return evaluate(
+      {
+        ...built,
+        system: { ...built.system, voltage: toV },
+        batteries: planOf({ batteries: batteriesAt(toV) }).batteries,
+      },
+      components,
+    ).circuits["s-l0"];
+  }
+
+  test.each([
+    [12, 24, {}, ["error:deviceVoltage"]],
+    [12, 48, {}, ["error:deviceVoltage", "warning:fuseVoltage"]],
+    [24, 48, { madeForV: 48 }, ["warning:fuseVoltage"]],
+    [48, 48, {}, []],
+  ])("from %d to %d V, a load %j gives %j", (fromV, toV, load, codes) => {
+    expect(countedOf(builtAt(fromV, toV, load))).toEqual(codes);
+  });
+
+  test.each([
+    ["An MRBF", 200, ["warning:partBreaking"]],
+    ["A Class T", 400, []],
+  ])(
+    "%s that was built for %d Ah at 12 V gives, at 24 V, %j",
+    (_, unitAh, codes) => {
+      const load = { powerW: 400, feed: "battery", madeForV: 24 };
+      expect(countedOf(builtAt(12, 24, load, { unitAh }))).toEqual(codes);
+    },
+  );
+
+  test("no fuse that was built for 12 or 24 V is OK on 48 V, unless it is a product that is rated for it", () => {
+    let checked = 0;
+    fc.assert(
+      fc.property(anyPlan, (plan) => {
+        const before = evaluate(plan, components);
+        const built = asBuilt(plan, before);
+        const system = { ...built.system, voltage: 48 };
+        evaluate({ ...built, system }, components).runs.forEach(
+          ({ circuit }, index) => {
+            const was = before.runs[index].circuit;
+            if (
+              !was?.fuse ||
+              was.run.voltage === 48 ||
+              circuit.run.voltage < 48 ||
+              circuit.fuseComponent
+            )
+              return;
+            checked++;
+            expect(circuit.status).not.toBe("ok");
+          },
+        );
+      }),
+      SEEDED,
+    );
+    expect(checked).toBeGreaterThan(100);
+  });
+});
+
+test("a blade fuse that was built on the bus does not do at the battery", () => {
+  const plan = planOf({ loads: [{}], batteries: [{}] });
+  const built = asBuilt(plan, evaluate(plan));
+  const loads = [{ ...built.loads[0], feed: "battery" }];
+  expect(evaluate({ ...built, loads }).circuits["s-l0"].findings).toMatchObject(
+    [{ code: "partBreaking", breaksA: 1000 }],
+  );
+});
+
+test("a motor's slow fuse is recorded with what it breaks, and not with what the bank asks", () => {
+  const motor = {
+    kind: "motor",
+    amps: 200,
+    makerFuseA: 150,
+    hoursPerDay: 0.1,
+    lengthOneWayM: 1,
+    feed: "battery",
+  };
+  const plan = planOf({ loads: [motor], batteries: [{ unitAh: 400 }] });
+  expect(asBuilt(plan, evaluate(plan)).loads[0].ownBreakingA).toBe(6000);
+});
+
+test.each([
+  [2, 125, "2 × 16 mm², 125 A", ["error:fuseAboveWire"]],
+  [3, 100, "3 × 16 mm², 100 A", ["error:fuseAboveWire"]],
+  [2, 120, "2 × 16 mm², 2 × 60 A", []],
+  [2, 126, "2 × 16 mm², 2 × 63 A", []],
+])(
+  "%d installed cables on %d A are %s, and give %j",
+  (cables, ownFuseA, sizes, codes) => {
+    const circuit = first({ amps: 60, ownWire: "16 mm²", cables, ownFuseA });
+    expect([sizesOf(circuit), countedOf(circuit)]).toEqual([sizes, codes]);
+  },
+);
+
+test("a charger above 15 A warns of every blade fuse of the library, and of no other", () => {
+  const fuses = components.filter(({ category }) => category === "fuse");
+  const warns = (outputA, { id }) =>
+    countedOf(
+      evaluate(
+        planOf({ chargers: [{ outputA, fuseComponentId: id }] }),
+        components,
+      ),
+    ).includes("warning:bladeOnCharger");
+  const blades = fuses.filter(({ family }) => /^(ATO|MINI)/.test(family));
+  expect(blades.length).toBeGreaterThan(0);
+  expect(fuses.filter((fuse) => warns(20, fuse))).toEqual(blades);
+  expect(fuses.filter((fuse) => warns(15, fuse))).toEqual([]);
+});

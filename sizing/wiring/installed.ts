@@ -1,5 +1,6 @@
 import { exceeds } from "sizing/arithmetic";
 import type { FindingCode } from "sizing/findings";
+import { NO_OWN_FUSE } from "sizing/model/defaults";
 import type { Cable } from "sizing/model/records";
 import {
   hasChosenFuse,
@@ -25,6 +26,8 @@ const FUSE_FAULTS: readonly FindingCode[] = [
   "fuseTooSmall",
   "partVoltage",
   "partBreaking",
+  "fuseVoltage",
+  "bladeOnCharger",
 ];
 
 /** The run with these parts left to the app. */
@@ -45,7 +48,7 @@ export function replacementChanges(
   return {
     ...(run.isInstalled && { installed: true }),
     ...(wire && { ownWire: null, wireComponentId: null }),
-    ...(fuse && { ownFuseA: null, ownBreakingA: null, fuseComponentId: null }),
+    ...(fuse && { ...NO_OWN_FUSE, fuseComponentId: null }),
     ...(fuse && hasChosenFuse(run) && { makerFuseA: null }),
   };
 }

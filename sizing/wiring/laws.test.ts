@@ -211,7 +211,7 @@ test("each run is sized at the voltage that it has", () => {
   });
 });
 
-test("no array without an error exceeds its controller when cold, or its cable", () => {
+test("no array without an error exceeds its controller when cold, or any one of its cables", () => {
   let checked = 0;
   holds(anyPlan, ({ arrays }, { chargers }) => {
     for (const { id, array } of chargers.filter(
@@ -222,7 +222,7 @@ test("no array without an error exceeds its controller when cold, or its cable",
         array.series * array.vocV * (1.1 - 0.004 * array.coldestC),
       ).toBeLessThanOrEqual(array.maxInputV + 1e-6);
       expect(1.5625 * array.strings * array.iscA).toBeLessThanOrEqual(
-        arrays[id].ampacityA * array.cables + 1e-6,
+        arrays[id].ampacityA + 1e-6,
       );
     }
   });

@@ -14,7 +14,8 @@ export function explainNoFit(
   const { cables, subject } = run;
   const thickest = thickestFor(run);
   const shareA =
-    Math.max(designA, source === "table" ? run.leastFuseA : 0) / cables;
+    Math.max(designA, source === "table" ? run.leastFuseA : 0) /
+    (run.needsFuse ? cables : 1);
   const neededA = Math.max(run.isMotor ? 0 : shareA, eachA ?? 0);
   const isTooHot = eachA !== null && exceeds(neededA, thickest.ampacityA);
   const isFuseToBlame =

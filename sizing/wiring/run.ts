@@ -69,7 +69,9 @@ export interface Run extends WireConditions, Current, Limit {
   /** Its equipment is there already. Its wire and its fuse may each be to buy. */
   isInstalled: boolean;
   ownFuseA: number | null;
+  /** At this run's voltage. */
   ownBreakingA: number | null;
+  ownFuseV: number | null;
 }
 
 export function isAlternator({ basis }: Run): boolean {

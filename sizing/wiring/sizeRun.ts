@@ -51,7 +51,10 @@ function fusesOf(
   if (!eachA || run.ownFuseA === 0) return NO_FUSE;
   // No cable may rely on its twin: one fuse serves them all only if each carries it alone.
   const hasOneFuse =
-    wholeA !== null && (run.cables === 1 || atLeast(ampacityA, wholeA));
+    wholeA !== null &&
+    (run.cables === 1 ||
+      (source === "installed" && eachA === wholeA) ||
+      atLeast(ampacityA, wholeA));
   const fuseA = hasOneFuse ? wholeA : eachA;
   const fuseCount = hasOneFuse ? 1 : run.cables;
   return {
@@ -84,7 +87,8 @@ function sizeWith(run: Run, designA: number, ratings: Ratings): CircuitResult {
   );
   const minAreaMm2 = areaPerMetre * (lengthOneWayM ?? 0);
   // A motor stops before its wire heats up, so its fuse alone sets what the wire must carry.
-  const heatA = run.isMotor ? 0 : designA / cables;
+  // With no fuse to part it from a broken twin, each of an array's cables carries it all.
+  const heatA = run.isMotor ? 0 : designA / (run.needsFuse ? cables : 1);
   const { eachA, breakerA } = ratings;
   const wire =
     eachA !== null &&

@@ -10,6 +10,7 @@ import { WORKING_SHARE } from "sizing/solar/array";
 import { currentIn, flowThrough, type Flow } from "./currents";
 import { limitOf } from "./dropLimits";
 import { checkEquipment } from "./equipmentChecks";
+import { ownBreakingAt } from "./fuseChoice";
 import { requirementAt, requirementAtBank } from "./fuseRequirements";
 import { withAdvice } from "./installed";
 import {
@@ -159,7 +160,8 @@ export function sizerFor(
       pickedFuse: pickedFuseOf(cable, node.voltage, components),
       isInstalled: isInstalled(cable),
       ownFuseA: kind === "array" ? null : cable.ownFuseA,
-      ownBreakingA: cable.ownBreakingA,
+      ownBreakingA: ownBreakingAt(cable, node.voltage),
+      ownFuseV: cable.ownFuseV,
     };
   }
 

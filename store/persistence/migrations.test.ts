@@ -74,7 +74,7 @@ test("chargers of format 1 stay on the battery with no length", async () => {
   ]);
 });
 
-test("a store of format 2 opens as it did on the day of its release, and only loads with a maker's fuse gain their voltage", async () => {
+test("a store of format 2 opens as it did on the day of its release, with a voltage for each maker's fuse, and motors on the app's limit", async () => {
   const storage = createMemoryStorage(entriesOf(formatTwo));
   const { state } = await openDatabase(storage);
   expect(state()).toMatchObject({ damaged: [], data: formatTwoOpened });
@@ -82,11 +82,12 @@ test("a store of format 2 opens as it did on the day of its release, and only lo
   for (const [key, { records }] of Object.entries(formatTwo))
     expect(JSON.parse(storage.values.get(key))).toEqual({
       version: 3,
-      records: records.map((record) =>
-        key === keyOf("loads") && record.makerFuseA
-          ? { ...record, madeForV: voltage }
-          : record,
-      ),
+      records: records.map((record) => ({
+        ...record,
+        ...(key === keyOf("loads") &&
+          record.makerFuseA && { madeForV: voltage }),
+        ...(record.kind === "motor" && { dropLimitPct: undefined }),
+      })),
     });
   expect(state().data.loads.map((load) => load.madeForV)).toContain(voltage);
 });
@@ -99,6 +100,23 @@ test("a store of format 3 opens as it did on the day of its release, and is writ
   for (const [key, value] of Object.entries(formatThree))
     expect(JSON.parse(storage.values.get(key))).toEqual(value);
 });
+
+test.each([
+  ["motor", 10, null],
+  ["motor", 5, 5],
+  ["dc", 10, 10],
+])(
+  "an old %s load with a limit of %d%% opens with %s",
+  async (kind, dropLimitPct, opened) => {
+    const [load] = formatTwo[keyOf("loads")].records;
+    const loads = { version: 2, records: [{ ...load, kind, dropLimitPct }] };
+    const storage = createMemoryStorage(
+      entriesOf({ ...formatTwo, [keyOf("loads")]: loads }),
+    );
+    const { state } = await openDatabase(storage);
+    expect(state().data.loads[0].dropLimitPct).toBe(opened);
+  },
+);
 
 test("a maker's fuse takes its own system's voltage, and one whose system is unreadable marks no other", async () => {
   const [system] = recordsOf("systems");

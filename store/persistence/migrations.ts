@@ -41,10 +41,16 @@ const STEPS: Record<
         ]),
     );
     return {
-      loads: (load) =>
-        load.makerFuseA && load.kind !== "appliance"
-          ? { madeForV: voltages.get(load.systemId) ?? null, ...load }
-          : load,
+      loads: ({ dropLimitPct, ...load }) => ({
+        ...(load.makerFuseA && load.kind !== "appliance"
+          ? { madeForV: voltages.get(load.systemId) ?? null }
+          : {}),
+        ...load,
+        // The editor gave every motor this limit. A brief one has it anyway, and one that runs for hours must not.
+        ...(!(load.kind === "motor" && dropLimitPct === 10) && {
+          dropLimitPct,
+        }),
+      }),
     };
   },
 };

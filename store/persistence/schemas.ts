@@ -66,6 +66,7 @@ const cable = {
   ownWire: orNull(picklist(WIRE_LABELS)),
   ownFuseA: orNull(within(RANGES.ownFuseA)),
   ownBreakingA: orNull(within(RANGES.shortCircuitA)),
+  ownFuseV: orNull(picklist(VOLTAGES)),
   installed: flag,
   number: orNull(within(RANGES.cableNumber)),
   wireComponentId: componentId,
