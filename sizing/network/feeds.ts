@@ -89,7 +89,9 @@ export function feedsFor<Row extends { feed: string }>(
   feedOf: (plan: Plan, row: Row) => string,
 ): string[] {
   const ids = [...plan.system.blocks, ...plan.loads].map(({ id }) => id);
+  // One copy for all: a form has many fields, and this runs on every key.
+  const tried = { ...row };
   return ["bus", ...ids, "battery"].filter(
-    (feed) => feedOf(plan, { ...row, feed }) === feed,
+    (feed) => feedOf(plan, Object.assign(tried, { feed })) === feed,
   );
 }
