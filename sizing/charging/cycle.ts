@@ -51,20 +51,29 @@ export function stretchesOf(
   { holdsAh, loadA, chargeEfficiency }: LoadedBank,
   sources: readonly Source[],
 ): Stretch[] {
-  const afternoon: Stretch[] = [];
-  for (let from = 0, to = 0; from < STEPS_PER_DAY / 2; from = to) {
-    let netA = -loadA;
-    to = STEPS_PER_DAY / 2;
-    for (const { currentA, hours } of sources) {
-      const stepsLeft = hours / 2 / STEP_H - from;
-      if (stepsLeft <= 0) continue;
-      netA += currentA * Math.min(1, stepsLeft);
-      to = Math.min(to, from + Math.max(1, Math.floor(stepsLeft)));
-    }
-    const storedA = netA > 0 ? chargeEfficiency * netA : netA;
-    afternoon.push({ steps: to - from, rise: (storedA * STEP_H) / holdsAh });
+  // The current that sets in at each step before noon, counted from noon.
+  const addedA = new Float64Array(STEPS_PER_DAY / 2 + 1);
+  for (const { currentA, hours } of sources) {
+    const steps = hours / 2 / STEP_H;
+    const whole = Math.floor(steps);
+    const partA = currentA * (steps - whole);
+    addedA[whole] = (addedA[whole] ?? 0) + partA;
+    if (whole > 0)
+      addedA[whole - 1] = (addedA[whole - 1] ?? 0) + currentA - partA;
   }
-  return [...afternoon].reverse().concat(afternoon);
+  const morning: Stretch[] = [];
+  let stretch: Stretch | undefined;
+  for (let step = STEPS_PER_DAY / 2 - 1, netA = -loadA; step >= 0; step--) {
+    const moreA = addedA[step] ?? 0;
+    if (!stretch || moreA > 0) {
+      netA += moreA;
+      const storedA = netA > 0 ? chargeEfficiency * netA : netA;
+      stretch = { steps: 0, rise: (storedA * STEP_H) / holdsAh };
+      morning.push(stretch);
+    }
+    stretch.steps++;
+  }
+  return morning.concat([...morning].reverse());
 }
 
 /** Above this charge the bank takes a fixed share of what is missing, whatever the chargers offer. */
@@ -105,7 +114,9 @@ export interface Cycle {
 
 export function cycleOf(bank: LoadedBank, sources: readonly Source[]): Cycle {
   const stretches = stretchesOf(bank, sources);
-  let [gain, dip, crest] = [0, 0, 0];
+  let gain = 0;
+  let dip = 0;
+  let crest = 0;
   let slowAbove = 1;
   for (const { rise, steps } of stretches) {
     gain += rise * steps;
@@ -118,7 +129,9 @@ export function cycleOf(bank: LoadedBank, sources: readonly Source[]): Cycle {
     // Clear of empty and of the slow finish, every day has the same shape.
     if (charge <= slowAbove && charge + dip >= 0)
       return { end: charge + gain, low: charge + dip, high: charge + crest };
-    let [end, low, high] = [charge, charge, charge];
+    let end = charge;
+    let low = charge;
+    let high = charge;
     for (const { rise, steps } of stretches) {
       end = chargeAfter(bank, end, rise, steps);
       if (end < low) low = end;

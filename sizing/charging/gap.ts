@@ -15,7 +15,7 @@ import {
 import { chargeLimitA } from "./charging";
 import { controllerFor, isControllerFull } from "./controllers";
 import { cycleOf, loadBank, type LoadedBank } from "./cycle";
-import { verdictOf } from "./verdict";
+import { holds } from "./verdict";
 
 const ASSUMED_SUN_HOURS = 3;
 const PANEL_STEP_W = 10;
@@ -55,7 +55,7 @@ function holdsWith(
   replaced?: ChargerSource,
 ): boolean {
   const others = day.charging.sources.filter((other) => other !== replaced);
-  return verdictOf(loaded, [...others, source]).kind === "holds";
+  return holds(loaded, [...others, source]);
 }
 
 /** The fewest watts, in steps, to add to a source's panels with a controller that passes them all. */

@@ -21,11 +21,16 @@ export type Verdict =
   | { kind: "holds" | "onlyJustHolds"; refill: Refill | null }
   | { kind: "reachesFloor"; day: number };
 
-/** From the floor back to its daily high. Null for never. */
-function refillTo(share: number, floor: number, cycle: Cycle): Refill | null {
+/** From the floor back to its daily high. Null where that takes longer than `mostDays`. */
+function refillTo(
+  share: number,
+  floor: number,
+  cycle: Cycle,
+  mostDays: number,
+): Refill | null {
   if (!exceeds(cycle.gain, 0)) return null;
   let charge = floor;
-  for (let days = 1; days <= LONGEST_REFILL_DAYS; days++) {
+  for (let days = 1; days <= mostDays; days++) {
     const { end, high } = cycle.dayFrom(charge);
     if (high >= FULL_SHARE * share) return { days, share };
     charge = end;
@@ -33,10 +38,16 @@ function refillTo(share: number, floor: number, cycle: Cycle): Refill | null {
   return null;
 }
 
+/** For a search, which need not follow a slow refill to its end. */
+export function holds(bank: LoadedBank, sources: readonly Source[]): boolean {
+  return verdictOf(bank, sources, GOOD_REFILL_DAYS).kind === "holds";
+}
+
 /** A bank never holds on less charge than it gives. */
 export function verdictOf(
   bank: LoadedBank,
   sources: readonly Source[],
+  mostRefillDays = LONGEST_REFILL_DAYS,
 ): Verdict {
   const cycle = cycleOf(bank, sources);
   const isCovered = !exceeds(bank.usedAh, totalAhOf(sources));
@@ -48,7 +59,7 @@ export function verdictOf(
     const isSettled = !exceeds(loss, Math.max(0, -cycle.gain));
     const isSteady = isCovered && !exceeds(loss, steadyLoss);
     if (isSteady && (day >= bank.days || !exceeds(loss, 0))) {
-      const refill = refillTo(high, bank.floor, cycle);
+      const refill = refillTo(high, bank.floor, cycle, mostRefillDays);
       const isGood = refill !== null && refill.days <= GOOD_REFILL_DAYS;
       return { kind: isGood ? "holds" : "onlyJustHolds", refill };
     }

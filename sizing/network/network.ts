@@ -96,12 +96,9 @@ function derive(plan: Plan): Network {
     id?: string,
   ): void {
     const converters = parent?.converters ?? [];
-    const node: NetworkNode = Object.assign(content, {
-      subject: {
-        kind: content.kind,
-        ...(id !== undefined && { id }),
-      } as CableSubject,
-      parent,
+    const { kind } = content;
+    const fields: Omit<NetworkNode, keyof Content | "parent"> = {
+      subject: (id === undefined ? { kind } : { kind, id }) as CableSubject,
       feed: parent ? (parent.subject.id ?? "bus") : "battery",
       children: [],
       voltage:
@@ -114,13 +111,18 @@ function derive(plan: Plan): Network {
           : converters,
       hasCable: true,
       number: null,
-    });
-    // So that an evaluation holds no circle, and can be compared or written as JSON.
-    Object.defineProperty(node, "parent", { enumerable: false });
+    };
+    // The parent is not enumerable, so that an evaluation holds no circle, and can be compared or written as JSON.
+    const node = Object.defineProperty(
+      Object.assign(content, fields),
+      "parent",
+      { value: parent },
+    ) as NetworkNode;
     (parent?.children ?? network.roots).push(node);
     network.nodes.push(node);
     if (node.kind === "charger") addSource(node, node.cable);
-    else if (node.kind === "load") addChargers(node, node.cable.id);
+    else if (node.kind === "load" && node.cable.kind === "inverter")
+      addChargers(node, node.cable.id);
     else if (node.kind === "main" || node.kind === "block") {
       addDevices(node, id ?? "bus");
       addBlocks(node, id ?? "bus");

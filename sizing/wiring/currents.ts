@@ -93,7 +93,9 @@ export function flowThrough(
       runningA: inputA(node.cable.converter, voltage),
       hasCutOff: true,
     };
-  const behind = totalFlow(node.children.map(flowOf));
+  const { children } = node;
+  const behind =
+    children.length > 0 ? totalFlow(children.map(flowOf)) : NO_FLOW;
   if (node.kind !== "load") return behind;
   const { kind, powerW, peakW } = node.cable;
   const isInverter = kind === "inverter";

@@ -1,8 +1,9 @@
-import { exceeds, roundUp, sum } from "sizing/arithmetic";
+import { exceeds, roundUp } from "sizing/arithmetic";
 import { finding, type Finding } from "sizing/findings";
 import type { Component } from "sizing/model/component";
+import { longestHours } from "sizing/model/motors";
 import type { Converter, System } from "sizing/model/records";
-import { nodesBelow, type NetworkNode } from "sizing/network/network";
+import type { NetworkNode } from "sizing/network/network";
 import { checkArray } from "sizing/solar/arrayChecks";
 import { flowAt, sharedCurrent, totalFlow } from "./currents";
 import { isAlternator, totalAreaMm2, type CircuitResult } from "./run";
@@ -28,46 +29,43 @@ export function advisedOutputA(node: NetworkNode): number {
   );
 }
 
+/** The loads and converters that draw on a converter, through any fuse blocks. */
+function drawingOn({ children }: NetworkNode): NetworkNode[] {
+  return children.flatMap((child) =>
+    child.kind === "block" && !child.cable.converter ? drawingOn(child) : child,
+  );
+}
+
+/** The 24-hour loads, and the most that any one load adds to them. */
+function leastPeakA(node: NetworkNode, { dayNames }: System): number {
+  let [alwaysA, mostA] = [0, 0];
+  for (const each of drawingOn(node)) {
+    const { runningA, startUpA } = flowAt(each);
+    const isAlwaysOn =
+      each.kind === "load" && longestHours(each.cable, dayNames) === 24;
+    if (isAlwaysOn) alwaysA += runningA;
+    mostA = Math.max(mostA, startUpA + (isAlwaysOn ? 0 : runningA));
+  }
+  return alwaysA + mostA;
+}
+
 function checkConverter(
   node: NetworkNode,
   { outputA }: Converter,
-  { dayNames }: System,
+  system: System,
 ): Finding[] {
-  const draws = nodesBelow(node)
-    .filter(
-      (each) =>
-        each.converters[0] === node.cable &&
-        (each.kind === "load" ||
-          (each.kind === "block" && each.cable.converter)),
-    )
-    .map((each) => ({
-      ...flowAt(each),
-      isAlwaysOn:
-        each.kind === "load" &&
-        (each.cable.hoursPerDay === 24 ||
-          (dayNames !== null && each.cable.otherHoursPerDay === 24)),
-    }));
-  const boundA =
-    sum(draws, ({ isAlwaysOn, runningA }) => (isAlwaysOn ? runningA : 0)) +
-    Math.max(
-      0,
-      ...draws.map(
-        ({ isAlwaysOn, runningA, startUpA }) =>
-          startUpA + (isAlwaysOn ? 0 : runningA),
-      ),
-    );
+  const loadsA = allLoadsA(node);
+  if (!exceeds(loadsA, outputA)) return [];
+  const currentA = leastPeakA(node, system);
   const figures = { outputA, advisedA: advisedOutputA(node) };
-  if (exceeds(boundA, outputA))
-    return [
-      finding("converterOverloaded", node.subject, {
-        ...figures,
-        currentA: boundA,
-      }),
-    ];
-  const currentA = allLoadsA(node);
-  return exceeds(currentA, outputA)
-    ? [finding("converterTakesTurns", node.subject, { ...figures, currentA })]
-    : [];
+  return [
+    exceeds(currentA, outputA)
+      ? finding("converterOverloaded", node.subject, { ...figures, currentA })
+      : finding("converterTakesTurns", node.subject, {
+          ...figures,
+          currentA: loadsA,
+        }),
+  ];
 }
 
 /** About the device at the end of a run, whether or not a wire fits. */

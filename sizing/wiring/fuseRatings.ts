@@ -39,22 +39,15 @@ function appFuseA(run: Run, designA: number, fuses: number): number | null {
 
 function appRatings(run: Run, designA: number): Ratings {
   const wholeA = appFuseA(run, designA, 1);
-  return run.cables > 1
-    ? {
-        source: "table",
-        wholeA,
-        eachA: appFuseA(run, designA, run.cables),
-        breakerA: null,
-      }
-    : {
-        source: "table",
-        wholeA,
-        eachA: wholeA,
-        breakerA: smallestRating(
-          BREAKER_RATINGS_A,
-          Math.max(designA, run.leastFuseA),
-        ),
-      };
+  const isSplit = run.cables > 1;
+  return {
+    source: "table",
+    wholeA,
+    eachA: isSplit ? appFuseA(run, designA, run.cables) : wholeA,
+    breakerA: isSplit
+      ? null
+      : smallestRating(BREAKER_RATINGS_A, Math.max(designA, run.leastFuseA)),
+  };
 }
 
 export function givenRatings(

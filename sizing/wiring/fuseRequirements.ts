@@ -2,8 +2,9 @@ import { clamp, exceeds, sum } from "sizing/arithmetic";
 import type { Bank } from "sizing/bank/bank";
 import { capacityOf } from "sizing/bank/batteries";
 import type { Component } from "sizing/model/component";
-import type { Battery, Plan, Voltage } from "sizing/model/records";
+import type { Battery, Charger, Plan, Voltage } from "sizing/model/records";
 import type { NetworkNode } from "sizing/network/network";
+import { findIn } from "./picks";
 
 /** What a fuse must withstand where it sits. */
 export interface FuseRequirement {
@@ -59,11 +60,8 @@ export function requirementAtBank(
   { rows, recommendedAh, demand }: Bank,
   components: readonly Component[],
 ): FuseRequirement {
-  const chargingV = ({
-    componentId,
-    outputV,
-  }: Plan["chargers"][number]): number =>
-    components.find(({ id }) => id === componentId)?.chargingV ?? outputV;
+  const chargingV = ({ componentId, outputV }: Charger): number =>
+    findIn(components, componentId, ["charger"])?.chargingV ?? outputV;
   const minVoltageV = Math.max(
     usualFuseV(voltage),
     ...(voltage === 48 ? chargers.map(chargingV) : []),

@@ -29,13 +29,7 @@ import {
 } from "./fuseRequirements";
 import { FUSE_RATINGS_A, SAFETY_FACTOR, smallestRating } from "./protection";
 import { totalAreaMm2, totalFuseA, type CircuitResult } from "./run";
-import {
-  areaOfLabel,
-  firstReaching,
-  thickestFor,
-  WIRE_SIZES,
-  type WireSize,
-} from "./wires";
+import { areaOfLabel, firstReaching, WIRE_SIZES, type WireSize } from "./wires";
 
 // However small the loads are, one string can drive a large current into another. Published builds start here.
 const LEAST_LINK: Record<WireStandard, string> = {
@@ -137,12 +131,7 @@ export function chooseLink(
   aloneA: number,
 ): Pick<Links, "chosenSize" | "cables"> {
   const sizes = WIRE_SIZES[standard][insulation];
-  const thickest = thickestFor({
-    standard,
-    insulation,
-    routing: "open",
-    engineSpace: false,
-  });
+  const thickest = sizes.at(-1) as WireSize;
   const cables = Math.max(
     1,
     roundUp(totalA / thickest.ampacityA),

@@ -143,6 +143,7 @@ function sizeWith(run: Run, designA: number, ratings: Ratings): CircuitResult {
     ...fusesOf(run, ratings, ampacityA),
   };
   circuit.findings = checkRun(circuit, heatA);
+  if (circuit.findings.length === 0) return circuit;
   circuit.status = statusOf(circuit.findings);
   if (circuit.findings.some(({ code }) => code === "wireOverloaded"))
     circuit.maxLengthM = null;

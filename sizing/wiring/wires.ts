@@ -212,9 +212,10 @@ export function firstReaching(
 }
 
 /** What the table's last row offers one cable in these surroundings. */
-export function thickestFor(
-  run: Surroundings & { standard: WireStandard; insulation: Insulation },
-): { areaMm2: number; ampacityA: number } {
+export function thickestFor(run: Omit<WireConditions, "capsSmallWires">): {
+  areaMm2: number;
+  ampacityA: number;
+} {
   const { areaMm2 = 0, ampacityA = 0 } =
     WIRE_SIZES[run.standard][run.insulation].at(-1) ?? {};
   return {
