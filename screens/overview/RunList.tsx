@@ -12,7 +12,7 @@ import { Figures, RunRow } from "./RunRow";
 import { MARK } from "./TreeLines";
 
 /** Fills a screen. The rest follows at once, where a virtual list would wait for idle time. */
-const FIRST_ROWS = 12;
+const FIRST_ROWS = 10;
 const INDENT = 16;
 /** On a narrower screen, and with larger text, the tree gives way to the names. */
 const ROOMY_WIDTH = 375;
