@@ -67,6 +67,9 @@ function wrapWords(text: string, style: Style, room: number): Line[] {
 
 /** Breaks between facts, where that takes no more lines. An alert reads on as a sentence. */
 function wrap(text: string, style: Style, room: number): Line[] {
+  const whole = text.replace(/\s+/g, " ").trim();
+  const width = widthOf(whole, style);
+  if (width <= room) return [{ text: whole, width }];
   const lines = wrapWords(text, style, room);
   if (lines.length <= 1 || style === "alert") return lines;
   const wholeFacts = wordsOf(text)
@@ -75,7 +78,7 @@ function wrap(text: string, style: Style, room: number): Line[] {
     .split("\n");
   const byFacts = fill(wholeFacts, " ", style, room);
   return byFacts.length <= lines.length &&
-    byFacts.every(({ width }) => width <= room)
+    byFacts.every((line) => line.width <= room)
     ? byFacts
     : lines;
 }

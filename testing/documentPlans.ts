@@ -98,9 +98,10 @@ export function oddPlan() {
 /** The surveyed boat, with a 2,000 W inverter added and lithium in place of its batteries. */
 export const REFITTED_BOAT = (() => {
   const added = planOf({
-    system: { id: "new" },
+    system: { id: SURVEYED_BOAT.system.id },
     loads: [
       {
+        id: "inverter",
         name: "Inverter",
         kind: "inverter",
         powerW: 2000,
@@ -108,7 +109,13 @@ export const REFITTED_BOAT = (() => {
         lengthOneWayM: 1,
         routing: "open",
       },
-      { name: "Kettle", kind: "appliance", powerW: 1200, hoursPerDay: 0.2 },
+      {
+        id: "kettle",
+        name: "Kettle",
+        kind: "appliance",
+        powerW: 1200,
+        hoursPerDay: 0.2,
+      },
     ],
     batteries: [
       {

@@ -116,6 +116,23 @@ test("a lamp on the built truck's block buys its wire, terminals and fuse, and a
   ]);
 });
 
+test("two more strings on the built truck replace the solar cable, and flag what joins, fuses and isolates them", () => {
+  const plan = built(TRUCK);
+  const [solar, ...others] = plan.chargers;
+  const grown = {
+    ...plan,
+    chargers: [{ ...solar, array: { ...solar.array, strings: 5 } }, ...others],
+  };
+  expect(rowsOf(grown).join()).toMatch(
+    /Solar cable \| 25 mm² .*\(replaces 10 mm²\)/,
+  );
+  expect(
+    rowsOf(grown, true)
+      .filter((row) => row.includes(CHECK))
+      .map((row) => row.split(" | ")[1]),
+  ).toEqual(["Combiner box", "gPV fuse", "Two-pole DC isolator"]);
+});
+
 test("a battery's installed fuse keeps what it must break, and claims no type", () => {
   expect(rowsOf(built(VAN), true)).toContain(
     "1 pcs | Fuse | 400 A · ≥ 32 V DC · interrupts ≥ 20 kA | 1. Main cable",

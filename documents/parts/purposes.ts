@@ -11,7 +11,7 @@ export function withRemark(text: string, remark: string): string {
 /** What a new wire or fuse takes the place of. Empty where it takes none's. */
 export function replacesText(
   words: Words,
-  { present, circuit }: ListedCable,
+  { present, circuit, hasFuse }: ListedCable,
   part: "wire" | "fuse",
 ): string {
   const [was, is] = [present.run, circuit.run];
@@ -19,10 +19,14 @@ export function replacesText(
     return was.givenWire && !is.givenWire && present.chosenSize
       ? words.t("documents.replaces", { part: wireText(words, present) })
       : "";
-  if (was.ownFuseA === null || is.ownFuseA !== null) return "";
+  if (was.ownFuseA === null || !was.needsFuse || hasFuse) return "";
   return was.ownFuseA === 0
     ? words.t("documents.wasUnfused")
-    : words.t("documents.replaces", { part: fuseRatingText(words, present) });
+    : words.t("documents.replaces", {
+        part: present.fuse
+          ? fuseRatingText(words, present)
+          : words.amps(was.ownFuseA),
+      });
 }
 
 /** Each cable names what its new part replaces. */

@@ -5,6 +5,8 @@ import type { Source } from "../source";
 import { checksOf } from "./fittingParts";
 import { hasProblem, pieces, type Part } from "./part";
 
+const NEW = { isThere: false, checks: [] };
+
 function arrayParts(
   source: Source,
   { fittings }: Materials,
@@ -26,6 +28,7 @@ function arrayParts(
       usedFor: [cableName(source, node)],
       isThere: isInstalled,
       hasProblem: hasProblem(source, [node.subject]),
+      checks: checksOf(words, isolator),
       ...rest,
     });
   const rating = ratingSpec(words, isolator.rating);
@@ -36,6 +39,7 @@ function arrayParts(
   return [
     part(t("documents.panel"), panelSpec(words, array), {
       quantity: panelsIn(array),
+      checks: [],
     }),
     joint &&
       part(
@@ -45,13 +49,13 @@ function arrayParts(
     !hasWire &&
       part(t("documents.plugs"), t("documents.plugsSpec"), {
         quantity: isBoxed ? array.strings : circuit.cables,
-        isThere: false,
+        ...NEW,
       }),
     figures.needsStringFuses &&
       (figures.stringFuseA === null
         ? part(t("documents.gpv"), t("documents.notSized"), {
             quantity: null,
-            isThere: false,
+            ...NEW,
           })
         : part(
             t("documents.gpv"),
@@ -73,9 +77,7 @@ function arrayParts(
         ),
         { quantity },
       ),
-    part(t("documents.arrayIsolator"), rating, {
-      checks: checksOf(words, isolator),
-    }),
+    part(t("documents.arrayIsolator"), rating),
   ].flatMap((each) => each || []);
 }
 

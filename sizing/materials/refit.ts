@@ -74,19 +74,22 @@ export function installedPartOf(
 /** In the network's order. */
 export function listCables(
   after: Evaluation,
-  present: Evaluation = after,
+  now: Evaluation = after,
 ): ListedCable[] {
-  return after.runs.flatMap(({ node, circuit }) =>
-    circuit
-      ? {
-          node,
-          circuit,
-          present: circuitOf(present, node.subject) ?? circuit,
-          hasWire:
-            circuit.chosenSize !== null &&
-            (circuit.run.givenWire?.isInstalled ?? false),
-          hasFuse: circuit.fuse !== null && Boolean(circuit.run.ownFuseA),
-        }
-      : [],
-  );
+  return after.runs.flatMap(({ node, circuit }) => {
+    if (!circuit) return [];
+    const { run, chosenSize, fuse, fuseCount } = circuit;
+    const present = circuitOf(now, node.subject) ?? circuit;
+    return {
+      node,
+      circuit,
+      present,
+      hasWire: chosenSize !== null && (run.givenWire?.isInstalled ?? false),
+      // One fuse for all the cables is not one for each.
+      hasFuse:
+        fuse !== null &&
+        Boolean(run.ownFuseA) &&
+        fuseCount === (present.fuseCount ?? 1),
+    };
+  });
 }

@@ -37,11 +37,12 @@ export interface Stock {
   linkFuses: FusePlace[];
 }
 
-/** A fuse that is missing, or no longer known, vouches for nothing. */
+/** A fuse that is missing, or no longer known, vouches for nothing. An array has none, and has grown if its cable must. */
 function hasRisen(
-  { present, circuit }: ListedCable,
+  { present, circuit, hasWire }: ListedCable,
   ratingA = Infinity,
 ): boolean {
+  if (!circuit.run.needsFuse) return !hasWire;
   return exceeds(
     Math.min(circuit.chosenSize ? totalFuseA(circuit) : Infinity, ratingA),
     present.run.ownFuseA ?? 0,
