@@ -1,13 +1,20 @@
 import { converterNames, type Words } from "i18n";
-import { VOLTAGES, withConverterFor, type Load, type Plan } from "sizing";
-import { evaluationOf } from "store";
+import {
+  networkOf,
+  VOLTAGES,
+  withConverterFor,
+  type Load,
+  type Plan,
+} from "sizing";
 
 /** The loads that get another voltage than they are made for. */
 export function loadsOnOtherVoltage(plan: Plan): Load[] {
-  const ids = evaluationOf(plan).findings.flatMap(({ code, subject }) =>
-    code === "deviceVoltage" ? [subject.id] : [],
+  return networkOf(plan).nodes.flatMap((node) =>
+    node.kind === "load" &&
+    (node.cable.madeForV ?? node.voltage) !== node.voltage
+      ? node.cable
+      : [],
   );
-  return plan.loads.filter(({ id }) => ids.includes(id));
 }
 
 /** Each of these loads behind a converter for its own voltage. The same plan where none can move. */
