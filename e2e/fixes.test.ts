@@ -1,16 +1,8 @@
-import { SURVEYED_BOAT } from "../testing/installations";
+import { FRIDGE, SURVEYED_BOAT } from "../testing/installations";
 import { planOf } from "../testing/plans";
 import { expect, test } from "./app";
 
 const LITHIUM = [{ chemistry: "lifepo4", unitVoltage: 12.8, unitAh: 200 }];
-const FRIDGE = {
-  name: "Fridge",
-  deviceId: "fridge",
-  powerW: 45,
-  peakW: 125,
-  makerFuseA: 15,
-  madeForV: 12,
-};
 const PANELS = { unitW: 250, vocV: 37, iscA: 8.8 };
 const fridgeOn24 = () => planOf({ system: { voltage: 24 }, loads: [FRIDGE] });
 const blocksOf = async (app) => (await app.stored("systems"))[0].blocks;

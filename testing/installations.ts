@@ -36,3 +36,13 @@ export const CAMPER = planFrom(fixture.camper, "camper");
 
 /** Installed wiring, with faults that are common on older boats. */
 export const SURVEYED_BOAT = planFrom(fixture.surveyedBoat, "survey");
+
+/** The typical fridge, as a load that was saved on 12 V. */
+export const FRIDGE = {
+  name: "Fridge",
+  deviceId: "fridge",
+  powerW: 45,
+  peakW: 125,
+  makerFuseA: 15,
+  madeForV: 12,
+};

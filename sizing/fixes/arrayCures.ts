@@ -108,20 +108,23 @@ function controllerCures(
   };
 }
 
-/** Other arrangements, then a library controller. Where neither works, what to look for in a controller. */
+/** Other arrangements, then a library controller. Where none takes them as they are wired, what to look for in one. */
 export function arrayCures(
   node: NodeOf<"array">,
   components: readonly Component[],
 ): Cure[] {
   const arrangements = arrangementCures(node);
   const known = controllerCures(node, libraryControllers(node, components));
-  if (arrangements.length > 0) return [...arrangements, known.asWired ?? []];
+  if (known.asWired) return [...arrangements, known.asWired];
   const { outputA } = node.charger;
   const other = controllerCures(
     node,
     SOLD_V.map((maxInputV) => ({ outputA, maxInputV, maxInputA: null })),
   );
   return [
-    known.asWired ?? known.inAnyWay ?? other.asWired ?? other.inAnyWay ?? [],
+    ...(arrangements.length > 0
+      ? arrangements
+      : [known.inAnyWay ?? other.inAnyWay ?? []]),
+    other.asWired ?? [],
   ];
 }

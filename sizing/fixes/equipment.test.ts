@@ -7,20 +7,13 @@ import {
   withConverterFor,
 } from "sizing";
 import { buttonsFor, fixedBy } from "testing/fixes";
+import { FRIDGE } from "testing/installations";
 import { planOf, sizesOf } from "testing/plans";
 
 const wiringProblems = (plan) =>
   problemsIn(evaluate(plan, components).findings).filter(isAboutWiring);
 
 describe("a device of another voltage", () => {
-  const FRIDGE = {
-    name: "Fridge",
-    deviceId: "fridge",
-    powerW: 45,
-    peakW: 125,
-    makerFuseA: 15,
-    madeForV: 12,
-  };
   const SIDE = [
     { name: "Converter", converter: { outputV: 12, outputA: 10 } },
     { name: "Panel", feed: "s-k0" },
@@ -249,7 +242,10 @@ test.each([
     24,
     { series: 4, maxInputV: 150 },
     "arrayVoltage",
-    ["Wire them 2 in series, 2 in parallel: 88 V when cold, 6 mm²"],
+    [
+      "Wire them 2 in series, 2 in parallel: 88 V when cold, 6 mm²",
+      "Use a controller whose input takes 250 V and 10 A: 175 V when cold, 4 mm²",
+    ],
   ],
   [
     "6 in series on 150 V",
@@ -259,6 +255,7 @@ test.each([
     [
       "Wire them 3 in series, 2 in parallel: 131 V when cold, 6 mm²",
       "Wire them 2 in series, 3 in parallel: 88 V when cold, 10 mm², string fuses 3 × 15 A",
+      "Use a controller whose input takes 450 V and 10 A: 262 V when cold, 4 mm²",
     ],
   ],
   [
