@@ -193,7 +193,6 @@ export {
   type Insulation,
   type LengthUnit,
   type Load,
-  type LoadKind,
   type Plan,
   type Supply,
   type Surroundings,

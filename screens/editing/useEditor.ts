@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import type { Form } from "components/form/useForm";
 import { confirm } from "components/page/messages";
-import { useWords } from "i18n";
+import { useWords, type Words } from "i18n";
 import type { Change } from "store";
 import { confirmDelete, save, saveUndoably } from "./save";
 import { useReloadGuard } from "./useReloadGuard";
@@ -22,6 +22,14 @@ export interface EditorActions {
   remove(name: string, change: Change, options?: RemoveOptions): Promise<void>;
 }
 
+export function confirmDiscard({ t }: Words): Promise<boolean> {
+  return confirm(t("common.discard"), {
+    title: t("common.discardTitle"),
+    text: t("common.discardText"),
+    dismissLabel: t("common.keepEditing"),
+  });
+}
+
 /** Also asks before a changed form is left, by whatever button or gesture. */
 export function useEditor(
   form: Pick<Form<object>, "isDirty" | "validate">,
@@ -34,12 +42,7 @@ export function useEditor(
   useReloadGuard(form.isDirty);
   usePreventRemove(form.isDirty, ({ data }) => {
     if (isDone.current) return navigation.dispatch(data.action);
-    const question = {
-      title: t("common.discardTitle"),
-      text: t("common.discardText"),
-      dismissLabel: t("common.keepEditing"),
-    };
-    void confirm(t("common.discard"), question).then(
+    void confirmDiscard(words).then(
       (discards) => discards && navigation.dispatch(data.action),
     );
   });

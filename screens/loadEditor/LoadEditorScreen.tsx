@@ -3,13 +3,13 @@ import { useState, type ReactElement } from "react";
 import type { Device } from "catalog/devices";
 import { QuietLink } from "components/buttons";
 import { Stack } from "components/layout";
-import { confirm } from "components/page/messages";
 import { feedName, useWords } from "i18n";
 import { answerOf } from "screens/cable/CableAnswer";
 import { CableFields } from "screens/cable/CableFields";
 import { CableMore } from "screens/cable/CableMore";
 import { DraftFindings } from "screens/editing/DraftFindings";
 import { EditorPage } from "screens/editing/EditorPage";
+import { confirmDiscard } from "screens/editing/useEditor";
 import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
 import {
@@ -95,14 +95,8 @@ function LoadEditor({
     });
 
   async function startSeveral(devices: readonly Device[]): Promise<void> {
-    const question = {
-      title: t("common.discardTitle"),
-      text: t("common.discardText"),
-      dismissLabel: t("common.keepEditing"),
-    };
     const hasTyped = form.isTyped("amount") || form.isTyped("lengthOneWayM");
-    if (!hasTyped || (await confirm(t("common.discard"), question)))
-      onSeveral?.(devices);
+    if (!hasTyped || (await confirmDiscard(words))) onSeveral?.(devices);
   }
 
   return (
