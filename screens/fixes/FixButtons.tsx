@@ -42,7 +42,7 @@ interface Offer {
 
 function offersFor(words: Words, plan: Plan, finding: Finding): Offer[] {
   if (!isAboutWiring(finding))
-    return bankFixesFor(plan, finding, components).map((fix) => {
+    return bankFixesFor(plan, finding, components, evaluationOf).map((fix) => {
       const label = bankFixText(words, fix);
       return { label, action: label, edit: fix.edit };
     });

@@ -3,7 +3,7 @@ import {
   chargingFixesFor,
   type ChargingFix,
 } from "sizing/charging/chargingFixes";
-import { evaluate } from "sizing/evaluate";
+import { evaluate, type Evaluation } from "sizing/evaluate";
 import { gainedProblems, type Finding } from "sizing/findings";
 import type { Component } from "sizing/model/component";
 import { OTHER_DEVICE } from "sizing/model/defaults";
@@ -144,22 +144,20 @@ function changesFor(plan: Plan, found: Finding): Change[] {
   }
 }
 
-/** Each clears its finding. Those that bring no new problem come first. */
+/** Each clears its finding. Those that bring no new problem come first. `evaluationOf` is for a caller that remembers evaluations. */
 export function bankFixesFor(
   plan: Plan,
   found: Finding,
   components: readonly Component[] = [],
+  evaluationOf = (each: Plan): Evaluation => evaluate(each, components),
 ): BankFix[] {
   const changes = changesFor(plan, found);
   if (changes.length === 0) return [];
-  const known = evaluate(plan, components).findings;
+  const known = evaluationOf(plan).findings;
   return changes
     .map((change) => ({
       ...change,
-      brings: gainedProblems(
-        known,
-        evaluate(change.edit(plan), components).findings,
-      ),
+      brings: gainedProblems(known, evaluationOf(change.edit(plan)).findings),
     }))
     .sort((a, b) => a.brings.length - b.brings.length);
 }
