@@ -25,7 +25,7 @@ test("the truck's cables each run from the end that has the fuse", () => {
   const rows = cellsOf(requestFor(TRUCK)).map((cells) => cells.join(" | "));
   expect([0, 7, 9, 11].map((index) => rows[index])).toEqual([
     "1 | Battery | Bus | 50 mm² | 0.8 m | 200 A · Class T fuse",
-    "8 | Solar panels | Solar MPPT | 10 mm² · Solar cable | 5 m | –",
+    "8 | Solar panels | Solar MPPT | 10 mm² · Solar cable | 5 m | No fuse",
     "10 | Starter battery | DC-DC | 16 mm² | 5 m | 60 A · MRBF fuse",
     "12 | Converter | Living area | 4 mm² | 1 m | 20 A · Blade fuse",
   ]);

@@ -55,7 +55,9 @@ function rowOf(source: Source, cable: ListedCable): Row {
     : t("documents.notSized");
   const fuse = circuit.fuse
     ? facts(fuseRatingText(words, circuit), fusesText(words, circuit))
-    : DASH;
+    : circuit.chosenSize
+      ? t("documents.noFuse")
+      : DASH;
   const mended = problemsIn(present.findings)
     .filter(({ code }) => !circuit.findings.some((left) => left.code === code))
     .map((found) => findingTitle(words, found));

@@ -40,7 +40,7 @@ test("with a 2,000 W inverter and lithium it also buys the main cable, links, ba
     "5 m | Wire | 10 AWG · 75 °C · 2.5 m red, 2.5 m yellow | 3. Heater (replaces 16 AWG)",
     "11 m | Wire | 2/0 AWG · 75 °C · 5.5 m red, 5.5 m yellow | 1. Main cable (replaces 4 AWG)",
     "3 m | Wire | 3/0 AWG · 75 °C · 1.5 m red, 1.5 m yellow | 7. Inverter",
-    "4 pcs | Battery link | 2/0 AWG · 75 °C · Open air · 2 side by side · as short as possible",
+    "4 pcs | Battery link | 2/0 AWG · 75 °C · Open air · 2 side by side · 2 red, 2 yellow · as short as possible",
     "2 pcs | Bank’s negative cable | 2/0 AWG · 75 °C · Open air · 2 side by side · as short as possible",
     "2 pcs | Link to the fuse block | 8 AWG · 75 °C · Open air · 1 red, 1 yellow · as short as possible",
     "4 pcs | Crimp terminal | for 12 AWG",

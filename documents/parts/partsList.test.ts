@@ -17,7 +17,7 @@ test("the van's list holds all that it is built from", () => {
     "11 m | Wire | 35 mm² · 70 °C · 5.5 m red, 5.5 m black | 4. DC-DC, from the starter battery",
     "5 m | Wire | 50 mm² · 70 °C · 2.5 m red, 2.5 m black | 2. Inverter/charger",
     "2 m | Wire | 120 mm² · 105 °C · 1 m red, 1 m black | 1. Main cable",
-    "4 pcs | Battery link | 95 mm² · 70 °C · Open air · 2 side by side · as short as possible",
+    "4 pcs | Battery link | 95 mm² · 70 °C · Open air · 2 side by side · 2 red, 2 black · as short as possible",
     "4 pcs | Crimp terminal | for 1 mm²",
     "12 pcs | Crimp terminal | for 2.5 mm²",
     "8 pcs | Crimp terminal | for 4 mm²",

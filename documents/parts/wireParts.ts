@@ -46,16 +46,15 @@ function wirePart(source: Source, total: WireTotal): Part {
 function linkPart(source: Source, link: StockedLink): Part {
   const { words } = source;
   const { t } = words;
+  const quantity = link.count * link.cables;
   const spec = facts(
     linkText(words, { ...link, cables: 1 }),
     link.cables > 1 && t("documents.sideBySide", { cables: link.cables }),
-    !link.isThere &&
-      link.kind === "busBlockLink" &&
-      colorsText(source, String(link.cables)),
+    !link.isThere && link.isPaired && colorsText(source, String(quantity / 2)),
     !link.isThere && t("documents.cutToFit"),
   );
   return pieces(words, t(`documents.${link.kind}`), spec, {
-    quantity: link.count * link.cables,
+    quantity,
     isThere: link.isThere,
     checks: link.hasRisen ? [t("documents.checkRating")] : [],
   });

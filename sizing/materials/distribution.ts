@@ -58,6 +58,8 @@ export interface Fitting {
 /** Short cables in open air, cut to fit. */
 export interface Link extends Pick<Links, "chosenSize" | "cables" | "count"> {
   kind: "link" | "negativeLead" | "busBlockLink";
+  /** Half of them are positive. A link in series is of neither pole. */
+  isPaired?: boolean;
 }
 
 /** What a plan needs beside its cables and their fuses. */
@@ -177,7 +179,7 @@ function atBus(
       ...barsAt(node, rating, terminals + link.cables),
       batterySwitch,
     ],
-    links: [{ ...link, kind: "busBlockLink", count: 2 }],
+    links: [{ ...link, kind: "busBlockLink", count: 2, isPaired: true }],
     linkFuses:
       fuseA < rating.ratingA
         ? [
@@ -278,11 +280,14 @@ export function distributionOf(
   cables: readonly ListedCable[],
 ): Distribution {
   const { runs, links, stringFuse } = evaluated.evaluation;
+  const isPaired = evaluated.evaluation.bank.rows.every(
+    ({ seriesCount }) => seriesCount === 1,
+  );
   const fedFrom = (parent: NetworkNode | null): ListedCable[] =>
     cables.filter(({ node }) => node.parent === parent);
   const pieces: Partial<Distribution>[] = [
     {
-      links: links ? [{ ...links, kind: "link" }] : [],
+      links: links ? [{ ...links, kind: "link", isPaired }] : [],
       linkFuses: stringFuse ? [{ ...stringFuse, kind: "strings" }] : [],
     },
     atBank(evaluated, fedFrom(null)),
