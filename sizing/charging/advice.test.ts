@@ -236,3 +236,21 @@ test("every advice, once followed, ends the shortfall, refills within 14 days an
     "switchOn",
   ]);
 });
+
+test.each([
+  [{}, false],
+  [{ installed: true }, true],
+  [{ maxInputV: 25 }, true],
+])(
+  "for an array with %j, advising a second controller is %s",
+  (array, isNew) => {
+    const { findings } = evaluate(
+      planOf({
+        loads: [{ powerW: 100, hoursPerDay: 5 }],
+        batteries: [{ unitAh: 200 }],
+        chargers: [{ outputA: 50, array }],
+      }),
+    );
+    expect(findings.find(({ gap }) => gap).gap.solar.isNew).toBe(isNew);
+  },
+);

@@ -2,9 +2,11 @@ import { exceeds, roundUp } from "sizing/arithmetic";
 import { hoursOn } from "sizing/bank/days";
 import type { Gap, MoreHours, MoreSolar } from "sizing/bank/figures";
 import type { Day } from "sizing/bank/measureDays";
+import { isInstalled } from "sizing/model/cables";
 import { MAX_CHARGERS, RANGES } from "sizing/model/limits";
 import type { Charger, Plan, SolarArray, Voltage } from "sizing/model/records";
 import { measureArray } from "sizing/solar/array";
+import { checkArray } from "sizing/solar/arrayChecks";
 import {
   labelOf,
   panelCurrentA,
@@ -109,7 +111,7 @@ function onOwnController(
   if (
     strings &&
     panelW > 0 &&
-    !(isEnough && isSound({ ...array, strings }, voltage))
+    !(isEnough && mayGrowTo({ ...array, strings }, voltage))
   )
     return null;
   return {
@@ -129,16 +131,13 @@ function fullPanelW(outputA: number, voltage: Voltage): number {
   return roundUp(outputA / panelCurrentA(1, voltage));
 }
 
-/** Whether the controller takes an array's current, and its strings can be fused. */
-function isSound(array: SolarArray, voltage: Voltage): boolean {
-  const { shortCircuitA, needsStringFuses, stringFuseA } = measureArray(
-    array,
-    voltage,
-  );
+/** Old and new panels do not match, so an array that is there stays as it is. */
+function mayGrowTo(array: SolarArray, voltage: Voltage): boolean {
   return (
+    !isInstalled(array) &&
     array.strings <= RANGES.count.max &&
-    !exceeds(shortCircuitA, array.maxInputA ?? Infinity) &&
-    (!needsStringFuses || stringFuseA !== null)
+    checkArray({ kind: "charging" }, array, measureArray(array, voltage))
+      .length === 0
   );
 }
 
