@@ -18,7 +18,7 @@ export interface Needs {
   criticalCables: number;
 }
 
-export const NO_NEEDS: Needs = {
+const NO_NEEDS: Needs = {
   fuseA: 0,
   areaMm2: 0,
   hasInverter: false,
