@@ -85,16 +85,13 @@ export {
   type Subject,
   type WiringFinding,
 } from "./findings";
-export { BRIEF_MOTOR_HOURS, isBriefMotor } from "./model/motors";
+export { BRIEF_MOTOR_HOURS } from "./model/motors";
 export {
   LABEL_C,
-  measureArray,
   panelFaultOf,
   panelsIn,
   RISE_PER_DEGREE,
   STRING_FUSE_FACTOR,
-  WORKING_SHARE,
-  type ArrayFigures,
 } from "./solar/array";
 export { asBuilt, builtChanges } from "./wiring/asBuilt";
 export { largestFuseA } from "./wiring/largestFuse";
@@ -203,7 +200,7 @@ export {
 } from "./model/records";
 export { CUT_OFF_SHARE, SUPPLY_FACTOR } from "./wiring/currents";
 export { isSlow, type FuseChoice } from "./wiring/fuseChoice";
-export { type Links, type StringFuse } from "./wiring/links";
+export { type Links } from "./wiring/links";
 export { SAFETY_FACTOR, FUSE_RATINGS_A } from "./wiring/protection";
 export {
   type CircuitResult,
@@ -222,4 +219,4 @@ export {
   WIRE_SIZES,
   type WireSize,
 } from "./wiring/wires";
-export { circuitOf, type Branch } from "./wiring/wiring";
+export { circuitOf } from "./wiring/wiring";
