@@ -26,7 +26,7 @@ test("several loads move to a new block at once, and back to the bus when it is 
 
   await app.tap("Galley");
   await app.tap("Delete fuse block");
-  await expect(app.text("Its 2 loads move to the bus")).toBeVisible();
+  await expect(app.text("Its 2 cables move to: Bus")).toBeVisible();
   await app.confirm("Delete");
   await expect(app.button("Load 1")).toBeVisible();
   await expect(app.button("Galley")).toHaveCount(0);
