@@ -77,13 +77,37 @@ test("the 13th block and the 21st charger are refused with the reason", async ({
   await expect(app.text("20 chargers at most")).toBeVisible();
 });
 
-test("a hundred loads are all drawn though the browser is never idle, and a new one scrolls into view", async ({
+test("of a hundred loads under 50 are drawn, and though the browser is never idle the keyboard reaches each and a new one scrolls into view", async ({
   app,
   page,
 }) => {
   await page.addInitScript(() => (window.requestIdleCallback = () => 0));
   await app.open(planOf({ loads: Array(99).fill({ amps: 1 }) }));
-  await expect(app.button(/^Load \d/)).toHaveCount(99);
   await app.addLoad({ Name: "Newest", Current: 1, "One-way length": 2 });
-  await expect(app.button("Newest")).toBeInViewport();
+  await expect(app.button("Newest")).toBeInViewport({ ratio: 1 });
+  expect(await app.button(/^Load \d/).count()).toBeLessThan(50);
+
+  await app.tab("Summary");
+  await app.tab("Loads");
+  await app.button("Load 1,").focus();
+  for (let number = 2; number <= 99; number++) {
+    await expect(app.button(`Load ${number},`)).toBeAttached();
+    await page.keyboard.press("Tab");
+    await expect(app.button(`Load ${number},`)).toBeFocused();
+  }
+});
+
+test("a load far down a long list stays in its place when it is edited", async ({
+  app,
+  page,
+}) => {
+  await app.open(planOf({ loads: Array(100).fill({ amps: 1 }) }));
+  await app.button("Load 5,").hover();
+  await page.mouse.wheel(0, 3000);
+  const row = app.button("Load 60,");
+  await row.hover();
+  const { y } = await row.boundingBox();
+  await app.add("Load 60,", { Current: 2 });
+  await expect(row).toContainText("2 A ·");
+  expect((await row.boundingBox()).y).toBeCloseTo(y, 0);
 });

@@ -90,8 +90,10 @@ test("the surveyed boat's rows show what must change, and a replaced part reads 
   app,
 }) => {
   await app.open(SURVEYED_BOAT);
-  await app.shows("Cabin lights", "14 AWG, 30 A, 1.2%, → 5 A");
-  await app.shows("Heater", "16 AWG, 25 A, 8.8%, → 10 AWG, → 2.2%");
+  await app.shows("Cabin lights", "14 AWG, 30 A, 1.2%");
+  await expect(app.button("Cabin lights")).toContainText("Replace with 5 A");
+  await app.shows("Heater", "16 AWG, 25 A, 8.8%");
+  await expect(app.button("Heater")).toContainText("Replace with 10 AWG");
   await app.shows("Bilge pump", "14 AWG, None");
   await expect(app.button("Radio")).toHaveAccessibleName(/OK.*installed/);
   await app.tab("Summary");

@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type ReactElement,
@@ -45,22 +46,21 @@ function scrollInto(scroll: ScrollView, row: View): void {
   );
 }
 
-/** Only the new row has one, so that the others do not redraw when their page comes to the front. */
-function ScrollTo({ row }: { row: RefObject<View | null> }): null {
-  const scroll = useContext(ScrollContext);
+/** A component of its own, so that nothing else redraws when the page comes to the front. */
+export function OnceInFront({ run }: { run: () => void }): null {
   const isInFront = useContext(InFrontContext);
-  const wasShown = useRef(false);
+  const hasRun = useRef(false);
+  const runLatest = useEffectEvent(run);
 
   useEffect(() => {
-    if (!isInFront || wasShown.current) return undefined;
+    if (!isInFront || hasRun.current) return undefined;
     // A page that comes back to the front is laid out a frame later.
     const frame = requestAnimationFrame(() => {
-      wasShown.current = true;
-      if (scroll?.current && row.current)
-        scrollInto(scroll.current, row.current);
+      hasRun.current = true;
+      runLatest();
     });
     return () => cancelAnimationFrame(frame);
-  }, [isInFront, scroll, row]);
+  }, [isInFront]);
   return null;
 }
 
@@ -72,11 +72,15 @@ export function Reveal({
   isNew: boolean;
   children: ReactNode;
 }): ReactElement {
+  const scroll = useContext(ScrollContext);
   const row = useRef<View>(null);
+  function show(): void {
+    if (scroll?.current && row.current) scrollInto(scroll.current, row.current);
+  }
   return (
     <View ref={row} collapsable={false}>
       {children}
-      {isNew && <ScrollTo row={row} />}
+      {isNew && <OnceInFront run={show} />}
     </View>
   );
 }

@@ -1,45 +1,52 @@
 import { useNavigation } from "@react-navigation/native";
-import { Fragment, useDeferredValue, type ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Reveal } from "components/page/Reveal";
+import { LongList } from "components/page/LongList";
+import { useNewRowId } from "components/page/Reveal";
 import { ThemedText } from "components/ThemedText";
 import { useWords } from "i18n";
-import type { CableSubject } from "sizing";
+import { useShownDay } from "screens/planner/shownDay";
+import type { CableSubject, Plan } from "sizing";
+import { evaluationOf } from "store";
 import { useStableCallback } from "utils/useStableCallback";
 import { openEditor } from "./openEditor";
-import { CLEAR_DEPTH, type RowGroup } from "./rows";
+import { CLEAR_DEPTH, type Place } from "./places";
+import { rowOf } from "./rows";
 import { Figures, RunRow } from "./RunRow";
 import { MARK } from "./TreeLines";
 
-/** Fills a screen. The rest follows at once, where a virtual list would wait for idle time. */
-const FIRST_ROWS = 10;
+const USUAL_ROW_HEIGHT = 52;
 const INDENT = 16;
 /** On a narrower screen, and with larger text, the tree gives way to the names. */
 const ROOMY_WIDTH = 375;
 
 interface RunListProps {
-  systemId: string;
-  groups: readonly RowGroup[];
-  /** The load, block or charger to scroll to. */
-  newId: string | null;
+  plan: Plan;
+  places: readonly Place[];
+  /** The list scrolls to one that is added. */
+  records: readonly { id: string }[];
+  header: ReactNode;
+  footer: ReactNode;
 }
 
 export function RunList({
-  systemId,
-  groups,
-  newId,
+  plan,
+  places,
+  records,
+  header,
+  footer,
 }: RunListProps): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const open = useStableCallback((subject: CableSubject) =>
-    openEditor(navigation, systemId, subject),
+    openEditor(navigation, plan.system.id, subject),
   );
-  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
-  const all = groups.flatMap(({ heading, rows }) =>
-    rows.map((row, index) => ({ row, heading: index === 0 && heading })),
-  );
-  const depth = Math.max(0, ...all.map(({ row }) => row.lines.length));
+  const day = useShownDay(plan);
+  const newId = useNewRowId(records);
+  const source = { words, plan, evaluation: evaluationOf(plan), day };
+  const depth = Math.max(0, ...places.map(({ lines }) => lines.length));
   const indent =
     INDENT * Math.min(1, CLEAR_DEPTH / depth, width / fontScale / ROOMY_WIDTH);
   const textLeft = depth * indent + MARK.size + 8;
@@ -48,37 +55,49 @@ export function RunList({
     fuse: { value: t("circuit.fuse") },
     drop: { value: t("circuit.drop") },
   };
-  return (
-    <View>
-      {all.some(({ row }) => row.sizes) && (
-        <View aria-hidden style={{ marginLeft: textLeft }}>
-          <Figures sizes={headings} look="caps" tone="muted" />
-        </View>
+
+  const renderPlace = (place: Place): ReactElement => (
+    <>
+      {place.heading && (
+        <ThemedText
+          look="label"
+          tone="muted"
+          role="heading"
+          aria-level={2}
+          style={styles.heading}
+        >
+          {t(`loads.group.${place.heading}`)}
+        </ThemedText>
       )}
-      {all.slice(0, drawn).map(({ row, heading }) => (
-        <Fragment key={`${row.subject.kind} ${row.subject.id}`}>
-          {heading && (
-            <ThemedText
-              look="label"
-              tone="muted"
-              role="heading"
-              aria-level={2}
-              style={styles.heading}
-            >
-              {t(`loads.group.${heading}`)}
-            </ThemedText>
+      <RunRow
+        row={rowOf(source, place)}
+        lines={place.lines}
+        hasChildren={place.hasChildren}
+        indent={indent}
+        textLeft={textLeft}
+        onOpen={open}
+      />
+    </>
+  );
+
+  return (
+    <LongList
+      items={places}
+      renderItem={renderPlace}
+      usualHeight={USUAL_ROW_HEIGHT * fontScale}
+      newKey={places.find(({ id }) => id === newId)?.key}
+      header={
+        <>
+          {header}
+          {places.some((place) => rowOf(source, place).sizes) && (
+            <View aria-hidden style={{ marginLeft: textLeft }}>
+              <Figures sizes={headings} look="caps" tone="muted" />
+            </View>
           )}
-          <Reveal isNew={row.subject.id === newId}>
-            <RunRow
-              row={row}
-              indent={indent}
-              textLeft={textLeft}
-              onOpen={open}
-            />
-          </Reveal>
-        </Fragment>
-      ))}
-    </View>
+        </>
+      }
+      footer={footer}
+    />
   );
 }
 

@@ -3,10 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "components/Icon";
 import { ThemedText, type Tone } from "components/ThemedText";
 import { Touchable } from "components/Touchable";
-import { sentences, useWords, type Words } from "i18n";
+import { facts, sentences, useWords, type Words } from "i18n";
 import type { CableSubject } from "sizing";
 import { areEqual } from "store/equal";
 import { usePalette } from "utils/theme";
+import type { Place } from "./places";
 import type { RunRowData } from "./rows";
 import type { Sizes } from "./rowTexts";
 import { MARK, TreeLines } from "./TreeLines";
@@ -18,12 +19,10 @@ export function Figures({
   sizes,
   look = "label",
   tone,
-  prefix = "",
 }: {
   sizes: Sizes;
   look?: "label" | "caps";
   tone?: Tone;
-  prefix?: string;
 }): ReactElement {
   return (
     <View style={styles.wrap}>
@@ -37,7 +36,7 @@ export function Figures({
             testID="figure"
             style={[styles.tight, styles[column]]}
           >
-            {value && prefix + value}
+            {value}
             {note ? (
               <ThemedText look="small" tone="muted">{` ${note}`}</ThemedText>
             ) : null}
@@ -47,6 +46,13 @@ export function Figures({
     </View>
   );
 }
+
+const listed = (sizes: Sizes): string =>
+  facts(
+    ...COLUMNS.map((column) =>
+      sentences(sizes[column]?.value, sizes[column]?.note),
+    ),
+  );
 
 /** The columns' headings stand once above the list, so a screen reader gets them with each figure. */
 function spokenText({ t }: Words, row: RunRowData): string {
@@ -71,7 +77,7 @@ function spokenText({ t }: Words, row: RunRowData): string {
     .join(", ");
 }
 
-interface RunRowProps {
+interface RunRowProps extends Pick<Place, "lines" | "hasChildren"> {
   row: RunRowData;
   /** Of each level of the tree. */
   indent: number;
@@ -83,13 +89,15 @@ interface RunRowProps {
 /** A run in two lines: its number, name and status, then its wire, fuse and drop. */
 export const RunRow = memo(function RunRow({
   row,
+  lines,
+  hasChildren,
   indent,
   textLeft,
   onOpen,
 }: RunRowProps): ReactElement {
   const words = useWords();
   const palette = usePalette();
-  const { subject, number, sizes, replacement, problem, lines } = row;
+  const { subject, number, sizes, replacement, problem } = row;
   const isShared = subject.kind === "main" || subject.kind === "block";
   const alarm = problem?.severity === "error" ? "error" : "warning";
   const inset = lines.length * indent;
@@ -105,7 +113,7 @@ export const RunRow = memo(function RunRow({
       onPress={() => onOpen(subject)}
       style={styles.row}
     >
-      <TreeLines lines={lines} hasChildren={row.hasChildren} indent={indent} />
+      <TreeLines lines={lines} hasChildren={hasChildren} indent={indent} />
       <ThemedText
         look="caps"
         centred
@@ -133,12 +141,14 @@ export const RunRow = memo(function RunRow({
           </View>
         </View>
         {sizes && <Figures sizes={sizes} />}
-        {replacement && (
-          <Figures sizes={replacement} tone="accent" prefix="→ " />
-        )}
         {problem && (
           <ThemedText look="small" tone={alarm}>
             {problem.headline}
+          </ThemedText>
+        )}
+        {replacement && (
+          <ThemedText look="label" tone="accent">
+            {words.t("row.replace", { parts: listed(replacement) })}
           </ThemedText>
         )}
         {row.remark ? (

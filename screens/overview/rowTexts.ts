@@ -131,7 +131,8 @@ function carriedText(
     return `${panelsIn(node.cable)} × ${amount(node.cable.unitW, "W")}`;
   if (node.kind === "block" && node.cable.converter) {
     const { outputV, outputA } = node.cable.converter;
-    return facts(`${node.voltage} → ${volts(outputV)}`, amps(outputA));
+    const voltages = { input: volts(node.voltage), output: volts(outputV) };
+    return facts(t("documents.conversion", voltages), amps(outputA));
   }
   const current = circuit && amps(circuit.run.currentA);
   return facts(

@@ -6,16 +6,18 @@ import { CAMPER } from "testing/installations";
 import { planOf } from "testing/plans";
 import { wordsIn } from "testing/words";
 import { causesFirst } from "./causesFirst";
-import { chargerGroupsOf, loadGroupsOf } from "./rows";
+import { chargerPlacesOf, loadPlacesOf } from "./places";
+import { rowOf } from "./rows";
 
 const words = wordsIn("en");
 
 function rowsOf(plan) {
   const evaluation = evaluate(plan, components);
   const source = { words, plan, evaluation, day: evaluation.decidingDay };
-  return [...loadGroupsOf(source), ...chargerGroupsOf(source)].flatMap(
-    ({ rows }) => rows,
-  );
+  return [...loadPlacesOf(plan), ...chargerPlacesOf(plan)].map((place) => ({
+    ...place,
+    ...rowOf(source, place),
+  }));
 }
 
 const rowIn = (plan, name) => rowsOf(plan).find((row) => row.name === name);
@@ -59,7 +61,7 @@ test("the 48 V camper names a voltage only behind its converter, and gives the a
       .map(({ name, lines, detail }) => [name, lines.length, detail]),
   ).toEqual([
     ["Inverter", 1, "67.2 A · 0.8 m"],
-    ["Converter", 1, "48 → 12 V · 30 A · 1 m"],
+    ["Converter", 1, "48 V to 12 V · 30 A · 1 m"],
     ["12 V panel", 2, "12 V · 30.4 A · 1 m"],
     ["USB outlet", 3, "12 V · 13.8 A · 1.5 m"],
   ]);

@@ -8,8 +8,6 @@ import {
 import {
   circuitOf,
   findingsAbout,
-  hasCircuit,
-  networkOf,
   problemsIn,
   type CableSubject,
   type Day,
@@ -19,6 +17,7 @@ import {
   type Plan,
   type Severity,
 } from "sizing";
+import { CLEAR_DEPTH, type Place } from "./places";
 import {
   detailText,
   remarkText,
@@ -26,9 +25,6 @@ import {
   sizesOf,
   type Sizes,
 } from "./rowTexts";
-
-/** Indents shrink past this depth, so a block there names its feed. */
-export const CLEAR_DEPTH = 4;
 
 /** All that a row shows, as plain data. */
 export interface RunRowData {
@@ -45,27 +41,17 @@ export interface RunRowData {
   /** False while a size or a length is missing, so that the row cannot read OK. */
   isChecked: boolean;
   isOff: boolean;
-  /** For each level above it, whether that line of the tree goes on below. */
-  lines: boolean[];
-  hasChildren: boolean;
 }
 
-export interface RowGroup {
-  heading: "battery" | "mains" | null;
-  rows: RunRowData[];
-}
-
-interface Source {
+export interface RowSource {
   words: Words;
   plan: Plan;
   evaluation: Evaluation;
   day: Day;
 }
 
-const isCharger = ({ kind }: NetworkNode): boolean => kind === "charger";
-
 function problemOf(
-  { words, evaluation }: Source,
+  { words, evaluation }: RowSource,
   subject: CableSubject,
 ): RunRowData["problem"] {
   const [worst] = problemsIn(findingsAbout(evaluation.findings, subject));
@@ -74,7 +60,7 @@ function problemOf(
 }
 
 function namesOf(
-  { words, plan }: Source,
+  { words, plan }: RowSource,
   { kind, subject }: NetworkNode,
 ): Pick<RunRowData, "name" | "title"> {
   const { t } = words;
@@ -86,18 +72,16 @@ function namesOf(
   return { name, title: kind === "array" ? t("row.panels") : name };
 }
 
-/** A node and all behind it, but for the chargers, which have their own tab. */
-function branchRows(
-  source: Source,
+function runRow(
+  source: RowSource,
   node: NetworkNode,
-  lines: boolean[] = [],
-): RunRowData[] {
+  depth: number,
+): RunRowData {
   const { words, plan, evaluation, day } = source;
   const { subject } = node;
   const circuit = circuitOf(evaluation, subject);
-  const children = node.children.filter((child) => !isCharger(child));
-  const isDeep = node.kind === "block" && lines.length > CLEAR_DEPTH;
-  const row = {
+  const isDeep = node.kind === "block" && depth > CLEAR_DEPTH;
+  return {
     subject,
     number: node.number,
     ...namesOf(source, node),
@@ -111,20 +95,15 @@ function branchRows(
     problem: problemOf(source, subject),
     isChecked: circuit
       ? circuit.dropPct !== null && !circuit.isLeast
-      : isCharger(node),
+      : node.kind === "charger",
     isOff: node.kind === "charger" && !node.cable.enabled,
-    lines,
-    hasChildren: children.length > 0,
   };
-  return [
-    row,
-    ...children.flatMap((child) =>
-      branchRows(source, child, [...lines, child !== children.at(-1)]),
-    ),
-  ];
 }
 
-function applianceRow(source: Source, { id, name, powerW }: Load): RunRowData {
+function applianceRow(
+  source: RowSource,
+  { id, name, powerW }: Load,
+): RunRowData {
   const { t, amount } = source.words;
   const subject = { kind: "load", id } as const;
   const use = source.day.energy.uses.find((each) => each.id === id);
@@ -143,38 +122,11 @@ function applianceRow(source: Source, { id, name, powerW }: Load): RunRowData {
     problem: problemOf(source, subject),
     isChecked: true,
     isOff: false,
-    lines: [],
-    hasChildren: false,
   };
 }
 
-/** What has its own fuse at the battery comes last, under a heading. */
-function groupsOf(source: Source, nodes: readonly NetworkNode[]): RowGroup[] {
-  const isDirect = ({ kind, parent }: NetworkNode): boolean =>
-    !parent && kind !== "main";
-  return ([null, "battery"] as const).map((heading) => ({
-    heading,
-    rows: nodes
-      .filter((node) => isDirect(node) === (heading === "battery"))
-      .flatMap((node) => branchRows(source, node)),
-  }));
-}
-
-export function loadGroupsOf(source: Source): RowGroup[] {
-  const { plan } = source;
-  const roots = networkOf(plan).roots.filter((node) =>
-    node.kind === "main" ? node.children.length > 0 : !isCharger(node),
-  );
-  const appliances = plan.loads.filter((load) => !hasCircuit(load));
-  return [
-    ...groupsOf(source, roots),
-    {
-      heading: "mains",
-      rows: appliances.map((load) => applianceRow(source, load)),
-    },
-  ];
-}
-
-export function chargerGroupsOf(source: Source): RowGroup[] {
-  return groupsOf(source, networkOf(source.plan).nodes.filter(isCharger));
+export function rowOf(source: RowSource, { item, lines }: Place): RunRowData {
+  return "subject" in item
+    ? runRow(source, item, lines.length)
+    : applianceRow(source, item);
 }
