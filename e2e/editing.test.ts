@@ -170,7 +170,7 @@ test("a kind fills in its starting values, spares what was typed, and takes them
   await expect(app.field("Idle draw")).toHaveValue("15");
   await app.choose("Mains appliance");
   await app.choose("DC load");
-  for (const [name, text] of Object.entries({ ...typed, Current: "8.5" }))
+  for (const [name, text] of Object.entries(typed))
     await expect(app.field(name)).toHaveValue(text);
   await app.save();
   expect(await app.stored("loads")).toMatchObject([

@@ -70,6 +70,24 @@ test("a load that was saved as a mains appliance gets its length and fuse back",
   expect(await app.stored("loads")).toEqual(before);
 });
 
+test("7 m and a 20 A fuse, typed just before it becomes a mains appliance, are kept", async ({
+  app,
+}) => {
+  await app.open(planOf({ loads: [FRIDGE] }));
+  await app.tap("Fridge");
+  await app.fill({
+    "One-way length": 7,
+    "Maker’s fuse": 20,
+    "Drop limit": "x",
+  });
+  await app.choose("Mains appliance");
+  await app.save();
+  await app.tap("Fridge");
+  await app.choose("DC load");
+  await expect(app.field("One-way length")).toHaveValue("7");
+  await expect(app.field("Maker’s fuse")).toHaveValue("20");
+});
+
 test("a motor with the 10% of release 1.1.0 keeps it, until it becomes a DC load", async ({
   app,
 }) => {

@@ -93,7 +93,7 @@ export {
   RISE_PER_DEGREE,
   STRING_FUSE_FACTOR,
 } from "./solar/array";
-export { asBuilt, builtChanges } from "./wiring/asBuilt";
+export { asBuilt, installedChanges } from "./wiring/asBuilt";
 export { largestFuseA } from "./wiring/largestFuse";
 export { advisedOutputA } from "./wiring/equipmentChecks";
 export { isInstalled } from "./model/cables";

@@ -11,6 +11,8 @@ export type NumberKey<Values> = {
 interface Rule<Values> extends NumberRule {
   /** Why a number that is good by itself cannot go with the other values. */
   check?: (values: Values, words: Words) => string | null;
+  /** Out of view for now: a good number is kept, and a bad one cannot be refused. */
+  isHidden?: boolean;
 }
 
 export type Rules<Values> = Partial<Record<NumberKey<Values>, Rule<Values>>>;
@@ -41,6 +43,11 @@ const entriesOf = <Values>(
 ): [NumberKey<Values>, Rule<Values>][] =>
   Object.entries(rules) as [NumberKey<Values>, Rule<Values>][];
 
+export const hidden = <Values>(rules: Rules<Values>): Rules<Values> =>
+  Object.fromEntries(
+    entriesOf(rules).map(([key, rule]) => [key, { ...rule, isHidden: true }]),
+  ) as Rules<Values>;
+
 export function readForm<Values extends object>(
   record: Values,
   { chosen, typed }: Edits<Values>,
@@ -56,8 +63,8 @@ export function readForm<Values extends object>(
     rules[key] = rule;
     const text = typed[key]?.text ?? (untyped[key] === null ? "" : null);
     const reading = text === null ? null : readNumber(text, rule);
-    if (reading?.problem) problems[key] = reading.problem;
-    else if (reading) read[key] = reading.value;
+    if (reading && !reading.problem) read[key] = reading.value;
+    else if (reading && !rule.isHidden) problems[key] = reading.problem;
   }
   const values = { ...untyped, ...read };
   for (const [key, { check }] of entriesOf(rules)) {

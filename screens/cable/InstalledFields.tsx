@@ -2,17 +2,14 @@ import { useState, type ReactElement } from "react";
 import { NumberField } from "components/form/NumberField";
 import { Divider, Hint, Stack } from "components/layout";
 import { Reveal } from "components/page/Reveal";
+import { Choice } from "components/Segments";
 import { useWords } from "i18n";
-import {
-  isInstalled,
-  NO_OWN_FUSE,
-  sizeByLabel,
-  totalFuseA,
-  type Cable,
-} from "sizing";
+import { isInstalled, NO_OWN_FUSE, sizeByLabel, type Cable } from "sizing";
 import type { CableForm } from "./cableForm";
 import { Link, Stepper, WireStepper } from "./steppers";
 import { fuseStepsFrom, stepsFrom } from "./steps";
+
+const FUSINGS = ["oneFuse", "fuseEach"] as const;
 
 /** Whether the user has said what is there. An own wire may also stand alone, and is then still to buy. */
 export function hasOwnParts(cable: Cable): boolean {
@@ -53,11 +50,13 @@ function InstalledFuse({
 }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { ownFuseA, cables } = fields.values;
+  const { ownFuseA, cables, fusePerCable } = fields.values;
   const field = fields.number("ownFuseA");
   // The 0 of "0.5" must not turn into "None" under the user's fingers.
   const [isTyping, setTyping] = useState(false);
-  const label = t("ownWire.fuse");
+  const label = t(
+    cables > 1 && fusePerCable ? "ownWire.eachFuse" : "ownWire.fuse",
+  );
   const none = t("circuit.noFuse");
 
   /** What was known of the fuse before says nothing of another. The wire stays what it was. */
@@ -82,10 +81,7 @@ function InstalledFuse({
           : none,
     take: () => change({ ownFuseA: ratingA }),
   });
-  const { smallerA, largerA } = fuseStepsFrom(
-    ownFuseA ?? (circuit ? totalFuseA(circuit) : 0),
-    cables,
-  );
+  const { smallerA, largerA } = fuseStepsFrom(ownFuseA ?? circuit?.fuseA ?? 0);
   return (
     <Stepper
       label={label}
@@ -97,7 +93,6 @@ function InstalledFuse({
         {...field}
         hideLabel
         label={label}
-        hint={cables > 1 ? t("ownWire.fuseSum") : undefined}
         placeholder={t("ownWire.toBuy")}
         text={ownFuseA === 0 && !isTyping && !field.error ? none : field.text}
         onChangeText={(text) => {
@@ -113,7 +108,7 @@ function InstalledFuse({
 function InstalledParts({ cable }: { cable: CableForm }): ReactElement {
   const { t } = useWords();
   const { draft, fields, circuit, isArray } = cable;
-  const { insulation, ownFuseA } = fields.values;
+  const { insulation, ownFuseA, cables, fusePerCable } = fields.values;
   const isAtBattery = Boolean(
     ownFuseA && circuit?.run.fuseRequirement.breakingA,
   );
@@ -130,6 +125,17 @@ function InstalledParts({ cable }: { cable: CableForm }): ReactElement {
     <Stack gap={10}>
       <Divider />
       <InstalledWire cable={cable} />
+      {!isArray && cables > 1 && (
+        <Choice
+          label={t("ownWire.fuses")}
+          options={FUSINGS}
+          labelOf={(option) => t(`ownWire.${option}`)}
+          value={fusePerCable ? "fuseEach" : "oneFuse"}
+          onChange={(option) =>
+            fields.set({ fusePerCable: option === "fuseEach" })
+          }
+        />
+      )}
       {!isArray && <InstalledFuse cable={cable} />}
       {(isAtBattery || !fields.isValid("ownBreakingA")) && (
         <NumberField

@@ -32,17 +32,25 @@ test("a run that nothing fits starts its check on the thickest wire, with no fus
 });
 
 test.each([
-  [16, 1, 15, 20],
-  [1, 1, 0, 2],
-  [0, 1, undefined, 1],
-  [600, 1, 500, undefined],
-  [400, 2, 350, 450],
+  [{ amps: 40, feed: "battery" }, 12, "partBreaking"],
+  [{ amps: 5 }, 48, "fuseVoltage"],
 ])(
-  "%d A on %d cables steps to %s and %s A",
-  (fuseA, cables, smallerA, largerA) => {
-    expect(fuseStepsFrom(fuseA, cables)).toEqual({ smallerA, largerA });
+  "the check of %j on %d V knows nothing of the fuse's type, and warns of %s",
+  (load, voltage, code) => {
+    const parts = firstOwnParts(circuitOf(load, { voltage }));
+    const { findings } = circuitOf({ ...load, ...parts }, { voltage });
+    expect(findings.map((found) => found.code)).toContain(code);
   },
 );
+
+test.each([
+  [16, 15, 20],
+  [1, 0, 2],
+  [0, undefined, 1],
+  [600, 500, undefined],
+])("%d A steps to %s and %s A", (fuseA, smallerA, largerA) => {
+  expect(fuseStepsFrom(fuseA)).toEqual({ smallerA, largerA });
+});
 
 const LAMP = { amps: 1.5, lengthOneWayM: 3, ownWire: "1.5 mm²" };
 

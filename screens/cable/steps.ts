@@ -1,6 +1,6 @@
 import {
-  builtChanges,
   FUSE_RATINGS_A,
+  installedChanges,
   WIRE_SIZES,
   type Cable,
   type CircuitResult,
@@ -35,12 +35,12 @@ export function stepsFrom({
   return { thinner: sizes[row - 1], thicker: sizes[row + 1], across };
 }
 
-/** The standard ratings around any rating, down to 0 for none. Split cables have one each, and these are their sums. */
-export function fuseStepsFrom(
-  fuseA: number,
-  cables: number,
-): { smallerA?: number; largerA?: number } {
-  const ratingsA = [0, ...FUSE_RATINGS_A].map((ratingA) => ratingA * cables);
+/** The standard ratings around any rating, down to 0 for none. */
+export function fuseStepsFrom(fuseA: number): {
+  smallerA?: number;
+  largerA?: number;
+} {
+  const ratingsA = [0, ...FUSE_RATINGS_A];
   return {
     smallerA: ratingsA.filter((ratingA) => ratingA < fuseA).at(-1),
     largerA: ratingsA.find((ratingA) => ratingA > fuseA),
@@ -53,6 +53,6 @@ export function firstOwnParts(circuit: CircuitResult): Partial<Cable> {
   return {
     ownWire: WIRE_SIZES[standard][insulation].at(-1)?.label,
     installed: true,
-    ...builtChanges(circuit),
+    ...installedChanges(circuit),
   };
 }

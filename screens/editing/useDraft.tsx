@@ -134,7 +134,7 @@ export function useDraft<Row, Values extends { id: string }>(
     draft.plan,
     place,
     feedOf(draft.plan, form.values),
-    isNew,
+    isNew ? undefined : feedOf(plan, record),
   );
 
   return {

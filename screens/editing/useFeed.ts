@@ -16,38 +16,38 @@ export interface DraftFeed {
 }
 
 /**
- * A length belongs to the feed that it was given on. Towards the battery it grows, and going back restores it.
- * A new row hangs nowhere yet, so its length moves only once the user chooses a feed.
+ * A length on the feed that the row is stored on grows towards the battery, and going back restores it.
+ * Any other was measured for wherever the row ends up, and stays as typed.
  */
 export function useFeed(
   plan: Plan,
   { values, set, isValid }: Fields<Place>,
   feed: string,
-  isNew: boolean,
+  storedFeed: string | undefined,
 ): DraftFeed {
   const now = { feed, lengthOneWayM: values.lengthOneWayM };
   const [seen, see] = useState({ ...now, given: now });
-  const [moves, setMoves] = useState(!isNew);
   const { given } = seen;
 
-  if (now.lengthOneWayM !== seen.lengthOneWayM) see({ ...now, given: now });
-  else if (feed !== seen.feed) {
-    const follows = moves && isValid("lengthOneWayM");
-    const moved = follows
-      ? { feed, lengthOneWayM: lengthOnFeed(plan, given, feed) }
-      : now;
-    see({ ...moved, given: follows ? given : now });
-    if (moved.lengthOneWayM !== now.lengthOneWayM)
-      set({ lengthOneWayM: moved.lengthOneWayM });
+  const isRetyped = now.lengthOneWayM !== seen.lengthOneWayM;
+  const movedM =
+    feed !== seen.feed ? lengthOnFeed(plan, given, feed) : undefined;
+  // A fix brings the grown length with its feed.
+  if (isRetyped)
+    see({ ...now, given: now.lengthOneWayM === movedM ? given : now });
+  else if (movedM !== undefined) {
+    const follows =
+      isValid("lengthOneWayM") &&
+      (given.feed === storedFeed || given.lengthOneWayM !== now.lengthOneWayM);
+    const lengthOneWayM = follows ? movedM : now.lengthOneWayM;
+    see({ feed, lengthOneWayM, given });
+    if (lengthOneWayM !== now.lengthOneWayM) set({ lengthOneWayM });
   }
 
   const [fromM, toM] = [given.lengthOneWayM, now.lengthOneWayM];
   return {
     value: feed,
     grown: fromM && toM && toM > fromM ? { fromM, toM } : undefined,
-    choose(chosen) {
-      setMoves(true);
-      set({ feed: chosen });
-    },
+    choose: (chosen) => set({ feed: chosen }),
   };
 }

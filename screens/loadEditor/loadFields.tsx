@@ -4,7 +4,7 @@ import { Choice } from "components/Segments";
 import { useWords, type Words } from "i18n";
 import { CIRCUIT_TYPES, hasCircuit, LOAD_KINDS } from "sizing";
 import type { LoadDraft } from "./loadKind";
-import { drawsDirectly, inWatts, type LoadValues } from "./loadValues";
+import { drawsDirectly, voltageOf, type LoadValues } from "./loadValues";
 
 // The fields that the load editor and the quick check share.
 
@@ -39,7 +39,7 @@ export function KindChoice({
       onChange={(kind) =>
         form.set({
           kind,
-          ...(!drawsDirectly({ kind }) && inWatts(values, plan)),
+          typedAtV: drawsDirectly({ kind }) ? null : voltageOf(values, plan),
         })
       }
     />

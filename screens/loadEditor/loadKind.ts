@@ -1,3 +1,4 @@
+import { hidden } from "components/form/readForm";
 import { sentences, type Words } from "i18n";
 import { cableFieldsOf, cableRules } from "screens/cable/cableForm";
 import { hoursRules } from "screens/editing/HoursFields";
@@ -36,7 +37,7 @@ function peakProblem(
   const peakW = wattsOf(values, plan, "peak");
   if (powerW === null || peakW === null || roundDown(peakW / powerW) >= 1)
     return null;
-  const isInWatts = values.peakUnit === "W";
+  const isInWatts = values.peakUnit === "W" || !drawsDirectly(values);
   const running = isInWatts
     ? amount(powerW, "W")
     : amps(currentOf({ kind: "dc", powerW }, voltageOf(values, plan)));
@@ -57,6 +58,7 @@ export const LOAD: RowKind<Load, LoadValues> = {
     amountUnit: "W",
     peak: peakW,
     peakUnit: "W",
+    typedAtV: null,
   }),
 
   // A mains appliance keeps its cable's fields, in case its kind is changed back.
@@ -66,6 +68,7 @@ export const LOAD: RowKind<Load, LoadValues> = {
       amountUnit: _amountUnit,
       peak: _peak,
       peakUnit: _peakUnit,
+      typedAtV: _typedAtV,
       ...fields
     } = values;
     const { kind, name } = fields;
@@ -82,6 +85,10 @@ export const LOAD: RowKind<Load, LoadValues> = {
 
   rulesOf(values, plan) {
     const cable = cableRules(plan);
+    const wired = {
+      ...cable,
+      lengthOneWayM: { ...cable.lengthOneWayM, optional: false },
+    };
     return {
       amount: DRAW_RULES[values.amountUnit],
       ...hoursRules(plan),
@@ -95,10 +102,7 @@ export const LOAD: RowKind<Load, LoadValues> = {
               check: (read, words) => peakProblem(read, plan, words),
             },
           }),
-      ...(hasCircuit(values) && {
-        ...cable,
-        lengthOneWayM: { ...cable.lengthOneWayM, optional: false },
-      }),
+      ...(hasCircuit(values) ? wired : hidden<LoadValues>(wired)),
     };
   },
 

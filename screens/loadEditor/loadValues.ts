@@ -23,6 +23,8 @@ export interface LoadValues extends Omit<
   amountUnit: DrawUnit;
   peak: number | null;
   peakUnit: DrawUnit;
+  /** Holds typed amps at their watts while the kind has no field for them. */
+  typedAtV: Voltage | null;
 }
 
 export function newLoad({ system }: Plan, name: string): LoadValues {
@@ -34,6 +36,7 @@ export function newLoad({ system }: Plan, name: string): LoadValues {
     amountUnit: "A" as const,
     peak: peakW,
     peakUnit: "W" as const,
+    typedAtV: null,
   });
 }
 
@@ -49,7 +52,9 @@ export const feedVoltageOf = (values: LoadValues, plan: Plan): Voltage =>
 
 /** The voltage at which its amps are shown and taken. */
 export const voltageOf = (values: LoadValues, plan: Plan): Voltage =>
-  values.madeForV ?? feedVoltageOf(values, plan);
+  (drawsDirectly(values) ? null : values.typedAtV) ??
+  values.madeForV ??
+  feedVoltageOf(values, plan);
 
 /** A typed current is always a DC load's, so that it means the same watts under every kind. */
 export function wattsOf(

@@ -4,6 +4,7 @@ import type { Battery, Block, Cable, Charger, Load, System } from "./records";
 /** What is known of an installed fuse goes with that fuse. */
 export const NO_OWN_FUSE = {
   ownFuseA: null,
+  fusePerCable: false,
   ownBreakingA: null,
   ownFuseV: null,
 } satisfies Partial<Cable>;

@@ -55,8 +55,10 @@ export interface Cable extends Surroundings {
   leastWire: string | null;
   /** A size of either table, by its label. A library wire comes first. */
   ownWire: string | null;
-  /** The installed fuse or breaker, for split cables their sum. 0 is none. With it, the run counts as installed. */
+  /** The installed fuse or breaker. 0 is none. With it, the run counts as installed. */
   ownFuseA: number | null;
+  /** Each of its split cables has such a fuse. Otherwise one serves them all. */
+  fusePerCable: boolean;
   /** The short circuit that the installed fuse is known to break. */
   ownBreakingA: number | null;
   /** The nominal voltage that the installed fuse is known to suit. */

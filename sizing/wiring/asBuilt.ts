@@ -1,22 +1,27 @@
 import { withEdits, type CableEdit } from "sizing/model/cables";
 import { VOLTAGES, type Cable, type Plan } from "sizing/model/records";
 import { breakingOfChoice } from "./fuseChoice";
-import { totalFuseA, type CircuitResult } from "./run";
+import type { CircuitResult } from "./run";
 import type { Branch, Wiring } from "./wiring";
 
 /** Makes a run's wire and fuse the installed ones. The insulation is kept too, since the system's may change. */
-export function builtChanges(circuit: CircuitResult): Partial<Cable> {
-  const { run, chosenSize, fuse } = circuit;
+export function installedChanges(circuit: CircuitResult): Partial<Cable> {
+  const { run, chosenSize, fuseA, fuseCount } = circuit;
   if (!chosenSize) return {};
   return {
     ownWire: chosenSize.label,
     insulation: run.insulation,
-    ownFuseA: totalFuseA(circuit),
-    ...(fuse &&
-      run.ownFuseA === null && {
-        ownBreakingA: breakingOfChoice(fuse, run.voltage),
-        ownFuseV: VOLTAGES.find((each) => each === run.voltage) ?? null,
-      }),
+    ownFuseA: fuseA ?? 0,
+    fusePerCable: (fuseCount ?? 0) > 1,
+  };
+}
+
+/** Only a fuse that was bought by the plan is known to be of the planned type. */
+function boughtFuse({ run, fuse }: CircuitResult): Partial<Cable> {
+  if (!fuse || run.ownFuseA !== null) return {};
+  return {
+    ownBreakingA: breakingOfChoice(fuse, run.voltage),
+    ownFuseV: VOLTAGES.find((each) => each === run.voltage) ?? null,
   };
 }
 
@@ -26,7 +31,11 @@ function builtEdit({ node, subject, circuit }: Branch): CableEdit {
     subject,
     changes: {
       ...(circuit
-        ? { ...builtChanges(circuit), number: node.number }
+        ? {
+            ...installedChanges(circuit),
+            ...boughtFuse(circuit),
+            number: node.number,
+          }
         : { installed: true }),
       ...(node.kind === "load" && {
         madeForV: node.cable.madeForV ?? node.voltage,

@@ -51,7 +51,7 @@ function appRatings(run: Run, designA: number): Ratings {
 }
 
 export function givenRatings(
-  { cables, currentA, isMotor }: Run,
+  { cables, currentA, isMotor, ownFuseCount }: Run,
   wholeA: number,
   source: FuseSource,
 ): Ratings {
@@ -64,13 +64,10 @@ export function givenRatings(
       breakerA: largestRating(BREAKER_RATINGS_A, leastA, wholeA),
     };
   }
-  const shareA = wholeA / cables;
-  // An installed rating that splits into none that is sold is one fuse for all the cables.
-  const isSold = Number.isInteger(shareA) || FUSE_RATINGS_A.includes(shareA);
   const eachA =
-    (source === "installed"
-      ? isSold && shareA
-      : largestRating(FUSE_RATINGS_A, 0, shareA)) || wholeA;
+    source === "installed"
+      ? wholeA / ownFuseCount
+      : (largestRating(FUSE_RATINGS_A, 0, wholeA / cables) ?? wholeA);
   return { source, wholeA, eachA, breakerA: null };
 }
 

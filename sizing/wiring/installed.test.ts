@@ -270,14 +270,23 @@ test("a motor's slow fuse is recorded with what it breaks, and not with what the
 });
 
 test.each([
-  [2, 125, "2 × 16 mm², 125 A", ["error:fuseAboveWire"]],
-  [3, 100, "3 × 16 mm², 100 A", ["error:fuseAboveWire"]],
-  [2, 120, "2 × 16 mm², 2 × 60 A", []],
-  [2, 126, "2 × 16 mm², 2 × 63 A", []],
+  [2, 125, false, "2 × 16 mm², 125 A", ["error:fuseAboveWire"]],
+  [2, 120, false, "2 × 16 mm², 120 A", ["error:fuseAboveWire"]],
+  [2, 80, false, "2 × 16 mm², 80 A", ["error:fuseAboveWire"]],
+  [3, 100, false, "3 × 16 mm², 100 A", ["error:fuseAboveWire"]],
+  [2, 100, true, "2 × 16 mm², 2 × 100 A", ["error:fuseAboveWire"]],
+  [2, 40, true, "2 × 16 mm², 2 × 40 A", []],
+  [2, 63, true, "2 × 16 mm², 2 × 63 A", []],
 ])(
-  "%d installed cables on %d A are %s, and give %j",
-  (cables, ownFuseA, sizes, codes) => {
-    const circuit = first({ amps: 60, ownWire: "16 mm²", cables, ownFuseA });
+  "%d installed cables on %d A (on each: %s) are %s, and give %j",
+  (cables, ownFuseA, fusePerCable, sizes, codes) => {
+    const circuit = first({
+      amps: 60,
+      ownWire: "16 mm²",
+      cables,
+      ownFuseA,
+      fusePerCable,
+    });
     expect([sizesOf(circuit), countedOf(circuit)]).toEqual([sizes, codes]);
   },
 );

@@ -68,7 +68,9 @@ export interface Run extends WireConditions, Current, Limit {
   pickedFuse: PickedFuse | null;
   /** Its equipment is there already. Its wire and its fuse may each be to buy. */
   isInstalled: boolean;
+  /** What its installed fuses carry together. */
   ownFuseA: number | null;
+  ownFuseCount: number;
   /** At this run's voltage. */
   ownBreakingA: number | null;
   ownFuseV: number | null;

@@ -3,7 +3,7 @@ import { finding, type Finding } from "sizing/findings";
 import { BLOCK_CIRCUIT_A, BLOCK_TOTAL_A } from "sizing/model/limits";
 import { totalLimitOf } from "./dropLimits";
 import { checkFuse } from "./fuseChecks";
-import { advisedRatings } from "./fuseRatings";
+import { advisedRatings, plannedRatings } from "./fuseRatings";
 import { totalAreaMm2, totalFuseA, type SizedCircuit } from "./run";
 import { nextSizeUp } from "./wires";
 
@@ -22,7 +22,9 @@ function checkHeat(
   const advisedA = run.needsFuse
     ? (advisedRatings(run, designA).eachA ?? fuseA)
     : null;
-  const neededA = Math.max(heatA, Math.min(advisedA ?? 0, fuseA ?? Infinity));
+  // Where the fuse is missing, a picked one is what would be fitted.
+  const fittedA = fuseA ?? plannedRatings(run, designA).eachA ?? Infinity;
+  const neededA = Math.max(heatA, Math.min(advisedA ?? 0, fittedA));
   if (exceeds(neededA, ampacityA))
     findings.push(
       finding("wireOverloaded", run.subject, { ampacityA, neededA }),

@@ -53,8 +53,7 @@ function fusesOf(
   const hasOneFuse =
     wholeA !== null &&
     (run.cables === 1 ||
-      (source === "installed" && eachA === wholeA) ||
-      atLeast(ampacityA, wholeA));
+      (source === "installed" ? eachA === wholeA : atLeast(ampacityA, wholeA)));
   const fuseA = hasOneFuse ? wholeA : eachA;
   const fuseCount = hasOneFuse ? 1 : run.cables;
   return {
@@ -161,7 +160,9 @@ export function sizeRun(run: Run): CircuitResult {
   if (!run.needsFuse) return sizeWith(run, designA, NO_RATINGS);
   const planned = sizeWith(run, designA, plannedRatings(run, designA));
   // An installed fuse that is the planned one keeps the plan's breaker, product and verdict.
-  return !run.ownFuseA || same(run.ownFuseA, totalFuseA(planned))
+  return !run.ownFuseA ||
+    (same(run.ownFuseA, totalFuseA(planned)) &&
+      run.ownFuseCount === planned.fuseCount)
     ? planned
     : sizeWith(run, designA, givenRatings(run, run.ownFuseA, "installed"));
 }

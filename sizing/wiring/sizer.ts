@@ -119,6 +119,7 @@ export function sizerFor(
       (kind === "charger" || kind === "supply") &&
       currentA > MOST_BLADE_CHARGE_A;
     const insulation = cable.insulation ?? system.insulation;
+    const ownFuseCount = cable.fusePerCable ? cable.cables : 1;
     // Field by field: without a JIT, spreading would double the time of a key.
     return {
       subject: node.subject,
@@ -159,7 +160,11 @@ export function sizerFor(
       givenWire: givenWireOf(cable, insulation, components),
       pickedFuse: pickedFuseOf(cable, node.voltage, components),
       isInstalled: isInstalled(cable),
-      ownFuseA: kind === "array" ? null : cable.ownFuseA,
+      ownFuseA:
+        kind === "array"
+          ? null
+          : cable.ownFuseA && cable.ownFuseA * ownFuseCount,
+      ownFuseCount,
       ownBreakingA: ownBreakingAt(cable, node.voltage),
       ownFuseV: cable.ownFuseV,
     };

@@ -65,6 +65,7 @@ const cable = {
   leastWire: orNull(picklist(WIRE_LABELS)),
   ownWire: orNull(picklist(WIRE_LABELS)),
   ownFuseA: orNull(within(RANGES.ownFuseA)),
+  fusePerCable: flag,
   ownBreakingA: orNull(within(RANGES.shortCircuitA)),
   ownFuseV: orNull(picklist(VOLTAGES)),
   installed: flag,
