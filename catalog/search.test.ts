@@ -10,11 +10,20 @@ const having = (field, value) => (each) => each[field] === value;
 const KINDS = {
   wires: [
     having("category", "wire"),
-    "cables; Kabel; Leitungen; hilo; fil électrique; draad",
+    "cables; earth cable; Massekabel; massakabel; Kabel; Leitungen; hilo; fil électrique; draad",
   ],
   "thick wires": [
     ({ areaMm2 }) => areaMm2 >= 10,
-    "battery cable; Batteriekabel; cable de batería; câble de batterie; accukabel",
+    "battery cable; Starterkabel; startkabel; Batteriekabel; cable de batería; câble de batterie; accukabel",
+  ],
+  "black wires": [
+    ({ name }) => name.endsWith("black"),
+    "black cable; Kabel schwarz; cable negro; fil noir; zwarte draad",
+  ],
+  "terminal fuses": [having("family", "MRBF"), "cube fuse; Polsicherung"],
+  alternators: [
+    having("chargerType", "alternator"),
+    "Drehstromlichtmaschine; wisselstroomdynamo",
   ],
   fuses: [
     having("category", "fuse"),
@@ -26,15 +35,15 @@ const KINDS = {
   ],
   "fuse blocks": [
     ({ name }) => /fuse block|Lynx/.test(name),
-    "fuse box; fuse panel; Sicherungskasten; Sicherungsverteiler; caja de fusibles; portafusibles; boîte à fusibles; porte-fusibles; zekeringkast; zekeringenkast; zekeringhouder",
+    "fuse box; fuse panel; Sicherungskasten; Sicherungsverteiler; caja de fusibles; base portafusibles; portafusibles; boîte à fusibles; porte-fusibles; zekeringkast; zekeringenkast; zekeringhouder",
   ],
   breakers: [
     having("category", "breaker"),
-    "circuit breaker; Sicherungsautomaten; Leitungsschutzschalter; interruptor magnetotérmico; disjoncteurs; zekeringautomaat",
+    "circuit breaker; trip switch; LS-Schalter; Sicherungsautomaten; Leitungsschutzschalter; interruptor magnetotérmico; disjoncteurs; zekeringautomaat",
   ],
   batteries: [
     having("category", "battery"),
-    "batteries; leisure battery; house bank; Aufbaubatterie; Bordbatterie; batería auxiliar; batterie à décharge lente; huishoudaccu; accu’s",
+    "batteries; leisure battery; house bank; Zweitbatterie; Verbraucherbatterie; Wohnraumbatterie; batería estacionaria; segunda batería; batterie stationnaire; verbruikersaccu; Aufbaubatterie; Bordbatterie; batería auxiliar; batterie à décharge lente; huishoudaccu; accu’s",
   ],
   "lithium batteries": [
     having("chemistry", "lifepo4"),
@@ -46,7 +55,7 @@ const KINDS = {
   ],
   chargers: [
     having("category", "charger"),
-    "battery charger; Batterieladegerät; cargador de baterías; chargeur de batterie; acculaders",
+    "battery charger; three stage charger; Batterieladegerät; cargador de baterías; chargeur de batterie; acculaders",
   ],
   "shore chargers": [
     having("chargerType", "shore"),
@@ -58,15 +67,15 @@ const KINDS = {
   ],
   "DC-DC chargers": [
     having("chargerType", "dcdc"),
-    "dcdc; dc to dc charger; battery to battery; b2b charger; Ladebooster; convertidor; chargeur booster; laadomvormer",
+    "dcdc; dc2dc; survolteur; convertisseur DC-DC; DC-DC-omvormer; omzetter; dc to dc charger; battery to battery; b2b charger; Ladebooster; convertidor; chargeur booster; laadomvormer",
   ],
   "bus bars": [
     having("category", "busbar"),
-    "bus-bar; earth bar; Massesammelschiene; Minusschiene; barra colectora; bornera; barrette de masse; stroomverdeler",
+    "bus-bar; earth bar; Massesammelschiene; Minusschiene; regleta; barra colectora; bornera; barrette de masse; stroomverdeler",
   ],
   switches: [
     having("category", "switch"),
-    "battery isolator; battery cut off switch; Batterietrennschalter; cortacorrientes; desconectador de baterías; coupe-batterie; accuhoofdschakelaar",
+    "battery isolator; battery cut off switch; Batterietrennschalter; cortacorrientes; desconectador de baterías; llave de corte; robinet de batterie; coupe-batterie; accuhoofdschakelaar",
   ],
 };
 
@@ -146,7 +155,15 @@ test("a compound finds something at every letter while it is typed", () => {
       expect(found(word.slice(0, length))).not.toEqual([]);
 });
 
-test.each(["(.*", "solar cable", "cable lug", "17 A fuse", "lade".repeat(25)])(
-  "“%s”, which the library lacks, finds nothing",
-  (query) => expect(found(query)).toEqual([]),
+test.each([
+  "(.*",
+  "solar cable",
+  "cable lug",
+  "omvormer",
+  "convertisseur",
+  "Generator",
+  "17 A fuse",
+  "lade".repeat(25),
+])("“%s”, which the library lacks, finds nothing", (query) =>
+  expect(found(query)).toEqual([]),
 );

@@ -40,6 +40,7 @@ function kindsOf(component: Component): Kind[] {
   return [
     category,
     (areaMm2 ?? 0) >= THICK_FROM_MM2 && "thickWire",
+    component.name.endsWith("black") && "black",
     chemistry,
     chemistry && chemistry !== "lifepo4" && "lead",
     chargerType,

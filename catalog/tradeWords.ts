@@ -6,23 +6,26 @@ export const KIND_WORDS = {
   wire: "wire wiring cable lead conductor | kabel leitung litze ader draht | hilo | fil conducteur câblage | draad leiding snoer bedrading",
   fuse: "fuse | sicherung | fusible | | zekering",
   breaker:
-    "breaker mcb cb resettable thermal | automat schutz thermisch | disyuntor magnetotérmico automático térmico rearmable | disjoncteur thermique réarmable | automaat automatisch",
+    "breaker mcb cb resettable thermal trip | automat ls schutz thermisch | disyuntor magnetotérmico automático térmico rearmable | disjoncteur thermique réarmable | automaat automatisch",
   battery:
     "battery batt bank | batterie akku speicher | batería acumulador | accumulateur | accu batterij",
   charger:
     "charger charging charge | lader lade ladung | cargador carga | chargeur recharge | laad oplader",
   busbar:
-    "busbar bus bar distributor distribution | schiene sammel verteiler verteilung | barra colectora bornera embarrado repartidor distribución distribuidor pletina | barre barrette bornier répartiteur | rail verdeel verdeler verzamel",
+    "busbar bus bar distributor distribution junction | schiene sammel verteiler verteilung | barra colectora bornera regleta embarrado repartidor distribución distribuidor pletina | barre barrette bornier répartiteur | rail verdeel verdeler verzamel",
   switch:
-    "switch isolator disconnect cutoff kill selector | schalter trenner umschalter natoknochen | interruptor desconectador seccionador corta cortacorriente conmutador | interrupteur coupe sectionneur commutateur sélecteur | schakelaar",
+    "switch isolator disconnect cutoff kill selector | schalter trenner umschalter natoknochen | interruptor desconectador seccionador corta cortacorriente conmutador llave | interrupteur coupe sectionneur commutateur sélecteur robinet | schakelaar",
   fuseBlock:
-    "block box panel holder board | kasten halter dose träger leiste | caja porta bloque cuadro | boîte boîtier porte bloc tableau | kast blok houder doos paneel",
+    "block box panel holder board | kasten halter dose träger leiste | caja porta base bloque cuadro | boîte boîtier porte bloc tableau | kast blok houder doos paneel",
 
+  black: "black | schwarz | negro | noir | zwart",
   thickWire: "welding | schweiß | soldadura | soudure | las",
   blade:
     "blade ato atc spade automotive car | flach steck kfz | cuchilla lámina plano coche | lame plat enfichable | steek plat auto",
   boltDown:
     "bolt down strip | streifen schraub bolzen hochstrom | tornillo atornillable | boulon visser | strook bout",
+  midi: "ami | | | |",
+  mrbf: "cube | pol würfel | cubo | |",
   classT: "class | klasse | clase | classe |",
 
   lifepo4:
@@ -30,16 +33,16 @@ export const KIND_WORDS = {
   lead: "lead acid | blei säure | plomo ácido | plomb acide | lood zuur",
   flooded:
     "flooded wet golf cart | nass | abierta húmeda inundada líquido | ouverte liquide | nat natte open tractie",
-  agm: "agm sealed vrla | vlies | sellada | étanche | gesloten",
-  gel: "gel sealed vrla | | sellada | étanche | gesloten",
+  agm: "agm sealed sla vrla | vlies | sellada | étanche | gesloten",
+  gel: "gel sealed sla vrla | | sellada | étanche | gesloten",
 
   shore:
     "shore ac mains hookup | land netz | red puerto | secteur quai | wal net",
   solar:
     "solar mppt pv controller regulator | regler photovoltaik | regulador controlador fotovoltaico | solaire régulateur contrôleur photovoltaïque | regelaar zon zonne",
-  dcdc: "dcdc dc b2b booster converter | wandler | convertidor elevador | convertisseur | omvormer",
+  dcdc: "dcdc dc2dc dc b2b booster converter | wandler | convertidor elevador | survolteur | omzetter",
   alternator:
-    "alternator | lichtmaschine lima generator | alternador | alternateur | dynamo",
+    "alternator | lichtmaschine lima | alternador | alternateur | dynamo",
 } as const;
 
 export type Kind = keyof typeof KIND_WORDS;
@@ -50,12 +53,13 @@ export const DESCRIBED_BY: Partial<
 > = {
   thickWire: {
     kinds: ["battery"],
-    words: "inverter | wechselrichter | inversor | onduleur | omvormer",
+    words:
+      "inverter starter | wechselrichter anlasser | inversor arranque | onduleur démarrage | omvormer start",
   },
   wire: {
     kinds: [],
     words:
-      "copper flexible stranded tinned automotive electrical primary | kupfer fahrzeug kfz einzel verzinnt | cobre estañado eléctrico unipolar | cuivre souple étamé électrique | koper vertind soepel montage",
+      "copper flexible stranded tinned automotive electrical primary earth ground | masse kupfer fahrzeug kfz einzel verzinnt | masa cobre estañado eléctrico unipolar | cuivre souple étamé électrique | massa koper vertind soepel montage",
   },
   fuse: {
     kinds: ["battery"],
@@ -68,12 +72,12 @@ export const DESCRIBED_BY: Partial<
   battery: {
     kinds: [],
     words:
-      "house leisure deep cycle auxiliary solar | versorgung versorger aufbau bord zyklen | auxiliar ciclo profundo | décharge lente cellule auxiliaire solaire servitude | huishoud licht semi",
+      "house leisure deep cycle auxiliary second domestic solar | versorgung versorger verbraucher zweit wohnraum aufbau bord zyklen | auxiliar segunda estacionaria monoblock ciclo profundo | décharge lente cellule auxiliaire stationnaire solaire servitude | huishoud verbruiker tweede licht semi",
   },
   charger: {
     kinds: ["battery", "lead", "agm", "gel", "lifepo4"],
     words:
-      "smart trickle | gerät quelle erhaltung | inteligente | intelligent | slim slimme druppel",
+      "smart trickle three multi stage | gerät quelle erhaltung | inteligente | intelligent | slim slimme druppel",
   },
   busbar: {
     kinds: ["battery"],
@@ -90,9 +94,11 @@ export const DESCRIBED_BY: Partial<
     kinds: [],
     words: "panel | modul | placa | panneau | paneel panelen",
   },
+  alternator: { kinds: [], words: "drehstrom | wisselstroom" },
   dcdc: {
     kinds: ["alternator"],
-    words: "split voltage | spannung | tensión | tension | spanning",
+    words:
+      "split voltage | spannung | tensión | tension convertisseur | spanning omvormer",
   },
 };
 
