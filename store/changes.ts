@@ -1,24 +1,9 @@
 import type { Plan, PlanEdit, System } from "sizing";
-import { type Change } from "./data";
+import type { Change } from "./data";
 import { holdSame } from "./equal";
 import { planIn } from "./plans";
 import { Refusal } from "./refusal";
 import { checkGrowth, MOST_IN_A_SYSTEM } from "./rules";
-
-// A collection keeps its identity unless it changes, which is how the database knows what to write.
-function adding<Row>(
-  rows: readonly Row[],
-  added: readonly Row[],
-): readonly Row[] {
-  return added.length > 0 ? [...rows, ...added] : rows;
-}
-
-function without<Row>(
-  rows: readonly Row[],
-  isGone: (row: Row) => boolean,
-): readonly Row[] {
-  return rows.some(isGone) ? rows.filter((row) => !isGone(row)) : rows;
-}
 
 /** Adding the same plan twice adds it once. */
 export function addPlan(plan: Plan): Change {
@@ -28,14 +13,14 @@ export function addPlan(plan: Plan): Change {
       : {
           ...data,
           systems: [...data.systems, plan.system],
-          loads: adding(data.loads, plan.loads),
-          batteries: adding(data.batteries, plan.batteries),
-          chargers: adding(data.chargers, plan.chargers),
+          loads: [...data.loads, ...plan.loads],
+          batteries: [...data.batteries, ...plan.batteries],
+          chargers: [...data.chargers, ...plan.chargers],
         };
 }
 
-/** One system's rows in a collection become `after`. The others keep their places. */
-function swapping<Row extends { systemId: string }>(
+/** One system's records in a collection become `after`. The others keep their places. */
+function swapping<Row extends object>(
   rows: readonly Row[],
   before: readonly Row[],
   after: readonly Row[],
@@ -58,12 +43,7 @@ export function changePlan(systemId: string, edit: PlanEdit): Change {
     checkGrowth(before, after, MOST_IN_A_SYSTEM);
     return {
       ...data,
-      systems:
-        after.system === before.system
-          ? data.systems
-          : data.systems.map((each) =>
-              each.id === systemId ? after.system : each,
-            ),
+      systems: swapping(data.systems, [before.system], [after.system]),
       loads: swapping(data.loads, before.loads, after.loads),
       batteries: swapping(data.batteries, before.batteries, after.batteries),
       chargers: swapping(data.chargers, before.chargers, after.chargers),
@@ -82,14 +62,14 @@ export function editSystem(
 }
 
 export function deleteSystem(systemId: string): Change {
-  const isIts = (row: { systemId: string }): boolean =>
-    row.systemId === systemId;
+  const stays = (row: { systemId: string }): boolean =>
+    row.systemId !== systemId;
   return (data) => ({
     ...data,
-    systems: without(data.systems, ({ id }) => id === systemId),
-    loads: without(data.loads, isIts),
-    batteries: without(data.batteries, isIts),
-    chargers: without(data.chargers, isIts),
+    systems: data.systems.filter(({ id }) => id !== systemId),
+    loads: data.loads.filter(stays),
+    batteries: data.batteries.filter(stays),
+    chargers: data.chargers.filter(stays),
   });
 }
 

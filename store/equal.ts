@@ -3,6 +3,10 @@ export type Fields = Record<string, unknown>;
 export const hasFields = (value: unknown): value is Fields =>
   typeof value === "object" && value !== null;
 
+/** For a record that has not been checked yet. */
+export const fieldsOf = (record: unknown): Fields =>
+  hasFields(record) ? record : {};
+
 /** Whether two pieces of stored data say the same, in whatever order their keys stand. */
 export function areEqual(a: unknown, b: unknown): boolean {
   if (a === b) return true;

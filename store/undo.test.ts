@@ -1,11 +1,22 @@
-import { withoutBlock } from "sizing";
-import { databaseAfter, reasonOf, TWO_VOLTAGES } from "testing/databases";
+import fc from "fast-check";
+import { asBuilt, evaluate, withoutBlock } from "sizing";
+import { installedTrees, SEEDED, trees } from "testing/arbitraries";
+import {
+  afterRestart,
+  databaseAfter,
+  reasonOf,
+  TWO_VOLTAGES,
+} from "testing/databases";
 import { planOf } from "testing/plans";
 import { deleteRow, saveRow } from "testing/changes";
 import { addPlan, changePlan, deleteSystem, editSystem } from "./changes";
 import { NO_DATA } from "./data";
-import { planIn } from "./plans";
+import { importing } from "./backup/importing";
+import { dataOf, planIn } from "./plans";
+import { hasCircle } from "./rules";
 import { undoing } from "./undo";
+
+jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 
 const VAN = planOf({
   system: { blocks: [{}, {}] },
@@ -120,6 +131,16 @@ test("undoing a new block is refused once a load has been put on it", async () =
   expect(outcome).toBe("changedSince");
 });
 
+test("undoing the return of a deleted inverter removes it, though its charger still names it", async () => {
+  const inverter = { ...VAN.loads[0], id: "inverter", kind: "inverter" };
+  const { commit, data } = await databaseAfter(
+    addPlan({ ...VAN, chargers: [{ ...VAN.chargers[0], feed: "inverter" }] }),
+  );
+  const { before, after } = await commit(saveRow("loads", inverter));
+  await commit(undoing(before, after));
+  expect(data()).toEqual(before);
+});
+
 test("an Undo that would make two blocks feed each other is refused", async () => {
   const { commit } = await databaseAfter(addPlan(TWO_VOLTAGES));
   const [first, second] = TWO_VOLTAGES.system.blocks;
@@ -147,6 +168,57 @@ test("a deleted converter and array come back, and the load behind has its 10 A 
   await commit(undoing(before, after));
   expect(data()).toEqual(before);
   expect(data().loads[0].currentA).toBe(10);
+});
+
+test("any chain of changes to converters, arrays and built systems undoes step by step, also as a restart reads it", async () => {
+  const replacing = (plan) =>
+    importing(dataOf(plan), {
+      replaced: new Set([plan.system.id]),
+      takesSettings: false,
+    });
+  const isStorable = (plan) => !hasCircle(plan);
+  const step = fc.oneof(
+    fc
+      .constantFrom(
+        (plan) => asBuilt(plan, evaluate(plan)),
+        (plan) => withoutBlock(plan, plan.system.blocks[0]?.id),
+        (plan) => ({ ...plan, loads: plan.loads.slice(1) }),
+        (plan) => ({ ...plan, chargers: plan.chargers.slice(1) }),
+        (plan) => ({ ...plan, system: { ...plan.system, voltage: 48 } }),
+      )
+      .map((edit) => changePlan("s", edit)),
+    installedTrees.filter(isStorable).map(replacing),
+  );
+  // Two changes within a millisecond share a date, and an Undo between them takes a new one.
+  const undated = (plan) => ({
+    ...plan,
+    system: { ...plan.system, updatedAt: "" },
+  });
+  const chains = fc.array(step, { maxLength: 6 });
+  await fc.assert(
+    fc.asyncProperty(
+      trees.filter(isStorable),
+      chains,
+      async (plan, changes) => {
+        const { commit, storage } = await databaseAfter(
+          addPlan(plan),
+          addPlan(BOAT),
+        );
+        const commits = [];
+        for (const change of [...changes, deleteSystem("s")])
+          commits.unshift(await commit(change));
+        for (const { before, after } of commits) {
+          await commit(undoing(before, after));
+          const { data } = await afterRestart(storage);
+          for (const id of ["s", "boat"])
+            expect(undated(planIn(data, id))).toEqual(
+              undated(planIn(before, id)),
+            );
+        }
+      },
+    ),
+    { ...SEEDED, numRuns: 60 },
+  );
 });
 
 test("a current that the store refreshed is no later edit", async () => {

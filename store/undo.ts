@@ -39,13 +39,17 @@ function reverted(before: unknown, after: unknown, now: unknown): unknown {
     : Object.fromEntries(fields);
 }
 
+const fedRowsIn = (plan?: Plan): Map<string, { feed: string }> =>
+  byId(plan ? [...plan.system.blocks, ...plan.loads, ...plan.chargers] : []);
+
 /** Whether a block or an inverter would go, and leave behind what has been put on it since. */
-function removesFeedInUse(now: Plan, undone: Plan): boolean {
-  const feedsIn = ({ system, loads }: Plan): Map<string, Identified> =>
-    byId<Identified>([...system.blocks, ...loads]);
-  const [had, has] = [feedsIn(now), feedsIn(undone)];
-  return [...undone.system.blocks, ...undone.loads, ...undone.chargers].some(
-    ({ feed }) => had.has(feed) && !has.has(feed),
+function removesFeedInUse(undone: Plan, now?: Plan, earlier?: Plan): boolean {
+  const [has, had] = [fedRowsIn(undone), fedRowsIn(now)];
+  // A charger goes on naming an inverter that was deleted, and may do so again.
+  const atFirst = fedRowsIn(earlier);
+  return [...has].some(
+    ([id, { feed }]) =>
+      had.has(feed) && !has.has(feed) && atFirst.get(id)?.feed !== feed,
   );
 }
 
@@ -61,17 +65,21 @@ export function undoing(before: Data, after: Data, inForce?: Settings): Change {
       !areEqual(after.settings, now.settings);
     const start = needsFields ? { ...before, settings: [inForce] } : before;
     const data = reverted(start, after, now) as Data;
-    const [present, undone] = [plansIn(now), plansIn(data)];
-    // A row cannot return to a system that is gone, nor leave with an imported one that it was added to later.
-    for (const name of ROW_COLLECTIONS)
-      for (const { systemId } of data[name])
-        if (!undone.has(systemId))
-          throw new Refusal(
-            present.has(systemId) ? "changedSince" : "systemGone",
-          );
-    for (const [id, plan] of undone)
-      if (removesFeedInUse(present.get(id) ?? plan, plan))
-        throw new Refusal("changedSince");
+    const [earlier, present, undone] = [
+      plansIn(before),
+      plansIn(now),
+      plansIn(data),
+    ];
+    // A row cannot leave with an imported system that it was added to later.
+    const isLeftBehind = ({ systemId }: { systemId: string }): boolean =>
+      present.has(systemId) && !undone.has(systemId);
+    if (
+      ROW_COLLECTIONS.some((name) => data[name].some(isLeftBehind)) ||
+      [...undone].some(([id, plan]) =>
+        removesFeedInUse(plan, present.get(id), earlier.get(id)),
+      )
+    )
+      throw new Refusal("changedSince");
     return data;
   };
 }

@@ -34,7 +34,11 @@ test.each([
     for (const name of COLLECTIONS)
       expect(stored(name)).toMatchObject(
         fixture[`wiring.${name}`].records.map(
-          ({ ownFeed: _ownFeed, ...kept }) => kept,
+          ({ ownFeed: _ownFeed, ...kept }) => ({
+            ...kept,
+            // The limit that the editor of 1.1.0 filled in.
+            ...(kept.kind === "motor" && { dropLimitPct: null }),
+          }),
         ),
       );
     await tap(system);
@@ -90,6 +94,17 @@ on("android")("Android's second copy", () => {
     await tap("Restore the copy");
     expect(stored("loads")).toEqual(VAN.loads);
     expect(screen.queryByText(/could not be read/)).toBeNull();
+  });
+
+  test("restores a lost key also after the user has gone on without it", async () => {
+    await startApp(VAN);
+    disk.entries.delete("wiring.loads");
+    await restartApp();
+    await tap("Go on without it");
+    await tap("Go on without it");
+    expect(screen.queryByText(/could not be read/)).toBeNull();
+    await tap("Restore the copy");
+    expect(stored("loads")).toEqual(VAN.loads);
   });
 
   test("leaves no file once it is discarded", async () => {

@@ -58,10 +58,10 @@ interface UndoStep extends Commit {
 }
 
 /** This visit's changes that can still be undone, the latest last. */
-const undoSteps: UndoStep[] = [];
+let undoSteps: UndoStep[] = [];
 
 export function forgetUndoSteps(): void {
-  undoSteps.length = 0;
+  undoSteps = [];
   hideUndo();
 }
 
@@ -94,7 +94,7 @@ async function undo(words: Words, step: UndoStep): Promise<void> {
       (refusal: Refusal) => refusal.reason,
     );
   if (!reason || FINAL.includes(reason))
-    undoSteps.splice(undoSteps.indexOf(step), 1);
+    undoSteps = undoSteps.filter((each) => each !== step);
   if (reason === "writeFailed") showToast(words.t("undo.failed"));
   else if (reason) showRefusal(words, reason);
   offerLastStep(words, !reason);

@@ -1,10 +1,10 @@
 import { getDotPath } from "valibot";
 import type { Collection } from "store/data";
-import { hasFields, type Fields } from "store/equal";
+import { fieldsOf } from "store/equal";
 import type { Limit } from "store/rules";
-import { BACKUP_MARK } from "./backupText";
 import type { Reject } from "store/persistence/decode";
 import type { Envelopes } from "store/persistence/migrations";
+import { BACKUP_MARK } from "./backupText";
 
 /** Which record of a file, as far as it can be told. */
 export interface Place {
@@ -58,9 +58,6 @@ export const faultIn = (field: string, value: unknown, place?: Place): Fault =>
   value === undefined
     ? { code: "missing", field, place }
     : { code: "badValue", field, value, place };
-
-export const fieldsOf = (record: unknown): Fields =>
-  hasFields(record) ? record : {};
 
 export const textOf = (value: unknown): string | undefined =>
   typeof value === "string" ? value : undefined;

@@ -7,15 +7,15 @@ import {
   type Collection,
   type Data,
 } from "store/data";
-import { hasFields, type Fields } from "store/equal";
+import { fieldsOf, hasFields, type Fields } from "store/equal";
 import { decode } from "store/persistence/decode";
 import {
   encode,
   isKnownVersion,
   isNewer,
-  MAX_VALUE_BYTES,
   parseJson,
 } from "store/persistence/format";
+import { MAX_VALUE_BYTES } from "store/persistence/keySize";
 import type { Envelopes } from "store/persistence/migrations";
 import { plansIn } from "store/plans";
 import { hasCircle, LIMITS, MOST_STORED, type Counts } from "store/rules";
@@ -23,7 +23,6 @@ import { BACKUP_MARK } from "./backupText";
 import {
   faultIn,
   faultOf,
-  fieldsOf,
   placeOf,
   textOf,
   whyNotJson,
@@ -32,7 +31,7 @@ import {
 } from "./faults";
 
 export const MAX_BACKUP_BYTES = 8_000_000;
-/** No record is shorter than 70 bytes. */
+/** No record takes less than 70 bytes of its key. */
 const MAX_RECORDS = MAX_VALUE_BYTES / 70;
 /** Several times what a full store holds. They are counted first, since parsing takes memory for each, however empty. */
 const MAX_OBJECTS = 500_000;

@@ -1,4 +1,9 @@
-import { addPlan, deleteSystem, editSystem } from "store/changes";
+import {
+  acceptAsComplete,
+  addPlan,
+  deleteSystem,
+  editSystem,
+} from "store/changes";
 import { COLLECTIONS, NO_DATA } from "store/data";
 import { keyOf } from "store/persistence/format";
 import { dataOfAll, planIn } from "store/plans";
@@ -6,7 +11,7 @@ import { deleteRow, saveRow } from "testing/changes";
 import { afterRestart, databaseAfter, openDatabase } from "testing/databases";
 import { createMemoryStorage } from "testing/memoryStorage";
 import { planOf } from "testing/plans";
-import { holdsAllOf, restoring } from "./restoring";
+import { holdsAllOf, restoring, restoringAll } from "./restoring";
 import { salvage } from "./salvage";
 
 const VAN = planOf({
@@ -129,6 +134,40 @@ test("a lost system gets its readable rows, and stays marked where they hang on 
   const { van } = await restoredAfter(later, "systems", () => null);
   expect([van.loads[2].feed, van.system.incomplete]).toEqual(["aft", true]);
 });
+
+test("a charger whose inverter was deleted leaves no mark, and one whose inverter is lost does", async () => {
+  const later = [
+    saveRow("loads", { ...VAN.loads[0], id: "inverter", kind: "inverter" }),
+    saveRow("chargers", { ...VAN.chargers[0], feed: "inverter" }),
+  ];
+  const deleted = [...later, deleteRow("loads", "inverter")];
+  const whole = await restoredAfter(deleted, "batteries", () => null);
+  const lacking = await restoredAfter(later, "loads", () => null);
+  expect([whole, lacking].map(({ van }) => van.system.incomplete)).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test.each([
+  ["going on without them", acceptAsComplete],
+  [
+    "restoring an older backup",
+    restoring(dataOfAll([{ ...VAN, loads: [] }, BOAT]), salvage([])),
+  ],
+])(
+  "a second copy brings back lost loads also after %s, and leaves a later system alone",
+  async (_what, clearMarks) => {
+    const { storage } = await databaseAfter(addPlan(VAN), addPlan(BOAT));
+    storage.values.delete(keyOf("loads"));
+    const { commit } = await openDatabase(storage);
+    const later = planOf({ system: { id: "z" }, loads: [{}] });
+    await commit(clearMarks);
+    await commit(addPlan(later));
+    const { after } = await commit(restoringAll(BACKUP, salvage([])));
+    expect(undated(after)).toEqual(undated(dataOfAll([VAN, BOAT, later])));
+  },
+);
 
 test("a system that was deleted after the backup stays deleted", async () => {
   const { restored } = await restoredAfter(

@@ -39,20 +39,27 @@ function merged<Item extends Identified>(
   return withReturned(stored, found, ({ id }) => isLost(id));
 }
 
-/** Puts back what could not be read, and changes nothing that could. */
-export function restoring(file: Data, salvage: Salvage): Change {
+/** Puts back what could not be read, and changes nothing that could. Of the stored systems, only those that `mayLack` rows get any. */
+export function restoring(
+  file: Data,
+  salvage: Salvage,
+  mayLack = (system: System): boolean => system.incomplete,
+): Change {
   const isLost = lossTest(salvage);
   const inFile = plansIn(file);
   const brokenBySystem = groupBy(salvage.broken, (each) => each.systemId ?? "");
 
   /** Whether something is known to be missing still: a record that is newer than the file, or what a feed names. */
   function hasGap({ system, loads, batteries, chargers }: Plan): boolean {
-    const fed = [...system.blocks, ...loads, ...chargers];
-    const ids = new Set([...fed, ...batteries].map(({ id }) => id));
+    const ids = byId<Identified>(
+      [system.blocks, loads, batteries, chargers].flat(),
+    );
+    const isMissing = ({ feed }: { feed: string }): boolean =>
+      !["bus", "battery"].includes(feed) && !ids.has(feed);
     return (
-      fed.some(
-        ({ feed }) => !["bus", "battery"].includes(feed) && !ids.has(feed),
-      ) ||
+      [...system.blocks, ...loads].some(isMissing) ||
+      // A charger goes on naming an inverter that was deleted.
+      chargers.some((each) => isMissing(each) && isLost("loads", each.feed)) ||
       (brokenBySystem.get(system.id) ?? []).some(({ id }) => id && !ids.has(id))
     );
   }
@@ -70,7 +77,7 @@ export function restoring(file: Data, salvage: Salvage): Change {
     function restored(system: System): Plan {
       const { id } = system;
       const stored = present.get(id);
-      if (stored && !system.incomplete) return stored;
+      if (stored && !mayLack(system)) return stored;
       const found = salvaged.get(id);
       const isWhollyLost =
         !stored && ROW_COLLECTIONS.every((name) => !found?.[name].length);
@@ -90,7 +97,8 @@ export function restoring(file: Data, salvage: Salvage): Change {
         chargers: rows("chargers"),
       };
       const incomplete =
-        (inFile.get(id)?.system.incomplete ?? true) || hasGap(plan);
+        (!stored || system.incomplete) &&
+        ((inFile.get(id)?.system.incomplete ?? true) || hasGap(plan));
       return incomplete === system.incomplete
         ? plan
         : { ...plan, system: { ...system, incomplete } };
@@ -107,9 +115,9 @@ export function restoring(file: Data, salvage: Salvage): Change {
   };
 }
 
-/** For a copy that followed every change up to the loss, so that whatever the device lacks was lost. */
+/** For a copy that followed every change up to the loss, so that whatever the device lacks was lost, also where the marks are gone. */
 export const restoringAll = (file: Data, salvage: Salvage): Change =>
-  restoring(file, { ...salvage, cutOff: new Set(COLLECTIONS) });
+  restoring(file, { ...salvage, cutOff: new Set(COLLECTIONS) }, () => true);
 
 /** Whether the unreadable texts hold nothing that `data` lacks, so that discarding them loses nothing. */
 export function holdsAllOf(data: Data, salvage: Salvage): boolean {

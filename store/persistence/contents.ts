@@ -6,7 +6,7 @@ import {
   type Data,
   type RowCollection,
 } from "store/data";
-import { hasFields } from "store/equal";
+import { fieldsOf } from "store/equal";
 import { decode } from "./decode";
 import { EMPTY_ENVELOPE, envelopeIn, type Envelope } from "./format";
 import type { Texts } from "./keyWriter";
@@ -29,9 +29,6 @@ export interface OtherKeys {
   hasRowsSetAside: boolean;
 }
 
-const systemIdOf = (row: unknown): unknown =>
-  hasFields(row) ? row.systemId : undefined;
-
 /** Format 1 wrote a row key only with its first row, so there an absent one says nothing. */
 const expects = (
   { version, without }: Envelope,
@@ -52,7 +49,8 @@ export function contentsOf(texts: Texts, others: OtherKeys): Contents | null {
     rejects[name].map(({ index }) => stored[name].records[index]),
   );
   const systemIds = new Set<unknown>(data.systems.map(({ id }) => id));
-  const isOwned = (row: unknown): boolean => systemIds.has(systemIdOf(row));
+  const isOwned = (row: unknown): boolean =>
+    systemIds.has(fieldsOf(row).systemId);
   const knowsAllSystems =
     stored.systems !== EMPTY_ENVELOPE && rejects.systems.length === 0;
   const damagedKeys = new Set<Collection>();
@@ -74,7 +72,7 @@ export function contentsOf(texts: Texts, others: OtherKeys): Contents | null {
     // A bad row that names no known system could be anyone's.
     if (isLost || found[name] === "broken" || !leftOut[name].every(isOwned))
       affectsAll = true;
-    for (const row of leftOut[name]) affected.add(systemIdOf(row));
+    for (const row of leftOut[name]) affected.add(fieldsOf(row).systemId);
 
     const rows: readonly unknown[] = data[name];
     if (rows.every(isOwned)) continue;

@@ -12,7 +12,8 @@ import {
 } from "testing/databases";
 import { createMemoryStorage } from "testing/memoryStorage";
 import { planOf } from "testing/plans";
-import { keyOf, MAX_VALUE_BYTES } from "./format";
+import { keyOf } from "./format";
+import { MAX_VALUE_BYTES } from "./keySize";
 
 const VAN = planOf({ loads: [{}, {}], batteries: [{}], chargers: [{}] });
 const everythingIn = (storage) => [...storage.values.values()].join();

@@ -6,14 +6,13 @@ import {
   type Records,
   type RowCollection,
 } from "store/data";
-import { hasFields } from "store/equal";
+import { fieldsOf } from "store/equal";
 import { Refusal } from "store/refusal";
 import { compactText } from "./compact";
+import { checkSize } from "./keySize";
 import { SCHEMAS } from "./schemas";
 
 export const FORMAT_VERSION = 3;
-/** Android accepts a value over 2 MiB and then cannot read it back. */
-export const MAX_VALUE_BYTES = 2_090_000;
 
 /** The systems are written last, because they say which row keys must exist. */
 export const ROWS_FIRST = [...ROW_COLLECTIONS, "settings", "systems"] as const;
@@ -63,9 +62,7 @@ export function envelopeIn(
   text: string | null,
 ): Envelope | "absent" | "broken" | "newer" {
   if (text === null) return "absent";
-  const found = parseJson(text);
-  if (!hasFields(found)) return "broken";
-  const { version, records, without } = found;
+  const { version, records, without } = fieldsOf(parseJson(text));
   if (isNewer(version)) return "newer";
   return isKnownVersion(version) && Array.isArray(records)
     ? { version, without, records }
@@ -77,15 +74,6 @@ const OPENING = `{"version":${FORMAT_VERSION},`;
 /** False for an absent key, an older format, and systems that still excuse a row key. */
 export const isUpToDate = (text: string | null): boolean =>
   text?.startsWith(`${OPENING}"records"`) ?? false;
-
-export const bytesIn = (text: string): number =>
-  new TextEncoder().encode(text).length;
-
-export function checkSize(text: string): void {
-  // A code unit takes three bytes at most, so most texts need no counting.
-  if (text.length * 3 > MAX_VALUE_BYTES && bytesIn(text) > MAX_VALUE_BYTES)
-    throw new Refusal("storeFull");
-}
 
 /** Refuses what could not be read back. `before` holds records that are known to be good. */
 export function encode<Name extends Collection>(
@@ -111,5 +99,4 @@ export function encode<Name extends Collection>(
 }
 
 /** The settings have no id, so a second record of them counts as a repeat. */
-export const idOf = (record: unknown): unknown =>
-  hasFields(record) ? record.id : undefined;
+export const idOf = (record: unknown): unknown => fieldsOf(record).id;

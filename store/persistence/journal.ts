@@ -10,7 +10,7 @@ import {
 } from "valibot";
 import { groupBy } from "sizing";
 import { COLLECTIONS, type Collection, type Data } from "store/data";
-import { hasFields, holdSame } from "store/equal";
+import { fieldsOf, hasFields, holdSame } from "store/equal";
 import { compactText } from "./compact";
 import { envelopeIn, FORMAT_VERSION, isNewer, parseJson } from "./format";
 import type { Texts, Write } from "./keyWriter";
@@ -51,7 +51,7 @@ export function journalText(before: Data, after: Data): string {
 export function revertsIn(texts: Texts): Write[] | "none" | "broken" | "newer" {
   if (!texts.journal?.trim()) return "none";
   const found = parseJson(texts.journal);
-  if (hasFields(found) && isNewer(found.version)) return "newer";
+  if (isNewer(fieldsOf(found).version)) return "newer";
   const entry = object({
     collection: picklist(COLLECTIONS),
     owners: array(string()),

@@ -1,5 +1,6 @@
 import { COLLECTIONS, type Collection } from "store/data";
 import { keyOf } from "./format";
+import { shortenedToFit, withFullNames } from "./keySize";
 import type { Storage } from "./storage";
 
 export type KeyName = Collection | "journal";
@@ -7,10 +8,18 @@ export type KeyName = Collection | "journal";
 export type Texts = Record<KeyName, string | null>;
 export type Write = readonly [name: KeyName, text: string | null];
 
+async function readKey(
+  storage: Storage,
+  name: KeyName,
+): Promise<string | null> {
+  const stored = await storage.read(keyOf(name));
+  return stored && withFullNames(stored);
+}
+
 export async function readTexts(storage: Storage): Promise<Texts> {
   const entries = [...COLLECTIONS, "journal" as const].map(async (name) => [
     name,
-    await storage.read(keyOf(name)),
+    await readKey(storage, name),
   ]);
   return Object.fromEntries(await Promise.all(entries));
 }
@@ -44,7 +53,7 @@ export class KeyWriter {
       await this.send([name, text]);
     } catch (error) {
       // A write that failed on iOS stays in its cache, and may still reach the disk with a later one.
-      const now = await this.storage.read(keyOf(name)).catch(() => undefined);
+      const now = await readKey(this.storage, name).catch(() => undefined);
       if (now !== before) this.queueReverts([[name, before]]);
       throw error;
     }
@@ -59,7 +68,7 @@ export class KeyWriter {
 
   private async send([name, text]: Write): Promise<void> {
     if (text === null) await this.storage.remove(keyOf(name));
-    else await this.storage.write(keyOf(name), text);
+    else await this.storage.write(keyOf(name), shortenedToFit(text));
     this.texts[name] = text;
   }
 }

@@ -1,8 +1,13 @@
 import { evaluate } from "sizing";
+import { backupText } from "store/backup/backupText";
+import { readBackupText } from "store/backup/readBackup";
+import { salvage } from "store/backup/salvage";
 import { deleteRow, saveRow } from "testing/changes";
 import { deleteSystem, editSystem } from "store/changes";
 import { COLLECTIONS } from "store/data";
+import { hasFields } from "store/equal";
 import { planIn } from "store/plans";
+import { undoing } from "store/undo";
 import {
   afterRestart,
   entriesOf,
@@ -17,6 +22,7 @@ import formatThree from "testing/fixtures/store-v3.json";
 import formatThreeOpened from "testing/fixtures/store-v3-opened.json";
 import { createMemoryStorage } from "testing/memoryStorage";
 import { keyOf } from "./format";
+import { bytesIn, MAX_VALUE_BYTES } from "./keySize";
 
 const recordsOf = (name) => formatOne[keyOf(name)].records;
 const withRecords = (lists) =>
@@ -99,6 +105,21 @@ test("a store of format 3 opens as it did on the day of its release, and is writ
   await commit((data) => JSON.parse(JSON.stringify(data)));
   for (const [key, value] of Object.entries(formatThree))
     expect(JSON.parse(storage.values.get(key))).toEqual(value);
+});
+
+test("the fixture of format 3 stores every field that a record has", async () => {
+  const pathsIn = (value, path) =>
+    Object.entries(hasFields(value) ? value : {}).flatMap(([key, inner]) => {
+      const next = Array.isArray(value) ? path : `${path}.${key}`;
+      return [next, ...pathsIn(inner, next)];
+    });
+  const { data } = await afterRestart(
+    createMemoryStorage(entriesOf(formatThree)),
+  );
+  for (const name of COLLECTIONS)
+    expect(new Set(pathsIn(formatThree[keyOf(name)].records, name))).toEqual(
+      new Set(pathsIn(data[name], name)),
+    );
 });
 
 test.each([
@@ -228,3 +249,109 @@ test("a format 1 store at its limit of 4,100 loads opens whole on a full device,
   expect(data.loads).toHaveLength(3999);
   expect(data).toEqual(state().data);
 });
+
+// The rows that each migration lengthens most, in a key as full as that release let it get.
+describe.each([
+  {
+    version: 2,
+    name: "loads",
+    bytes: 2_090_000,
+    row: { makerFuseA: 5, name: ',"0":,"systemId":', powerW: 12, currentA: 1 },
+  },
+  {
+    version: 1,
+    name: "chargers",
+    bytes: 2_000_000,
+    row: {
+      type: "alternator",
+      outputA: 60,
+      outputV: 12,
+      enabled: false,
+      componentId: "x",
+    },
+  },
+])(
+  "format $version with $bytes bytes of $name",
+  ({ version, name, bytes, row }) => {
+    const idOf = (number) => String(number).padStart(36, "0");
+    const rowAt = (index) => ({
+      id: idOf(index + 1000),
+      systemId: idOf(Math.floor(index / 60)),
+      hoursPerDay: 1,
+      ...row,
+    });
+    const count = Math.floor(
+      (bytes - 30) / (JSON.stringify(rowAt(0)).length + 1),
+    );
+    const rows = Array.from({ length: count }, (_, index) => rowAt(index));
+    const systems = Array.from(
+      { length: Math.ceil(count / 60) },
+      (_, index) => ({
+        ...recordsOf("systems")[0],
+        blocks: [],
+        id: idOf(index),
+      }),
+    );
+    const lists = {
+      systems,
+      loads: [],
+      batteries: [],
+      chargers: [],
+      settings: [],
+      [name]: rows,
+    };
+    const fullStorage = () =>
+      createMemoryStorage(
+        COLLECTIONS.map((each) => [
+          keyOf(each),
+          JSON.stringify({ version, records: lists[each] }),
+        ]),
+      );
+
+    test("migrates whole within Android's limit, and takes an edit, a deletion and an Undo", async () => {
+      const storage = fullStorage();
+      const { commit, state } = await openDatabase(storage);
+      expect(state().data[name]).toMatchObject(rows);
+      expect(versionsIn(storage)).toEqual([3, 3, 3, 3, 3]);
+      expect(bytesIn(storage.values.get(keyOf(name)))).toBeLessThanOrEqual(
+        MAX_VALUE_BYTES,
+      );
+
+      await commit(
+        saveRow(name, { ...state().data[name][0], hoursPerDay: 2.5 }),
+      );
+      await commit(editSystem(idOf(0), { voltage: 48 }));
+      await commit(deleteRow(name, rows[1].id));
+      const { before, after } = await commit(deleteSystem(idOf(1)));
+      await commit(undoing(before, after));
+      expect(await afterRestart(storage)).toEqual({
+        phase: "ready",
+        damaged: [],
+        data: before,
+      });
+    });
+
+    test("comes back from its old backup, and from a new one", async () => {
+      const { data } = await afterRestart(fullStorage());
+      const app = "low-voltage-wiring-calculator";
+      for (const text of [
+        JSON.stringify({ app, version, ...lists }),
+        backupText(data, new Date()),
+      ])
+        expect(readBackupText(text).data).toEqual(data);
+    });
+
+    test("keeps every whole row when its migrated key is cut off", async () => {
+      const storage = fullStorage();
+      const { data } = (await openDatabase(storage)).state();
+      storage.values.set(
+        keyOf(name),
+        storage.values.get(keyOf(name)).slice(0, -1),
+      );
+      const { losses } = await openDatabase(storage);
+      expect(salvage(await losses()).data[name]).toEqual(data[name]);
+      for (const text of storage.values.values())
+        expect(bytesIn(text)).toBeLessThanOrEqual(MAX_VALUE_BYTES);
+    });
+  },
+);

@@ -8,7 +8,7 @@ import { areEqual } from "store/equal";
 import { contentsOf, type Contents } from "./contents";
 import { collectionOfSetAside, encode } from "./format";
 import { revertsIn } from "./journal";
-import { KeyWriter, readTexts } from "./keyWriter";
+import { KeyWriter, readTexts, type Write } from "./keyWriter";
 import type { Storage } from "./storage";
 
 /** One reading of a storage. The functions that write keep it current, and run one at a time. */
@@ -35,9 +35,10 @@ export async function openStore(
   const journal = revertsIn(texts);
   if (journal === "newer") return null;
   const writer = new KeyWriter(storage, texts);
-  const reverts = Array.isArray(journal) ? writer.shrinkingFirst(journal) : [];
-  if (Array.isArray(journal))
-    writer.queueReverts([...reverts, ["journal", null]]);
+  const reverts: Write[] = Array.isArray(journal)
+    ? [...writer.shrinkingFirst(journal), ["journal", null]]
+    : [];
+  writer.queueReverts(reverts);
   const contents = contentsOf(
     { ...texts, ...Object.fromEntries(reverts) },
     {

@@ -1,4 +1,4 @@
-import { bytesIn, checkSize } from "./format";
+import { bytesIn, checkSize } from "./keySize";
 import type { KeyWriter, Write } from "./keyWriter";
 
 /** Holds the journal of any change to one system, so that writing it takes no new room. */

@@ -6,6 +6,7 @@ import {
   ROWS_FIRST,
   setAsideKeyOf,
 } from "./format";
+import { shortenedToFit, withFullNames } from "./keySize";
 import { rewriteKey, type OpenStore } from "./openStore";
 import type { Storage } from "./storage";
 
@@ -26,7 +27,8 @@ async function keyFor(
   for (let number = 1; ; number++) {
     const key = setAsideKeyOf(name, number);
     const held = await storage.read(key);
-    if (held === null || held.trimEnd() === text.trimEnd()) return key;
+    if (held === null || withFullNames(held).trimEnd() === text.trimEnd())
+      return key;
   }
 }
 
@@ -39,7 +41,7 @@ export async function setUnreadableAside(store: OpenStore): Promise<void> {
   for (const [name, text] of unreadable) {
     const key = await keyFor(storage, name, text);
     // Written even if it seems to be there: on iOS that can be the cache of a failed write.
-    await storage.write(key, text ?? MISSING);
+    await storage.write(key, shortenedToFit(text ?? MISSING));
     store.setAsideKeys.add(key);
     unreadable.delete(name);
   }
@@ -67,7 +69,7 @@ export async function lossesIn(store: OpenStore): Promise<Loss[]> {
   for (const key of store.setAsideKeys) {
     const collection = collectionOfSetAside(key) as Collection;
     const text = key.endsWith(MISSING) ? null : await store.storage.read(key);
-    losses.push({ collection, key, text });
+    losses.push({ collection, key, text: text && withFullNames(text) });
   }
   return losses;
 }
