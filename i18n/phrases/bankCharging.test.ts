@@ -46,7 +46,7 @@ test("a button names its day, its charger's number and the warning that it bring
     type: "solar",
     outputA: 30,
     hoursPerDay: 6,
-    otherHoursPerDay: 0.5,
+    otherHoursPerDay: 0.6,
   };
   const plan = vanOf(
     [
@@ -60,6 +60,15 @@ test("a button names its day, its charger's number and the warning that it bring
   const [fix] = bankFixesFor(plan, shortfallOf(plan));
   expect(bankFixText(words, fix)).toMatch(
     /^Winter: Raise “Solar MPPT 2” to \d+.W of panels, on a controller of \d+.A · New problem: Charging is too fast for the bank$/,
+  );
+});
+
+test("panels beyond the largest controller are said to need several", () => {
+  const plan = vanOf([
+    { type: "solar", outputA: 30, panelW: 400, hoursPerDay: 0.3 },
+  ]);
+  expect(bankFindingText(words, shortfallOf(plan))).toMatch(
+    /It would take \d+.W of new panels, on 2 controllers of 100.A each/,
   );
 });
 

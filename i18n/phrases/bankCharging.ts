@@ -62,21 +62,23 @@ type MoreSolar = NonNullable<Gap["solar"]>;
 
 /** Which of the texts on more solar applies. */
 export function solarCase({
-  isNew,
+  newControllers,
   panelW,
   controllerA,
 }: MoreSolar):
   "newController" | "controller" | "panels" | "panelsAndController" {
-  if (isNew) return "newController";
+  if (newControllers > 0) return "newController";
   if (controllerA === null) return "panels";
   return panelW > 0 ? "panelsAndController" : "controller";
 }
 
 function solarAdvice(words: Words, solar: MoreSolar): string {
   const { t, amount, amps } = words;
-  const { charger, exceededChargeA } = solar;
+  const { charger, exceededChargeA, newControllers: controllers } = solar;
+  const key = controllers > 1 ? "newControllers" : solarCase(solar);
   return sentences(
-    t(`findings.gap.${solarCase(solar)}`, {
+    t(`findings.gap.${key}`, {
+      controllers,
       power: amount(solar.panelW, "W"),
       current: amps(solar.controllerA),
       charger: charger && chargerLabelText(words, charger),

@@ -48,7 +48,6 @@ function changeText(words: Words, fix: BankFix): string {
   }
 }
 
-/** What a fix does, for which day, and the problems that it brings. */
 /** The warnings that come with a fix. Empty with none. */
 export function bringsText(words: Words, brings: readonly Finding[]): string {
   const titles = new Set(brings.map((found) => findingTitle(words, found)));
@@ -57,6 +56,7 @@ export function bringsText(words: Words, brings: readonly Finding[]): string {
     : "";
 }
 
+/** What a fix does, for which day, and the problems that it brings. */
 export function bankFixText(words: Words, fix: BankFix): string {
   return facts(
     onDay(words, ("day" in fix && fix.day) || null, changeText(words, fix)),

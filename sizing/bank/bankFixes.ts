@@ -144,6 +144,11 @@ function changesFor(plan: Plan, found: Finding): Change[] {
   }
 }
 
+/** More charge is never worth an error, such as a cable that no longer carries it. */
+const isWorthIt = (fix: BankFix): boolean =>
+  !("charger" in fix) ||
+  fix.brings.every(({ severity }) => severity !== "error");
+
 /** Each clears its finding. Those that bring no new problem come first. `evaluationOf` is for a caller that remembers evaluations. */
 export function bankFixesFor(
   plan: Plan,
@@ -159,5 +164,6 @@ export function bankFixesFor(
       ...change,
       brings: gainedProblems(known, evaluationOf(change.edit(plan)).findings),
     }))
+    .filter(isWorthIt)
     .sort((a, b) => a.brings.length - b.brings.length);
 }

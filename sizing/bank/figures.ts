@@ -5,14 +5,14 @@ import type { DayIndex } from "./days";
 export interface MoreSolar {
   /** The largest solar charger, whose hours are counted. Null without one: the hours are then assumed. */
   charger: ChargerLabel | null;
-  /** The panels go on a new controller, and not on that charger. */
-  isNew: boolean;
+  /** The new controllers that the panels go on. 0 where they go on that charger. */
+  newControllers: number;
   /** To add. 0 where a larger controller is all that it takes. */
   panelW: number;
   /** On that controller in the end, and for an array its strings. */
   totalW: number;
   strings: number | null;
-  /** The output that it then needs. Null where its own is enough. */
+  /** The output that each then needs. Null where its own is enough. */
   controllerA: number | null;
   sunHours: number;
   /** The most that the bank should be charged with, where these panels take it past that. */

@@ -102,15 +102,35 @@ test.each([
   [
     "an array and no room for its current gets a second controller",
     solar(30, 200, { array: { ...ARRAY, maxInputA: 10 } }),
-    { isNew: true, panelW: 110, controllerA: 10 },
+    { newControllers: 1, panelW: 110, controllerA: 10 },
   ],
   [
     "an array and no output to spare gets a second controller",
     solar(13, 200, { array: ARRAY }),
-    { isNew: true, panelW: 110, controllerA: 10 },
+    { newControllers: 1, panelW: 110, controllerA: 10 },
   ],
 ])("for 60 Ah a day, a charger with %s", (_name, charger, advice) => {
   expect(shortfallOf(vanOf(60, charger)).gap.solar).toMatchObject(advice);
+});
+
+test.each([
+  [50, { newControllers: 0, controllerA: 100 }, 1],
+  [60, { newControllers: 1, controllerA: 85 }, 1],
+  [100, { newControllers: 2, controllerA: 70 }, 0],
+])(
+  "for %d Ah a day in 0.7 h of sun, no controller is above 100 A: %j, with %d buttons",
+  (dailyAh, advice, buttons) => {
+    const plan = vanOf(dailyAh, solar(30, 400, { hoursPerDay: 0.7 }));
+    expect(shortfallOf(plan).gap.solar).toMatchObject(advice);
+    expect(fixesOf(plan)).toHaveLength(buttons);
+  },
+);
+
+test("panels that would overheat an installed main cable get no button", () => {
+  const plan = vanOf(116, solar(15, 200));
+  const main = { ...plan.system.main, ownWire: "4 mm²", ownFuseA: 25 };
+  const installed = { ...plan, system: { ...plan.system, main } };
+  expect([plan, installed].map((each) => fixesOf(each).length)).toEqual([1, 0]);
 });
 
 test("with no solar charger the advice assumes 3 h, which no button stores", () => {
@@ -164,6 +184,8 @@ test.each([
   [312, []],
   [320, [20]],
   [1200, [85]],
+  [2000, [100]],
+  [2100, []],
 ])(
   "%d W on a 15 A controller ask for a controller of %j",
   (panelW, outputs) => {
@@ -183,12 +205,16 @@ test("every advice, once followed, ends the shortfall, refills within 14 days an
       for (const found of before.findings.filter(({ gap }) => gap)) {
         const fixes = bankFixesFor(plan, found);
         const advice = found.gap.solar;
+        expect(advice?.controllerA ?? 0).toBeLessThanOrEqual(100);
         if (advice?.charger === null) {
-          const { controllerA, panelW, sunHours: hoursPerDay } = advice;
+          const { controllerA, newControllers, sunHours: hoursPerDay } = advice;
+          const panelW = advice.panelW / newControllers;
           const system = { id: "added", voltage: plan.system.voltage };
           const added = planOf({
             system,
-            chargers: [solar(controllerA, panelW, { hoursPerDay })],
+            chargers: Array(newControllers).fill(
+              solar(controllerA, panelW, { hoursPerDay }),
+            ),
           });
           const chargers = [...plan.chargers, ...added.chargers];
           fixes.push({ kind: "assumed", edit: () => ({ ...plan, chargers }) });
@@ -204,6 +230,9 @@ test("every advice, once followed, ends the shortfall, refills within 14 days an
           const gained = codesOf({
             findings: problemsIn(after.findings),
           }).filter((code) => !codesOf(before).includes(code));
+          expect(
+            brings?.filter(({ severity }) => severity === "error") ?? [],
+          ).toEqual([]);
           if (brings)
             expect(codesOf({ findings: brings })).toEqual(
               expect.arrayContaining(gained),
@@ -215,7 +244,7 @@ test("every advice, once followed, ends the shortfall, refills within 14 days an
             expect(gained).not.toContain("controllerFull");
             expect(gained).not.toContain("arrayCurrent");
           }
-          const name = panels?.isNew
+          const name = panels?.newControllers
             ? "second"
             : panels?.strings
               ? "strings"
@@ -251,6 +280,8 @@ test.each([
         chargers: [{ outputA: 50, array }],
       }),
     );
-    expect(findings.find(({ gap }) => gap).gap.solar.isNew).toBe(isNew);
+    expect(findings.find(({ gap }) => gap).gap.solar.newControllers > 0).toBe(
+      isNew,
+    );
   },
 );

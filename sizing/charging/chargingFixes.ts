@@ -56,12 +56,12 @@ function withSecondController(beside: Charger, solar: MoreSolar): PlanEdit {
   };
 }
 
-/** None for assumed hours of sun, which must not be stored as if they were given. */
+/** None for assumed hours of sun, which must not be stored as if they were given, nor for panels that are too many for one controller. */
 function morePanels({ chargers }: Plan, { solar }: Gap): ChargingFix[] {
   const own = chargers.find(({ id }) => id === solar?.charger?.id);
-  if (!solar?.charger || !own) return [];
-  const { charger, isNew, totalW, strings, controllerA } = solar;
-  const edit = isNew
+  if (!solar?.charger || !own || solar.newControllers > 1) return [];
+  const { charger, newControllers, totalW, strings, controllerA } = solar;
+  const edit = newControllers
     ? withSecondController(own, solar)
     : withCharger(own.id, {
         panelW: totalW,

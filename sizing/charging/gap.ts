@@ -15,7 +15,7 @@ import {
   type Source,
 } from "./chargers";
 import { chargeLimitA } from "./charging";
-import { controllerFor, isControllerFull } from "./controllers";
+import { controllersFor, isControllerFull } from "./controllers";
 import { cycleOf, loadBank, type LoadedBank } from "./cycle";
 import { holds } from "./verdict";
 
@@ -106,7 +106,9 @@ function onOwnController(
     !exceeds(panelsA, outputA) ||
     (!isControllerFull(totalW, outputA, voltage) &&
       holdsWith(shortage, { currentA: outputA, hours }, own));
-  const controllerA = isEnough ? null : controllerFor(totalW, voltage);
+  const larger = isEnough ? null : controllersFor(totalW, voltage);
+  if (larger && larger.controllers > 1) return null;
+  const controllerA = larger?.controllerA ?? null;
   const strings = array && array.strings + Math.round(panelW / stepW);
   if (
     strings &&
@@ -116,7 +118,7 @@ function onOwnController(
     return null;
   return {
     charger: labelOf(chargers, charger),
-    isNew: false,
+    newControllers: 0,
     panelW,
     totalW,
     strings,
@@ -147,17 +149,19 @@ function onNewController(shortage: Shortage, beside?: Charger): Panels | null {
   const hours = beside
     ? hoursOn(beside, shortage.day.index)
     : ASSUMED_SUN_HOURS;
-  if (hours === 0 || chargers.length >= MAX_CHARGERS) return null;
+  if (hours === 0) return null;
   const steps = { fromW: 0, stepW: PANEL_STEP_W };
   const panelW = wattsToAdd(shortage, { currentA: 0, hours }, steps);
   if (panelW === null) return null;
+  const { controllers, controllerA } = controllersFor(panelW, system.voltage);
+  if (chargers.length + controllers > MAX_CHARGERS) return null;
   return {
     charger: beside ? labelOf(chargers, beside) : null,
-    isNew: true,
+    newControllers: controllers,
     panelW,
     totalW: panelW,
     strings: null,
-    controllerA: controllerFor(panelW, system.voltage),
+    controllerA,
     sunHours: hours,
     addedA: panelCurrentA(panelW, system.voltage),
   };

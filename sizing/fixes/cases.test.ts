@@ -233,7 +233,7 @@ describe("installed wiring", () => {
     const plan = refit({ amps: 40 });
     expect(buttonsFor(plan, "partBreaking")).toEqual([
       "Replace the fuse: 50 A · MRBF fuse",
-      "It is rated to interrupt 10 kA or more",
+      "It is rated to interrupt 10 kA or more at DC",
     ]);
     const vouched = fixedBy(plan, "partBreaking", 1);
     expect(wiringProblems(vouched)).toEqual([]);
