@@ -3,9 +3,10 @@ import {
   batteryFuseTexts,
   chargerName,
   facts,
+  sentences,
   systemText,
 } from "i18n";
-import { findingsAbout, type Finding } from "sizing";
+import { findingsAbout, isInstalled, type Finding } from "sizing";
 import { diagramOf } from "./diagram/diagram";
 import { drawDiagram } from "./diagram/drawDiagram";
 import { drawFindings } from "./findings";
@@ -122,7 +123,12 @@ function drawSection(
         [
           [
             "detail",
-            `${t("documents.diagramKey")} ${t("documents.diagramRouting")}`,
+            sentences(
+              t("documents.diagramKey"),
+              t("documents.diagramRouting"),
+              evaluation.runs.some(({ node }) => isInstalled(node.cable)) &&
+                t("documents.drawnAsNeeded"),
+            ),
           ],
         ],
         width,

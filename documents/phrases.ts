@@ -2,6 +2,7 @@ import {
   cablesText,
   facts,
   fuseNameText,
+  fuseRatingText,
   insulationText,
   subjectName,
   type Words,
@@ -44,6 +45,23 @@ export function fusesText(words: Words, circuit: SizedCircuit): string {
       words.t(
         circuit.fuseCount > 1 ? "documents.fuseEach" : "documents.fuseShared",
       ),
+  );
+}
+
+/** "String fuses · 3 × 15 A". */
+export function stringFusesText(
+  words: Words,
+  {
+    array,
+    figures,
+  }: { array: SolarArray; figures: { stringFuseA: number | null } },
+): string {
+  return facts(
+    words.t("documents.stringFuses"),
+    fuseRatingText(words, {
+      fuseA: figures.stringFuseA,
+      fuseCount: array.strings,
+    }),
   );
 }
 

@@ -113,7 +113,11 @@ export { type FusePurpose, type FuseTotal } from "./materials/fuses";
 export { familyOfBody, type HolderTotal } from "./materials/holders";
 export { materialsOf, type Materials } from "./materials/materials";
 export { type ListedCable } from "./materials/refit";
-export { type StockedFitting, type StockedLink } from "./materials/stock";
+export {
+  hasRisen,
+  type StockedFitting,
+  type StockedLink,
+} from "./materials/stock";
 export { type WireTotal } from "./materials/wire";
 export { withEdits, type CableSubject } from "./model/cables";
 export {

@@ -1,14 +1,15 @@
-import { facts, fuseSpecText, sentences } from "i18n";
+import { facts, sentences } from "i18n";
 import {
+  isInstalled,
   nodesBelow,
   type Fitting,
   type ListedCable,
   type NetworkNode,
 } from "sizing";
+import { busBlockOf } from "../busBlock";
 import {
   conversionSpec,
   leastCurrentText,
-  linkText,
   nameOf,
   numbered,
   waysText,
@@ -60,24 +61,31 @@ export interface Diagram {
   unwired: Paragraph[][];
 }
 
-/** Says which fuses share the block that the list buys for the bus, and how that is fed. */
-function busBlockText(source: Source, block: Fitting): string {
+/** Says which fuses share the block at the bus, and how that is fed. Nothing is said of one that is only taken to be there. */
+function busBlockText(source: Source, main: NetworkNode): Paragraph[] {
+  const block = busBlockOf(source);
+  if (!block) return [];
   const { words } = source;
   const { t } = words;
-  const { inBlocks, links, linkFuses } = materialsFor(source).distribution;
-  const link = links.find(({ kind }) => kind === "busBlockLink");
-  const fused = linkFuses.find(({ kind }) => kind === "busBlockLink");
-  const numbers = inBlocks
-    .filter(({ node }) => node.parent === block.node)
-    .map(({ node }) => node.number)
-    .join(", ");
-  return facts(
-    t(link ? "documents.busBlock" : "documents.fuseBlock"),
-    waysText(words, block),
-    t("documents.holdsFuses", { numbers }),
-    link && `${t("documents.busBlockLink")} ${linkText(words, link)}`,
-    fused && facts(words.amps(fused.fuseA), fuseSpecText(words, fused.fuse)),
+  const { fitting, cables, feed, buysFeed } = block;
+  if (fitting.isThere && !buysFeed) return [];
+  const parts = facts(
+    !fitting.isThere &&
+      facts(
+        t(feed ? "documents.busBlock" : "documents.fuseBlock"),
+        waysText(words, fitting),
+      ),
+    !fitting.isThere &&
+      t("documents.holdsFuses", {
+        numbers: cables.map(({ node }) => node.number).join(", "),
+      }),
+    feed && `${t("documents.busBlockLink")} ${feed}`,
   );
+  return [
+    isInstalled(main.cable)
+      ? ["note", t("documents.toBuyParts", { parts })]
+      : ["detail", parts],
+  ];
 }
 
 function treeOf(source: Source): DiagramNode[] {
@@ -135,7 +143,7 @@ function treeOf(source: Source): DiagramNode[] {
           "strong",
           facts(name, rated("", fittingAt(node, "positiveBar") ?? block)),
         ],
-        ["detail", block ? busBlockText(source, block) : ""],
+        ...busBlockText(source, node),
       ],
       branches: nodesOn(node),
     };

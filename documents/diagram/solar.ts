@@ -1,6 +1,12 @@
-import { coldVoltageText, facts, fuseRatingText } from "i18n";
+import { coldVoltageText, facts } from "i18n";
 import { panelsIn, type Fitting, type ListedCable } from "sizing";
-import { leastVoltageText, numbered, panelSpec, ratingSpec } from "../phrases";
+import {
+  leastVoltageText,
+  numbered,
+  panelSpec,
+  ratingSpec,
+  stringFusesText,
+} from "../phrases";
 import type { Source } from "../source";
 import type { Attachment } from "./diagram";
 import { alertsAbout, labelsOf } from "./labels";
@@ -19,7 +25,7 @@ export function arrayAttachment(
   const { words } = source;
   const { t } = words;
   const { array, figures } = basis;
-  const { joint, needsStringFuses, stringFuseA } = figures;
+  const { joint, needsStringFuses } = figures;
   const run = labelsOf(source, cable);
   const steps: Step[] = [
     {
@@ -39,16 +45,7 @@ export function arrayAttachment(
     steps.push({
       symbol: "fuse",
       text: [
-        [
-          "strong",
-          facts(
-            t("documents.stringFuses"),
-            fuseRatingText(words, {
-              fuseA: stringFuseA,
-              fuseCount: array.strings,
-            }),
-          ),
-        ],
+        ["strong", stringFusesText(words, basis)],
         [
           "detail",
           facts(

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { sum } from "sizing";
+import { findingHeadline, surroundingsText } from "i18n";
+import { problemsIn, sum } from "sizing";
 import { anyPlan, SEEDED, trees } from "testing/arbitraries";
 import { TRUCK } from "testing/documentPlans";
 import { requestFor } from "testing/documents";
@@ -7,14 +8,23 @@ import { SURVEYED_BOAT } from "testing/installations";
 import { wordsIn } from "testing/words";
 import { LANGUAGES } from "utils/languages";
 import { compose } from "../compose";
+import { materialsFor } from "../source";
 import { textOf } from "../shapes";
 import { drawCableList } from "./cableList";
 import { partsListOf } from "./partsList";
 
 const WORDS = LANGUAGES.map(wordsIn);
 
-/** Without the head and the key. */
-const stripsOf = (request) => drawCableList(request, 4000).slice(1, -1);
+/** The shapes of each row, which ends with a rule. */
+const stripsOf = (request) =>
+  drawCableList(request, 4000)
+    .slice(1, -1)
+    .reduce((rows, { shapes }) => {
+      const goesOn = rows.at(-1)?.shapes.every(({ kind }) => kind !== "path");
+      if (goesOn) rows.at(-1).shapes.push(...shapes);
+      else rows.push({ shapes: [...shapes] });
+      return rows;
+    }, []);
 const cellsOf = (request) =>
   stripsOf(request).map(({ shapes }) =>
     shapes.flatMap(({ text }) => text ?? []),
@@ -23,11 +33,12 @@ const hasBox = ({ shapes }) => shapes.some(({ kind }) => kind === "rect");
 
 test("the truck's cables each run from the end that has the fuse", () => {
   const rows = cellsOf(requestFor(TRUCK)).map((cells) => cells.join(" | "));
-  expect([0, 7, 9, 11].map((index) => rows[index])).toEqual([
-    "1 | Battery | Bus | 50 mm² | 0.8 m | 200 A · Class T fuse",
-    "8 | Solar panels | Solar MPPT | 10 mm² · Solar cable | 5 m | No fuse",
+  expect([0, 2, 7, 9, 11].map((index) => rows[index])).toEqual([
+    "1 | Battery | Bus | 50 mm² | Open air | 0.8 m | 200 A · Class T fuse",
+    "3 | Fuse block at the bus | Fridge | 1.5 mm² | 4 m | 7.5 A · Blade fuse",
+    "8 | Solar panels | Solar MPPT | 10 mm² · Solar cable | 5 m | String fuses · 3 × 15 A · gPV fuse",
     "10 | Starter battery | DC-DC | 16 mm² | 5 m | 60 A · MRBF fuse",
-    "12 | Converter | Living area | 4 mm² | 1 m | 20 A · Blade fuse",
+    "12 | Converter | Living area · 12 V | 4 mm² | 1 m | 20 A · Blade fuse",
   ]);
 });
 
@@ -63,6 +74,33 @@ test("in every language it has each run once, under the number that the diagram 
   );
 });
 
+test("each row says what its size rests on: a missing length, its routing, another voltage and any problem", () => {
+  fc.assert(
+    fc.property(anyPlan, (plan) => {
+      const request = requestFor(plan);
+      const { words } = request;
+      const rows = cellsOf(request);
+      for (const { node, circuit } of materialsFor(request).cables) {
+        const cells = rows.find(([number]) => Number(number) === node.number);
+        const text = cells.join(" | ");
+        expect(cells.includes("Missing")).toBe(
+          circuit.run.lengthOneWayM === null,
+        );
+        expect(/at least .*the wire may get thicker/.test(text)).toBe(
+          Boolean(circuit.chosenSize && circuit.isLeast),
+        );
+        expect(/ · \d+ V/.test(`${cells[1]} ${cells[2]}`)).toBe(
+          node.voltage !== plan.system.voltage,
+        );
+        expect(text).toContain(surroundingsText(words, circuit.run));
+        for (const found of problemsIn(circuit.findings))
+          expect(text).toContain(findingHeadline(words, found));
+      }
+    }),
+    { ...SEEDED, numRuns: 200 },
+  );
+});
+
 test("in every language its lengths add up to the wire totals", () => {
   const figureIn = (text) => parseFloat(text.replace(",", ".")) || 0;
   fc.assert(
@@ -73,8 +111,10 @@ test("in every language its lengths add up to the wire totals", () => {
       );
       const needed = sum(
         rows,
-        ([, , , size, length]) =>
-          2.2 * (/(\d) × /.exec(size)?.[1] ?? 1) * figureIn(length),
+        ([, , , size, ...rest]) =>
+          2.2 *
+          (/(\d) × /.exec(size)?.[1] ?? 1) *
+          figureIn(rest.find((text) => /^[\d.,]+\s(m|ft)$/.test(text)) ?? ""),
       );
       const totals = partsListOf(request).filter(
         ({ unit, quantity }) => unit === plan.system.lengthUnit && quantity,

@@ -1,39 +1,61 @@
 import {
   DASH,
+  decidedByText,
   facts,
   feedName,
   findingTitle,
+  surroundingsText,
   fuseRatingText,
   wireText,
 } from "i18n";
-import { problemsIn, type ListedCable, type NetworkNode } from "sizing";
+import {
+  problemsIn,
+  type CircuitResult,
+  type ListedCable,
+  type NetworkNode,
+} from "sizing";
+import { busBlockOf } from "../busBlock";
+import { alertsOf } from "../diagram/labels";
 import { heightOf } from "../columns";
-import { fusesText, nameOf, wireKindText } from "../phrases";
+import { fusesText, nameOf, stringFusesText, wireKindText } from "../phrases";
 import type { Strip } from "../shapes";
 import { materialsFor, type Source } from "../source";
 import { drawTable, type Row } from "../table";
-import { withFootnote } from "../typeset";
+import { withFootnote, type Paragraph } from "../typeset";
 import { replacesText, withRemark } from "./purposes";
 
-const MOST_KEPT_HEIGHT = 560;
+const MOST_KEPT_HEIGHT = 700;
 
-/** The first is the end with the fuse. */
+/** The first is the end with the fuse. Only a cable at another voltage than the system's names its own. */
 function endsOf(source: Source, node: NetworkNode): [from: string, to: string] {
   const { words, plan } = source;
   const { t } = words;
+  const voltage =
+    node.voltage !== plan.system.voltage && words.volts(node.voltage);
   if (node.parent && (node.kind === "supply" || node.kind === "array"))
     return [
-      t(
-        node.kind === "supply"
-          ? "documents.starterBattery"
-          : "documents.panels",
-      ),
+      node.kind === "supply"
+        ? facts(t("documents.starterBattery"), voltage)
+        : t("documents.panels"),
       nameOf(source, node.parent),
     ];
+  const block = node.parent?.kind === "main" ? busBlockOf(source) : null;
   return [
-    feedName(words, plan, node.feed),
-    node.kind === "main" ? t("feed.bus") : nameOf(source, node),
+    block?.buysFeed && block.cables.some((cable) => cable.node === node)
+      ? t("documents.busBlock")
+      : feedName(words, plan, node.feed),
+    facts(node.kind === "main" ? t("feed.bus") : nameOf(source, node), voltage),
   ];
+}
+
+function fuseOf({ words }: Source, circuit: CircuitResult): string {
+  const { t } = words;
+  const { basis } = circuit.run;
+  if (circuit.fuse)
+    return facts(fuseRatingText(words, circuit), fusesText(words, circuit));
+  if (basis.kind === "array" && basis.figures.needsStringFuses)
+    return facts(stringFusesText(words, basis), t("documents.gpv"));
+  return circuit.chosenSize ? t("documents.noFuse") : DASH;
 }
 
 function rowOf(source: Source, cable: ListedCable): Row {
@@ -53,32 +75,42 @@ function rowOf(source: Source, cable: ListedCable): Row {
   const size = circuit.chosenSize
     ? facts(wireText(words, circuit), wireKindText(source, circuit))
     : t("documents.notSized");
-  const fuse = circuit.fuse
-    ? facts(fuseRatingText(words, circuit), fusesText(words, circuit))
-    : circuit.chosenSize
-      ? t("documents.noFuse")
-      : DASH;
+  const { lengthOneWayM } = circuit.run;
   const mended = problemsIn(present.findings)
     .filter(({ code }) => !circuit.findings.some((left) => left.code === code))
     .map((found) => findingTitle(words, found));
+  const below: Paragraph[] = [
+    [
+      "note",
+      circuit.chosenSize && circuit.isLeast
+        ? decidedByText(words, circuit)
+        : "",
+    ],
+    ...alertsOf(words, circuit.findings),
+    [
+      "detail",
+      mended.length > 0
+        ? t("documents.mends", { problems: facts(...mended) })
+        : "",
+    ],
+  ];
   return {
     cells: [
       [["strong", String(node.number)]],
       [["plain", from]],
       [["strong", to]],
-      [["plain", remarked(size, hasWire, "wire")]],
       [
-        [
-          "plain",
-          words.length(circuit.run.lengthOneWayM, plan.system.lengthUnit),
-        ],
+        ["plain", remarked(size, hasWire, "wire")],
+        ["detail", surroundingsText(words, circuit.run)],
       ],
-      [["plain", remarked(fuse, hasFuse, "fuse")]],
+      [
+        lengthOneWayM === null
+          ? ["alert", t("documents.lengthMissing")]
+          : ["plain", words.length(lengthOneWayM, plan.system.lengthUnit)],
+      ],
+      [["plain", remarked(fuseOf(source, circuit), hasFuse, "fuse")]],
     ],
-    below:
-      mended.length > 0
-        ? [["detail", t("documents.mends", { problems: facts(...mended) })]]
-        : [],
+    below: below.filter(([, text]) => text),
     hasTick: !hasWire || (circuit.fuse !== null && !hasFuse),
   };
 }

@@ -59,7 +59,12 @@ export function drawPartsList(source: Source, width: number): Strip[] {
     { title: t("documents.column.unit") },
     { title: t("documents.column.component"), folds: true },
   ];
-  const table = (title: string, rows: Part[], key: string): Strip[] =>
+  const table = (
+    title: string,
+    rows: Part[],
+    key: string,
+    caution = "",
+  ): Strip[] =>
     withFootnote(
       drawTable(
         title,
@@ -74,24 +79,35 @@ export function drawPartsList(source: Source, width: number): Strip[] {
             ? t("documents.markKey", { mark: MARK })
             : "",
         ],
+        ["alert", caution],
         ["detail", key],
       ],
       width,
     );
   const key = sentences(
     t("documents.partsKey"),
+    t("documents.inlineKey"),
     t("documents.breakerKey"),
     t("documents.partsRouting"),
   );
   if (there.length === 0) return table("", toBuy, key);
+  // Whoever shops from the first table alone must hear of these.
+  const doubtful = new Set(
+    there.flatMap(({ item, checks }) => (checks.length > 0 ? item : [])),
+  );
+  const caution =
+    doubtful.size > 0
+      ? t("documents.checkFirst", { names: facts(...doubtful) })
+      : "";
   return [
     ...(toBuy.length > 0
-      ? table(t("documents.toBuy"), toBuy, key)
+      ? table(t("documents.toBuy"), toBuy, key, caution)
       : [
           textStrip(
             [
               ["heading", t("documents.toBuy")],
               ["plain", t("documents.nothingToBuy")],
+              ["alert", caution],
             ],
             width,
             14,

@@ -9,6 +9,7 @@ import {
   unitText,
 } from "i18n";
 import {
+  hasRisen,
   isInstalled,
   panelWOf,
   unitsOf,
@@ -158,15 +159,21 @@ function devicePart(source: Source, node: NetworkNode): Part | null {
 export function equipmentParts(source: Source, materials: Materials): Part[] {
   return [
     ...batteryParts(source, materials),
-    ...source.evaluation.runs.flatMap(({ node }) => {
+    ...materials.nodes.flatMap((node) => {
       const part = devicePart(source, node);
-      return part
-        ? {
-            ...part,
-            usedFor: [numbered(node, nameOf(source, node))],
-            isThere: isInstalled(node.cable),
-          }
-        : [];
+      if (!part) return [];
+      const isThere = isInstalled(node.cable);
+      // Its fuse must grow, so its figures may be those of another device.
+      const hasGrown = materials.cables.some(
+        (cable) => cable.node === node && hasRisen(cable),
+      );
+      return {
+        ...part,
+        usedFor: [numbered(node, nameOf(source, node))],
+        isThere,
+        checks:
+          isThere && hasGrown ? [source.words.t("documents.checkRating")] : [],
+      };
     }),
   ];
 }

@@ -1,5 +1,6 @@
 import { facts, type Words } from "i18n";
 import type { Materials, StockedFitting } from "sizing";
+import { busBlockOf } from "../busBlock";
 import { nameOf, numbered, ratingSpec, waysText } from "../phrases";
 import type { Source } from "../source";
 import { pieces, type Part } from "./part";
@@ -29,7 +30,6 @@ export function checksOf(
 
 function fittingPart(
   source: Source,
-  { fittings }: Materials,
   kind: Kind,
   fitting: StockedFitting,
 ): Part {
@@ -37,10 +37,6 @@ function fittingPart(
   const { t } = words;
   const { node, places, isThere } = fitting;
   const isAtBus = node?.kind === "main";
-  const hasOther = (other: Kind): boolean =>
-    fittings.some(
-      (each) => each.kind === other && (each.node ?? node) === node,
-    );
   const rating = fitting.rating && ratingSpec(words, fitting.rating);
   const part = (item: string, spec: string): Part =>
     pieces(words, item, spec, {
@@ -55,16 +51,30 @@ function fittingPart(
   switch (kind) {
     case "block":
       return part(t("documents.fuseBlock"), block);
-    case "busBlock":
-      return hasOther("positiveBar")
+    case "busBlock": {
+      const { feed = "", cables = [] } = busBlockOf(source) ?? {};
+      if (isThere)
+        return {
+          ...part(
+            t("documents.fuseHolders"),
+            facts(
+              waysText(words, fitting),
+              rating,
+              feed && t("documents.ifBlock", { feed }),
+            ),
+          ),
+          usedFor: cables.map(({ node: { number } }) =>
+            t("documents.cableNumber", { number }),
+          ),
+        };
+      return feed
         ? part(t("documents.busBlock"), block)
         : part(t("documents.fuseBlock"), facts(block, t("documents.isBus")));
+    }
     case "positiveBar":
-      return part(t("documents.positiveBar"), bar);
     case "bankNegativeBar":
-      return part(t("documents.bankNegativeBar"), bar);
     case "negativeBar":
-      return part(t("documents.negativeBar"), bar);
+      return part(t(`documents.${kind}`), bar);
     case "batterySwitch":
     case "isolator":
       return part(t(`documents.${kind}`), facts(rating));
@@ -75,6 +85,6 @@ export function fittingParts(source: Source, materials: Materials): Part[] {
   return KINDS.flatMap((kind) =>
     materials.fittings
       .filter((fitting) => fitting.kind === kind)
-      .map((fitting) => fittingPart(source, materials, kind, fitting)),
+      .map((fitting) => fittingPart(source, kind, fitting)),
   );
 }

@@ -70,6 +70,49 @@ test("with a 2,000 W inverter and lithium it also buys the main cable, links, ba
   );
 });
 
+test("the refit's shopping list names what may have to be replaced too", () => {
+  expect(linesOf(REFITTED_BOAT, "parts").join()).toMatch(
+    /replaced too: Fuse block or holders · Negative bar at the bank · Battery switch .*Already there/,
+  );
+});
+
+test("the refit's link to the old fuses is drawn as to buy", () => {
+  expect(linesOf(REFITTED_BOAT).join()).toMatch(
+    /Bus · ≥ 350 A To buy: Link to the fuse block 8 AWG .* 50 A · MIDI/,
+  );
+});
+
+test("no fuse block or link that the owner never entered is drawn or listed as there", () => {
+  const claimsNone = (plan) => {
+    expect(rowsOf(plan, true).join()).not.toMatch(
+      /Fuse block at the bus|serves as the bus|Link to the fuse block/,
+    );
+    expect(linesOf(plan).join()).not.toMatch(
+      /holds the fuses|Link to the fuse block/,
+    );
+  };
+  [SURVEYED_BOAT, built(TRUCK)].forEach(claimsNone);
+  expect(rowsOf(built(TRUCK), true)).toContain(
+    "1 pcs | Fuse block or holders | ≥ 5 ways · ≥ 50 A · ≥ 32 V DC · a block’s feed: 10 mm² · 70 °C · Open air · 50 A · MIDI fuse · ≥ 32 V DC | No. 3 + No. 4 + No. 5 + No. 6 + No. 11",
+  );
+  expect(linesOf(SURVEYED_BOAT).join()).toContain("drawn as they must be");
+  expect(linesOf(TRUCK).join()).not.toContain("drawn as they must be");
+});
+
+test.each([
+  ["Inverter", "loads", { powerW: 3000 }],
+  ["Charger", "chargers", { outputA: 70 }],
+])(
+  "the built truck's %s, enlarged in place, is flagged",
+  (item, rows, fields) => {
+    const plan = built(TRUCK);
+    const [first, ...others] = plan[rows];
+    expect(
+      rowsOf({ ...plan, [rows]: [{ ...first, ...fields }, ...others] }, true),
+    ).toContainEqual(expect.stringMatching(`pcs . ${item} .*${CHECK}`));
+  },
+);
+
 test("with nothing installed there is one table, and a wire stored as the user's own is still to buy", () => {
   const plan = planOf({ loads: [{ ownWire: "1 mm²" }] });
   expect(rowsOf(plan, true)).toEqual([]);
@@ -131,6 +174,9 @@ test("two more strings on the built truck replace the solar cable, and flag what
       .filter((row) => row.includes(CHECK))
       .map((row) => row.split(" | ")[1]),
   ).toEqual(["Combiner box", "gPV fuse", "Two-pole DC isolator"]);
+  expect(rowsOf(grown, true).join("\n")).toMatch(
+    /10 pcs . Solar panel .*Check how many/,
+  );
 });
 
 test("a battery's installed fuse keeps what it must break, and claims no type", () => {

@@ -39,7 +39,7 @@ function arrayParts(
   return [
     part(t("documents.panel"), panelSpec(words, array), {
       quantity: panelsIn(array),
-      checks: [],
+      checks: isolator.hasRisen ? [t("documents.checkCount")] : [],
     }),
     joint &&
       part(

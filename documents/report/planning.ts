@@ -95,7 +95,18 @@ function drawUse(
     t("documents.total"),
     ...days.flatMap(({ energy }) => ["", wattHours(energy)]),
   );
-  return drawTable(t("loads.dailyUse"), columns, [...rows, total], width);
+  const table = drawTable(
+    t("loads.dailyUse"),
+    columns,
+    [...rows, total],
+    width,
+  );
+  const hasLosses =
+    plan.loads.some(({ kind }) => kind === "appliance") ||
+    plan.system.blocks.some(({ converter }) => converter);
+  return hasLosses
+    ? withFootnote(table, [["detail", t("documents.lossesKey")]], width)
+    : table;
 }
 
 function drawBank({ words, plan, evaluation }: Source, width: number): Strip[] {

@@ -3,6 +3,7 @@ import type { Evaluation } from "sizing/evaluate";
 import type { Finding } from "sizing/findings";
 import type { Component } from "sizing/model/component";
 import type { Battery, Plan } from "sizing/model/records";
+import type { NetworkNode } from "sizing/network/network";
 import { distributionOf, type Distribution } from "./distribution";
 import { fuseTotals, placeOf, type FuseTotal } from "./fuses";
 import { holderTotals, type HolderTotal } from "./holders";
@@ -19,6 +20,7 @@ import {
 /** What a plan is built from, beside its own batteries and devices, once the installed parts that fail are replaced. */
 export interface Materials extends Pick<Stock, "fittings" | "links"> {
   /** In the network's order. */
+  nodes: NetworkNode[];
   cables: ListedCable[];
   /** What is to buy and what is there, together. */
   distribution: Distribution;
@@ -71,6 +73,7 @@ export function materialsOf(
   ];
   const inBlocks = new Set<unknown>(distribution.inBlocks);
   return {
+    nodes: after.evaluation.runs.map(({ node }) => node),
     cables,
     distribution,
     findings: after.evaluation.findings,

@@ -38,7 +38,7 @@ export interface Stock {
 }
 
 /** A fuse that is missing, or no longer known, vouches for nothing. An array has none, and has grown if its cable must. */
-function hasRisen(
+export function hasRisen(
   { present, circuit, hasWire }: ListedCable,
   ratingA = Infinity,
 ): boolean {
@@ -49,12 +49,16 @@ function hasRisen(
   );
 }
 
-/** A longer row of batteries keeps the links that it has, and buys the rest. */
-function split(count: number, had = 0): { count: number; isThere: boolean }[] {
+/** A longer row of batteries keeps the links that it has, and buys the rest. Installed fuses may sit in no block, so none's link is claimed. */
+function split(
+  kind: Link["kind"] | "strings",
+  count: number,
+  had = 0,
+): { count: number; isThere: boolean }[] {
   const kept = Math.min(count, had);
   return [
     { count: count - kept, isThere: false },
-    { count: kept, isThere: true },
+    { count: kind === "busBlockLink" ? 0 : kept, isThere: true },
   ].filter((part) => part.count > 0);
 }
 
@@ -108,7 +112,7 @@ export function stockOf(
           cables >= link.cables &&
           atLeast(chosenSize.areaMm2, link.chosenSize.areaMm2),
       );
-      return split(link.count, old?.count).map((part) => ({
+      return split(link.kind, link.count, old?.count).map((part) => ({
         ...link,
         ...part,
         hasRisen: part.isThere && risenAt(null),
@@ -121,15 +125,17 @@ export function stockOf(
           each.fuseA === fuseA &&
           each.fuse.family === fuse.family,
       );
-      return split(fuseCount, old?.fuseCount).map(({ count, isThere }) => ({
-        fuseA,
-        fuse,
-        fuseCount: count,
-        fuseComponent: null,
-        breakerA: null,
-        purpose: kind,
-        isThere,
-      }));
+      return split(kind, fuseCount, old?.fuseCount).map(
+        ({ count, isThere }) => ({
+          fuseA,
+          fuse,
+          fuseCount: count,
+          fuseComponent: null,
+          breakerA: null,
+          purpose: kind,
+          isThere,
+        }),
+      );
     }),
   };
 }
