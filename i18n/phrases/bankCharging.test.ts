@@ -46,11 +46,11 @@ test("a button names its day, its charger's number and the warning that it bring
     type: "solar",
     outputA: 30,
     hoursPerDay: 6,
-    otherHoursPerDay: 0.6,
+    otherHoursPerDay: 0.55,
   };
   const plan = vanOf(
     [
-      { ...solar, panelW: 100 },
+      { ...solar, panelW: 200 },
       { ...solar, panelW: 300 },
     ],
     {
