@@ -110,29 +110,24 @@ function drawSection(
   switch (section) {
     case "report":
       return drawPlanning(request, listed(evaluation.findings), width);
-    case "diagram":
+    case "diagram": {
+      // It marks each problem where it is.
+      const notes = listed(
+        evaluation.findings.filter(({ severity }) => severity === "note"),
+      );
+      const key = sentences(
+        t("documents.diagramKey"),
+        t("documents.diagramRouting"),
+        evaluation.runs.some(({ node }) => isInstalled(node.cable)) &&
+          t("documents.drawnAsNeeded"),
+      );
+      const drawn = drawDiagram(words, diagramOf(request), width);
       return withFootnote(
-        [
-          ...drawDiagram(words, diagramOf(request), width),
-          ...noLoads,
-          // It marks each problem where it is.
-          ...listed(
-            evaluation.findings.filter(({ severity }) => severity === "note"),
-          ),
-        ],
-        [
-          [
-            "detail",
-            sentences(
-              t("documents.diagramKey"),
-              t("documents.diagramRouting"),
-              evaluation.runs.some(({ node }) => isInstalled(node.cable)) &&
-                t("documents.drawnAsNeeded"),
-            ),
-          ],
-        ],
+        [...drawn, ...noLoads, ...notes],
+        [["detail", key]],
         width,
       );
+    }
     case "parts":
       return [
         ...drawPartsList(request, width),

@@ -1,9 +1,23 @@
-import { facts, findingHeadline, findingText, subjectName } from "i18n";
-import { isCable, nodeOf, worstFirst, type Finding } from "sizing";
+import {
+  facts,
+  findingHeadline,
+  findingText,
+  subjectName,
+  type Words,
+} from "i18n";
+import {
+  findingsAbout,
+  isCable,
+  nodeOf,
+  problemsIn,
+  worstFirst,
+  type Finding,
+  type Subject,
+} from "sizing";
 import { numbered } from "./phrases";
 import type { Strip } from "./shapes";
 import type { Source } from "./source";
-import { textStrip } from "./typeset";
+import { textStrip, type Paragraph } from "./typeset";
 
 /** These are about comfort, or about a plan that is not finished. Every other note matters for safety. */
 const UNPRINTED: readonly Finding["code"][] = [
@@ -13,6 +27,23 @@ const UNPRINTED: readonly Finding["code"][] = [
   "noCharger",
   "leadLowCharge",
 ];
+
+export function alertsOf(
+  words: Words,
+  findings: readonly Finding[],
+): Paragraph[] {
+  return problemsIn(findings).map((found) => [
+    "alert",
+    findingHeadline(words, found),
+  ]);
+}
+
+export function alertsAbout(
+  { words, evaluation }: Source,
+  subject: Subject,
+): Paragraph[] {
+  return alertsOf(words, findingsAbout(evaluation.findings, subject));
+}
 
 /** Each with its cause, worst first. */
 export function drawFindings(

@@ -1,4 +1,6 @@
+import { findComponent } from "catalog";
 import {
+  batteryLines,
   cablesText,
   facts,
   fuseNameText,
@@ -8,6 +10,7 @@ import {
   type Words,
 } from "i18n";
 import type {
+  Battery,
   SizedCircuit,
   Converter,
   Fitting,
@@ -109,15 +112,39 @@ export function nameOf(
   return subjectName(words, plan, subject) ?? "";
 }
 
+export const numberedName = (source: Source, node: NetworkNode): string =>
+  numbered(node, nameOf(source, node));
+
+/** "No. 3". */
+export const numberText = ({ t }: Words, { number }: NetworkNode): string =>
+  t("documents.cableNumber", { number });
+
+/** Empty at the system's own voltage. */
+export function otherVoltageText(
+  { words, plan }: Source,
+  { voltage }: NetworkNode,
+): string {
+  return voltage === plan.system.voltage ? "" : words.volts(voltage);
+}
+
+export function batteryText(
+  words: Words,
+  battery: Battery,
+): ReturnType<typeof batteryLines> {
+  return batteryLines(words, battery, findComponent(battery.componentId));
+}
+
 /** A block's and a charger's name alone would not say that their cable is meant. */
 export function cableName(source: Source, node: NetworkNode): string {
   const { t } = source.words;
   const name = nameOf(source, node);
-  if (node.kind === "block")
-    return numbered(node, t("documents.feederOf", { name }));
+  if (node.kind !== "block" && node.kind !== "charger")
+    return numbered(node, name);
   return numbered(
     node,
-    node.kind === "charger" ? t("documents.leadOf", { name }) : name,
+    t(node.kind === "block" ? "documents.feederOf" : "documents.leadOf", {
+      name,
+    }),
   );
 }
 

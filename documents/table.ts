@@ -48,7 +48,7 @@ function measure(columns: readonly Column[], rows: readonly Row[]): Measured[] {
         : filled.length > 0;
     const least = leastWidthOf([["label", column.title], ...filled]);
     const widths = filled.map(
-      ([style, text]) => Math.ceil(widthOf(text, style)) + 1,
+      ([style, text]) => Math.ceil(widthOf(text || "", style)) + 1,
     );
     return isUsed
       ? { ...column, index, least, whole: Math.max(least, ...widths) }
@@ -157,10 +157,11 @@ export function drawTable(
         }),
       );
     const under = joined(folded.flatMap(({ index }) => cells[index] ?? []));
-    const first = setUnder([...under, ...below.slice(0, 1)], bottom);
+    const lines = below.filter(([, text]) => text);
+    const first = setUnder([...under, ...lines.slice(0, 1)], bottom);
     const pieces = [
       { ...first, shapes: [...shapes, ...first.shapes] },
-      ...below.slice(1).map((line) => setUnder([line], 0)),
+      ...lines.slice(1).map((line) => setUnder([line], 0)),
     ];
     return pieces.map((piece, at) => {
       if (at < pieces.length - 1)

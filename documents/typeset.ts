@@ -3,7 +3,8 @@ import { leftToRight } from "./direction";
 import { keptWithNext, strip, type Strip, type TextShape } from "./shapes";
 import { STYLES, widthOf, type Style } from "./textStyles";
 
-export type Paragraph = [style: Style, text: string];
+/** One with no text takes no room. */
+export type Paragraph = [style: Style, text: string | false | null | undefined];
 
 const LINE_HEIGHT = 1.42;
 /** A word that is too wide is set smaller, down to this share, before it is broken. No column is narrower than this share of the page. */
@@ -23,7 +24,7 @@ function wordsOf(text: string): string[] {
 export function leastWidthOf(paragraphs: readonly Paragraph[]): number {
   let least = 0;
   for (const [style, text] of paragraphs)
-    for (const word of wordsOf(text))
+    for (const word of wordsOf(text || ""))
       least = Math.max(least, widthOf(word, style));
   return Math.ceil(least);
 }
@@ -105,7 +106,7 @@ export interface Typeset {
   bottom: number;
 }
 
-/** Sets paragraphs in a column from `top` down. Empty ones take no room. */
+/** Sets paragraphs in a column from `top` down. */
 export function typeset(
   paragraphs: readonly Paragraph[],
   x: number,

@@ -1,31 +1,19 @@
-import { findComponent } from "catalog";
-import {
-  batteryLines,
-  facts,
-  fuseRatingText,
-  fuseSpecText,
-  recommendedText,
-} from "i18n";
+import { facts, fuseRatingText, fuseSpecText, recommendedText } from "i18n";
 import type { Battery } from "sizing";
-import { leastCurrentText, linkText } from "../phrases";
+import { alertsAbout, alertsOf } from "../findings";
+import { batteryText, leastCurrentText, linkText } from "../phrases";
 import { materialsFor, type Source } from "../source";
 import type { Paragraph } from "../typeset";
-import { alertsAbout, alertsOf } from "./labels";
 
 /** More would make a box higher than a page. */
 const ROWS_A_BOX = 5;
 
 function rowText(source: Source, battery: Battery): Paragraph[] {
-  const { id, componentId } = battery;
-  const { title, detail } = batteryLines(
-    source.words,
-    battery,
-    findComponent(componentId),
-  );
+  const { title, detail } = batteryText(source.words, battery);
   return [
     ["plain", title],
     ["detail", detail],
-    ...alertsAbout(source, { kind: "battery", id }),
+    ...alertsAbout(source, { kind: "battery", id: battery.id }),
   ];
 }
 
@@ -40,24 +28,23 @@ function wholeBankText(source: Source): Paragraph[] {
     ({ kind }) => kind === "bankNegativeBar",
   );
   return [
-    ["detail", bank.recommendedAh > 0 ? recommendedText(words, bank) : ""],
+    ["detail", bank.recommendedAh > 0 && recommendedText(words, bank)],
     [
       "plain",
-      links
-        ? t("documents.links", {
-            count: links.count,
-            size: linkText(words, links),
-          })
-        : "",
+      links &&
+        t("documents.links", {
+          count: links.count,
+          size: linkText(words, links),
+        }),
     ],
     [
       "plain",
-      bar?.rating && lead
-        ? t("documents.returns", {
-            rating: leastCurrentText(words, bar.rating),
-            size: linkText(words, lead),
-          })
-        : "",
+      bar?.rating &&
+        lead &&
+        t("documents.returns", {
+          rating: leastCurrentText(words, bar.rating),
+          size: linkText(words, lead),
+        }),
     ],
     ...alertsOf(
       words,
@@ -88,23 +75,14 @@ export function bankBoxes(source: Source): Paragraph[][] {
 export function stringFuseText(source: Source): Paragraph[] | null {
   const { words } = source;
   const { t } = words;
-  const stringFuse =
-    materialsFor(source).distribution.linkFuses.find(
-      ({ kind }) => kind === "strings",
-    ) ?? null;
-  return (
-    stringFuse && [
-      [
-        "strong",
-        facts(t("documents.stringFuses"), fuseRatingText(words, stringFuse)),
-      ],
-      [
-        "detail",
-        facts(
-          fuseSpecText(words, stringFuse.fuse),
-          t("documents.onEachString"),
-        ),
-      ],
-    ]
-  );
+  const { linkFuses } = materialsFor(source).distribution;
+  const fused = linkFuses.find(({ kind }) => kind === "strings");
+  if (!fused) return null;
+  return [
+    ["strong", facts(t("documents.stringFuses"), fuseRatingText(words, fused))],
+    [
+      "detail",
+      facts(fuseSpecText(words, fused.fuse), t("documents.onEachString")),
+    ],
+  ];
 }

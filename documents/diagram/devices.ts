@@ -1,21 +1,18 @@
 import { findComponent } from "catalog";
 import { componentName, facts } from "i18n";
 import type { Charger, Load, NetworkNode } from "sizing";
-import { nameOf, numbered } from "../phrases";
+import { alertsAbout } from "../findings";
+import { nameOf, numbered, otherVoltageText } from "../phrases";
 import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
-import { alertsAbout } from "./labels";
 
-function loadDetail(
-  { words, plan, evaluation }: Source,
-  { voltage }: NetworkNode,
-  load: Load,
-): string {
+function loadDetail(source: Source, node: NetworkNode, load: Load): string {
+  const { words, evaluation } = source;
   const run = evaluation.circuits[load.id]?.run;
   const amps = words.amps(run?.currentA ?? null);
   return facts(
     words.amount(load.powerW, "W"),
-    voltage !== plan.system.voltage && words.volts(voltage),
+    otherVoltageText(source, node),
     run?.basis.kind === "startUp"
       ? words.t("documents.upTo", { current: amps })
       : amps,
@@ -60,7 +57,7 @@ export function appliancesOf(source: Source): Paragraph[][] {
   const { words, plan } = source;
   const appliances = plan.loads.filter(({ kind }) => kind === "appliance");
   const head: Paragraph[] = [
-    ["strong", appliances.length > 0 ? words.t("documents.onInverter") : ""],
+    ["strong", appliances.length > 0 && words.t("documents.onInverter")],
     ...alertsAbout(source, { kind: "loads" }),
   ];
   if (appliances.length === 0 && head.length === 1) return [];

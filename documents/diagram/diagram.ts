@@ -7,26 +7,29 @@ import {
   type NetworkNode,
 } from "sizing";
 import { busBlockOf } from "../busBlock";
+import { alertsAbout } from "../findings";
 import {
   conversionSpec,
   leastCurrentText,
   nameOf,
   numbered,
+  otherVoltageText,
   waysText,
 } from "../phrases";
 import { materialsFor, type Source } from "../source";
 import type { Paragraph } from "../typeset";
 import { bankBoxes, stringFuseText } from "./bank";
 import { appliancesOf, deviceText, emptyBlocksOf } from "./devices";
-import { alertsAbout, labelsOf, type RunLabels } from "./labels";
+import { labelsOf, type RunLabels } from "./labels";
 import { arrayAttachment } from "./solar";
-import { cableStep, fuseStep, type Step } from "./steps";
+import { cableStep, fuseStep, plainStep, type Step } from "./steps";
 
 /** A box at the end of a run: a load or a charger. */
 export interface DeviceNode {
   kind: "device";
   run: RunLabels;
-  isolator: string | null;
+  /** Empty without one. */
+  isolator: string;
   box: Paragraph[];
   /** What hangs from the box, in order: a starter battery, panels, or chargers that share an inverter's cable. */
   behind: Attachment[];
@@ -69,16 +72,14 @@ function busBlockText(source: Source, main: NetworkNode): Paragraph[] {
   const { t } = words;
   const { fitting, cables, feed, buysFeed } = block;
   if (fitting.isThere && !buysFeed) return [];
+  const numbers = cables.map(({ node }) => node.number).join(", ");
   const parts = facts(
     !fitting.isThere &&
       facts(
         t(feed ? "documents.busBlock" : "documents.fuseBlock"),
         waysText(words, fitting),
+        t("documents.holdsFuses", { numbers }),
       ),
-    !fitting.isThere &&
-      t("documents.holdsFuses", {
-        numbers: cables.map(({ node }) => node.number).join(", "),
-      }),
     feed && `${t("documents.busBlockLink")} ${feed}`,
   );
   return [
@@ -89,7 +90,7 @@ function busBlockText(source: Source, main: NetworkNode): Paragraph[] {
 }
 
 function treeOf(source: Source): DiagramNode[] {
-  const { words, plan } = source;
+  const { words } = source;
   const { t } = words;
   const { cables, fittings } = materialsFor(source);
   const fittingAt = (
@@ -117,97 +118,67 @@ function treeOf(source: Source): DiagramNode[] {
     );
   }
 
-  function busOf(node: NetworkNode, run: RunLabels): BusNode {
-    const block = fittingAt(node, "busBlock");
-    const name = t("documents.bus");
-    const batterySwitch = rated(
-      t("documents.batterySwitch"),
-      fittingAt(node, "batterySwitch"),
-    );
-    return {
-      kind: "bus",
-      name,
-      run,
-      steps: [
-        fuseStep(run, t("documents.mainFuse")),
-        { symbol: "switch", text: [["plain", batterySwitch]] },
-        cableStep(
-          run,
-          numbered(node, t("documents.mainCable")),
-          alertsAbout(source, node.subject),
-        ),
-      ],
-      isConverter: false,
-      text: [
-        [
-          "strong",
-          facts(name, rated("", fittingAt(node, "positiveBar") ?? block)),
-        ],
+  /** What stands at the end of a main cable or feeder. */
+  function busText(node: NetworkNode, name: string): Paragraph[] {
+    if (node.kind === "main") {
+      const bar = fittingAt(node, "positiveBar") ?? fittingAt(node, "busBlock");
+      return [
+        ["strong", facts(name, rated("", bar))],
         ...busBlockText(source, node),
-      ],
-      branches: nodesOn(node),
-    };
-  }
-
-  function blockOf(
-    node: NetworkNode & { kind: "block" },
-    run: RunLabels,
-  ): BusNode {
-    const { converter } = node.cable;
+      ];
+    }
+    if (node.kind === "block" && node.cable.converter) {
+      const spec = conversionSpec(words, node, node.cable.converter);
+      return [
+        ["strong", name],
+        ["detail", facts(t("documents.converter"), spec)],
+      ];
+    }
     const block = fittingAt(node, "block");
-    const name = nameOf(source, node);
-    return {
-      kind: "bus",
-      name,
-      run,
-      steps: [
-        fuseStep(run, t("documents.feederFuse")),
-        cableStep(
-          run,
-          numbered(node, t("documents.feeder")),
-          alertsAbout(source, node.subject),
-        ),
+    const ways = block && waysText(words, block);
+    return [
+      [
+        "strong",
+        facts(name, otherVoltageText(source, node), ways, rated("", block)),
       ],
-      isConverter: converter !== null,
-      text: converter
-        ? [
-            ["strong", name],
-            [
-              "detail",
-              facts(
-                t("documents.converter"),
-                conversionSpec(words, node, converter),
-              ),
-            ],
-          ]
-        : [
-            [
-              "strong",
-              facts(
-                name,
-                node.voltage !== plan.system.voltage &&
-                  words.volts(node.voltage),
-                block && waysText(words, block),
-                rated("", block),
-              ),
-            ],
-          ],
-      branches: nodesOn(node),
-    };
+    ];
   }
 
   function nodeOf(cable: ListedCable): DiagramNode {
     const { node } = cable;
     const run = labelsOf(source, cable);
-    if (node.kind === "main") return busOf(node, run);
-    if (node.kind === "block") return blockOf(node, run);
+    const switchText = (kind: "batterySwitch" | "isolator"): string =>
+      rated(t(`documents.${kind}`), fittingAt(node, kind));
+    const isMain = node.kind === "main";
+    if (!isMain && node.kind !== "block")
+      return {
+        kind: "device",
+        run,
+        isolator: switchText("isolator"),
+        box: deviceText(source, node),
+        behind: nodesBelow(node).map(attachmentOf),
+      };
+    const name = isMain ? t("documents.bus") : nameOf(source, node);
+    const title = t(isMain ? "documents.mainCable" : "documents.feeder");
     return {
-      kind: "device",
+      kind: "bus",
+      name,
       run,
-      isolator:
-        rated(t("documents.isolator"), fittingAt(node, "isolator")) || null,
-      box: deviceText(source, node),
-      behind: nodesBelow(node).map(attachmentOf),
+      steps: [
+        fuseStep(
+          run,
+          t(isMain ? "documents.mainFuse" : "documents.feederFuse"),
+        ),
+        ...(isMain ? [plainStep("switch", switchText("batterySwitch"))] : []),
+        cableStep(
+          run,
+          numbered(node, title),
+          alertsAbout(source, node.subject),
+        ),
+      ],
+      isConverter: !isMain && node.cable.converter !== null,
+      text: busText(node, name),
+      branches: nodesOn(node),
     };
   }
 

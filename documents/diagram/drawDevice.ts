@@ -46,7 +46,7 @@ function drawLabels(node: DeviceNode, x: number, right: number): Drawn {
   const cable = facts(run.gauge, run.length);
   const fitsAbove = cableX + widthOf(cable, "strong") <= right;
   const under = typeset(
-    [["strong", fitsAbove ? "" : cable], ...detailsOf(node, right - x)],
+    [["strong", !fitsAbove && cable], ...detailsOf(node, right - x)],
     x,
     DEVICE_WIRE_Y + FUSE_THICKNESS / 2 + 2,
     right - x,

@@ -1,21 +1,13 @@
 import {
   componentName,
   facts,
-  findingHeadline,
   fuseRatingText,
   surroundingsText,
   totalDropText,
   wireText,
   type Words,
 } from "i18n";
-import {
-  findingsAbout,
-  problemsIn,
-  type Finding,
-  type ListedCable,
-  type SizedCircuit,
-  type Subject,
-} from "sizing";
+import type { ListedCable, SizedCircuit } from "sizing";
 import { fusesText, wireKindText } from "../phrases";
 import type { Source } from "../source";
 import type { Paragraph } from "../typeset";
@@ -32,23 +24,6 @@ export interface RunLabels {
   /** The parts that an installed run is to get. */
   toBuy: string;
   hasProblem: boolean;
-}
-
-export function alertsOf(
-  words: Words,
-  findings: readonly Finding[],
-): Paragraph[] {
-  return problemsIn(findings).map((found) => [
-    "alert",
-    findingHeadline(words, found),
-  ]);
-}
-
-export function alertsAbout(
-  { words, evaluation }: Source,
-  subject: Subject,
-): Paragraph[] {
-  return alertsOf(words, findingsAbout(evaluation.findings, subject));
 }
 
 function dropText(words: Words, circuit: SizedCircuit): string {

@@ -7,10 +7,11 @@ import {
   ratingSpec,
   stringFusesText,
 } from "../phrases";
+import { alertsAbout } from "../findings";
 import type { Source } from "../source";
 import type { Attachment } from "./diagram";
-import { alertsAbout, labelsOf } from "./labels";
-import { cableStep, type Step } from "./steps";
+import { labelsOf } from "./labels";
+import { cableStep, plainStep } from "./steps";
 
 /** From the controller: the isolator, the cable, what joins the strings, their fuses and the panels. Null for any other cable. */
 export function arrayAttachment(
@@ -27,20 +28,12 @@ export function arrayAttachment(
   const { array, figures } = basis;
   const { joint, needsStringFuses } = figures;
   const run = labelsOf(source, cable);
-  const steps: Step[] = [
-    {
-      symbol: "switch",
-      text: [
-        [
-          "plain",
-          facts(t("documents.arrayIsolator"), ratingSpec(words, rating)),
-        ],
-      ],
-    },
-    cableStep(run),
-  ];
-  if (joint)
-    steps.push({ symbol: "none", text: [["plain", t(`documents.${joint}`)]] });
+  const isolator = facts(
+    t("documents.arrayIsolator"),
+    ratingSpec(words, rating),
+  );
+  const steps = [plainStep("switch", isolator), cableStep(run)];
+  if (joint) steps.push(plainStep("none", t(`documents.${joint}`)));
   if (needsStringFuses)
     steps.push({
       symbol: "fuse",

@@ -21,6 +21,10 @@ export interface Step {
   text: Paragraph[];
 }
 
+export function plainStep(symbol: Step["symbol"], text: string): Step {
+  return { symbol, text: [["plain", text]] };
+}
+
 export function fuseStep(run: RunLabels, title?: string): Step {
   if (run.isUnfused) return { symbol: "none", text: [["alert", run.fuse]] };
   return {

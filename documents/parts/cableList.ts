@@ -15,23 +15,28 @@ import {
   type NetworkNode,
 } from "sizing";
 import { busBlockOf } from "../busBlock";
-import { alertsOf } from "../diagram/labels";
 import { heightOf } from "../columns";
-import { fusesText, nameOf, stringFusesText, wireKindText } from "../phrases";
+import { alertsOf } from "../findings";
+import {
+  fusesText,
+  nameOf,
+  otherVoltageText,
+  stringFusesText,
+  wireKindText,
+} from "../phrases";
 import type { Strip } from "../shapes";
 import { materialsFor, type Source } from "../source";
 import { drawTable, type Row } from "../table";
-import { withFootnote, type Paragraph } from "../typeset";
+import { withFootnote } from "../typeset";
 import { replacesText, withRemark } from "./purposes";
 
 const MOST_KEPT_HEIGHT = 700;
 
-/** The first is the end with the fuse. Only a cable at another voltage than the system's names its own. */
+/** The first is the end with the fuse. */
 function endsOf(source: Source, node: NetworkNode): [from: string, to: string] {
   const { words, plan } = source;
   const { t } = words;
-  const voltage =
-    node.voltage !== plan.system.voltage && words.volts(node.voltage);
+  const voltage = otherVoltageText(source, node);
   if (node.parent && (node.kind === "supply" || node.kind === "array"))
     return [
       node.kind === "supply"
@@ -76,24 +81,13 @@ function rowOf(source: Source, cable: ListedCable): Row {
     ? facts(wireText(words, circuit), wireKindText(source, circuit))
     : t("documents.notSized");
   const { lengthOneWayM } = circuit.run;
-  const mended = problemsIn(present.findings)
-    .filter(({ code }) => !circuit.findings.some((left) => left.code === code))
-    .map((found) => findingTitle(words, found));
-  const below: Paragraph[] = [
-    [
-      "note",
-      circuit.chosenSize && circuit.isLeast
-        ? decidedByText(words, circuit)
-        : "",
-    ],
-    ...alertsOf(words, circuit.findings),
-    [
-      "detail",
-      mended.length > 0
-        ? t("documents.mends", { problems: facts(...mended) })
-        : "",
-    ],
-  ];
+  const problems = facts(
+    ...problemsIn(present.findings)
+      .filter(
+        ({ code }) => !circuit.findings.some((left) => left.code === code),
+      )
+      .map((found) => findingTitle(words, found)),
+  );
   return {
     cells: [
       [["strong", String(node.number)]],
@@ -110,7 +104,14 @@ function rowOf(source: Source, cable: ListedCable): Row {
       ],
       [["plain", remarked(fuseOf(source, circuit), hasFuse, "fuse")]],
     ],
-    below: below.filter(([, text]) => text),
+    below: [
+      [
+        "note",
+        circuit.chosenSize && circuit.isLeast && decidedByText(words, circuit),
+      ],
+      ...alertsOf(words, circuit.findings),
+      ["detail", problems && t("documents.mends", { problems })],
+    ],
     hasTick: !hasWire || (circuit.fuse !== null && !hasFuse),
   };
 }

@@ -30,7 +30,7 @@ function rowOf(words: Words, part: Part): Row {
   const { item, spec, quantity, unit, component, hasProblem, checks } = part;
   return {
     cells: [
-      [["alert", hasProblem ? MARK : ""]],
+      [["alert", hasProblem && MARK]],
       [["strong", item]],
       [
         ["plain", spec],
@@ -62,57 +62,42 @@ export function drawPartsList(source: Source, width: number): Strip[] {
   const table = (
     title: string,
     rows: Part[],
-    key: string,
-    caution = "",
-  ): Strip[] =>
-    withFootnote(
-      drawTable(
-        title,
-        columns,
-        rows.map((part) => rowOf(words, part)),
-        width,
-      ),
-      [
-        [
-          "alert",
-          rows.some((part) => part.hasProblem)
-            ? t("documents.markKey", { mark: MARK })
-            : "",
-        ],
-        ["alert", caution],
-        ["detail", key],
-      ],
+    ...keys: Paragraph[]
+  ): Strip[] => {
+    const drawn = rows.map((part) => rowOf(words, part));
+    const isMarked = rows.some((part) => part.hasProblem);
+    return withFootnote(
+      drawTable(title, columns, drawn, width),
+      [["alert", isMarked && t("documents.markKey", { mark: MARK })], ...keys],
       width,
     );
+  };
   const key = sentences(
     t("documents.partsKey"),
     t("documents.inlineKey"),
     t("documents.breakerKey"),
     t("documents.partsRouting"),
   );
-  if (there.length === 0) return table("", toBuy, key);
+  if (there.length === 0) return table("", toBuy, ["detail", key]);
   // Whoever shops from the first table alone must hear of these.
-  const doubtful = new Set(
-    there.flatMap(({ item, checks }) => (checks.length > 0 ? item : [])),
-  );
-  const caution =
-    doubtful.size > 0
-      ? t("documents.checkFirst", { names: facts(...doubtful) })
-      : "";
+  const doubtful = there.filter(({ checks }) => checks.length > 0);
+  const names = facts(...new Set(doubtful.map(({ item }) => item)));
+  const caution: Paragraph = [
+    "alert",
+    names && t("documents.checkFirst", { names }),
+  ];
+  const title = t("documents.toBuy");
+  const nothing = t("documents.nothingToBuy");
   return [
     ...(toBuy.length > 0
-      ? table(t("documents.toBuy"), toBuy, key, caution)
+      ? table(title, toBuy, caution, ["detail", key])
       : [
           textStrip(
-            [
-              ["heading", t("documents.toBuy")],
-              ["plain", t("documents.nothingToBuy")],
-              ["alert", caution],
-            ],
+            [["heading", title], ["plain", nothing], caution],
             width,
             14,
           ),
         ]),
-    ...table(t("documents.there"), there, t("documents.thereKey")),
+    ...table(t("documents.there"), there, ["detail", t("documents.thereKey")]),
   ];
 }

@@ -18,7 +18,7 @@ import {
   type Materials,
   type NetworkNode,
 } from "sizing";
-import { conversionSpec, nameOf, numbered } from "../phrases";
+import { conversionSpec, numberedName } from "../phrases";
 import type { Source } from "../source";
 import { hasProblem, pieces, productTexts, type Part } from "./part";
 
@@ -146,14 +146,10 @@ function devicePart(source: Source, node: NetworkNode): Part | null {
   if (node.kind === "charger" && !isBuiltIn(node))
     return chargerPart(source, node, node.cable);
   if (node.kind !== "block" || !node.cable.converter) return null;
-  return pieces(
-    words,
-    words.t("documents.converter"),
-    conversionSpec(words, node, node.cable.converter),
-    {
-      hasProblem: hasProblem(source, [node.subject]),
-    },
-  );
+  const spec = conversionSpec(words, node, node.cable.converter);
+  return pieces(words, words.t("documents.converter"), spec, {
+    hasProblem: hasProblem(source, [node.subject]),
+  });
 }
 
 export function equipmentParts(source: Source, materials: Materials): Part[] {
@@ -169,7 +165,7 @@ export function equipmentParts(source: Source, materials: Materials): Part[] {
       );
       return {
         ...part,
-        usedFor: [numbered(node, nameOf(source, node))],
+        usedFor: [numberedName(source, node)],
         isThere,
         checks:
           isThere && hasGrown ? [source.words.t("documents.checkRating")] : [],

@@ -1,7 +1,7 @@
 import { facts, type Words } from "i18n";
 import type { Materials, StockedFitting } from "sizing";
 import { busBlockOf } from "../busBlock";
-import { nameOf, numbered, ratingSpec, waysText } from "../phrases";
+import { numberedName, numberText, ratingSpec, waysText } from "../phrases";
 import type { Source } from "../source";
 import { pieces, type Part } from "./part";
 
@@ -42,30 +42,23 @@ function fittingPart(
     pieces(words, item, spec, {
       isThere,
       checks: checksOf(words, fitting),
-      usedFor: node && !isAtBus ? [numbered(node, nameOf(source, node))] : [],
+      usedFor: node && !isAtBus ? [numberedName(source, node)] : [],
     });
   const bar = facts(rating, t("documents.terminals", { terminals: places }));
+  const ways = waysText(words, fitting);
   const block = rating
-    ? facts(waysText(words, fitting), rating, t("documents.withNegativeBus"))
+    ? facts(ways, rating, t("documents.withNegativeBus"))
     : t("documents.emptyBlock");
   switch (kind) {
     case "block":
       return part(t("documents.fuseBlock"), block);
     case "busBlock": {
       const { feed = "", cables = [] } = busBlockOf(source) ?? {};
+      const ifBlock = feed && t("documents.ifBlock", { feed });
       if (isThere)
         return {
-          ...part(
-            t("documents.fuseHolders"),
-            facts(
-              waysText(words, fitting),
-              rating,
-              feed && t("documents.ifBlock", { feed }),
-            ),
-          ),
-          usedFor: cables.map(({ node: { number } }) =>
-            t("documents.cableNumber", { number }),
-          ),
+          ...part(t("documents.fuseHolders"), facts(ways, rating, ifBlock)),
+          usedFor: cables.map((cable) => numberText(words, cable.node)),
         };
       return feed
         ? part(t("documents.busBlock"), block)

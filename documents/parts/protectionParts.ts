@@ -5,7 +5,7 @@ import {
   type HolderTotal,
   type Materials,
 } from "sizing";
-import { ratingSpec } from "../phrases";
+import { numberText, ratingSpec } from "../phrases";
 import type { Source } from "../source";
 import { pieces, productTexts, type Part } from "./part";
 import { purposeOf } from "./purposes";
@@ -67,7 +67,7 @@ export function protectionParts(
         usedFor: holder.purposes.map((purpose) =>
           typeof purpose === "string"
             ? t(`documents.${purpose}`)
-            : t("documents.cableNumber", { number: purpose.node.number }),
+            : numberText(words, purpose.node),
         ),
       }),
     ),

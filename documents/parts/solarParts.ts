@@ -13,16 +13,12 @@ function arrayParts(
   { node, circuit, hasWire }: ListedCable,
 ): Part[] {
   const { basis, isInstalled } = circuit.run;
-  const [joint, isolator] = [false, true].map((isIsolator) =>
-    fittings.find(
-      (each) =>
-        each.node === node && (each.kind === "arrayIsolator") === isIsolator,
-    ),
-  );
+  const isolator = fittings.find((each) => each.node === node);
   if (basis.kind !== "array" || !isolator?.rating) return [];
   const { words } = source;
   const { t } = words;
-  const { array, figures } = basis;
+  const { array } = basis;
+  const { joint, needsStringFuses, stringFuseA } = basis.figures;
   const part = (item: string, spec: string, rest?: Partial<Part>): Part =>
     pieces(words, item, spec, {
       usedFor: [cableName(source, node)],
@@ -34,8 +30,10 @@ function arrayParts(
   const rating = ratingSpec(words, isolator.rating);
   const voltage = leastVoltageText(words, isolator.rating);
   const strings = t("documents.inParallel", { strings: array.strings });
-  const isBoxed = joint?.kind === "combinerBox";
+  const isBoxed = joint === "combinerBox";
   const quantity = array.strings;
+  const gpv = t("documents.gpv");
+  const amps = words.amps(stringFuseA);
   return [
     part(t("documents.panel"), panelSpec(words, array), {
       quantity: panelsIn(array),
@@ -43,7 +41,7 @@ function arrayParts(
     }),
     joint &&
       part(
-        t(isBoxed ? "documents.combinerBox" : "documents.connectors"),
+        t(`documents.${joint}`),
         facts(!isBoxed && t("documents.pair"), strings, rating),
       ),
     !hasWire &&
@@ -51,32 +49,17 @@ function arrayParts(
         quantity: isBoxed ? array.strings : circuit.cables,
         ...NEW,
       }),
-    figures.needsStringFuses &&
-      (figures.stringFuseA === null
-        ? part(t("documents.gpv"), t("documents.notSized"), {
-            quantity: null,
-            ...NEW,
-          })
-        : part(
-            t("documents.gpv"),
-            facts(
-              words.amps(figures.stringFuseA),
-              voltage,
-              t("documents.onEachString"),
-            ),
-            { quantity },
-          )),
-    figures.stringFuseA !== null &&
+    needsStringFuses &&
+      (stringFuseA === null
+        ? part(gpv, t("documents.notSized"), { quantity: null, ...NEW })
+        : part(gpv, facts(amps, voltage, t("documents.onEachString")), {
+            quantity,
+          })),
+    stringFuseA !== null &&
       !isInstalled &&
-      part(
-        t("documents.holder"),
-        facts(
-          t("documents.gpv"),
-          `≥ ${words.amps(figures.stringFuseA)}`,
-          voltage,
-        ),
-        { quantity },
-      ),
+      part(t("documents.holder"), facts(gpv, `≥ ${amps}`, voltage), {
+        quantity,
+      }),
     part(t("documents.arrayIsolator"), rating),
   ].flatMap((each) => each || []);
 }

@@ -1,5 +1,5 @@
 import { facts, findingTitle } from "i18n";
-import type { Materials, StockedLink, WireTotal } from "sizing";
+import type { ListedCable, Materials, StockedLink, WireTotal } from "sizing";
 import { linkText, temperatureText } from "../phrases";
 import { materialsFor, type Source } from "../source";
 import { pieces, productTexts, type Part } from "./part";
@@ -60,36 +60,30 @@ function linkPart(source: Source, link: StockedLink): Part {
   });
 }
 
+function unsizedPart(source: Source, cable: ListedCable): Part {
+  const { words } = source;
+  const { t } = words;
+  const { run, findings } = cable.circuit;
+  const item = facts(t("circuit.wire"), run.needsFuse && t("circuit.fuse"));
+  const causes = findings.map((found) => findingTitle(words, found));
+  return pieces(words, item, facts(t("documents.notSized"), ...causes), {
+    quantity: null,
+    unit: source.plan.system.lengthUnit,
+    ...purposeOf(source, [cable], "wire"),
+  });
+}
+
 export function wireParts(
   source: Source,
   { wires, cables, links, terminals }: Materials,
 ): Part[] {
-  const { words, plan } = source;
+  const { words } = source;
   const { t } = words;
   return [
     ...wires.map((total) => wirePart(source, total)),
     ...cables
       .filter(({ circuit }) => !circuit.chosenSize)
-      .map((cable) =>
-        pieces(
-          words,
-          facts(
-            t("circuit.wire"),
-            cable.circuit.run.needsFuse && t("circuit.fuse"),
-          ),
-          facts(
-            t("documents.notSized"),
-            ...cable.circuit.findings.map((found) =>
-              findingTitle(words, found),
-            ),
-          ),
-          {
-            quantity: null,
-            unit: plan.system.lengthUnit,
-            ...purposeOf(source, [cable], "wire"),
-          },
-        ),
-      ),
+      .map((cable) => unsizedPart(source, cable)),
     ...links.map((link) => linkPart(source, link)),
     ...terminals.map(({ size, isLug, count }) =>
       pieces(

@@ -4,7 +4,6 @@ import {
   lastingSteps,
   mustDeliverText,
   chargerName,
-  batteryLines,
   sentences,
   sizeSteps,
   toFullText,
@@ -12,10 +11,9 @@ import {
   verdictText,
   type BankStep,
 } from "i18n";
-import { findComponent } from "catalog";
 import { chargedAhOf, countOf, hoursOn, refillOf, type Day } from "sizing";
 import { sideBySide } from "../columns";
-import { cableName } from "../phrases";
+import { batteryText, cableName } from "../phrases";
 import type { Strip } from "../shapes";
 import type { Source } from "../source";
 import { drawTable, type Column, type Row } from "../table";
@@ -33,6 +31,7 @@ function drawVerdict(source: Source, width: number): Strip {
   const waiting = runs
     .filter(({ circuit }) => circuit?.run.lengthOneWayM === null)
     .map(({ node }) => cableName(source, node));
+  const names = facts(...waiting);
   return textStrip(
     [
       [
@@ -51,12 +50,7 @@ function drawVerdict(source: Source, width: number): Strip {
           `${t("summary.peak")} ${words.amps(energy.peakA)}`,
         ),
       ],
-      [
-        "note",
-        waiting.length > 0
-          ? t("documents.lengthsMissing", { names: facts(...waiting) })
-          : "",
-      ],
+      ["note", names && t("documents.lengthsMissing", { names })],
     ],
     width,
     10,
@@ -131,11 +125,7 @@ function drawBank({ words, plan, evaluation }: Source, width: number): Strip[] {
           width,
         );
   const batteries = plan.batteries.map((battery) => {
-    const { title, detail } = batteryLines(
-      words,
-      battery,
-      findComponent(battery.componentId),
-    );
+    const { title, detail } = batteryText(words, battery);
     return textStrip([["detail", facts(title, detail)]], width, 4);
   });
   return [

@@ -81,15 +81,19 @@ function checkDischarge(
   if (rows.length === 0) return [];
   const strings = stringsOf(rows);
   const [overload] = rows
-    .map((row) => ({
-      peakA: limitedCurrentA(row, peak),
-      limitA: bankLimitA(unitLimitA(row), strings),
-      unitLimitA: unitLimitA(row),
-      strings,
-      isAssumed: row.maxDischargeA === null,
-      omitsMotors: limitedCurrentA(row, peak) < peak.peakA,
-      startA: limitedCurrentA(row, peak) < peak.peakA ? 0 : peak.startA,
-    }))
+    .map((row) => {
+      const peakA = limitedCurrentA(row, peak);
+      const omitsMotors = peakA < peak.peakA;
+      return {
+        peakA,
+        limitA: bankLimitA(unitLimitA(row), strings),
+        unitLimitA: unitLimitA(row),
+        strings,
+        isAssumed: row.maxDischargeA === null,
+        omitsMotors,
+        startA: omitsMotors ? 0 : peak.startA,
+      };
+    })
     .filter(({ peakA, limitA }) => exceeds(peakA, limitA))
     .sort((a, b) => a.limitA - b.limitA);
   if (overload) return [finding("dischargeLimit", BANK, overload)];

@@ -160,7 +160,7 @@ function orderCures(scene: Scene): Cure[] {
   const { plan, node, circuit } = scene;
   const own = faultyFuse(circuit);
   const [before] = cablesBefore(scene);
-  if (!before || (own.length > 0 && isOversize(circuit))) return [own];
+  if (!before || (applies(own) && isOversize(circuit))) return [own];
   return [
     own,
     faultyFuse(before),

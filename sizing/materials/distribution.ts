@@ -34,7 +34,7 @@ export interface Rating {
   minVoltageV: number;
 }
 
-/** A bar, a block, a switch or what joins panels. */
+/** A bar, a block or a switch. */
 export interface Fitting {
   kind:
     | "block"
@@ -44,14 +44,12 @@ export interface Fitting {
     | "bankNegativeBar"
     | "batterySwitch"
     | "isolator"
-    | "arrayIsolator"
-    | "connectors"
-    | "combinerBox";
+    | "arrayIsolator";
   /** The cable that it belongs to. Null at the bank. */
   node: NetworkNode | null;
   /** Null for a block with nothing on it. */
   rating: Rating | null;
-  /** A block's ways, a bar's terminals with its own feed, or the strings that are joined. */
+  /** A block's ways, or a bar's terminals with its own feed. */
   places: number;
 }
 
@@ -171,6 +169,7 @@ function atBus(
     place,
   );
   const ratingA = Math.min(fuseA, rating.ratingA);
+  const fused = { fuseA, fuseCount: 1, fuse: chooseFuse(fuseA, place) };
   const link = chooseLink(system, ratingA, LEAST_FEED.areaMm2, 0);
   return {
     inBlocks,
@@ -181,16 +180,7 @@ function atBus(
     ],
     links: [{ ...link, kind: "busBlockLink", count: 2, isPaired: true }],
     linkFuses:
-      fuseA < rating.ratingA
-        ? [
-            {
-              kind: "busBlockLink",
-              fuseA,
-              fuseCount: 1,
-              fuse: chooseFuse(fuseA, place),
-            },
-          ]
-        : [],
+      fuseA < rating.ratingA ? [{ kind: "busBlockLink", ...fused }] : [],
   };
 }
 
@@ -238,18 +228,10 @@ function atNode(
   if (node.kind === "load" && node.cable.kind === "motor" && !node.parent)
     return { fittings: [{ kind: "isolator", node, rating, places: 0 }] };
   if (basis?.kind === "array") {
-    const { highestA, coldV, joint } = basis.figures;
-    const fitting = {
-      node,
-      rating: { ratingA: roundUp(highestA), minVoltageV: roundUp(coldV) },
-    };
+    const { highestA, coldV } = basis.figures;
+    const rated = { ratingA: roundUp(highestA), minVoltageV: roundUp(coldV) };
     return {
-      fittings: [
-        ...(joint
-          ? [{ ...fitting, kind: joint, places: basis.array.strings }]
-          : []),
-        { ...fitting, kind: "arrayIsolator", places: 0 },
-      ],
+      fittings: [{ kind: "arrayIsolator", node, rating: rated, places: 0 }],
     };
   }
   if (basis?.kind === "converter") {
