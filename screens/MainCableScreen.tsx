@@ -44,7 +44,7 @@ function MainCableEditor({
   const { t } = words;
   const editor = useRowEditor(MAIN, plan, { componentId }, () => mainOf(plan));
   const { form, offered } = editor;
-  const circuit = editor.answer(({ main }) => main);
+  const circuit = editor.circuitOf({ kind: "main" });
   const cable = { draft: editor, fields: form, circuit, offered };
   const reason = t(form.isValid() ? "mainCable.none" : "input.checkFields");
 

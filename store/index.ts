@@ -20,7 +20,7 @@ export {
 export type { Change, Data, Settings } from "./data";
 export { exampleVan } from "./example";
 export { copyOfPlan, newRow, newSystem } from "./newRecords";
-export { bankEvaluationOf, evaluationOf } from "./plans";
+export { bankEvaluationOf, circuitIn, evaluationOf } from "./plans";
 export type { Commit } from "./persistence/database";
 export { Refusal } from "./refusal";
 export { MOST_IN_A_SYSTEM } from "./rules";

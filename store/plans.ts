@@ -5,10 +5,13 @@ import {
   getOrCompute,
   groupBy,
   type BankEvaluation,
+  type CableSubject,
+  type CircuitResult,
   type Evaluation,
   type Plan,
   type System,
 } from "sizing";
+import { runSizerFor, type RunSizer } from "sizing/wiring/wiring";
 import type { Data } from "./data";
 import { areEqual, holdSame } from "./equal";
 
@@ -19,6 +22,7 @@ const groups = new WeakMap<readonly Row[], Map<string, readonly Row[]>>();
 const systemsById = new WeakMap<readonly System[], Map<unknown, System>>();
 const lastPlans = new WeakMap<System, Plan>();
 const bankEvaluations = new WeakMap<Plan, BankEvaluation>();
+const runSizers = new WeakMap<Plan, RunSizer>();
 const evaluations = new WeakMap<Plan, Evaluation>();
 
 /** One pass over a collection serves all of its systems. */
@@ -78,6 +82,16 @@ export function bankEvaluationOf(plan: Plan): BankEvaluation {
   return getOrCompute(bankEvaluations, plan, () =>
     evaluateBank(plan, components),
   );
+}
+
+/** One run of a plan's evaluation, for an editor. Sizing all the others would slow each key. */
+export function circuitIn(
+  plan: Plan,
+  subject: CableSubject,
+): CircuitResult | null {
+  return getOrCompute(runSizers, plan, () =>
+    runSizerFor(plan, bankEvaluationOf(plan).bank, components),
+  )(subject);
 }
 
 /** The one evaluation of a plan that every screen and document shows. */

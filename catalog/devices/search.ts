@@ -1,4 +1,4 @@
-import type { VesselType } from "sizing";
+import { getOrCompute, type VesselType } from "sizing";
 import type { Language } from "utils/languages";
 import { matchesWord, termsOf } from "../terms";
 import { DEVICES, type Device } from "./device";
@@ -14,8 +14,7 @@ interface Entry {
 const indexes = new Map<Language, readonly Entry[]>();
 
 function indexIn(language: Language): readonly Entry[] {
-  const index =
-    indexes.get(language) ??
+  return getOrCompute(indexes, language, () =>
     DEVICES.map((device) => {
       const names = NAMES[device.id];
       const [shown, ...others] = names[language];
@@ -24,9 +23,8 @@ function indexIn(language: Language): readonly Entry[] {
         shown: termsOf(shown),
         others: termsOf([...others, ...names.en].join(" ")),
       };
-    });
-  indexes.set(language, index);
-  return index;
+    }),
+  );
 }
 
 /** Lower is closer. Infinity is no match. */

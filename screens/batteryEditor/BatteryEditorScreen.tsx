@@ -19,11 +19,10 @@ import {
   type Battery,
   type Chemistry,
   type Component,
-  type Evaluation,
   type Finding,
   type Plan,
 } from "sizing";
-import { newRow } from "store";
+import { bankEvaluationOf, evaluationOf, newRow } from "store";
 import type { Routes, ScreenProps } from "types";
 import { BatteryAnswer, briefBatteryAnswer } from "./BatteryAnswer";
 import { BATTERY, componentOf, relabelled, usualBattery } from "./batteryKind";
@@ -31,7 +30,8 @@ import { BATTERY, componentOf, relabelled, usualBattery } from "./batteryKind";
 /** A bank may be entered row by row, so its size is for the planner to judge. */
 const LEFT_TO_PLANNER: Finding["code"][] = ["bankTooSmall", "heavyLoads"];
 
-function findingsOn({ findings }: Evaluation, { id }: Battery): Finding[] {
+function findingsOn(plan: Plan, { id }: Battery): Finding[] {
+  const { findings } = evaluationOf(plan);
   return [
     ...findingsAbout(findings, { kind: "battery", id }),
     ...findingsAbout(findings, { kind: "bank" }),
@@ -56,15 +56,16 @@ function BatteryEditor({
   const findings = editor.answer(findingsOn) ?? [];
   const isMismatch = ({ code }: Finding): boolean => code === "bankVoltage";
   const answer = {
-    battery: editor.answer((_evaluation, row) => ({
+    battery: editor.answer((_plan, row) => ({
       unitVoltage: row.unitVoltage,
       unitAh: row.unitAh,
       seriesCount: row.seriesCount,
       parallelCount: row.parallelCount,
     })),
-    recommended: editor.answer(({ bank }) =>
-      bank.recommendedAh > 0 ? recommendedText(words, bank) : null,
-    ),
+    recommended: editor.answer((draft) => {
+      const { bank } = bankEvaluationOf(draft);
+      return bank.recommendedAh > 0 ? recommendedText(words, bank) : null;
+    }),
     findings,
   };
 

@@ -106,7 +106,7 @@ function BlockEditor({
   const hasLoads = plan.loads.some(hasCircuit);
   const children = nodeAt(editor.plan, id)?.children ?? [];
   const count = children.filter((child) => child.kind === "load").length;
-  const circuit = editor.answer(({ feeders }) => feeders[id] ?? null);
+  const circuit = editor.circuitOf({ kind: "block", id });
   const cable = { draft: editor, fields: form, circuit, offered };
   const reason = t(
     form.isValid() ? "blockEditor.noLoads" : "input.checkFields",

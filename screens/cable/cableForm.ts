@@ -21,14 +21,15 @@ export interface CableForm {
   isArray?: boolean;
 }
 
-export function cableRules({ system }: Plan): Rules<Cable> & {
-  lengthOneWayM: NonNullable<Rules<Cable>["lengthOneWayM"]>;
-} {
+export function cableRules(
+  { system }: Plan,
+  needsLength = false,
+): Rules<Cable> {
   return {
     lengthOneWayM: {
       range: RANGES.lengthM,
       unit: system.lengthUnit,
-      optional: true,
+      optional: !needsLength,
     },
     dropLimitPct: { ...RULES.dropPct, optional: true },
     makerFuseA: { ...RULES.amps, optional: true },

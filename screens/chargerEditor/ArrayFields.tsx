@@ -30,7 +30,7 @@ export function ArrayFields({
   const fields = nestedFields<"array", ArrayValues>("array", draft.form);
   const { values } = fields;
   const isValid = draft.form.isValid(...ARRAY_KEYS);
-  const circuit = draft.answer(({ arrays }, { id }) => arrays[id] ?? null);
+  const circuit = draft.circuitOf({ kind: "array", id: draft.form.values.id });
   const cable = { draft, fields, circuit, isArray: true };
   const basis = circuit?.run.basis.kind === "array" ? circuit.run.basis : null;
   const { series, strings } = values;

@@ -8,6 +8,7 @@ import { briefText } from "screens/cable/answerTexts";
 import { CableAnswer } from "screens/cable/CableAnswer";
 import type { CableForm } from "screens/cable/cableForm";
 import { chargedAhOf, type Finding } from "sizing";
+import { bankEvaluationOf, circuitIn } from "store";
 import { ARRAY_KEYS } from "./arrayForm";
 import type { ChargerDraft } from "./chargerKind";
 
@@ -16,8 +17,8 @@ function chargedText(
   { t, ampHours }: Words,
   { answer, plan, form }: ChargerDraft,
 ): string {
-  const perDay = answer(({ days }, charger) =>
-    days.map(({ index, name }) => {
+  const perDay = answer((each, charger) =>
+    bankEvaluationOf(each).days.map(({ index, name }) => {
       const text = ampHours(chargedAhOf(charger, plan.system.voltage, index));
       return name === null ? text : t("days.named", { day: name, text });
     }),
@@ -72,8 +73,10 @@ export function chargerAnswerOf(
 ): { answer: ReactElement; briefAnswer: string } {
   const charged = chargedText(words, draft);
   const panelFaults =
-    draft.answer(({ arrays }, { id }) =>
-      arrays[id]?.findings.filter(({ code }) => code.startsWith("array")),
+    draft.answer((plan, { id }) =>
+      circuitIn(plan, { kind: "array", id })?.findings.filter(({ code }) =>
+        code.startsWith("array"),
+      ),
     ) ?? [];
   const [fault] = panelFaults;
   const usual = lead ? briefText(words, lead.circuit, reason) : charged;

@@ -13,13 +13,7 @@ import { EditorPage } from "screens/editing/EditorPage";
 import { HoursFields } from "screens/editing/HoursFields";
 import { useRowEditor } from "screens/editing/useRowEditor";
 import { WithPlan } from "screens/editing/WithPlan";
-import {
-  CHARGER_TYPES,
-  findingsAbout,
-  hasLead,
-  type Component,
-  type Plan,
-} from "sizing";
+import { CHARGER_TYPES, hasLead, type Component, type Plan } from "sizing";
 import type { Routes, ScreenProps } from "types";
 import { ArrayFields } from "./ArrayFields";
 import { arrayIn, isBegun } from "./arrayForm";
@@ -38,7 +32,7 @@ function ChargerEditor({
   const words = useWords();
   const { t } = words;
   const editor = useRowEditor(CHARGER, plan, params, () => newCharger(plan));
-  const { form, isNew, offered, answer, feed } = editor;
+  const { form, isNew, offered, feed } = editor;
   const { id, type, enabled, limited, outputA } = form.values;
   const { set } = form;
   const isOffered = offered?.category === "charger";
@@ -46,7 +40,7 @@ function ChargerEditor({
     !isOffered && params.cable === cable ? offered : null;
   const isSolar = type === "solar";
   const hasArray = isBegun(arrayIn(form.values));
-  const circuit = answer(({ chargerLeads }) => chargerLeads[id] ?? null);
+  const circuit = editor.circuitOf({ kind: "charger", id });
   const lead = hasLead(plan, form.values)
     ? { draft: editor, fields: form, circuit, offered: offeredTo() }
     : null;
@@ -126,9 +120,7 @@ function ChargerEditor({
       )}
       <DraftFindings
         draft={editor}
-        findings={answer(({ findings }) =>
-          findingsAbout(findings, { kind: "charger", id }),
-        )}
+        findings={editor.findingsOf({ kind: "charger", id })}
       />
       {showsFeed && feedChoice}
       {showsSwitch && onOff}

@@ -22,7 +22,7 @@ export function SupplyFields({
 }): ReactElement {
   const { t, volts } = useWords();
   const fields = nestedFields<"supply", Supply>("supply", draft.form);
-  const circuit = draft.answer(({ supplies }, { id }) => supplies[id] ?? null);
+  const circuit = draft.circuitOf({ kind: "supply", id: draft.form.values.id });
   const cable = { draft, fields, circuit, offered };
   return (
     <Section title={t("chargerEditor.supply.title")}>

@@ -5,6 +5,7 @@ import { cableRules } from "screens/cable/cableForm";
 import { RULES } from "screens/editing/rules";
 import {
   CABLE_DEFAULTS,
+  getOrCompute,
   panelFaultOf,
   panelsIn,
   RANGES,
@@ -45,8 +46,15 @@ export const NO_ARRAY: ArrayValues = {
   maxInputA: null,
 };
 
+const arrays = new WeakMap<InForm, ArrayValues>();
+
+/** Each field's check asks for it, on every key. */
 export const arrayIn = (values: InForm): ArrayValues =>
-  unnest<ArrayValues, unknown>("array", values)[0];
+  getOrCompute(
+    arrays,
+    values,
+    () => unnest<ArrayValues, unknown>("array", values)[0],
+  );
 
 export const ARRAY_KEYS = Object.keys(
   nest("array", NO_ARRAY),

@@ -58,22 +58,15 @@ function Cell({
   );
 }
 
-interface SunTableProps {
+interface TableProps {
   dayNames: System["dayNames"];
   /** The hours as they stand, to mark their cells. */
   hours: Record<DayIndex, number | null>;
-  /** Opens it, and leaves it to the user to close. */
-  isOffered: boolean;
   onPick: (hours: HoursByDay) => void;
 }
 
-/** Full-sun hours by place and season. Days named summer and winter each have their column, and a place fills both. */
-export function SunTable({
-  dayNames,
-  hours,
-  isOffered,
-  onPick,
-}: SunTableProps): ReactElement {
+/** Days named summer and winter each have their column, and a place fills both. */
+function Table({ dayNames, hours, onPick }: TableProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const [target, setTarget] = useState<DayIndex | "both">("both");
@@ -123,34 +116,45 @@ export function SunTable({
   }
 
   return (
-    <Fold title={t("sun.title")} startsOpen={isOffered}>
-      <Stack gap={8}>
-        <Hint>{t(isSeasonal ? "sun.tapPlace" : "sun.tapCell")}</Hint>
-        {dayNames && !isSeasonal && (
-          <Segments<typeof target>
-            label={t("sun.forDay")}
-            options={["both", 0, 1]}
-            labelOf={(day) => (day === "both" ? t("sun.both") : dayNames[day])}
-            value={target}
-            onChange={setTarget}
-          />
-        )}
-        <TableLine
-          widths={WIDTHS}
-          cells={seasons.map((season) => (
-            <ThemedText
-              key={season}
-              look="caption"
-              tone="muted"
-              centred
-              aria-hidden
-            >
-              {t(`days.${season}`)}
-            </ThemedText>
-          ))}
+    <Stack gap={8}>
+      <Hint>{t(isSeasonal ? "sun.tapPlace" : "sun.tapCell")}</Hint>
+      {dayNames && !isSeasonal && (
+        <Segments<typeof target>
+          label={t("sun.forDay")}
+          options={["both", 0, 1]}
+          labelOf={(day) => (day === "both" ? t("sun.both") : dayNames[day])}
+          value={target}
+          onChange={setTarget}
         />
-        {SUN_HOURS.map(lineOf)}
-      </Stack>
+      )}
+      <TableLine
+        widths={WIDTHS}
+        cells={seasons.map((season) => (
+          <ThemedText
+            key={season}
+            look="caption"
+            tone="muted"
+            centred
+            aria-hidden
+          >
+            {t(`days.${season}`)}
+          </ThemedText>
+        ))}
+      />
+      {SUN_HOURS.map(lineOf)}
+    </Stack>
+  );
+}
+
+/** Full-sun hours by place and season. `isOffered` opens it, and leaves it to the user to close. */
+export function SunTable({
+  isOffered,
+  ...table
+}: TableProps & { isOffered: boolean }): ReactElement {
+  const { t } = useWords();
+  return (
+    <Fold title={t("sun.title")} startsOpen={isOffered}>
+      <Table {...table} />
     </Fold>
   );
 }

@@ -4,13 +4,16 @@ import { useForm, type Fields, type Form } from "components/form/useForm";
 import { ComponentPicker } from "screens/library/ComponentPicker";
 import {
   feedsFor,
+  findingsAbout,
+  type CableSubject,
   type Category,
+  type CircuitResult,
   type Component,
-  type Evaluation,
+  type Finding,
   type Plan,
   type PlanEdit,
 } from "sizing";
-import { evaluationOf } from "store";
+import { bankEvaluationOf, circuitIn } from "store";
 import { areEqual } from "store/equal";
 import type { RowKind } from "./rowKind";
 import { useFeed, type DraftFeed, type Place } from "./useFeed";
@@ -52,9 +55,11 @@ export interface Draft<Row, Values = Row> extends DraftContext {
   /** The component that "Use in system" came with. */
   offered: Component | null;
   /** A result of the form as it stands, or null if it depends on a field that is refused or missing. */
-  answer<Result>(
-    read: (evaluation: Evaluation, row: Row) => Result,
-  ): Result | null;
+  answer<Result>(read: (plan: Plan, row: Row) => Result): Result | null;
+  /** The answer for one cable. */
+  circuitOf(subject: CableSubject): CircuitResult | null;
+  /** The same for its findings, with the bank's about its device. */
+  findingsOf(subject: CableSubject, only?: Finding["code"]): Finding[] | null;
   /** Lays only what the user changed over the plan's latest state. */
   applyTo: PlanEdit;
 }
@@ -137,6 +142,13 @@ export function useDraft<Row, Values extends { id: string }>(
     isNew ? undefined : feedOf(plan, record),
   );
 
+  const answer: Draft<Row>["answer"] = (read) => {
+    const result = read(draft.plan, draft.row);
+    const agrees = (other: typeof draft): boolean =>
+      areEqual(result, read(other.plan, other.row));
+    return others.every(agrees) ? result : null;
+  };
+
   return {
     form,
     feed,
@@ -146,12 +158,15 @@ export function useDraft<Row, Values extends { id: string }>(
     offered,
     plan: draft.plan,
     isGuessed: others.length > 0,
-    answer(read) {
-      const result = read(evaluationOf(draft.plan), draft.row);
-      const agrees = (other: typeof draft): boolean =>
-        areEqual(result, read(evaluationOf(other.plan), other.row));
-      return others.every(agrees) ? result : null;
-    },
+    answer,
+    circuitOf: (subject) => answer((each) => circuitIn(each, subject)),
+    findingsOf: (subject, only) =>
+      answer((each) =>
+        [
+          ...(circuitIn(each, subject)?.findings ?? []),
+          ...findingsAbout(bankEvaluationOf(each).findings, subject),
+        ].filter(({ code }) => code === (only ?? code)),
+      ),
     applyTo: (latest) =>
       draftOf(latest, { ...(storedIn(latest) ?? record), ...form.changes })
         .plan,

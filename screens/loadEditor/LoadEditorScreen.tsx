@@ -15,7 +15,6 @@ import { WithPlan } from "screens/editing/WithPlan";
 import {
   feedOfCharger,
   feedOfLoad,
-  findingsAbout,
   hasCircuit,
   type Finding,
   type Plan,
@@ -39,15 +38,10 @@ import { UseFields } from "./UseFields";
 const RARE_FIELDS = ["kind", "feed", "peak", "dutyPct", "makerFuseA"] as const;
 
 /** A wrong voltage shows before there is a length, which must be measured from the converter's block. */
-function findingsOf({ form, answer }: LoadDraft): Finding[] | null {
-  const where = (isShown: (finding: Finding) => boolean): Finding[] | null =>
-    answer(({ findings }) =>
-      findingsAbout(findings, { kind: "load", id: form.values.id }).filter(
-        isShown,
-      ),
-    );
+function shownFindings({ form, findingsOf }: LoadDraft): Finding[] | null {
+  const subject = { kind: "load", id: form.values.id } as const;
   if (!form.isValid("amount", "peak")) return null;
-  return where(() => true) ?? where(({ code }) => code === "deviceVoltage");
+  return findingsOf(subject) ?? findingsOf(subject, "deviceVoltage");
 }
 
 interface LoadEditorProps {
@@ -78,7 +72,7 @@ function LoadEditor({
   const { form, isNew, offered } = editor;
   const { id, name } = form.values;
   const isWired = hasCircuit(form.values);
-  const circuit = editor.answer(({ circuits }) => circuits[id] ?? null);
+  const circuit = editor.circuitOf({ kind: "load", id });
   const cable = { draft: editor, fields: form, circuit, offered };
   const rare = useRareFields({ draft: editor, fields: RARE_FIELDS });
   const feed = feedOfLoad(editor.plan, form.values);
@@ -118,7 +112,7 @@ function LoadEditor({
       {isWired && (
         <CableFields cable={cable} hint={t("loadEditor.lengthHint")} />
       )}
-      <DraftFindings draft={editor} findings={findingsOf(editor)} />
+      <DraftFindings draft={editor} findings={shownFindings(editor)} />
       <NameOffer draft={editor} />
       <UseFields draft={editor} />
       {rare.forward}

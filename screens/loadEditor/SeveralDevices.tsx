@@ -26,7 +26,8 @@ import {
   type Load,
   type Plan,
 } from "sizing";
-import { changePlan, evaluationOf } from "store";
+import { changePlan, circuitIn } from "store";
+import { keepTogether } from "utils/keepTogether";
 import { loadsOfDevices } from "./deviceLoads";
 import { DeviceSheet } from "./DeviceSheet";
 import { loadsOnOtherVoltage, withConverters } from "./otherVoltages";
@@ -62,7 +63,7 @@ interface DeviceLengthProps {
   name: string;
   /** Where its length is measured from. */
   place: string;
-  circuit?: CircuitResult;
+  circuit: CircuitResult | null;
   /** A mains appliance has none. */
   length?: NumberFieldState;
 }
@@ -87,7 +88,9 @@ function DeviceLength({
             look="label"
             tone={circuit.status === "ok" ? "accent" : "ink"}
           >
-            {facts(wireText(words, circuit), fuseRatingText(words, circuit))}
+            {keepTogether(
+              facts(wireText(words, circuit), fuseRatingText(words, circuit)),
+            )}
           </ThemedText>
         ) : (
           <Hint>{place}</Hint>
@@ -138,9 +141,7 @@ export function SeveralDevices({
   const editor = useEditor({ isDirty: true, validate: form.validate });
 
   const wired = withNewLoads(words, plan, loads);
-  const { circuits } = evaluationOf(
-    withLengths(wired, plan.loads.length, form.values),
-  );
+  const measured = withLengths(wired, plan.loads.length, form.values);
   const newBlocks = wired.system.blocks.slice(system.blocks.length);
   const room = Math.max(0, MAX_LOADS - plan.loads.length);
 
@@ -206,7 +207,11 @@ export function SeveralDevices({
                     })
                   : t("loads.viaInverter")
               }
-              circuit={length?.value ? circuits[load.id] : undefined}
+              circuit={
+                length?.value
+                  ? circuitIn(measured, { kind: "load", id: load.id })
+                  : null
+              }
               length={length}
             />
           );

@@ -5,7 +5,7 @@ import { energyText, raisedHoursText, useWords } from "i18n";
 import { HoursFields } from "screens/editing/HoursFields";
 import { hasCircuit } from "sizing";
 import { CircuitTypeChoice } from "./loadFields";
-import type { LoadDraft } from "./loadKind";
+import { usesOf, type LoadDraft } from "./loadKind";
 
 /** Narrower, the two circuit types would wrap. */
 const LEAST_CHOICE_WIDTH = 165;
@@ -18,7 +18,6 @@ export function UseFields({
 }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { id } = form.values;
   const { dayNames } = plan.system;
   const { fontScale } = useWindowDimensions();
   const half = {
@@ -26,9 +25,7 @@ export function UseFields({
     flexShrink: 1,
     flexBasis: LEAST_CHOICE_WIDTH * fontScale,
   };
-  const uses = answer(({ days }) =>
-    days.map(({ energy }) => energy.uses.find((use) => use.id === id)),
-  );
+  const uses = answer(usesOf);
   const raised = raisedHoursText(words, uses?.[0]);
   const daily = (dayNames ?? [t("loads.dailyUse")]).map((day, index) =>
     t("days.named", { day, text: energyText(words, uses?.[index]) }),

@@ -2,16 +2,14 @@ import type { ReactElement } from "react";
 import { Figure } from "components/Figure";
 import { AnswerCard, Hint, Wrap } from "components/layout";
 import { facts, type Words } from "i18n";
-import type { LoadDraft } from "./loadKind";
+import { usesOf, type LoadDraft } from "./loadKind";
 
 /** For `EditorPage`. An appliance has no circuit, so its answer is what it takes, on the first kind of day. */
 export function applianceAnswerOf(
   { t, amount, amps }: Words,
   { form, plan, answer }: LoadDraft,
 ): { answer: ReactElement; briefAnswer: string } {
-  const use = answer(({ days }, { id }) =>
-    days[0]?.energy.uses.find((each) => each.id === id),
-  );
+  const use = answer((each, row) => usesOf(each, row)[0]);
   const energy = amount(use?.dailyWh ?? null, "Wh", 0);
   const current = amps(use?.drawA ?? null);
   const reason = t(

@@ -11,9 +11,11 @@ import {
   hasCircuit,
   RANGES,
   roundDown,
+  type BankEvaluation,
   type Load,
   type Plan,
 } from "sizing";
+import { bankEvaluationOf } from "store";
 import { madeForOf, startsOfNew, startsOfStored } from "./loadStarts";
 import {
   drawsDirectly,
@@ -27,6 +29,14 @@ import {
 export type LoadDraft = Draft<Load, LoadValues>;
 
 export const DRAW_RULES = { A: RULES.amps, W: RULES.watts };
+
+type Use = BankEvaluation["energy"]["uses"][number];
+
+/** What a load takes on each kind of day. */
+export const usesOf = (plan: Plan, { id }: Load): (Use | undefined)[] =>
+  bankEvaluationOf(plan).days.map(({ energy }) =>
+    energy.uses.find((use) => use.id === id),
+  );
 
 function peakProblem(
   values: LoadValues,
@@ -84,11 +94,7 @@ export const LOAD: RowKind<Load, LoadValues> = {
   },
 
   rulesOf(values, plan) {
-    const cable = cableRules(plan);
-    const wired = {
-      ...cable,
-      lengthOneWayM: { ...cable.lengthOneWayM, optional: false },
-    };
+    const cable = cableRules(plan, true);
     return {
       amount: DRAW_RULES[values.amountUnit],
       ...hoursRules(plan),
@@ -102,7 +108,7 @@ export const LOAD: RowKind<Load, LoadValues> = {
               check: (read, words) => peakProblem(read, plan, words),
             },
           }),
-      ...(hasCircuit(values) ? wired : hidden<LoadValues>(wired)),
+      ...(hasCircuit(values) ? cable : hidden<LoadValues>(cable)),
     };
   },
 

@@ -20,9 +20,6 @@ import { feedVoltageOf, wattsOf, type LoadValues } from "./loadValues";
 
 // What a load's form fills in, for as long as the user has not set it.
 
-/** Release 1.1.0 stored this with every motor. */
-const STORED_MOTOR_STARTS = { ...LOAD_STARTS.motor, dropLimitPct: 10 };
-
 /** A maker's fuse and a place behind a converter both tie a load to the voltage that it gets. */
 export function madeForOf(values: LoadValues, plan: Plan): Voltage | null {
   if (values.madeForV !== null || !hasCircuit(values)) return values.madeForV;
@@ -85,8 +82,7 @@ function kindStarts(
   if (kind === stored.kind) return {};
   return startsFor<LoadValues>(LOAD_STARTS[kind], LOAD_DEFAULTS, {
     values: stored,
-    starts:
-      stored.kind === "motor" ? STORED_MOTOR_STARTS : LOAD_STARTS[stored.kind],
+    starts: LOAD_STARTS[stored.kind],
   });
 }
 

@@ -55,7 +55,7 @@ export function QuickCheckScreen(): ReactElement {
   const rare = useRareFields({ draft, fields: RARE_FIELDS, onlyWired: true });
 
   const { form } = draft;
-  const sized = draft.answer(({ circuits }) => circuits[form.values.id]);
+  const sized = draft.circuitOf({ kind: "load", id: form.values.id });
   const circuit = sized ? withoutMainCable(sized) : null;
   const cable = { draft, fields: form, circuit };
 

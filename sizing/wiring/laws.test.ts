@@ -11,6 +11,7 @@ import {
   trees,
 } from "testing/arbitraries";
 import { codesOf, planOf } from "testing/plans";
+import { runSizerFor } from "./wiring";
 
 const NOISE = 1e-9;
 const unpicked = fc.oneof(plans, trees);
@@ -248,5 +249,12 @@ test("a wire that does not read as the least stays as it is once the missing len
 
       expect(after[index].circuit.chosenSize).toBe(circuit.chosenSize);
     });
+  });
+});
+
+test("a run that is sized alone is the one of the whole evaluation", () => {
+  holds(anyPlan, ({ bank, runs }, plan) => {
+    for (const { subject, circuit } of runs)
+      expect(runSizerFor(plan, bank, components)(subject)).toEqual(circuit);
   });
 });

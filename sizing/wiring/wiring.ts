@@ -6,6 +6,7 @@ import type { Component } from "sizing/model/component";
 import type { Plan } from "sizing/model/records";
 import {
   networkOf,
+  nodeOf,
   nodesBelow,
   type NetworkNode,
 } from "sizing/network/network";
@@ -70,6 +71,29 @@ function loadsSuffering(node: NetworkNode, size: Sizer): string[] {
   });
 }
 
+function sizeNaming(node: NetworkNode, size: Sizer): CircuitResult | null {
+  const circuit = size(node);
+  for (const found of circuit?.findings ?? [])
+    if (found.code === "dropExceeded")
+      found.loadNames = loadsSuffering(node, size);
+  return circuit;
+}
+
+export type RunSizer = (subject: CableSubject) => CircuitResult | null;
+
+/** Gives single runs as `sizeWiring` does, and sizes only what they depend on. */
+export function runSizerFor(
+  plan: Plan,
+  bank: Bank,
+  components: readonly Component[],
+): RunSizer {
+  const size = sizerFor(plan, bank, components);
+  return (subject) => {
+    const node = nodeOf(plan, subject);
+    return node ? sizeNaming(node, size) : null;
+  };
+}
+
 export function sizeWiring(
   plan: Plan,
   bank: Bank,
@@ -88,15 +112,11 @@ export function sizeWiring(
   const findings: Finding[] = [];
   for (const node of networkOf(plan).nodes) {
     const { subject } = node;
-    const circuit = size(node);
+    const circuit = sizeNaming(node, size);
     if (circuit || node.kind !== "main")
       sized.runs.push({ node, subject, parent: node.feed, circuit });
     if (!circuit) continue;
-    for (const found of circuit.findings) {
-      if (found.code === "dropExceeded")
-        found.loadNames = loadsSuffering(node, size);
-      findings.push(found);
-    }
+    findings.push(...circuit.findings);
     const { basis } = circuit.run;
     if (subject.kind === "main") sized.main = circuit;
     else
