@@ -223,4 +223,4 @@ export {
   WIRE_SIZES,
   type WireSize,
 } from "./wiring/wires";
-export { circuitOf } from "./wiring/wiring";
+export { circuitOf, runSizerFor, type RunSizer } from "./wiring/wiring";

@@ -1,17 +1,19 @@
 import { components } from "catalog";
 import {
+  circuitOf,
   evaluate,
   evaluateBank,
   getOrCompute,
   groupBy,
+  runSizerFor,
   type BankEvaluation,
   type CableSubject,
   type CircuitResult,
   type Evaluation,
   type Plan,
+  type RunSizer,
   type System,
 } from "sizing";
-import { runSizerFor, type RunSizer } from "sizing/wiring/wiring";
 import type { Data } from "./data";
 import { areEqual, holdSame } from "./equal";
 
@@ -84,11 +86,13 @@ export function bankEvaluationOf(plan: Plan): BankEvaluation {
   );
 }
 
-/** One run of a plan's evaluation, for an editor. Sizing all the others would slow each key. */
+/** One run of a plan's evaluation. Sizing all the others would slow each key in an editor. */
 export function circuitIn(
   plan: Plan,
   subject: CableSubject,
 ): CircuitResult | null {
+  const whole = evaluations.get(plan);
+  if (whole) return circuitOf(whole, subject);
   return getOrCompute(runSizers, plan, () =>
     runSizerFor(plan, bankEvaluationOf(plan).bank, components),
   )(subject);

@@ -23,7 +23,7 @@ import {
   type PlanEdit,
   type Voltage,
 } from "sizing";
-import { changePlan, evaluationOf } from "store";
+import { bankEvaluationOf, changePlan, circuitIn, evaluationOf } from "store";
 import { keepTogether } from "utils/keepTogether";
 
 export interface FixProps {
@@ -50,13 +50,18 @@ function offersFor(words: Words, plan: Plan, finding: Finding): Offer[] {
     converterNames: (voltage: Voltage) => converterNames(words, plan, voltage),
     fieldsOnVoltage,
   };
-  return fixesFor(plan, finding, components, help, evaluationOf(plan)).map(
-    (fix) => ({
-      label: fixText(words, fix, finding),
-      action: fixStepsText(words, fix, finding),
-      edit: fix.edit,
-    }),
-  );
+  return fixesFor(
+    plan,
+    finding,
+    components,
+    help,
+    bankEvaluationOf(plan),
+    (subject) => circuitIn(plan, subject),
+  ).map((fix) => ({
+    label: fixText(words, fix, finding),
+    action: fixStepsText(words, fix, finding),
+    edit: fix.edit,
+  }));
 }
 
 /** A button for each fix of a finding, with the result that it gives. */

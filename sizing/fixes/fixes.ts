@@ -1,6 +1,6 @@
 import type { PlanEdit } from "sizing/bank/edits";
-import { evaluateBank } from "sizing/bank/evaluateBank";
-import { evaluate, type Evaluation } from "sizing/evaluate";
+import { evaluateBank, type BankEvaluation } from "sizing/bank/evaluateBank";
+import type { Evaluation } from "sizing/evaluate";
 import {
   gainedProblems,
   isAboutWiring,
@@ -13,7 +13,7 @@ import type { Component } from "sizing/model/component";
 import type { Plan } from "sizing/model/records";
 import { nodeOf } from "sizing/network/network";
 import { hasChosenFuse, type CircuitResult } from "sizing/wiring/run";
-import { circuitOf } from "sizing/wiring/wiring";
+import { circuitOf, runSizerFor, type RunSizer } from "sizing/wiring/wiring";
 import { curesFor } from "./cures";
 import type { FixHelp } from "./equipmentCures";
 import { isBeyondCables } from "./fitting";
@@ -143,23 +143,24 @@ function withBankWarnings(
 
 /**
  * Up to three fixes of a wiring finding, the best first. Each clears it, and adds no error anywhere.
- * `evaluation` is for a caller that has evaluated this plan already.
+ * The last two are for a caller that has evaluated this plan, or part of it, already.
  */
 export function fixesFor(
   plan: Plan,
   found: Finding,
   components: readonly Component[] = [],
   help: FixHelp = PLAIN_HELP,
-  evaluation: Evaluation = evaluate(plan, components),
+  { bank, findings }: BankEvaluation = evaluateBank(plan, components),
+  sized: RunSizer = runSizerFor(plan, bank, components),
 ): Fix[] {
-  const before = trialFrom(plan, evaluation, components);
+  const before = trialFrom(plan, bank, sized, components);
   const current = findingIn(before, found);
   const fixes = (current ? curesIn(before, current, help) : [])
     .flatMap((cure) => followed(before, found, cure, help) ?? [])
     // A mere note is not worth a warning.
     .filter(({ brings }) => found.severity !== "note" || brings.length === 0);
   return bestOf(fixes).map((fix) =>
-    withBankWarnings(fix, evaluation.findings, components),
+    withBankWarnings(fix, findings, components),
   );
 }
 

@@ -1,5 +1,4 @@
 import type { Bank } from "sizing/bank/bank";
-import type { Evaluation } from "sizing/evaluate";
 import { isSameSubject } from "sizing/findings";
 import type { CableSubject } from "sizing/model/cables";
 import type { Component } from "sizing/model/component";
@@ -12,7 +11,7 @@ import {
 } from "sizing/network/network";
 import { totalFuseA, type CircuitResult } from "sizing/wiring/run";
 import { sizerFor, type Sizer } from "sizing/wiring/sizer";
-import { circuitOf } from "sizing/wiring/wiring";
+import type { RunSizer } from "sizing/wiring/wiring";
 
 /** A plan with its runs. */
 export interface Trial {
@@ -44,18 +43,19 @@ export function trialOf(plan: Plan, { bank, components }: Trial): Trial {
   };
 }
 
-/** A plan that is evaluated already, so that nothing is sized again. */
+/** The plan before any fix, whose runs its caller sizes. */
 export function trialFrom(
   plan: Plan,
-  evaluation: Evaluation,
+  bank: Bank,
+  circuitOf: RunSizer,
   components: readonly Component[],
 ): Trial {
   return {
     plan,
-    bank: evaluation.bank,
+    bank,
     components,
-    size: ({ subject }) => circuitOf(evaluation, subject),
-    circuitOf: (subject) => circuitOf(evaluation, subject),
+    size: ({ subject }) => circuitOf(subject),
+    circuitOf,
   };
 }
 
