@@ -113,6 +113,33 @@ test.each([
   },
 );
 
+test("a built 12 V system that moves to 48 V buys new holders, and flags its switch, bars and block", () => {
+  const plan = built(
+    planOf({
+      system: { main: { lengthOneWayM: 1 }, blocks: [{}] },
+      loads: [{ amps: 4 }, { amps: 4, feed: "s-k0" }],
+    }),
+  );
+  const raised = { ...plan, system: { ...plan.system, voltage: 48 } };
+  expect(rowsOf(raised).join("\n")).toMatch(
+    /2 pcs . Fuse holder . Blade .* 58 V/,
+  );
+  expect(
+    rowsOf(raised, true).filter(
+      (row) => row.includes("58 V") && !row.includes(CHECK),
+    ),
+  ).toEqual([]);
+  expect(rowsOf(raised, true).join()).toContain("Battery switch");
+});
+
+test("where the main cable was too thin for its fuse, the links are flagged", () => {
+  const plan = built(TRUCK);
+  const main = { ...plan.system.main, ownWire: "10 mm²" };
+  expect(
+    rowsOf({ ...plan, system: { ...plan.system, main } }, true),
+  ).toContainEqual(expect.stringMatching(`Battery link .*${CHECK}`));
+});
+
 test("with nothing installed there is one table, and a wire stored as the user's own is still to buy", () => {
   const plan = planOf({ loads: [{ ownWire: "1 mm²" }] });
   expect(rowsOf(plan, true)).toEqual([]);

@@ -8,6 +8,7 @@ import {
   type FusePlace,
   type FusePurpose,
 } from "./fuses";
+import { doubtsVoltage } from "./refit";
 
 export interface HolderTotal {
   /** Null for a fuse of no named family, whose body is not known. */
@@ -83,6 +84,7 @@ function hasHolder(place: FusePlace): boolean {
   const { run, fuse } = purpose.present;
   return (
     Boolean(run.ownFuseA) &&
+    !doubtsVoltage(purpose) &&
     fuse?.family === place.fuse.family &&
     fitOf(place).family === "blade"
   );

@@ -28,6 +28,11 @@ export interface ListedCable {
   hasFuse: boolean;
 }
 
+/** Its installed fuse is not known to suit this voltage, and so neither is what holds or follows it. */
+export function doubtsVoltage({ present }: ListedCable): boolean {
+  return present.findings.some(({ code }) => code === "fuseVoltage");
+}
+
 /** Where no single cable can take the place of the old one, the fewest that can side by side. */
 function changesFor(circuit: CircuitResult): Partial<Cable> | null {
   const { run, replacement, chosenSize } = circuit;

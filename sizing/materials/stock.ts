@@ -10,6 +10,7 @@ import {
 } from "./distribution";
 import type { FusePlace } from "./fuses";
 import {
+  doubtsVoltage,
   installedPartOf,
   listCables,
   type Evaluated,
@@ -20,7 +21,7 @@ import {
 
 interface Stocked {
   isThere: boolean;
-  /** It is there, and must carry more than the installed fuse let through. */
+  /** It is there, and must withstand more than the installed fuse vouches for. */
   hasRisen: boolean;
 }
 
@@ -38,10 +39,9 @@ export interface Stock {
 }
 
 /** A fuse that is missing, or no longer known, vouches for nothing. An array has none, and has grown if its cable must. */
-export function hasRisen(
-  { present, circuit, hasWire }: ListedCable,
-  ratingA = Infinity,
-): boolean {
+export function hasRisen(cable: ListedCable, ratingA = Infinity): boolean {
+  const { present, circuit, hasWire } = cable;
+  if (doubtsVoltage(cable)) return true;
   if (!circuit.run.needsFuse) return !hasWire;
   return exceeds(
     Math.min(circuit.chosenSize ? totalFuseA(circuit) : Infinity, ratingA),
@@ -90,6 +90,11 @@ export function stockOf(
     );
   }
 
+  // Links are seldom thicker than the main cable was.
+  const replacesMain = roots.some(
+    ({ node, hasWire }) => node.kind === "main" && !hasWire,
+  );
+
   return {
     fittings: needed.fittings.map((fitting) => {
       const { kind, node, rating, places } = fitting;
@@ -115,7 +120,7 @@ export function stockOf(
       return split(link.kind, link.count, old?.count).map((part) => ({
         ...link,
         ...part,
-        hasRisen: part.isThere && risenAt(null),
+        hasRisen: part.isThere && (replacesMain || risenAt(null)),
       }));
     }),
     linkFuses: needed.linkFuses.flatMap(({ kind, fuseA, fuseCount, fuse }) => {
