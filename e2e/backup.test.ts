@@ -289,3 +289,16 @@ test("a missing batteries key is reported until the user goes on without it", as
   await app.confirm("Go on without it");
   await expect(app.text(NOTICE)).toHaveCount(0);
 });
+
+test.describe("on a British device", () => {
+  test.use({ locale: "en-GB", timezoneId: "Europe/London" });
+
+  test("a file's dates have the day first", async ({ app }) => {
+    const system = { updatedAt: "2026-03-01T10:00:00.000Z" };
+    const data = dataOfAll([planOf({ system })]);
+    const text = backupText(data, new Date("2026-03-08T14:30:00.000Z"));
+    await pick(app, "Open a file", { text });
+    await expect(app.text("Changed 1 Mar 2026, 10:00")).toBeVisible();
+    await expect(app.text("8 Mar 2026, 14:30")).toBeVisible();
+  });
+});

@@ -7,6 +7,7 @@ import { facts, systemText, useWords, type Words } from "i18n";
 import type { Plan } from "sizing";
 import { differencesBetween } from "store/backup/comparing";
 import type { Arrival } from "store/backup/importing";
+import { dateText } from "./dateText";
 import { subjectsText } from "./subjectsText";
 
 interface ArrivalCardProps {
@@ -22,14 +23,9 @@ const TONES = {
 } as const;
 
 function contentsOf(words: Words, { system, loads }: Plan): string {
-  const { t, language } = words;
+  const { t } = words;
   const changed = new Date(system.updatedAt);
-  const time =
-    !Number.isNaN(changed.getTime()) &&
-    changed.toLocaleString(language, {
-      dateStyle: "medium",
-      timeStyle: "short",
-    });
+  const time = !Number.isNaN(changed.getTime()) && dateText(words, changed);
   const contents = facts(
     systemText(words, system),
     t("systems.loads", { count: loads.length }),

@@ -7,6 +7,7 @@ import { ThemedText } from "components/ThemedText";
 import { facts, useWords } from "i18n";
 import type { Plan } from "sizing";
 import type { Data } from "store";
+import { dateText } from "./dateText";
 
 export interface PreviewProps {
   fileName: string;
@@ -36,7 +37,8 @@ export function PreviewPage<Item extends { plan: Plan }>({
   onClose,
   children,
 }: PreviewPageProps<Item>): ReactElement {
-  const { t, language } = useWords();
+  const words = useWords();
+  const { t } = words;
   const header = (
     <Stack>
       <Stack gap={2}>
@@ -44,7 +46,7 @@ export function PreviewPage<Item extends { plan: Plan }>({
         <Hint>
           {facts(
             t("backup.systems", { count: data.systems.length }),
-            savedAt?.toLocaleDateString(language, { dateStyle: "long" }),
+            savedAt && dateText(words, savedAt),
           )}
         </Hint>
       </Stack>
