@@ -242,8 +242,8 @@ test("two corrected systems show their dates and rows, and one choice replaces b
   await app.seed(first);
   await pick(app, "Open a file", file);
   for (const text of [
-    /Changed Mar 1, 2026/,
-    /Changed Mar 8, 2026/,
+    /Changed 1 Mar 2026/,
+    /Changed 8 Mar 2026/,
     "Replacing changes: Fridge",
     "Replacing removes: Fan",
   ])
@@ -290,15 +290,15 @@ test("a missing batteries key is reported until the user goes on without it", as
   await expect(app.text(NOTICE)).toHaveCount(0);
 });
 
-test.describe("on a British device", () => {
-  test.use({ locale: "en-GB", timezoneId: "Europe/London" });
+test.describe("on a US device", () => {
+  test.use({ locale: "en-US", timezoneId: "UTC" });
 
-  test("a file's dates have the day first", async ({ app }) => {
+  test("a file's dates have the month first", async ({ app }) => {
     const system = { updatedAt: "2026-03-01T10:00:00.000Z" };
     const data = dataOfAll([planOf({ system })]);
     const text = backupText(data, new Date("2026-03-08T14:30:00.000Z"));
     await pick(app, "Open a file", { text });
-    await expect(app.text("Changed 1 Mar 2026, 10:00")).toBeVisible();
-    await expect(app.text("8 Mar 2026, 14:30")).toBeVisible();
+    await expect(app.text(/Changed Mar 1, 2026, 10:00\sAM/)).toBeVisible();
+    await expect(app.text(/Mar 8, 2026, 2:30\sPM/)).toBeVisible();
   });
 });
