@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     paddingVertical: 24,
-    paddingHorizontal: 8,
   },
   circle: { alignItems: "center", justifyContent: "center", marginBottom: 8 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { keepTogether } from "utils/keepTogether";
 import { usePalette } from "utils/theme";
 import { Icon, type IconName } from "./Icon";
 import { Fill, Hint, Line } from "./layout";
@@ -30,7 +31,7 @@ export function Row({
         </View>
       )}
       <Fill>
-        <ThemedText look="strong">{title}</ThemedText>
+        <ThemedText look="strong">{keepTogether(title)}</ThemedText>
         {detail ? <Hint>{detail}</Hint> : null}
         {children}
       </Fill>

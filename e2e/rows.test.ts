@@ -95,6 +95,7 @@ test("the surveyed boat's rows show what must change, and a replaced part reads 
   await app.shows("Heater", "16 AWG, 25 A, 8.8%");
   await expect(app.button("Heater")).toContainText("Replace with 10 AWG");
   await app.shows("Bilge pump", "14 AWG, None");
+  await expect(app.button("Bilge pump")).toContainText("Fit 5 A");
   await expect(app.button("Radio")).toHaveAccessibleName(/OK.*installed/);
   await app.tab("Summary");
   await app.tap("Replace the fuse: 5 A");
@@ -126,7 +127,7 @@ test("a van that is marked as built shows what a new load overloads, and Undo ma
   await app.tab("Loads");
   await app.addLoad({ Name: "Oven", Current: 20, "One-way length": 1 });
   await expect(app.button("Fuse block")).toHaveAccessibleName(
-    /Error.*Wire 6 mm², Fuse 30 A.*Replace with Wire 16 mm², Fuse 60 A/,
+    /Error.*Wire 6 mm², Fuse 30 A.*Replace with 16 mm² · 60 A/,
   );
   await expect(app.button("Oven")).not.toContainText("installed");
   await expect(app.button("Oven")).toHaveAccessibleName(/Cable 14$/);

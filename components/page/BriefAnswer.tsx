@@ -3,9 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ThemedText } from "components/ThemedText";
 import { keepTogether } from "utils/keepTogether";
 import { CORNERS, PaletteContext, PALETTES, usePalette } from "utils/theme";
-
-/** Two lines of this size still fit the title bar. */
-const MOST_FONT_SCALE = 1.3;
+import { MOST_TITLE_SCALE } from "./TitleBar";
 
 /** The answer card in a line, for the title bar. */
 export function BriefAnswer({ text }: { text: string }): ReactElement {
@@ -18,7 +16,7 @@ export function BriefAnswer({ text }: { text: string }): ReactElement {
           centred
           numberOfLines={2}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MOST_FONT_SCALE}
+          maxFontSizeMultiplier={MOST_TITLE_SCALE}
         >
           {keepTogether(text)}
         </ThemedText>

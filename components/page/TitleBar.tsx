@@ -7,6 +7,8 @@ import { GUTTER, TOUCH_SIZE } from "utils/theme";
 
 /** A long system name gets smaller type instead of being cut off. */
 const LONG_TITLE = 32;
+/** The bar never scrolls away, so with large text it must leave room for the page. */
+export const MOST_TITLE_SCALE = 1.3;
 
 export interface TitleBarProps {
   title: string;
@@ -45,6 +47,7 @@ export function TitleBar({
         }
         role="heading"
         aria-level={1}
+        maxFontSizeMultiplier={MOST_TITLE_SCALE}
         centred={!isHome}
         style={[isHome && styles.home, Boolean(banner) && styles.covered]}
       >

@@ -33,9 +33,11 @@ function FindingList({
   const { t } = useWords();
   const navigation = useNavigation();
   const [showsAll, setShowsAll] = useState(false);
+  // A single finding is not worth hiding behind a link.
+  const isCut = !showsAll && findings.length > FIRST_FINDINGS + 1;
   const shown = causesFirst(plan, findings).slice(
     0,
-    showsAll ? Infinity : FIRST_FINDINGS,
+    isCut ? FIRST_FINDINGS : Infinity,
   );
 
   function open(finding: Finding): void {
@@ -50,7 +52,7 @@ function FindingList({
   return (
     <>
       <FixableFindings plan={plan} findings={shown} onOpen={open} />
-      {shown.length < findings.length && (
+      {isCut && (
         <QuietLink
           label={t("summary.showAll", { total: findings.length })}
           onPress={() => setShowsAll(true)}

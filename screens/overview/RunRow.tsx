@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "components/Icon";
 import { ThemedText, type Tone } from "components/ThemedText";
 import { Touchable } from "components/Touchable";
-import { facts, sentences, useWords, type Words } from "i18n";
+import { sentences, useWords, type Words } from "i18n";
 import type { CableSubject } from "sizing";
 import { areEqual } from "store/equal";
+import { keepTogether } from "utils/keepTogether";
 import { usePalette } from "utils/theme";
 import type { Place } from "./places";
 import type { RunRowData } from "./rows";
@@ -24,10 +25,12 @@ export function Figures({
   look?: "label" | "caps";
   tone?: Tone;
 }): ReactElement {
+  // With large text, a narrow gap would read as a space.
+  const columnGap = styles.wrap.columnGap * useWindowDimensions().fontScale;
   return (
-    <View style={styles.wrap}>
+    <View style={[styles.wrap, { columnGap }]}>
       {COLUMNS.map((column) => {
-        const { value, note } = sizes[column] ?? {};
+        const { value, note } = sizes[column];
         return (
           <ThemedText
             key={column}
@@ -47,28 +50,23 @@ export function Figures({
   );
 }
 
-const listed = (sizes: Sizes): string =>
-  facts(
-    ...COLUMNS.map((column) =>
-      sentences(sizes[column]?.value, sizes[column]?.note),
-    ),
-  );
-
 /** The columns' headings stand once above the list, so a screen reader gets them with each figure. */
 function spokenText({ t }: Words, row: RunRowData): string {
   const { name, number, sizes, replacement, problem, isChecked } = row;
-  const spoken = (cells: Sizes): string =>
-    COLUMNS.flatMap((column) => {
-      const cell = cells[column];
-      return cell
-        ? sentences(t(`circuit.${column}`), cell.value, cell.note)
-        : [];
-    }).join(", ");
+  const figures = COLUMNS.map(
+    (column) =>
+      sizes &&
+      sentences(
+        t(`circuit.${column}`),
+        sizes[column].value,
+        sizes[column].note,
+      ),
+  );
   return [
     name,
     problem?.headline ?? (isChecked && t("status.ok")),
-    sizes && spoken(sizes),
-    replacement && t("row.replace", { parts: spoken(replacement) }),
+    ...figures,
+    replacement,
     row.detail,
     row.remark,
     number !== null && t("row.number", { number }),
@@ -146,11 +144,11 @@ export const RunRow = memo(function RunRow({
             {problem.headline}
           </ThemedText>
         )}
-        {replacement && (
+        {replacement ? (
           <ThemedText look="label" tone="accent">
-            {words.t("row.replace", { parts: listed(replacement) })}
+            {keepTogether(replacement)}
           </ThemedText>
-        )}
+        ) : null}
         {row.remark ? (
           <ThemedText look="caption" tone="muted">
             {row.remark}

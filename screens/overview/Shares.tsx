@@ -49,7 +49,7 @@ export function Shares({
           <Line key={color} gap={5}>
             <View style={[styles.dot, { backgroundColor: color }]} />
             <ThemedText look="caption">
-              {`${name} `}
+              {/\d$/.test(name) ? `${name} · ` : `${name} `}
               <ThemedText look="caption" tone="muted">
                 {percent(share * 100, 0)}
               </ThemedText>

@@ -7,6 +7,7 @@ import {
   fuseNameText,
   fuseRatingText,
   raisedHoursText,
+  sentences,
   wireText,
   type Words,
 } from "i18n";
@@ -23,16 +24,12 @@ import {
 } from "sizing";
 
 /** A figure, and the few words after it. */
-export interface Cell {
+interface Cell {
   value: string;
   note?: string;
 }
 
-export interface Sizes {
-  wire: Cell | null;
-  fuse: Cell | null;
-  drop: Cell | null;
-}
+export type Sizes = Record<"wire" | "fuse" | "drop", Cell>;
 
 /** Empty for the usual blade fuse, and where `longFuseName` names it. An installed fuse's type is not known. */
 function fuseType(words: Words, circuit: CircuitResult): string {
@@ -85,19 +82,18 @@ export function sizesOf(words: Words, circuit: CircuitResult): Sizes {
   };
 }
 
-/** Only the parts that take the place of those at fault. */
-export function replacementOf(
+/** Names only the parts that take the place of those at fault. */
+export function replacementText(
   words: Words,
-  { replacement }: CircuitResult,
-): Sizes | null {
-  if (!replacement?.circuit.chosenSize) return null;
+  { run, replacement }: CircuitResult,
+): string {
+  if (!replacement?.circuit.chosenSize) return "";
   const { wire, fuse, circuit } = replacement;
-  const value = fuseRatingText(words, circuit);
-  return {
-    wire: wire ? { value: wireText(words, circuit) } : null,
-    fuse: fuse ? { value, note: fuseType(words, circuit) } : null,
-    drop: wire ? { value: words.percent(circuit.dropPct) } : null,
-  };
+  const parts = facts(
+    wire && wireText(words, circuit),
+    fuse && sentences(fuseRatingText(words, circuit), fuseType(words, circuit)),
+  );
+  return words.t(run.ownFuseA === 0 ? "row.fit" : "row.replace", { parts });
 }
 
 function chargeText(

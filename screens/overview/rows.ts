@@ -21,7 +21,7 @@ import { CLEAR_DEPTH, type Place } from "./places";
 import {
   detailText,
   remarkText,
-  replacementOf,
+  replacementText,
   sizesOf,
   type Sizes,
 } from "./rowTexts";
@@ -36,7 +36,7 @@ export interface RunRowData {
   detail: string;
   remark: string;
   sizes: Sizes | null;
-  replacement: Sizes | null;
+  replacement: string;
   problem: { severity: Severity; headline: string } | null;
   /** False while a size or a length is missing, so that the row cannot read OK. */
   isChecked: boolean;
@@ -91,7 +91,7 @@ function runRow(
       remarkText(words, plan, node, circuit, day),
     ),
     sizes: circuit && sizesOf(words, circuit),
-    replacement: circuit && replacementOf(words, circuit),
+    replacement: circuit ? replacementText(words, circuit) : "",
     problem: problemOf(source, subject),
     isChecked: circuit
       ? circuit.dropPct !== null && !circuit.isLeast
@@ -118,7 +118,7 @@ function applianceRow(
     ),
     remark: "",
     sizes: null,
-    replacement: null,
+    replacement: "",
     problem: problemOf(source, subject),
     isChecked: true,
     isOff: false,

@@ -13,6 +13,18 @@ export function ChemistryTable({ plan }: { plan: Plan }): ReactElement {
   const { t, ampHours, amount, hours, number } = words;
   const evaluation = bankEvaluationOf(plan);
   const { bank, charging } = evaluation;
+  const figure = (
+    name: "capacity" | "weight" | "recharge" | "cycles",
+    share: `${number}%`,
+    value: string,
+  ): ReactElement => (
+    <Figure
+      size="strong"
+      share={share}
+      label={t(`planner.compare.${name}`)}
+      value={value}
+    />
+  );
   return (
     <Stack gap={8}>
       {compareChemistries(plan, evaluation).map(
@@ -34,30 +46,10 @@ export function ChemistryTable({ plan }: { plan: Plan }): ReactElement {
               }
             />
             <Wrap gap={6}>
-              <Figure
-                size="strong"
-                share="23%"
-                label={t("planner.compare.capacity")}
-                value={ampHours(capacityAh)}
-              />
-              <Figure
-                size="strong"
-                share="22%"
-                label={t("planner.compare.weight")}
-                value={amount(weightKg, "kg", 0)}
-              />
-              <Figure
-                size="strong"
-                share="22%"
-                label={t("planner.compare.recharge")}
-                value={hours(fullChargeH)}
-              />
-              <Figure
-                size="strong"
-                share="18%"
-                label={t("planner.compare.cycles")}
-                value={number(cycles)}
-              />
+              {figure("capacity", "23%", ampHours(capacityAh))}
+              {figure("weight", "22%", amount(weightKg, "kg", 0))}
+              {figure("recharge", "22%", hours(fullChargeH))}
+              {figure("cycles", "18%", number(cycles))}
             </Wrap>
           </Card>
         ),

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { ActionButton } from "components/buttons";
 import { Figure } from "components/Figure";
-import { AnswerCard, Divider, Fill, Hint, Line, Wrap } from "components/layout";
+import { AnswerCard, Divider, Hint, Stack, Wrap } from "components/layout";
 import { ThemedText } from "components/ThemedText";
 import { facts, mustDeliverText, useWords } from "i18n";
 import {
@@ -13,6 +14,9 @@ import {
 import { bankEvaluationOf } from "store";
 import { setCondition } from "./bankActions";
 import { Verdicts } from "./Verdicts";
+
+/** With less room, the button goes under the text. */
+const LEAST_OFFER_WIDTH = 120;
 
 function InstalledFigures({
   evaluation: { bank, days: kinds, shorterDay },
@@ -45,6 +49,7 @@ function InstalledFigures({
         <Figure
           size="strong"
           share="30%"
+          grows={bank.heavyLoadsTakeSpare}
           label={t(isShort ? "planner.short" : "planner.spare")}
           value={ampHours(Math.abs(spareAh))}
           tone={isShort ? "warning" : "ink"}
@@ -64,21 +69,25 @@ function HeavyLoadsOffer({
 }): ReactElement {
   const words = useWords();
   const { t } = words;
+  const { fontScale } = useWindowDimensions();
   return (
-    <Line>
-      <Fill>
+    <Wrap gap={8} style={{ alignItems: "center" }}>
+      <Stack
+        gap={2}
+        style={{ flex: 1, minWidth: LEAST_OFFER_WIDTH * fontScale }}
+      >
         <ThemedText look="label" tone="warning">
           {t("planner.heavyOffer", { capacity: words.ampHours(capacityAh) })}
         </ThemedText>
         <Hint>{t("planner.conditions.heavyLoadsHint")}</Hint>
-      </Fill>
+      </Stack>
       <ActionButton
         compact
         look="outlined"
         label={t("planner.heavyAdopt")}
         onPress={() => setCondition(words, systemId, { heavyLoads: true })}
       />
-    </Line>
+    </Wrap>
   );
 }
 
