@@ -45,12 +45,10 @@ const GLYPHS = {
   parts: () => require("@material-symbols/svg-400/rounded/receipt_long.svg"),
   less: () => require("@material-symbols/svg-400/rounded/remove.svg"),
   block: () => require("@material-symbols/svg-400/rounded/account_tree.svg"),
-  fix: () => require("@material-symbols/svg-400/rounded/build.svg"),
   checked: () =>
     require("@material-symbols/svg-400/rounded/check_box-fill.svg"),
   unchecked: () =>
     require("@material-symbols/svg-400/rounded/check_box_outline_blank.svg"),
-  share: () => require("@material-symbols/svg-400/rounded/ios_share.svg"),
   open: () => require("@material-symbols/svg-400/rounded/folder_open.svg"),
   list: () => require("@material-symbols/svg-400/rounded/list.svg"),
 } satisfies Record<string, () => { default: FC<SvgProps> }>;
