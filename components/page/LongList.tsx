@@ -43,19 +43,22 @@ export function LongList<Item extends { key: string }>({
 }: LongListProps<Item>): ReactElement {
   const list = useRef<FlatList<Item>>(null);
   const heights = useRef(new Map<string, number>());
-  const followsUntil = useRef(0);
+  const following = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const heightOf = (key: string): number =>
     heights.current.get(key) ?? usualHeight;
 
-  function layoutOf(_items: unknown, index: number) {
+  function layoutOf(
+    _items: unknown,
+    index: number,
+  ): { index: number; offset: number; length: number } {
     let offset = heightOf(HEADER);
     for (const { key } of items.slice(0, index)) offset += heightOf(key);
     return { index, offset, length: heightOf(items[index]?.key ?? "") };
   }
 
   function followNewRow(): void {
-    if (Date.now() > followsUntil.current) return;
+    if (following.current === undefined) return;
     const index = items.findIndex(({ key }) => key === newKey);
     if (index < 0) return;
     list.current?.scrollToIndex({
@@ -65,8 +68,14 @@ export function LongList<Item extends { key: string }>({
     });
   }
 
+  function stopFollowing(): void {
+    clearTimeout(following.current);
+    following.current = undefined;
+  }
+
   function showNewRow(): void {
-    followsUntil.current = Date.now() + SETTLE_MS;
+    stopFollowing();
+    following.current = setTimeout(stopFollowing, SETTLE_MS);
     followNewRow();
   }
 
@@ -92,7 +101,7 @@ export function LongList<Item extends { key: string }>({
         initialNumToRender={FIRST_ROWS}
         windowSize={SCREENS_DRAWN}
         onLayout={followNewRow}
-        onScrollBeginDrag={() => (followsUntil.current = 0)}
+        onScrollBeginDrag={stopFollowing}
         tabIndex={0}
         contentContainerStyle={[pageStyles.content, styles.gapless]}
         ListHeaderComponentStyle={items.length === 0 && styles.header}
