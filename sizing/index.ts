@@ -204,6 +204,7 @@ export {
 } from "./model/records";
 export { CUT_OFF_SHARE, SUPPLY_FACTOR } from "./wiring/currents";
 export { isSlow, type FuseChoice } from "./wiring/fuseChoice";
+export { breakingGivenAt } from "./wiring/installed";
 export { type Links } from "./wiring/links";
 export { SAFETY_FACTOR, FUSE_RATINGS_A } from "./wiring/protection";
 export {

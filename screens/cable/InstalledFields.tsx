@@ -4,7 +4,13 @@ import { Divider, Hint, Stack } from "components/layout";
 import { Reveal } from "components/page/Reveal";
 import { Choice } from "components/Segments";
 import { useWords } from "i18n";
-import { isInstalled, NO_OWN_FUSE, sizeByLabel, type Cable } from "sizing";
+import {
+  breakingGivenAt,
+  isInstalled,
+  NO_OWN_FUSE,
+  sizeByLabel,
+  type Cable,
+} from "sizing";
 import type { CableForm } from "./cableForm";
 import { Link, Stepper, WireStepper } from "./steppers";
 import { fuseStepsFrom, stepsFrom } from "./steps";
@@ -112,6 +118,7 @@ function InstalledParts({ cable }: { cable: CableForm }): ReactElement {
   const isAtBattery = Boolean(
     ownFuseA && circuit?.run.fuseRequirement.breakingA,
   );
+  const breaking = fields.number("ownBreakingA");
   const leaveToApp = (): void =>
     fields.set({
       ownWire: null,
@@ -142,7 +149,11 @@ function InstalledParts({ cable }: { cable: CableForm }): ReactElement {
           label={t("ownWire.breaking")}
           hint={t("ownWire.breakingHint")}
           placeholder={t("ownWire.unknown")}
-          {...fields.number("ownBreakingA")}
+          {...breaking}
+          onChangeText={(text) => {
+            if (circuit) fields.set(breakingGivenAt(circuit.run));
+            breaking.onChangeText(text);
+          }}
         />
       )}
       <Link label={t("ownWire.back")} onPress={leaveToApp} />

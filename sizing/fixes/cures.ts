@@ -6,6 +6,7 @@ import {
   type NetworkNode,
 } from "sizing/network/network";
 import { flowAt } from "sizing/wiring/currents";
+import { breakingGivenAt } from "sizing/wiring/installed";
 import {
   hasChosenFuse,
   totalAreaMm2,
@@ -205,6 +206,7 @@ function cableCures(found: WiringFinding, scene: Scene): Cure[] {
         found.of === "slow" ? withoutMakerFuse(run) : [],
         when(found.of === "installed" && !found.breaksA, run, "breaks", {
           ownBreakingA: found.neededA,
+          ...breakingGivenAt(run),
         }),
       ];
     case "criticalDrop":

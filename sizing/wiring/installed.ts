@@ -53,6 +53,15 @@ export function replacementChanges(
   };
 }
 
+/** A breaking capacity holds at the voltage that it was given at. It is no word that the fuse suits 48 V. */
+export function breakingGivenAt({
+  voltage,
+  ownFuseV,
+}: Run): Pick<Cable, "ownFuseV"> {
+  if (voltage === 12 || voltage === 24) return { ownFuseV: voltage };
+  return { ownFuseV: ownFuseV === 48 ? ownFuseV : null };
+}
+
 /** A fault that the app's own choice has too is not the part's. */
 function faultyParts(circuit: CircuitResult, advised: CircuitResult): Parts {
   const has = (codes: readonly FindingCode[]): boolean =>
