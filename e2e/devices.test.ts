@@ -214,7 +214,7 @@ test("ten devices take 24 taps from the Loads tab, and one Undo", async ({
     await expect(app.field(name)).toBeFocused();
     await page.keyboard.type(String(3 + index));
   }
-  await expect(app.text(/^4 mm² · 15\sA/)).toBeVisible();
+  await expect(app.text(/^4\smm²\s· 15\sA/)).toBeVisible();
   await app.save();
   expect(await page.evaluate(() => window.taps)).toBe(24);
   expect(await app.stored("loads")).toMatchObject(

@@ -77,9 +77,9 @@ test("7 m and a 20 A fuse, typed just before it becomes a mains appliance, are k
   await app.tap("Fridge");
   await app.tap("More");
   await app.fill({
+    "Drop limit": "x",
     "One-way length": 7,
     "Maker’s fuse": 20,
-    "Drop limit": "x",
   });
   await app.choose("Mains appliance");
   await app.save();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Bar } from "components/Bar";
-import { Line, Stack, Wrap } from "components/layout";
+import { Stack, Wrap } from "components/layout";
 import { ThemedText } from "components/ThemedText";
 import { facts, totalDropText, useWords } from "i18n";
 import type { CircuitResult, Finding } from "sizing";
@@ -27,12 +27,12 @@ export function DropGauge({
   return (
     <Stack gap={4}>
       <Wrap style={styles.line}>
-        <Line>
+        <Wrap gap={8} style={styles.line}>
           <ThemedText look="caps" tone="muted">
             {t("circuit.drop")}
           </ThemedText>
           <ThemedText look="strong">{dropText(words, circuit)}</ThemedText>
-        </Line>
+        </Wrap>
         <ThemedText look="caption" tone="muted">
           {circuit &&
             facts(
