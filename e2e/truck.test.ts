@@ -95,7 +95,10 @@ test("10 kA that were entered at 12 V are in doubt at 24 V, until they are enter
     planOf({
       system: { main: { lengthOneWayM: 1, ownWire: "25 mm²", ownFuseA: 60 } },
       loads: [{ amps: 10 }],
-      batteries: [{ unitAh: 400, shortCircuitA: 8000, seriesCount: 1 }],
+      batteries: [1, 2].map((seriesCount) => ({
+        seriesCount,
+        shortCircuitA: 8000,
+      })),
     }),
   );
   await app.tap("Main fuse");

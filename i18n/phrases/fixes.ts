@@ -127,6 +127,7 @@ function resultText(
     insulation === "marine" &&
     was?.run.givenWire?.size.insulation === "standard" &&
     was.run.insulation === insulation;
+  const wasBlade = was?.findings.some(({ code }) => code === "bladeOnCharger");
   const wire =
     !givenWire?.isInstalled &&
     sentences(
@@ -154,7 +155,7 @@ function resultText(
           ownFuseA === null &&
             facts(
               fuseRatingText(words, now),
-              !wire && fuseNameText(words, now),
+              (!wire || wasBlade) && fuseNameText(words, now),
             ),
         ];
   return parts.filter(Boolean).join(", ");

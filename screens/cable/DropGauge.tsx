@@ -27,7 +27,7 @@ export function DropGauge({
   return (
     <Stack gap={4}>
       <Wrap style={styles.line}>
-        <Wrap gap={8} style={styles.line}>
+        <Wrap gap={8} style={[styles.line, styles.figure]}>
           <ThemedText look="caps" tone="muted">
             {t("circuit.drop")}
           </ThemedText>
@@ -51,4 +51,5 @@ export function DropGauge({
 
 const styles = StyleSheet.create({
   line: { alignItems: "center", rowGap: 0 },
+  figure: { justifyContent: "flex-start", maxWidth: "100%" },
 });
