@@ -212,7 +212,6 @@ export {
   type Run,
   type FusedCircuit,
   type SizedCircuit,
-  totalFuseA,
 } from "./wiring/run";
 export {
   COPPER_RESISTIVITY,
