@@ -11,6 +11,14 @@ const startsWith = (text) =>
     ? text
     : new RegExp(`^${escaped(text).replace(/\s/g, "\\s")}`);
 
+/** Runs in the page. Scrolls an element's list by a screen, and from its end to its top. */
+function scrollOn(element) {
+  let list = element;
+  while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
+  const next = list.scrollTop + list.clientHeight;
+  list.scrollTop = next < list.scrollHeight - 1 ? next : 0;
+}
+
 /** The app as a user meets it: controls by their role and by how their name starts. */
 export function drive(page) {
   const control = (role) => (name) =>
@@ -38,9 +46,20 @@ export function drive(page) {
         .getByRole("button", { name, exact: true })
         .click(),
 
+    /** A list draws only the rows near the screen, so this scrolls until the row is there. */
+    async row(name) {
+      const row = app.button(name).first();
+      const drawn = page.getByTestId("figure").filter({ visible: true }).last();
+      await expect(async () => {
+        await drawn.waitFor();
+        if ((await row.count()) === 0) await drawn.evaluate(scrollOn);
+        await expect(row).toBeAttached({ timeout: 300 });
+      }).toPass({ timeout: 15_000, intervals: [0] });
+      return row;
+    },
     /** A run's row shows these figures, from the start of "4 mm², 15 A, 2.2%". */
     async shows(name, figures) {
-      const cells = app.button(name).first().getByTestId("figure");
+      const cells = (await app.row(name)).getByTestId("figure");
       await expect
         .poll(() =>
           cells.evaluateAll((all) =>
