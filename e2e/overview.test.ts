@@ -97,6 +97,15 @@ test("of a hundred loads under 50 are drawn, and though the browser is never idl
   }
 });
 
+test("nineteen loads are all drawn though the browser is never idle", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 0));
+  await app.open(planOf({ loads: Array(19).fill({ amps: 1 }) }));
+  await expect(app.button(/^Load \d/)).toHaveCount(19);
+});
+
 test("a load far down a long list stays in its place when it is edited", async ({
   app,
   page,

@@ -10,6 +10,8 @@ import { OnceInFront } from "./Reveal";
 
 /** Fills a screen under its card. */
 const FIRST_ROWS = 10;
+/** An ordinary list is drawn whole, so that none of its rows waits for idle time. */
+const MOST_DRAWN_WHOLE = 20;
 /** The screen, and one each above and below it. */
 const SCREENS_DRAWN = 3;
 /** A new row stops this far down the screen, clear of a toast. */
@@ -98,7 +100,9 @@ export function LongList<Item extends { key: string }>({
           </View>
         )}
         getItemLayout={layoutOf}
-        initialNumToRender={FIRST_ROWS}
+        initialNumToRender={
+          items.length > MOST_DRAWN_WHOLE ? FIRST_ROWS : MOST_DRAWN_WHOLE
+        }
         windowSize={SCREENS_DRAWN}
         onLayout={followNewRow}
         onScrollBeginDrag={stopFollowing}
