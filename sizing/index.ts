@@ -7,6 +7,7 @@ export {
 } from "./charging/chargers";
 export { STEPS_PER_DAY } from "./charging/cycle";
 export {
+  failsBetweenCharges,
   forecastCharge,
   refillOf,
   type ChargeForecast,

@@ -7,6 +7,7 @@ import { facts, mustDeliverText, useWords } from "i18n";
 import { Verdicts } from "screens/planner/Verdicts";
 import {
   countOf,
+  failsBetweenCharges,
   refillOf,
   type Day,
   type Evaluation,
@@ -47,7 +48,8 @@ export function SummaryFigures({
   const noTime = hasBank ? t("summary.needsCharger") : noBank;
   const needsBms = findings.some(({ code }) => code === "externalBms");
   const refilledDays = evaluation.days.filter(
-    (day) => charging.recharge && day.energy.dailyAh > 0,
+    (day) =>
+      charging.recharge && day.energy.dailyAh > 0 && !failsBetweenCharges(day),
   );
 
   const badge = (severity: "error" | "warning"): ReactElement => {

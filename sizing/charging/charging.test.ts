@@ -5,6 +5,7 @@ import { codesOf, countedOf, planOf } from "testing/plans";
 import {
   CHEMISTRY,
   evaluate,
+  failsBetweenCharges,
   forecastCharge,
   refillOf,
   STEPS_PER_DAY,
@@ -209,3 +210,19 @@ test("the chart, its verdict, the times and the findings tell one story", () => 
     "reachesFloor chargeDeficit later",
   ]);
 });
+
+test.each([
+  [50, 60, true],
+  [50, 10, false],
+  [400, 60, false],
+])(
+  "120 Ah a day on %d Ah, with %d A for 4 h, fails between charges: %s",
+  (unitAh, outputA, fails) => {
+    const plan = planOf({
+      loads: [{ amps: 5, hoursPerDay: 24 }],
+      batteries: [{ unitAh }],
+      chargers: [{ outputA, hoursPerDay: 4 }],
+    });
+    expect(failsBetweenCharges(evaluate(plan).decidingDay)).toBe(fails);
+  },
+);

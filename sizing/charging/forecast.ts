@@ -1,7 +1,13 @@
-import { atLeast } from "sizing/arithmetic";
+import { atLeast, exceeds } from "sizing/arithmetic";
 import type { Day } from "sizing/bank/measureDays";
 import type { Source } from "./chargers";
-import { chargeAfter, loadBank, stretchesOf, type LoadedBank } from "./cycle";
+import {
+  chargeAfter,
+  cycleOf,
+  loadBank,
+  stretchesOf,
+  type LoadedBank,
+} from "./cycle";
 import type { Refill, Verdict } from "./verdict";
 
 export interface ChargeForecast {
@@ -54,4 +60,10 @@ export function forecastCharge({ bank, charging }: Day): ChargeForecast | null {
 /** From the floor back to its daily high, with the day's own hours and loads. Null for never. */
 export function refillOf({ charging: { verdict } }: Day): Refill | null {
   return verdict && "refill" in verdict ? verdict.refill : null;
+}
+
+/** Its chargers bring it back each day, but it runs too low in between. It has no refill time, and "never" would be untrue. */
+export function failsBetweenCharges({ bank, charging }: Day): boolean {
+  const loaded = !charging.keepsUp && loadBank(bank.demand, bank.plannedAh);
+  return loaded ? exceeds(cycleOf(loaded, charging.sources).gain, 0) : false;
 }
