@@ -45,7 +45,7 @@ test("the truck's cables each run from the end that has the fuse", () => {
 test("on the surveyed boat a row says what stays, and only the sound radio has no box to tick", () => {
   const strips = stripsOf(requestFor(SURVEYED_BOAT));
   expect(textOf(strips[1])).toBe(
-    "2 Bus Cabin lights 14 AWG (stays) 3 m 5 A · Blade fuse (replaces 30 A) This mends: The fuse is too large for this wire",
+    "2 Bus Cabin lights 14 AWG (stays) 3 m 5 A · Blade fuse (replaces 30 A) This fixes: The fuse is too large for this wire",
   );
   expect(strips.filter((each) => !hasBox(each)).map(textOf)).toEqual([
     "6 Bus Radio 14 AWG (stays) 2 m 5 A (stays)",
