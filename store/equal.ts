@@ -25,3 +25,15 @@ export function holdSame(a: readonly object[], b: readonly object[]): boolean {
     (a.length === b.length && a.every((row, index) => row === b[index]))
   );
 }
+
+/** Two lists without the records that both start and end with. Most changes leave one record of thousands. */
+export function withoutCommonEnds<Item>(
+  a: readonly Item[],
+  b: readonly Item[],
+): [Item[], Item[]] {
+  const most = Math.min(a.length, b.length);
+  let [start, end] = [0, 0];
+  while (start < most && a[start] === b[start]) start++;
+  while (start + end < most && a.at(-1 - end) === b.at(-1 - end)) end++;
+  return [a.slice(start, a.length - end), b.slice(start, b.length - end)];
+}

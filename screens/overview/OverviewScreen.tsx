@@ -94,7 +94,7 @@ function Overview({
 
 export function OverviewScreen({ route, navigation }: Props): ReactElement {
   return (
-    <WithPlan systemId={route.params.systemId}>
+    <WithPlan urgent systemId={route.params.systemId}>
       {(plan) => <Overview plan={plan} navigation={navigation} />}
     </WithPlan>
   );

@@ -6,7 +6,7 @@ import {
   type Records,
   type RowCollection,
 } from "store/data";
-import { fieldsOf } from "store/equal";
+import { fieldsOf, withoutCommonEnds } from "store/equal";
 import { Refusal } from "store/refusal";
 import { compactText } from "./compact";
 import { checkSize } from "./keySize";
@@ -82,11 +82,12 @@ export function encode<Name extends Collection>(
   before: readonly Records[Name][],
   without: readonly RowCollection[] = [],
 ): string {
-  const known = new Set(before);
+  const [old, fresh] = withoutCommonEnds(before, records);
+  const known = new Set(old);
   const ids = new Set(records.map(idOf));
   if (
     ids.size < records.length ||
-    !records.every((each) => known.has(each) || is(SCHEMAS[collection], each))
+    !fresh.every((each) => known.has(each) || is(SCHEMAS[collection], each))
   )
     throw new Refusal("invalid");
 

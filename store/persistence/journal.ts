@@ -10,7 +10,7 @@ import {
 } from "valibot";
 import { groupBy } from "sizing";
 import { COLLECTIONS, type Collection, type Data } from "store/data";
-import { fieldsOf, hasFields, holdSame } from "store/equal";
+import { fieldsOf, hasFields, holdSame, withoutCommonEnds } from "store/equal";
 import { compactText } from "./compact";
 import { envelopeIn, FORMAT_VERSION, isNewer, parseJson } from "./format";
 import type { Texts, Write } from "./keyWriter";
@@ -25,7 +25,8 @@ export function touchedSystems(
   after: readonly object[],
 ): string[] {
   if (before === after) return [];
-  const [was, is] = [groupBy(before, systemOf), groupBy(after, systemOf)];
+  const [old, fresh] = withoutCommonEnds(before, after);
+  const [was, is] = [groupBy(old, systemOf), groupBy(fresh, systemOf)];
   return [...new Set([...was.keys(), ...is.keys()])].filter(
     (id) => !holdSame(was.get(id) ?? [], is.get(id) ?? []),
   );

@@ -5,7 +5,7 @@ import {
   check,
   custom,
   maxLength,
-  nullable,
+  nullish,
   number,
   object,
   optional,
@@ -46,7 +46,7 @@ const within = (range: Range): GenericSchema<number> =>
  */
 const orNull = <Value>(
   schema: GenericSchema<unknown, Value>,
-): GenericSchema<unknown, Value | null> => optional(nullable(schema), null);
+): GenericSchema<unknown, Value | null> => nullish(schema, null);
 const flag = optional(boolean(), false);
 
 const name = custom<string>(
