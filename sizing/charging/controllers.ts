@@ -5,9 +5,9 @@ import { panelCurrentA } from "./chargers";
 
 /** The outputs that solar controllers are commonly sold with. */
 const SOLD_A = [10, 15, 20, 30, 35, 40, 45, 50, 60, 70, 85, 100];
-const LARGEST_CONTROLLER_A = Math.max(...SOLD_A);
+export const LARGEST_CONTROLLER_A = Math.max(...SOLD_A);
 /** Panels seldom give their best, so a controller may be somewhat smaller than they are. */
-const FULL_RATIO = 1.3;
+export const FULL_RATIO = 1.3;
 
 /** The fewest equal controllers that pass all that these panels give. */
 export function controllersFor(

@@ -1,4 +1,4 @@
-import { exceeds, roundUp } from "sizing/arithmetic";
+import { exceeds, roundDown, roundUp } from "sizing/arithmetic";
 import { hoursOn } from "sizing/bank/days";
 import type { Gap, MoreHours, MoreSolar } from "sizing/bank/figures";
 import type { Day } from "sizing/bank/measureDays";
@@ -15,7 +15,12 @@ import {
   type Source,
 } from "./chargers";
 import { chargeLimitA } from "./charging";
-import { controllersFor, isControllerFull } from "./controllers";
+import {
+  controllersFor,
+  FULL_RATIO,
+  isControllerFull,
+  LARGEST_CONTROLLER_A,
+} from "./controllers";
 import { cycleOf, loadBank, type LoadedBank } from "./cycle";
 import { holds } from "./verdict";
 
@@ -64,13 +69,13 @@ function holdsWith(
 function wattsToAdd(
   shortage: Shortage,
   { currentA, hours }: Source,
-  { fromW, stepW }: { fromW: number; stepW: number },
+  { fromW, stepW, mostA }: { fromW: number; stepW: number; mostA: number },
   replaced?: ChargerSource,
 ): number | null {
   const { voltage } = shortage.plan.system;
   const perW = panelCurrentA(1, voltage);
   const evenW = (currentA + shortage.missingAh / hours) / perW;
-  const mostW = Math.min(RANGES.powerW.max, RANGES.currentA.max / perW);
+  const mostW = Math.min(RANGES.powerW.max, mostA / perW);
   const steps = leastThat(
     (count) =>
       holdsWith(
@@ -79,7 +84,7 @@ function wattsToAdd(
         replaced,
       ),
     Math.max(0, roundUp((evenW - fromW) / stepW)),
-    Math.floor((mostW - fromW) / stepW),
+    Math.max(0, roundDown((mostW - fromW) / stepW)),
   );
   return steps === null ? null : steps * stepW;
 }
@@ -97,7 +102,12 @@ function onOwnController(
   const fromW = panelWOf(charger) ?? fullPanelW(outputA, voltage);
   const stringW = array && array.unitW * array.series;
   const stepW = stringW ?? PANEL_STEP_W;
-  const panelW = wattsToAdd(shortage, own, { fromW, stepW }, own);
+  // An array stays on its controller, and any other may get the largest that is sold.
+  const mostA = Math.max(
+    FULL_RATIO * outputA,
+    array ? 0 : LARGEST_CONTROLLER_A,
+  );
+  const panelW = wattsToAdd(shortage, own, { fromW, stepW, mostA }, own);
   if (panelW === null) return null;
 
   const totalW = fromW + panelW;
@@ -150,7 +160,7 @@ function onNewController(shortage: Shortage, beside?: Charger): Panels | null {
     ? hoursOn(beside, shortage.day.index)
     : ASSUMED_SUN_HOURS;
   if (hours === 0) return null;
-  const steps = { fromW: 0, stepW: PANEL_STEP_W };
+  const steps = { fromW: 0, stepW: PANEL_STEP_W, mostA: RANGES.currentA.max };
   const panelW = wattsToAdd(shortage, { currentA: 0, hours }, steps);
   if (panelW === null) return null;
   const { controllers, controllerA } = controllersFor(panelW, system.voltage);
