@@ -4,19 +4,19 @@ import {
   cablesText,
   facts,
   fuseNameText,
-  fuseRatingText,
   insulationText,
+  stringFuseRatingText,
   subjectName,
   type Words,
 } from "i18n";
 import type {
+  ArrayBasis,
   Battery,
-  SizedCircuit,
-  Converter,
   Fitting,
   Links,
   NetworkNode,
   Rating,
+  SizedCircuit,
   SolarArray,
   WireSize,
 } from "sizing";
@@ -52,19 +52,10 @@ export function fusesText(words: Words, circuit: SizedCircuit): string {
 }
 
 /** "String fuses · 3 × 15 A". */
-export function stringFusesText(
-  words: Words,
-  {
-    array,
-    figures,
-  }: { array: SolarArray; figures: { stringFuseA: number | null } },
-): string {
+export function stringFusesText(words: Words, basis: ArrayBasis): string {
   return facts(
     words.t("documents.stringFuses"),
-    fuseRatingText(words, {
-      fuseA: figures.stringFuseA,
-      fuseCount: array.strings,
-    }),
+    stringFuseRatingText(words, basis),
   );
 }
 
@@ -150,21 +141,6 @@ export function cableName(source: Source, node: NetworkNode): string {
 
 export function waysText({ t }: Words, { places }: Fitting): string {
   return places > 0 ? t("documents.ways", { count: places }) : "";
-}
-
-/** "48 V to 12 V · 30 A". */
-export function conversionSpec(
-  words: Words,
-  { voltage }: NetworkNode,
-  { outputV, outputA }: Converter,
-): string {
-  return facts(
-    words.t("documents.conversion", {
-      input: words.volts(voltage),
-      output: words.volts(outputV),
-    }),
-    words.amps(outputA),
-  );
 }
 
 /** "175 W · Voc 23.9 V · Isc 9.5 A · 2 in series · 3 strings in parallel". */

@@ -11,6 +11,7 @@ export {
   unitText,
 } from "./phrases/bank";
 export {
+  chartSubjectText,
   refillText,
   shortfallAdvice,
   toFullText,
@@ -23,8 +24,8 @@ export {
   batteryFuseTexts,
   cablesText,
   coldVoltageText,
+  converterText,
   decidedByText,
-  totalDropText,
   feedName,
   fuseFamilyText,
   fuseLabel,
@@ -33,7 +34,9 @@ export {
   fuseSpecText,
   insulationText,
   reachText,
+  stringFuseRatingText,
   surroundingsText,
+  totalDropText,
   wireText,
 } from "./phrases/cables";
 export {
@@ -54,7 +57,12 @@ export {
   problemText,
   unitLabel,
 } from "./phrases/input";
-export { chargerName, subjectName, systemText } from "./phrases/records";
+export {
+  chargerName,
+  firstNamesText,
+  subjectName,
+  systemText,
+} from "./phrases/records";
 export { workingSteps } from "./phrases/working";
 export { DASH, facts, sentences, type Words } from "./words";
 export { useWords, WordsProvider } from "./WordsProvider";

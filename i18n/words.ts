@@ -15,7 +15,10 @@ export interface Words {
   /** Fewer decimals the larger the value, unless they are given. */
   amount(value: number | null, unit: string, decimals?: number): string;
   amps(value: number | null): string;
+  /** Given in amps. */
+  kiloamps(value: number): string;
   volts(value: number | null): string;
+  wattHours(value: number | null): string;
   ampHours(value: number | null): string;
   percent(value: number | null, decimals?: number): string;
   hours(value: number | null): string;
@@ -45,7 +48,9 @@ export function createWords(t: TFunction, language: Language): Words {
     number,
     amount,
     amps: (value) => amount(value, "A"),
+    kiloamps: (value) => amount(value / 1000, "kA"),
     volts: (value) => amount(value, "V", 2),
+    wattHours: (value) => amount(value, "Wh", 0),
     ampHours: (value) => amount(value, "Ah", 1),
     percent: (value, decimals = 1) =>
       value === null ? DASH : number(value, decimals) + percentSign,

@@ -93,6 +93,7 @@ export {
   panelsIn,
   RISE_PER_DEGREE,
   STRING_FUSE_FACTOR,
+  wattsIn,
 } from "./solar/array";
 export { asBuilt, installedChanges } from "./wiring/asBuilt";
 export { largestFuseA } from "./wiring/largestFuse";
@@ -138,6 +139,7 @@ export {
   withoutBlock,
 } from "./network/moving";
 export {
+  converterOf,
   networkOf,
   nodeAt,
   nodeOf,
@@ -203,7 +205,11 @@ export {
   type Voltage,
   type WireStandard,
 } from "./model/records";
-export { CUT_OFF_SHARE, SUPPLY_FACTOR } from "./wiring/currents";
+export {
+  CUT_OFF_SHARE,
+  SUPPLY_FACTOR,
+  type ArrayBasis,
+} from "./wiring/currents";
 export { isSlow, type FuseChoice } from "./wiring/fuseChoice";
 export { breakingGivenAt } from "./wiring/installed";
 export { type Links } from "./wiring/links";

@@ -6,7 +6,7 @@ import {
   MAX_CHARGERS,
   MAX_LOADS,
   networkOf,
-  panelsIn,
+  wattsIn,
   type Plan,
   type Voltage,
 } from "sizing";
@@ -79,7 +79,7 @@ function freshCurrents(plan: Plan, had?: Plan): Correction[] {
 const panelSums = ({ chargers }: Plan): Correction[] =>
   chargers.flatMap((charger): Correction[] => {
     const { array } = charger;
-    return array ? [[charger, { panelW: array.unitW * panelsIn(array) }]] : [];
+    return array ? [[charger, { panelW: wattsIn(array) }]] : [];
   });
 
 /** An import and an Undo bring their own date. */

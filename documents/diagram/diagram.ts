@@ -1,5 +1,6 @@
-import { facts, sentences } from "i18n";
+import { converterText, facts, sentences } from "i18n";
 import {
+  converterOf,
   isInstalled,
   nodesBelow,
   type Fitting,
@@ -9,7 +10,6 @@ import {
 import { busBlockOf } from "../busBlock";
 import { alertsAbout } from "../findings";
 import {
-  conversionSpec,
   leastCurrentText,
   nameOf,
   numbered,
@@ -127,8 +127,8 @@ function treeOf(source: Source): DiagramNode[] {
         ...busBlockText(source, node),
       ];
     }
-    if (node.kind === "block" && node.cable.converter) {
-      const spec = conversionSpec(words, node, node.cable.converter);
+    const spec = converterText(words, node);
+    if (spec) {
       return [
         ["strong", name],
         ["detail", facts(t("documents.converter"), spec)],
@@ -176,7 +176,7 @@ function treeOf(source: Source): DiagramNode[] {
           alertsAbout(source, node.subject),
         ),
       ],
-      isConverter: !isMain && node.cable.converter !== null,
+      isConverter: converterOf(node) !== null,
       text: busText(node, name),
       branches: nodesOn(node),
     };

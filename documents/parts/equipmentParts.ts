@@ -3,6 +3,7 @@ import {
   arrangementText,
   batteryLines,
   bmsText,
+  converterText,
   facts,
   recommendedText,
   sentences,
@@ -18,7 +19,7 @@ import {
   type Materials,
   type NetworkNode,
 } from "sizing";
-import { conversionSpec, numberedName } from "../phrases";
+import { numberedName } from "../phrases";
 import type { Source } from "../source";
 import { hasProblem, pieces, productTexts, type Part } from "./part";
 
@@ -145,8 +146,8 @@ function devicePart(source: Source, node: NetworkNode): Part | null {
     return inverterPart(source, node, node.cable);
   if (node.kind === "charger" && !isBuiltIn(node))
     return chargerPart(source, node, node.cable);
-  if (node.kind !== "block" || !node.cable.converter) return null;
-  const spec = conversionSpec(words, node, node.cable.converter);
+  const spec = converterText(words, node);
+  if (!spec) return null;
   return pieces(words, words.t("documents.converter"), spec, {
     hasProblem: hasProblem(source, [node.subject]),
   });

@@ -1,4 +1,4 @@
-import type { Words } from "i18n";
+import { chartSubjectText, type Words } from "i18n";
 import { forecastCharge, type Day } from "sizing";
 import {
   chartGeometry,
@@ -42,16 +42,10 @@ export function drawChart(words: Words, day: Day, width: number): Strip[] {
     plotWidth,
     HEIGHT,
   );
-  const subject = t(
-    day.bank.installedAh > 0
-      ? "planner.chart.ofInstalled"
-      : "planner.chart.ifRecommended",
-    { capacity: words.ampHours(day.bank.plannedAh) },
-  );
   const title = typeset(
     [
       ["heading", t("planner.chart.title")],
-      ["detail", subject],
+      ["detail", chartSubjectText(words, day)],
     ],
     0,
     14,

@@ -61,9 +61,7 @@ function drawUse(
   { words, plan, evaluation: { days } }: Source,
   width: number,
 ): Strip[] {
-  const { t } = words;
-  const wattHours = ({ dailyWh }: { dailyWh: number }): string =>
-    words.amount(dailyWh, "Wh", 0);
+  const { t, wattHours } = words;
   const columns: Column[] = [
     { title: t("overview.tabs.loads"), kind: "main" },
     ...days.flatMap(({ name }): Column[] => [
@@ -80,14 +78,14 @@ function drawUse(
       words.percent(load.dutyPct);
     const figures = days.flatMap(({ energy: { uses } }) => {
       const use = uses[index];
-      return use ? [words.amount(use.hours, "h"), wattHours(use)] : [];
+      return use ? [words.amount(use.hours, "h"), wattHours(use.dailyWh)] : [];
     });
     return rowOf("plain", duty ? `${name} (${duty})` : name, ...figures);
   });
   const total = rowOf(
     "strong",
     t("documents.total"),
-    ...days.flatMap(({ energy }) => ["", wattHours(energy)]),
+    ...days.flatMap(({ energy }) => ["", wattHours(energy.dailyWh)]),
   );
   const table = drawTable(
     t("loads.dailyUse"),

@@ -88,12 +88,10 @@ export function batteryLines(
 }
 
 export function energyText(
-  { amount, ampHours }: Words,
+  { wattHours, ampHours }: Words,
   use: { dailyWh: number; dailyAh: number } | undefined,
 ): string {
-  return use
-    ? facts(amount(use.dailyWh, "Wh", 0), ampHours(use.dailyAh))
-    : DASH;
+  return use ? facts(wattHours(use.dailyWh), ampHours(use.dailyAh)) : DASH;
 }
 
 export function suggestionText(

@@ -33,6 +33,15 @@ export function verdictText(
   return onDay(words, name, text);
 }
 
+/** Which bank the chart follows. */
+export function chartSubjectText(
+  { t, ampHours }: Words,
+  { bank }: Day,
+): string {
+  const which = bank.installedAh > 0 ? "ofInstalled" : "ifRecommended";
+  return t(`planner.chart.${which}`, { capacity: ampHours(bank.plannedAh) });
+}
+
 export function refillText(
   { t, days, percent }: Words,
   refill: Refill | null,

@@ -19,7 +19,7 @@ function coldText(words: Words, system: System, { bank }: Day): string {
 
 /** From the day's use to the recommended size. A condition that changes nothing has no row. */
 export function sizeSteps(words: Words, system: System, day: Day): BankStep[] {
-  const { t, amount, ampHours, volts, percent, number } = words;
+  const { t, wattHours, ampHours, volts, percent, number } = words;
   const { demand, steps, recommendedAh } = day.bank;
   // Shown to the nearest tenth, 470.04 would read as "470, rounded up 471".
   const running = (ah: number): string => ampHours(roundUp(10 * ah) / 10);
@@ -27,7 +27,7 @@ export function sizeSteps(words: Words, system: System, day: Day): BankStep[] {
     {
       label: facts(t("loads.dailyUse"), day.name),
       value: ampHours(steps.use),
-      how: `${amount(day.energy.dailyWh, "Wh", 0)} ÷ ${volts(system.voltage)}`,
+      how: `${wattHours(day.energy.dailyWh)} ÷ ${volts(system.voltage)}`,
     },
     {
       label: t("systemEditor.autonomy"),

@@ -1,15 +1,18 @@
 import { DASH, facts, type Words } from "i18n/words";
 import {
+  converterOf,
   COPPER_RESISTIVITY,
   INSULATION_C,
   isSlow,
   roundDown,
   roundUp,
+  type ArrayBasis,
   type CircuitResult,
   type FuseChoice,
   type FusedCircuit,
   type Insulation,
   type LengthUnit,
+  type NetworkNode,
   type Plan,
   type SizedCircuit,
   type Surroundings,
@@ -48,6 +51,29 @@ export function fuseRatingText(
   if (fused?.chosenSize && fused.fuseA === null)
     return words.t("circuit.noFuse");
   return times(fused?.fuseCount ?? 1, words.amps(fused?.fuseA ?? null));
+}
+
+/** An array's string fuses: "3 × 15 A", or a dash where none suits. */
+export function stringFuseRatingText(
+  words: Words,
+  { array, figures }: ArrayBasis,
+): string {
+  const fuseA = figures.stringFuseA;
+  return fuseRatingText(words, { fuseA, fuseCount: fuseA && array.strings });
+}
+
+/** "48 V to 12 V · 30 A". Null for what is no converter. */
+export function converterText(
+  { t, volts, amps }: Words,
+  node: NetworkNode,
+): string | null {
+  const converter = converterOf(node);
+  if (!converter) return null;
+  const [input, output] = [volts(node.voltage), volts(converter.outputV)];
+  return facts(
+    t("documents.conversion", { input, output }),
+    amps(converter.outputA),
+  );
 }
 
 /** How far this wire is good for, rounded down to a tenth. */
@@ -105,13 +131,13 @@ export function insulationText(
 
 /** What a fuse must withstand where it sits, and so must a breaker in its place. */
 export function requirementText(
-  { t, volts, amount }: Words,
+  { t, volts, kiloamps }: Words,
   { minVoltageV, breakingA }: FuseChoice,
 ): string {
   return facts(
     t("circuit.fuseVoltage", { voltage: volts(minVoltageV) }),
     breakingA !== null &&
-      t("circuit.fuseBreaking", { current: amount(breakingA / 1000, "kA") }),
+      t("circuit.fuseBreaking", { current: kiloamps(breakingA) }),
   );
 }
 

@@ -21,6 +21,7 @@ import {
   fuseNameText,
   fuseRatingText,
   insulationText,
+  stringFuseRatingText,
   wireText,
 } from "./cables";
 import { subjectName } from "./records";
@@ -84,7 +85,7 @@ function stepText(
     }
     case "breaks":
       return t("fixes.breaks", {
-        current: words.amount((changes.ownBreakingA ?? 0) / 1000, "kA"),
+        current: words.kiloamps(changes.ownBreakingA ?? 0),
       });
     default:
       return t(
@@ -143,10 +144,7 @@ function resultText(
           wire,
           basis.figures.stringFuseA &&
             words.t("fixes.stringFuses", {
-              fuses: fuseRatingText(words, {
-                fuseA: basis.figures.stringFuseA,
-                fuseCount: basis.array.strings,
-              }),
+              fuses: stringFuseRatingText(words, basis),
             }),
         ]
       : [

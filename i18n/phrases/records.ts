@@ -10,6 +10,18 @@ export function systemText(
   return facts(volts(voltage), t(`vessel.${vesselType}`));
 }
 
+/** "Fridge, Pump and 12 more". `ending` is for a sentence whose grammar needs another. */
+export function firstNamesText(
+  { t }: Words,
+  all: readonly (string | undefined)[],
+  most = 8,
+  ending: "common.andMore" | "findings.dropExceeded.others" = "common.andMore",
+): string {
+  const names = all.slice(0, most).join(", ");
+  const more = all.length - most;
+  return more > 0 ? t(ending, { names, more }) : names;
+}
+
 export function chargerName(
   words: Words,
   { chargers }: Plan,

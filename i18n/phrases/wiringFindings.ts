@@ -1,14 +1,9 @@
 import { sentences, type Words } from "i18n/words";
 import { BRIEF_MOTOR_HOURS, type WiringFinding } from "sizing";
 import { coldVoltageText } from "./cables";
+import { firstNamesText } from "./records";
 
 const MOST_NAMES = 3;
-
-function namesText({ t }: Words, all: readonly string[]): string {
-  const names = all.slice(0, MOST_NAMES).join(", ");
-  const more = all.length - MOST_NAMES;
-  return more > 0 ? t("findings.dropExceeded.others", { names, more }) : names;
-}
 
 const BREAKING_TEXTS = {
   picked: { known: "text", unknown: "unknown" },
@@ -17,9 +12,7 @@ const BREAKING_TEXTS = {
 } as const;
 
 export function wiringFindingText(words: Words, found: WiringFinding): string {
-  const { t, amps, volts } = words;
-  const kiloamps = (currentA: number): string =>
-    words.amount(currentA / 1000, "kA");
+  const { t, amps, kiloamps, volts } = words;
   const area = (areaMm2: number): string => words.amount(areaMm2, "mm²", 1);
   // Two decimals keep "3.04% against 3%" from reading as "3% against 3%".
   const drop = ({
@@ -101,7 +94,12 @@ export function wiringFindingText(words: Words, found: WiringFinding): string {
         t("findings.dropExceeded.text", drop(found)),
         found.loadNames.length > 0 &&
           t("findings.dropExceeded.loads", {
-            names: namesText(words, found.loadNames),
+            names: firstNamesText(
+              words,
+              found.loadNames,
+              MOST_NAMES,
+              "findings.dropExceeded.others",
+            ),
           }),
       );
     case "criticalDrop":

@@ -23,6 +23,7 @@ import {
   fuseRatingText,
   fuseText,
   requirementText,
+  stringFuseRatingText,
   totalDropText,
   wireText,
 } from "./cables";
@@ -145,10 +146,6 @@ function arraySteps(words: Words, { basis }: Run): WorkingStep[] {
   const { t, amps, volts, number } = words;
   const { array, figures } = basis;
   const voltage = coldVoltageText(words, figures);
-  const fuses = {
-    fuseA: figures.stringFuseA,
-    fuseCount: figures.stringFuseA && array.strings,
-  };
   return [
     step(
       t("working.array.coldV"),
@@ -159,7 +156,7 @@ function arraySteps(words: Words, { basis }: Run): WorkingStep[] {
     figures.needsStringFuses
       ? step(
           t("working.array.stringFuses"),
-          fuseRatingText(words, fuses),
+          stringFuseRatingText(words, basis),
           t("working.array.stringFuseHow", {
             current: amps(STRING_FUSE_FACTOR * array.iscA),
             voltage,

@@ -48,10 +48,8 @@ export function fuseChoiceText(words: Words, circuit: SizedCircuit): string {
   if (!fuse.family) return facts(either(t("circuit.fuse")), name);
   const family = t(`circuit.family.${fuse.family}`);
   // A fuse's family vouches for what it breaks at a battery. Most breakers break far less.
-  if (name === family && fuse.breakingA !== null) {
-    const breaks = words.amount(fuse.breakingA / 1000, "kA");
-    return either(family, `${amps} / ${breaks}`);
-  }
+  if (name === family && fuse.breakingA !== null)
+    return either(family, `${amps} / ${words.kiloamps(fuse.breakingA)}`);
   return name.replace(family, () => either(family));
 }
 

@@ -8,7 +8,7 @@ import type { NumberKey } from "components/form/readForm";
 import { Reveal } from "components/page/Reveal";
 import { Fact } from "components/Row";
 import { StringsSketch } from "components/StringsSketch";
-import { facts, fuseRatingText, useWords, wireText } from "i18n";
+import { facts, stringFuseRatingText, useWords, wireText } from "i18n";
 import { CableAnswer } from "screens/cable/CableAnswer";
 import { CableFields } from "screens/cable/CableFields";
 import { LeastWire, leastWireText } from "screens/cable/LeastWire";
@@ -90,10 +90,7 @@ export function ArrayFields({
           {basis?.figures.needsStringFuses && (
             <Fact
               label={t("working.array.stringFuses")}
-              value={fuseRatingText(words, {
-                fuseA: basis.figures.stringFuseA,
-                fuseCount: basis.figures.stringFuseA && basis.array.strings,
-              })}
+              value={stringFuseRatingText(words, basis)}
             />
           )}
         </CableAnswer>

@@ -7,8 +7,8 @@ import {
   CABLE_DEFAULTS,
   getOrCompute,
   panelFaultOf,
-  panelsIn,
   RANGES,
+  wattsIn,
   type Plan,
   type SolarArray,
 } from "sizing";
@@ -92,7 +92,7 @@ function refusalOf(
   const fault = panelFaultOf({ unitW, vocV, iscA });
   if (fault && key === (fault === "swapped" ? "iscA" : "unitW"))
     return t(`array.fault.${fault}`, { power: amount(vocV * iscA, "W", 0) });
-  const totalW = series && strings ? unitW * panelsIn({ series, strings }) : 0;
+  const totalW = series && strings ? wattsIn({ unitW, series, strings }) : 0;
   return key === "strings" && totalW > RANGES.powerW.max
     ? t("array.fault.tooLarge", { power: amount(RANGES.powerW.max, "W") })
     : null;

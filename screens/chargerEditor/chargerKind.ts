@@ -17,7 +17,7 @@ import {
   CHARGER_STARTS,
   feedOfCharger,
   hasLead,
-  panelsIn,
+  wattsIn,
   type Charger,
   type Plan,
   type Supply,
@@ -105,7 +105,7 @@ export const CHARGER: RowKind<Charger, ChargerValues> = {
     const [panels, own] = unnest<ArrayValues, OwnValues>("array", rest);
     const isSolar = own.type === "solar";
     const array = isSolar ? wholeArrayOf(panels) : null;
-    const panelW = array ? array.unitW * panelsIn(array) : own.panelW;
+    const panelW = array ? wattsIn(array) : own.panelW;
     const charger = {
       ...own,
       // A length that the form does not show must not size a cable once the inverter is gone.

@@ -6,11 +6,11 @@ import { usesOf, type LoadDraft } from "./loadKind";
 
 /** For `EditorPage`. An appliance has no circuit, so its answer is what it takes, on the first kind of day. */
 export function applianceAnswerOf(
-  { t, amount, amps }: Words,
+  { t, wattHours, amps }: Words,
   { form, plan, answer }: LoadDraft,
 ): { answer: ReactElement; briefAnswer: string } {
   const use = answer((each, row) => usesOf(each, row)[0]);
-  const energy = amount(use?.dailyWh ?? null, "Wh", 0);
+  const energy = wattHours(use?.dailyWh ?? null);
   const current = amps(use?.drawA ?? null);
   const reason = t(
     form.values.amount === null ? "loadEditor.needsPower" : "input.checkFields",

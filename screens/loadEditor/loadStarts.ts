@@ -7,6 +7,7 @@ import {
 } from "catalog/devices";
 import { startsFor } from "screens/editing/rowKind";
 import {
+  converterOf,
   feedOfLoad,
   hasCircuit,
   LOAD_DEFAULTS,
@@ -24,9 +25,7 @@ import { feedVoltageOf, wattsOf, type LoadValues } from "./loadValues";
 export function madeForOf(values: LoadValues, plan: Plan): Voltage | null {
   if (values.madeForV !== null || !hasCircuit(values)) return values.madeForV;
   const node = nodeAt(plan, feedOfLoad(plan, values));
-  const isConverted =
-    node?.kind === "block" &&
-    (node.cable.converter !== null || node.converters.length > 0);
+  const isConverted = node && (converterOf(node) || node.converters.length > 0);
   return isConverted || values.makerFuseA !== null
     ? feedVoltageOf(values, plan)
     : null;

@@ -1,20 +1,8 @@
 import { fieldsOnVoltage } from "catalog/devices";
 import { ask } from "components/page/messages";
-import { sentences, type Words } from "i18n";
+import { firstNamesText, sentences, type Words } from "i18n";
 import type { Load, Plan, PlanEdit, Voltage } from "sizing";
 import { loadsOnOtherVoltage, withConverters } from "./otherVoltages";
-
-const MOST_NAMES = 8;
-
-function namesOf(loads: readonly Load[]): string {
-  const names = loads
-    .slice(0, MOST_NAMES)
-    .map(({ name }) => name)
-    .join(", ");
-  return loads.length > MOST_NAMES
-    ? `${names} (+${loads.length - MOST_NAMES})`
-    : names;
-}
 
 /**
  * Asks once about the loads that were right for the old voltage and are not made for the new one.
@@ -50,11 +38,12 @@ export async function askAboutVoltage(
       load.makerFuseA !== null &&
       fieldsOnVoltage(load, voltage).makerFuseA === null,
   );
+  const names = affected.map(({ name }) => name);
   const figures = { voltage: words.volts(voltage) };
   return ask({
     title: t("systemEditor.ask.title", figures),
     text: sentences(
-      t("systemEditor.ask.text", { names: namesOf(affected) }),
+      t("systemEditor.ask.text", { names: firstNamesText(words, names) }),
       losesFuse && t("systemEditor.ask.fuses"),
     ),
     answers: [

@@ -9,7 +9,7 @@ import { Shares } from "./Shares";
 /** A day's energy, and where it goes. */
 export function EnergyCard({ plan }: { plan: Plan }): ReactElement {
   const { energy } = useShownDay(plan);
-  const { t, amount, ampHours, volts } = useWords();
+  const { t, wattHours, ampHours, volts } = useWords();
   return (
     <AnswerCard gap={8}>
       <DaySwitch plan={plan} />
@@ -17,7 +17,7 @@ export function EnergyCard({ plan }: { plan: Plan }): ReactElement {
         <Figure
           half
           label={t("loads.dailyUse")}
-          value={amount(energy.dailyWh, "Wh", 0)}
+          value={wattHours(energy.dailyWh)}
           tone="accent"
         />
         <Figure

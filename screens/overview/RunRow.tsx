@@ -4,7 +4,7 @@ import { Icon } from "components/Icon";
 import { ThemedText, type Tone } from "components/ThemedText";
 import { Touchable } from "components/Touchable";
 import { sentences, useWords, type Words } from "i18n";
-import type { CableSubject } from "sizing";
+import { isSharedCable, type CableSubject } from "sizing";
 import { areEqual } from "store/equal";
 import { keepTogether } from "utils/keepTogether";
 import { usePalette } from "utils/theme";
@@ -96,7 +96,7 @@ export const RunRow = memo(function RunRow({
   const words = useWords();
   const palette = usePalette();
   const { subject, number, sizes, replacement, problem } = row;
-  const isShared = subject.kind === "main" || subject.kind === "block";
+  const isShared = isSharedCable(subject);
   const alarm = problem?.severity === "error" ? "error" : "warning";
   const inset = lines.length * indent;
   const mark = {

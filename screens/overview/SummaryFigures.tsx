@@ -39,7 +39,7 @@ export function SummaryFigures({
   plan: Plan;
 }): ReactElement {
   const words = useWords();
-  const { t, amount, amps, ampHours, days, hours, volts } = words;
+  const { t, wattHours, amps, ampHours, days, hours, volts } = words;
   const { energy, bank, charging, decidingDay, findings } = evaluation;
   const hasBank = bank.installedAh > 0;
   const noBank = bank.governing
@@ -68,7 +68,7 @@ export function SummaryFigures({
         <Figure
           half
           label={t("loads.dailyUse")}
-          value={amount(energy.dailyWh, "Wh", 0)}
+          value={wattHours(energy.dailyWh)}
           caption={facts(ampHours(energy.dailyAh), decidingDay.name)}
         />
         <Figure

@@ -1,6 +1,7 @@
 import { findComponent } from "catalog";
 import {
   componentName,
+  converterText,
   facts,
   feedName,
   fuseLabel,
@@ -8,6 +9,7 @@ import {
   fuseRatingText,
   raisedHoursText,
   sentences,
+  stringFuseRatingText,
   wireText,
   type Words,
 } from "i18n";
@@ -60,11 +62,9 @@ function fuseCell(words: Words, circuit: CircuitResult): Cell {
       note: facts(fuseType(words, circuit), isNew && t("row.new")),
     };
   }
-  const { needsStringFuses, stringFuseA: fuseA } = basis.figures;
-  if (!needsStringFuses) return { value: t("row.noFuseNeeded") };
-  const fuseCount = fuseA === null ? null : basis.array.strings;
+  if (!basis.figures.needsStringFuses) return { value: t("row.noFuseNeeded") };
   return {
-    value: fuseRatingText(words, { fuseA, fuseCount }),
+    value: stringFuseRatingText(words, basis),
     note: t("row.type.solar"),
   };
 }
@@ -125,11 +125,8 @@ function carriedText(
   const { t, amps, volts, amount } = words;
   if (node.kind === "array")
     return `${panelsIn(node.cable)} × ${amount(node.cable.unitW, "W")}`;
-  if (node.kind === "block" && node.cable.converter) {
-    const { outputV, outputA } = node.cable.converter;
-    const voltages = { input: volts(node.voltage), output: volts(outputV) };
-    return facts(t("documents.conversion", voltages), amps(outputA));
-  }
+  const conversion = converterText(words, node);
+  if (conversion) return conversion;
   const current = circuit && amps(circuit.run.currentA);
   return facts(
     node.voltage !== plan.system.voltage && volts(node.voltage),

@@ -104,7 +104,7 @@ function applianceRow(
   source: RowSource,
   { id, name, powerW }: Load,
 ): RunRowData {
-  const { t, amount } = source.words;
+  const { t, amount, wattHours } = source.words;
   const subject = { kind: "load", id } as const;
   const use = source.day.energy.uses.find((each) => each.id === id);
   return {
@@ -114,7 +114,7 @@ function applianceRow(
     title: name,
     detail: facts(
       amount(powerW, "W"),
-      t("units.perDay", { amount: amount(use?.dailyWh ?? null, "Wh", 0) }),
+      t("units.perDay", { amount: wattHours(use?.dailyWh ?? null) }),
     ),
     remark: "",
     sizes: null,

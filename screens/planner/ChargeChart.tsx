@@ -12,6 +12,7 @@ import {
 } from "components/layout";
 import { ThemedText } from "components/ThemedText";
 import {
+  chartSubjectText,
   refillText,
   sentences,
   shortfallAdvice,
@@ -67,17 +68,11 @@ function Forecast({
   const words = useWords();
   const { t } = words;
   const palette = usePalette();
-  const { bank, charging } = day;
-  const subject = t(
-    bank.installedAh > 0
-      ? "planner.chart.ofInstalled"
-      : "planner.chart.ifRecommended",
-    { capacity: words.ampHours(bank.plannedAh) },
-  );
+  const { charging } = day;
   return (
     <>
       <Stack gap={2}>
-        <Hint>{subject}</Hint>
+        <Hint>{chartSubjectText(words, day)}</Hint>
         <VerdictLine day={day} />
         {charging.keepsUp && <Hint>{refillText(words, refillOf(day))}</Hint>}
       </Stack>

@@ -1,7 +1,7 @@
 import { atLeast, exceeds, sum } from "sizing/arithmetic";
 import { hoursOn, type DayIndex } from "sizing/bank/days";
 import type { Charger, ChargerType, Voltage } from "sizing/model/records";
-import { isTooLow, measureArray, panelsIn } from "sizing/solar/array";
+import { isTooLow, measureArray, wattsIn } from "sizing/solar/array";
 
 export const VOLTAGE_TOLERANCE = 0.2;
 /** Of a panel's rating, what is left after heat, dirt and the higher charging voltage. */
@@ -52,7 +52,7 @@ export function panelCurrentA(panelW: number, voltage: Voltage): number {
 /** Null where a solar charger's panels are not given, and for any other charger. */
 export function panelWOf({ type, array, panelW }: Charger): number | null {
   if (type !== "solar") return null;
-  return array ? array.unitW * panelsIn(array) : panelW;
+  return array ? wattsIn(array) : panelW;
 }
 
 export type Unused = "switchedOff" | "wrongVoltage" | "arrayTooLow";

@@ -4,7 +4,7 @@ import type { Component } from "sizing/model/component";
 import { OTHER_DEVICE } from "sizing/model/defaults";
 import { inRange, RANGES } from "sizing/model/limits";
 import type { SolarArray } from "sizing/model/records";
-import { measureArray, panelsIn } from "sizing/solar/array";
+import { measureArray, panelsIn, wattsIn } from "sizing/solar/array";
 import { checkArray } from "sizing/solar/arrayChecks";
 import type { NodeOf } from "./converters";
 import { when, type Cure, type FixStep } from "./steps";
@@ -48,7 +48,7 @@ function libraryControllers(
   { cable, charger, voltage }: NodeOf<"array">,
   components: readonly Component[],
 ): Controller[] {
-  const panelW = cable.unitW * panelsIn(cable);
+  const panelW = wattsIn(cable);
   return components
     .flatMap((product) => {
       const { ratingA: outputA, maxInputV, maxInputA = null } = product;

@@ -1,15 +1,16 @@
 import { getOrCompute } from "sizing/getOrCompute";
 import { groupBy } from "sizing/groupBy";
 import type { CableSubject } from "sizing/model/cables";
-import type {
-  Block,
-  Cable,
-  Charger,
-  Load,
-  Plan,
-  SolarArray,
-  Supply,
-  Voltage,
+import {
+  type Block,
+  type Cable,
+  type Charger,
+  type Converter,
+  type Load,
+  type Plan,
+  type SolarArray,
+  type Supply,
+  type Voltage,
 } from "sizing/model/records";
 import { feedOfBlock, feedOfCharger, feedOfLoad, hasCircuit } from "./feeds";
 
@@ -46,21 +47,28 @@ export interface Network {
   nodes: NetworkNode[];
 }
 
+/** Null unless the cable is a converter's input. */
+export function converterOf(node: NetworkNode): Converter | null {
+  return node.kind === "block" ? node.cable.converter : null;
+}
+
+/** The bus or a fuse block, whose cable carries whatever hangs on it. */
+export function distributes(node: NetworkNode): boolean {
+  return node.kind === "main" || (node.kind === "block" && !converterOf(node));
+}
+
 /** The voltage of what hangs on a node, or on the bank. */
 function voltageAfter(
   node: NetworkNode | null | undefined,
   { system }: Plan,
 ): Voltage {
   if (!node) return system.voltage;
-  return (
-    (node.kind === "block" && node.cable.converter?.outputV) || node.voltage
-  );
+  return converterOf(node)?.outputV ?? node.voltage;
 }
 
 function hasCable(node: NetworkNode): boolean {
   if (node.kind === "charger") return node.parent?.kind !== "load";
-  if (node.kind === "main" || (node.kind === "block" && !node.cable.converter))
-    return node.children.some((child) => child.hasCable);
+  if (distributes(node)) return node.children.some((child) => child.hasCable);
   return true;
 }
 

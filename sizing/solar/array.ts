@@ -38,6 +38,12 @@ export function panelsIn({
   return series * strings;
 }
 
+export function wattsIn(
+  array: Pick<SolarArray, "unitW" | "series" | "strings">,
+): number {
+  return array.unitW * panelsIn(array);
+}
+
 export function measureArray(
   array: SolarArray,
   systemV: Voltage,

@@ -7,7 +7,7 @@ import type {
   SolarArray,
   Voltage,
 } from "sizing/model/records";
-import type { NetworkNode } from "sizing/network/network";
+import { converterOf, type NetworkNode } from "sizing/network/network";
 import { measureArray, type ArrayFigures } from "sizing/solar/array";
 import { SAFETY_FACTOR } from "./protection";
 
@@ -15,6 +15,12 @@ import { SAFETY_FACTOR } from "./protection";
 export const CUT_OFF_SHARE = 0.875;
 /** A DC-DC charger takes this much more than it gives: losses, a higher output and a sagging input. */
 export const SUPPLY_FACTOR = 1.4;
+
+export interface ArrayBasis {
+  kind: "array";
+  array: SolarArray;
+  figures: ArrayFigures;
+}
 
 /** Where a run's current comes from, for its working. */
 export type CurrentBasis =
@@ -27,7 +33,7 @@ export type CurrentBasis =
       makerFuseA: number | null;
     }
   | { kind: "converter"; converter: Converter }
-  | { kind: "array"; array: SolarArray; figures: ArrayFigures }
+  | ArrayBasis
   | { kind: "charger"; type: ChargerType }
   | { kind: "chargers" };
 
@@ -87,10 +93,11 @@ export function flowThrough(
   const { voltage } = node;
   if (node.kind === "charger")
     return { ...NO_FLOW, chargeA: node.cable.outputA };
-  if (node.kind === "block" && node.cable.converter)
+  const converter = converterOf(node);
+  if (converter)
     return {
       ...NO_FLOW,
-      runningA: inputA(node.cable.converter, voltage),
+      runningA: inputA(converter, voltage),
       hasCutOff: true,
     };
   const { children } = node;
@@ -179,7 +186,7 @@ export function currentIn(
     }
     case "block":
     case "main": {
-      const converter = node.kind === "block" && node.cable.converter;
+      const converter = converterOf(node);
       return converter
         ? plain(flow.runningA, { kind: "converter", converter })
         : sharedCurrent(flow);

@@ -1,6 +1,6 @@
 import { isBriefMotor } from "sizing/model/motors";
 import type { System } from "sizing/model/records";
-import type { NetworkNode } from "sizing/network/network";
+import { converterOf, type NetworkNode } from "sizing/network/network";
 import { isCritical, type Needs } from "./needs";
 
 /** Navigation lights and bilge pumps may lose this much between their source and the device. */
@@ -75,10 +75,9 @@ function defaultLimit(
     }
     case "main":
     case "block": {
-      const isConverter = node.kind === "block" && node.cable.converter;
       const cables = upstreamCables + 1 + behind.criticalCables;
       const caps: (Cap | false)[] = [
-        [TIGHT_DROP_PCT, isConverter ? "converter" : "shared"],
+        [TIGHT_DROP_PCT, converterOf(node) ? "converter" : "shared"],
         behind.criticalCables > 0 && [
           CRITICAL_DROP_PCT / cables,
           "sharedCritical",

@@ -3,7 +3,7 @@ import { finding, type Finding } from "sizing/findings";
 import type { Component } from "sizing/model/component";
 import { longestHours } from "sizing/model/motors";
 import type { Converter, System } from "sizing/model/records";
-import type { NetworkNode } from "sizing/network/network";
+import { distributes, type NetworkNode } from "sizing/network/network";
 import { checkArray } from "sizing/solar/arrayChecks";
 import { flowAt, sharedCurrent, totalFlow } from "./currents";
 import { isAlternator, totalAreaMm2, type CircuitResult } from "./run";
@@ -32,7 +32,7 @@ export function advisedOutputA(node: NetworkNode): number {
 /** The loads and converters that draw on a converter, through any fuse blocks. */
 function drawingOn({ children }: NetworkNode): NetworkNode[] {
   return children.flatMap((child) =>
-    child.kind === "block" && !child.cable.converter ? drawingOn(child) : child,
+    distributes(child) ? drawingOn(child) : child,
   );
 }
 

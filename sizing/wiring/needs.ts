@@ -1,5 +1,5 @@
 import type { Component } from "sizing/model/component";
-import type { NetworkNode } from "sizing/network/network";
+import { distributes, type NetworkNode } from "sizing/network/network";
 import { findIn } from "./picks";
 import { areaOfLabel } from "./wires";
 
@@ -58,9 +58,7 @@ export function needsBehind(
   node: NetworkNode,
   needsOf: (child: NetworkNode) => Needs,
 ): Needs {
-  const isShared =
-    node.kind === "main" || (node.kind === "block" && !node.cable.converter);
-  if (!isShared) return NO_NEEDS;
+  if (!distributes(node)) return NO_NEEDS;
   const all = { ...NO_NEEDS };
   for (const child of node.children) {
     if (!child.hasCable) continue;

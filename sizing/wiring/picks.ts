@@ -54,7 +54,6 @@ export function pickedFuseOf(
     .sort((a, b) => a.volts - b.volts);
   return {
     ratingA: component.ratingA,
-    ratedV: component.maxVoltageDc ?? null,
     breaksA: nearest?.amps ?? null,
     component,
   };

@@ -17,7 +17,6 @@ export interface GivenWire {
 
 export interface PickedFuse {
   ratingA: number;
-  ratedV: number | null;
   /** At this run's voltage. Null where its maker gives no figure. */
   breaksA: number | null;
   component: Component;
