@@ -1,10 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { QuietLink } from "components/buttons";
-import { Icon } from "components/Icon";
+import { CheckRow } from "components/CheckRow";
 import { Hint, Stack } from "components/layout";
-import { Row } from "components/Row";
-import { Touchable } from "components/Touchable";
 import { facts, feedName, useWords } from "i18n";
 import { EditorPage } from "screens/editing/EditorPage";
 import { useEditor } from "screens/editing/useEditor";
@@ -101,27 +98,16 @@ function BlockLoads({
       ) : null}
       <Stack gap={4}>
         {loads.map((load) => (
-          <Touchable
+          <CheckRow
             key={load.id}
-            role="checkbox"
-            aria-checked={isOn(load)}
-            onPress={() => setMoves({ ...moves, [load.id]: !isOn(load) })}
-            style={styles.row}
-          >
-            <Row
-              title={load.name}
-              detail={facts(
-                words.amps(shown[load.id]?.run.currentA ?? null),
-                whereText(load),
-              )}
-              end={
-                <Icon
-                  name={isOn(load) ? "checked" : "unchecked"}
-                  tone={isOn(load) ? "accent" : "muted"}
-                />
-              }
-            />
-          </Touchable>
+            title={load.name}
+            detail={facts(
+              words.amps(shown[load.id]?.run.currentA ?? null),
+              whereText(load),
+            )}
+            isTicked={isOn(load)}
+            onToggle={() => setMoves({ ...moves, [load.id]: !isOn(load) })}
+          />
         ))}
       </Stack>
       {small.length > 1 && (
@@ -148,7 +134,3 @@ export function BlockLoadsScreen({
     </WithPlan>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { justifyContent: "center", paddingVertical: 6 },
-});

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import {
   deviceName,
   isTypicalFor,
@@ -7,12 +6,10 @@ import {
   type Device,
 } from "catalog/devices";
 import { ActionButton } from "components/buttons";
-import { Icon } from "components/Icon";
-import { Fill, Hint, Section, Stack } from "components/layout";
+import { CheckRow } from "components/CheckRow";
+import { Hint, Section, Stack } from "components/layout";
 import { Sheet } from "components/page/Page";
 import { Scroll } from "components/page/Scroll";
-import { ThemedText } from "components/ThemedText";
-import { Touchable } from "components/Touchable";
 import { useWords } from "i18n";
 import type { VesselType } from "sizing";
 
@@ -29,21 +26,12 @@ function DeviceRow({
 }: DeviceRowProps): ReactElement {
   const { language, amount } = useWords();
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isTicked}
-      onPress={() => onToggle(device)}
-      style={styles.row}
-    >
-      <Icon
-        name={isTicked ? "checked" : "unchecked"}
-        tone={isTicked ? "accent" : "muted"}
-      />
-      <Fill>
-        <ThemedText>{deviceName(device, language)}</ThemedText>
-      </Fill>
-      <Hint>{amount(device.powerW, "W")}</Hint>
-    </Touchable>
+    <CheckRow
+      title={deviceName(device, language)}
+      detail={amount(device.powerW, "W")}
+      isTicked={isTicked}
+      onToggle={() => onToggle(device)}
+    />
   );
 }
 
@@ -108,7 +96,3 @@ export function DeviceSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12 },
-});
