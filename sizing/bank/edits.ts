@@ -51,8 +51,10 @@ export function unusedId(
   kind: string,
   rows: readonly { id: string }[],
 ): string {
+  // A backup file takes ids of up to 64 characters, and a system may have one that long.
+  const stem = systemId.slice(-48);
   for (let count = 1; ; count++) {
-    const id = `${systemId}-${kind}-${count}`;
+    const id = `${stem}-${kind}-${count}`;
     if (!rows.some((row) => row.id === id)) return id;
   }
 }

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { components } from "catalog";
-import { evaluate } from "sizing";
+import { evaluate, withConverterFor } from "sizing";
 import { faultText } from "screens/backup/faultText";
 import { addPlan } from "store/changes";
 import { COLLECTIONS, NO_DATA } from "store/data";
@@ -340,4 +340,16 @@ describe("fuzzed", () => {
       ]),
     );
   });
+});
+
+test("a system with the longest id is read back after a fix has added rows to it", () => {
+  const id = "s".repeat(64);
+  const given = planOf({ system: { voltage: 48 }, loads: [{ powerW: 24 }] });
+  const loads = given.loads.map((load) => ({ ...load, systemId: id }));
+  const plan = { ...given, system: { ...given.system, id }, loads };
+  const names = { converter: "Converter", block: "Block" };
+  const fixed = withConverterFor(plan, [loads[0].id], 12, names)(plan);
+  const { data, fault } = readBackupText(textOf(dataOf(fixed)));
+  expect(fault).toBeUndefined();
+  expect(data.systems[0].blocks).toHaveLength(2);
 });
