@@ -131,6 +131,30 @@ test("naming a boat's days summer and winter offers to fill both from one row", 
   ]);
 });
 
+test("a new winter takes no sun from the summer, and is not saved without its own", async ({
+  app,
+}) => {
+  await app.tap("Open an example");
+  await app.tab("Batteries");
+  await app.tap("Conditions");
+  await app.tap("Add a second kind of day");
+  const winter = app.field("Solar MPPT · 30 A · Winter");
+  await expect(winter).toHaveValue("");
+  await expect(winter).toHaveAttribute("aria-invalid", "false");
+  await expect(app.answer()).toContainText(/Winter.*used, 30\sAh charged/);
+
+  await app.tap("Save");
+  await expect(winter).toHaveAttribute("aria-invalid", "true");
+  expect(await app.stored("systems")).toMatchObject([{ dayNames: null }]);
+
+  await app.tap("Britain");
+  await app.save();
+  expect((await app.stored("chargers"))[0]).toMatchObject({
+    hoursPerDay: 4.7,
+    otherHoursPerDay: 0.6,
+  });
+});
+
 test("“Koffiezetapparaat” stays on one line of the hours table at 360 points", async ({
   app,
   page,

@@ -36,7 +36,7 @@ import { bankEvaluationOf, changePlan } from "store";
 import type { ScreenProps } from "types";
 import { formatForField } from "utils/formatNumber";
 import { readNumber } from "utils/readNumber";
-import { HoursTable, type TypedHours } from "./HoursTable";
+import { HoursTable, type TypedById, type TypedHours } from "./HoursTable";
 
 type DayNames = NonNullable<System["dayNames"]>;
 
@@ -49,11 +49,19 @@ function usualDayNames({ t }: Words, { vesselType }: System): DayNames {
 const hoursIn = (text: string | undefined): number | null =>
   text === undefined ? null : readNumber(text, RULES.hours).value;
 
-/** A cell that was not typed in, or is refused, keeps its stored hours. */
+/** A cell that was not typed in, or is refused, keeps its stored hours. An empty second one counts as none. */
 function typedOver(row: DailyHours, texts: TypedHours): DailyHours {
   const on = (day: DayIndex): number =>
     hoursIn(texts[day]) ?? hoursOn(row, day);
-  return dailyHoursOf(on(0), on(1));
+  return dailyHoursOf(on(0), texts[1] === "" ? 0 : on(1));
+}
+
+/** The sun of a single kind of day must not pass for winter's, so that cell starts empty. */
+function withoutWinterSun(typed: TypedById, { chargers }: Plan): TypedById {
+  const emptied = chargers
+    .filter((each) => each.type === "solar" && each.otherHoursPerDay === null)
+    .map(({ id }) => [id, { 1: "", ...typed[id] }]);
+  return { ...typed, ...Object.fromEntries(emptied) };
 }
 
 function DaysAnswer({
@@ -96,7 +104,7 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
   const startNames = system.dayNames ?? usualDayNames(words, system);
   const first = useForm({ name: startNames[0] }, () => ({}));
   const second = useForm({ name: startNames[1] }, () => ({}));
-  const [typed, setTyped] = useState<Partial<Record<string, TypedHours>>>({});
+  const [entered, setEntered] = useState<TypedById>({});
   const [refusals, setRefusals] = useState(0);
 
   const dayNames: DayNames = [
@@ -104,22 +112,29 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
     second.values.name.trim(),
   ];
   const areAlike = dayNames[0] === dayNames[1];
+  const isSeasonal = areSeasons(words, dayNames);
+  const becomesSeasonal = isSeasonal && !areSeasons(words, system.dayNames);
+  const typed = becomesSeasonal ? withoutWinterSun(entered, plan) : entered;
   const edit = withDays(dayNames, (row) => {
     const texts = typed[row.id];
     return texts && typedOver(row, texts);
   });
   const preview = edit(plan);
-  const hoursAreGood = [...loads, ...chargers]
-    .flatMap(({ id }) => Object.values(typed[id] ?? {}))
-    .every((text) => hoursIn(text) !== null);
-  const verdict = hoursAreGood
+  const haveGoodHours = (rows: readonly { id: string }[]): boolean =>
+    rows
+      .flatMap(({ id }) => Object.values(typed[id] ?? {}))
+      .every((text) => hoursIn(text) !== null);
+  const verdict = haveGoodHours(loads)
     ? recommendedText(words, bankEvaluationOf(preview).bank)
     : t("input.checkFields");
   const editor = useEditor({
-    isDirty: first.isDirty || second.isDirty || Object.keys(typed).length > 0,
+    isDirty: first.isDirty || second.isDirty || Object.keys(entered).length > 0,
     validate() {
       const isValid =
-        first.isValid() && second.isValid() && !areAlike && hoursAreGood;
+        first.isValid() &&
+        second.isValid() &&
+        !areAlike &&
+        haveGoodHours([...loads, ...chargers]);
       if (!isValid) setRefusals(refusals + 1);
       return isValid;
     },
@@ -127,7 +142,10 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
   const firstName = useDeferredValue(dayNames[0]);
   const secondName = useDeferredValue(dayNames[1]);
   const onType = (id: string, day: DayIndex, text: string): void =>
-    setTyped((before) => ({ ...before, [id]: { ...before[id], [day]: text } }));
+    setEntered((before) => ({
+      ...before,
+      [id]: { ...before[id], [day]: text },
+    }));
   const cells = {
     dayNames: [firstName, secondName] as const,
     typed,
@@ -135,7 +153,6 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
     onType,
   };
   const secondField = second.name();
-  const isSeasonal = areSeasons(words, dayNames);
   const solar = preview.chargers.filter(({ type }) => type === "solar");
 
   function nameSeasons(): void {
@@ -195,7 +212,7 @@ function DayHours({ plan }: { plan: Plan }): ReactElement {
           key={String(isSeasonal)}
           dayNames={dayNames}
           hours={[hoursOn(solar[0], 0), hoursOn(solar[0], 1)]}
-          isOffered={isSeasonal && !areSeasons(words, system.dayNames)}
+          isOffered={becomesSeasonal}
           onPick={fillSun}
         />
       )}

@@ -15,6 +15,8 @@ const LEAST_WIDTH = { name: 110, letter: 9.5, cell: 90 };
 /** What was typed into a row's two cells. */
 export type TypedHours = Partial<Record<DayIndex, string>>;
 
+export type TypedById = Partial<Record<string, TypedHours>>;
+
 interface CellProps {
   dayNames: readonly [string, string];
   refusals: number;
@@ -49,7 +51,7 @@ const HoursRow = memo(function HoursRow({
         value={reading?.value ?? stored}
         text={text ?? formatForField(stored, words.decimalMark)}
         error={
-          reading?.problem
+          reading?.problem && (text !== "" || refusals > 0)
             ? problemText(words, reading.problem, RULES.hours)
             : null
         }
@@ -77,7 +79,7 @@ export function HoursTable<Row extends DailyHours & { id: string }>({
   title: string;
   rows: readonly Row[];
   nameOf: (row: Row) => string;
-  typed: Partial<Record<string, TypedHours>>;
+  typed: TypedById;
 }): ReactElement | null {
   if (rows.length === 0) return null;
   // One width for all rows keeps the cells under their headings, and no word of a name breaks.
