@@ -65,17 +65,27 @@ function holdsWith(
   return holds(loaded, [...others, source]);
 }
 
+interface PanelSteps {
+  fromW: number;
+  stepW: number;
+  /** The most that the panels may give in the end. */
+  mostA?: number;
+}
+
 /** The fewest watts, in steps, to add to a source's panels with a controller that passes them all. */
 function wattsToAdd(
   shortage: Shortage,
   { currentA, hours }: Source,
-  { fromW, stepW, mostA }: { fromW: number; stepW: number; mostA: number },
+  { fromW, stepW, mostA = Infinity }: PanelSteps,
   replaced?: ChargerSource,
 ): number | null {
   const { voltage } = shortage.plan.system;
   const perW = panelCurrentA(1, voltage);
   const evenW = (currentA + shortage.missingAh / hours) / perW;
-  const mostW = Math.min(RANGES.powerW.max, mostA / perW);
+  const mostW = Math.min(
+    RANGES.powerW.max,
+    Math.min(mostA, RANGES.currentA.max) / perW,
+  );
   const steps = leastThat(
     (count) =>
       holdsWith(
@@ -160,7 +170,7 @@ function onNewController(shortage: Shortage, beside?: Charger): Panels | null {
     ? hoursOn(beside, shortage.day.index)
     : ASSUMED_SUN_HOURS;
   if (hours === 0) return null;
-  const steps = { fromW: 0, stepW: PANEL_STEP_W, mostA: RANGES.currentA.max };
+  const steps = { fromW: 0, stepW: PANEL_STEP_W };
   const panelW = wattsToAdd(shortage, { currentA: 0, hours }, steps);
   if (panelW === null) return null;
   const { controllers, controllerA } = controllersFor(panelW, system.voltage);

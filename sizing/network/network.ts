@@ -1,16 +1,16 @@
 import { getOrCompute } from "sizing/getOrCompute";
 import { groupBy } from "sizing/groupBy";
 import type { CableSubject } from "sizing/model/cables";
-import {
-  type Block,
-  type Cable,
-  type Charger,
-  type Converter,
-  type Load,
-  type Plan,
-  type SolarArray,
-  type Supply,
-  type Voltage,
+import type {
+  Block,
+  Cable,
+  Charger,
+  Converter,
+  Load,
+  Plan,
+  SolarArray,
+  Supply,
+  Voltage,
 } from "sizing/model/records";
 import { feedOfBlock, feedOfCharger, feedOfLoad, hasCircuit } from "./feeds";
 
